@@ -1,0 +1,41 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
+
+/** Packages that ship ES modules or untranspiled React Native source. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@exodus/bytes',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+
+const PURE_TEST_PATTERN = '<rootDir>/(engine|content|scripts)/.*\\.test\\.ts$';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'engine',
+      testEnvironment: 'node',
+      testRegex: '/(engine|content|scripts)/.*\\.test\\.ts$',
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      testRegex: '\\.test\\.tsx?$',
+      testPathIgnorePatterns: ['/node_modules/', PURE_TEST_PATTERN],
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+      transformIgnorePatterns,
+    },
+  ],
+};

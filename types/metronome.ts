@@ -1,0 +1,3 @@
+export interface MetronomeSettings {
+  bpm: number;
+}
