@@ -1,0 +1,111 @@
+import type { Bar } from '@/types/score';
+
+export const MAX_PLAYED_BAR_COUNT = 20_000;
+
+interface Position {
+  barIndex: number;
+  /** The bar that an end-repeat sign returns to. */
+  sectionStartIndex: number;
+  /** One-based pass through the section. */
+  pass: number;
+  /** The bar of the D.C. or D.S. being followed. Repeats are not taken until that bar is passed again. */
+  activeJumpIndex?: number;
+}
+
+function startSection(barIndex: number, activeJumpIndex?: number): Position {
+  return { barIndex, sectionStartIndex: barIndex, pass: 1, activeJumpIndex };
+}
+
+function findLastBarIndex(
+  bars: Bar[],
+  fromIndex: number,
+  isMatch: (bar: Bar) => boolean | undefined,
+): number {
+  let barIndex = fromIndex;
+  while (barIndex >= 0 && !isMatch(bars[barIndex])) barIndex--;
+  return barIndex;
+}
+
+function findVoltaEndIndex(bars: Bar[], startIndex: number): number {
+  let endIndex = startIndex;
+  while (bars[endIndex + 1]?.volta && !bars[endIndex + 1].volta?.isStart) endIndex++;
+  return endIndex;
+}
+
+function isVoltaSkipped(bars: Bar[], { barIndex, pass, activeJumpIndex }: Position): boolean {
+  const { volta } = bars[barIndex];
+  if (!volta?.isStart) return false;
+  const leadsBack = bars[findVoltaEndIndex(bars, barIndex)].repeatCount !== undefined;
+  if (activeJumpIndex !== undefined) return leadsBack;
+  // An ending that leads on is played whatever its number, so that no bar is unreachable.
+  const hasLaterEnding = bars[findVoltaEndIndex(bars, barIndex) + 1]?.volta !== undefined;
+  return (leadsBack || hasLaterEnding) && !volta.passes.includes(pass);
+}
+
+function findJumpTargetIndex(bars: Bar[], jumpIndex: number): number {
+  if (bars[jumpIndex].jump?.to === 'segno') {
+    const segnoIndex = findLastBarIndex(bars, jumpIndex, (bar) => bar.hasSegno);
+    return Math.max(0, segnoIndex);
+  }
+  // In a file of several movements, D.C. returns to where the bar numbers last restarted before the Fine.
+  const fineIndex = findLastBarIndex(bars, jumpIndex, (bar) => bar.hasFine || bar.hasToCoda);
+  const isMovementStart = (bar: Bar): boolean => bar.number <= 1 && bars[bar.index - 1]?.number > 1;
+  return Math.max(0, findLastBarIndex(bars, fineIndex, isMovementStart));
+}
+
+function isRepeatTaken(bars: Bar[], { barIndex, sectionStartIndex, pass }: Position): boolean {
+  const { repeatCount, volta } = bars[barIndex];
+  if (repeatCount === undefined) return false;
+  const isEndingOfSection =
+    volta !== undefined && bars[sectionStartIndex].volta?.passes[0] !== volta.passes[0];
+  return pass < repeatCount || (isEndingOfSection && bars[barIndex + 1]?.volta !== undefined);
+}
+
+function getNextPosition(bars: Bar[], position: Position, takenJumpIndexes: Set<number>): Position {
+  const { barIndex, sectionStartIndex, pass, activeJumpIndex } = position;
+  const bar = bars[barIndex];
+  if (activeJumpIndex !== undefined) {
+    if (bar.hasToCoda) {
+      const codaIndex = bars.findIndex((other) => other.index > activeJumpIndex && other.hasCoda);
+      return startSection(codaIndex < 0 ? activeJumpIndex + 1 : codaIndex);
+    }
+    // Bars after the jump are a further movement, which follows the Fine.
+    if (bar.hasFine || barIndex >= activeJumpIndex) return startSection(activeJumpIndex + 1);
+    return startSection(barIndex + 1, activeJumpIndex);
+  }
+  if (isRepeatTaken(bars, position))
+    return { barIndex: sectionStartIndex, sectionStartIndex, pass: pass + 1 };
+  if (bar.jump && !takenJumpIndexes.has(barIndex)) {
+    takenJumpIndexes.add(barIndex);
+    return startSection(findJumpTargetIndex(bars, barIndex), barIndex);
+  }
+  const isSectionEnd =
+    bar.repeatCount !== undefined || (bar.volta?.end && pass > 1 && !bars[barIndex + 1]?.volta);
+  return isSectionEnd ? startSection(barIndex + 1) : { barIndex: barIndex + 1, sectionStartIndex, pass };
+}
+
+/**
+ * Expands repeats, voltas, D.C., D.S., Fine and Coda into bar indexes in playing order.
+ * A volta needs `isStart` on its first bar. The result is cut at `MAX_PLAYED_BAR_COUNT + 1` entries.
+ */
+export function computePlayOrder(bars: Bar[]): number[] {
+  const playOrder: number[] = [];
+  const takenJumpIndexes = new Set<number>();
+  let position = startSection(0);
+  while (position.barIndex < bars.length && playOrder.length <= MAX_PLAYED_BAR_COUNT) {
+    const { barIndex } = position;
+    if (isVoltaSkipped(bars, position)) {
+      const nextIndex = findVoltaEndIndex(bars, barIndex) + 1;
+      position = bars[nextIndex]?.volta
+        ? { ...position, barIndex: nextIndex }
+        : startSection(nextIndex, position.activeJumpIndex);
+      continue;
+    }
+    if (bars[barIndex].isRepeatStart && barIndex !== position.sectionStartIndex) {
+      position = startSection(barIndex, position.activeJumpIndex);
+    }
+    playOrder.push(barIndex);
+    position = getNextPosition(bars, position, takenJumpIndexes);
+  }
+  return playOrder;
+}

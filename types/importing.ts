@@ -1,0 +1,46 @@
+import type { Score } from './score';
+
+export type ScoreFormat = 'musicxml' | 'midi';
+
+/** Work in slices. It yields its progress, from 0 to 1, between slices, and is cancelled by not resuming it. */
+export type ImportTask<Result> = Generator<number, Result, void>;
+
+export interface ScorePart {
+  id: string;
+  name: string;
+  noteCount: number;
+}
+
+/** Something that the user should know about a piece that was imported. */
+export type ImportNotice = { kind: 'no_notes' } | { kind: 'notes_out_of_range'; noteCount: number };
+
+export interface ImportResult {
+  score: Score;
+  notices: ImportNotice[];
+}
+
+/** A file that has been recognised and whose parts are known. */
+export interface ScoreSource {
+  format: ScoreFormat;
+  parts: ScorePart[];
+  preselectedPartIds: string[];
+  /** Set when the preselection is a guess that the user should confirm. */
+  needsPartChoice: boolean;
+  convert(partIds: string[]): ImportTask<ImportResult>;
+}
+
+export type ImportErrorReason =
+  | 'empty'
+  | 'too_large'
+  | 'too_large_unzipped'
+  | 'too_many_bars'
+  | 'too_many_notes'
+  | 'too_many_played_bars'
+  | 'truncated'
+  | 'damaged'
+  | 'unsupported_encoding'
+  | 'not_a_score'
+  | 'pdf'
+  | 'image'
+  | 'audio'
+  | 'musescore_project';
