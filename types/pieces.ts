@@ -1,0 +1,86 @@
+import type { ImportNotice } from './importing';
+import type { RunConditions } from './grading';
+import type { Passage } from './plan';
+import type { Bar, Score } from './score';
+
+export type PlanStatus = 'none' | 'ready' | 'failed' | 'locked';
+
+/** What built-in and imported pieces have in common. */
+interface PieceDescription {
+  id: string;
+  title: string;
+  composer?: string;
+  /** The number of bars that the user is shown. */
+  barCount: number;
+  /** The opening meter, such as "3/4". */
+  meter: string;
+}
+
+export interface ImportedPiece extends PieceDescription {
+  source: 'imported';
+  format: 'musicxml' | 'midi';
+  /** Relative to the root of the `FileStore`. */
+  filePath: string;
+  importedAt: string;
+  /** The parts that were read, so that the cache can be rebuilt. */
+  partIds?: string[];
+  notices: ImportNotice[];
+  hasNotes: boolean;
+  /** The user's tempo for the first bar divided by the file's. It scales every tempo of the piece. */
+  tempoRatio?: number;
+}
+
+export type Piece = ImportedPiece | (PieceDescription & { source: 'builtin' });
+
+export interface NewPiece {
+  /** The file as picked. */
+  bytes: Uint8Array;
+  format: ImportedPiece['format'];
+  score: Score;
+  partIds?: string[];
+  notices: ImportNotice[];
+}
+
+export interface PlanSummary {
+  status: PlanStatus;
+  passageCount: number;
+  passedCount: number;
+  /** The first open passage. */
+  nextPassage?: Passage;
+}
+
+/** The whole Grade runs of a piece under one set of conditions. */
+export interface GradeSeries {
+  conditions: RunConditions;
+  best: number;
+  /** The last ten scores, oldest first. */
+  trend: number[];
+}
+
+/** The index record of a piece, which can be rebuilt from its runs and its plan. */
+export interface PieceSummary {
+  /** The series of the latest run is first. */
+  gradeSeries: GradeSeries[];
+  plan: PlanSummary;
+  lastPlayedAt?: string;
+}
+
+export interface LibraryEntry {
+  piece: Piece;
+  summary: PieceSummary;
+}
+
+/** The part of a cached `Score` that is not in a segment. */
+export interface ScoreCacheHeader {
+  version: number;
+  segmentCount: number;
+  score: Omit<Score, 'bars'>;
+}
+
+/** Consecutive bars of a cached `Score`, readable without the header. */
+export interface ScoreCacheSegment {
+  version: number;
+  segmentCount: number;
+  staffCount: Score['staffCount'];
+  bars: Bar[];
+}
