@@ -1,0 +1,41 @@
+import { findLowerBound } from '@/engine/math/search';
+import { clampValue } from '@/engine/math/statistics';
+import type { BarPosition } from '@/types/score';
+import type { PlayedBar, Timeline } from '@/types/timeline';
+
+export interface PlayedPosition extends BarPosition {
+  playedBarIndex: number;
+}
+
+/** Absorbs the rounding of a time that was converted between tempos or clocks. */
+export const TIME_EPSILON_MS = 0.001;
+
+type Axis = 'tick' | 'timeMs';
+
+/** A value outside the bar extends its first or last segment. */
+function interpolatePoints(points: PlayedBar['timePoints'], from: Axis, to: Axis, value: number): number {
+  let index = 1;
+  while (index < points.length - 1 && points[index][from] <= value) index++;
+  const start = points[index - 1];
+  const end = points[index];
+  if (end[from] === start[from]) return start[to];
+  return start[to] + ((value - start[from]) * (end[to] - start[to])) / (end[from] - start[from]);
+}
+
+export function getTimeAtTick(playedBar: PlayedBar, tick: number): number {
+  return interpolatePoints(playedBar.timePoints, 'tick', 'timeMs', tick);
+}
+
+/** A time outside the timeline gives its first or last bar. */
+export function findPlayedBarIndex(timeline: Timeline, timeMs: number): number {
+  const nextIndex = findLowerBound(timeline.bars, timeMs + TIME_EPSILON_MS, (bar) => bar.startMs);
+  return Math.max(0, nextIndex - 1);
+}
+
+/** A time outside the timeline gives its start or end. The tick may be fractional. */
+export function getPositionAtTime(timeline: Timeline, timeMs: number): PlayedPosition {
+  const playedBarIndex = findPlayedBarIndex(timeline, timeMs);
+  const { barIndex, startMs, durationMs, timePoints } = timeline.bars[playedBarIndex];
+  const clampedMs = clampValue(timeMs, startMs, startMs + durationMs);
+  return { playedBarIndex, barIndex, tick: interpolatePoints(timePoints, 'timeMs', 'tick', clampedMs) };
+}
