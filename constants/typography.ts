@@ -5,6 +5,7 @@ export const Fonts = {
   semiBold: 'Poppins_600SemiBold',
   bold: 'Poppins_700Bold',
   extraBold: 'Poppins_800ExtraBold',
+  accidentals: 'ClefstepAccidentals',
 } as const;
 
 export const TextStyles = {

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Colors } from '@/constants/colors';
+import { Radius, Shadows, Spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconWell } from './IconWell';
+import { Overlay } from './Overlay';
+import { useScreenPadding } from './Screen';
+import type { Tone } from './tones';
+import { useEntranceStyle } from './useEntranceStyle';
+import { useLayout } from './useLayout';
+
+interface DialogProps {
+  isVisible: boolean;
+  icon?: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** Buttons, with the primary action last. */
+  actions: ReactNode;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+export function Dialog({ isVisible, onClose, ...cardProps }: DialogProps): ReactElement | null {
+  if (!isVisible) return null;
+  return (
+    <Overlay label={cardProps.title} onClose={onClose}>
+      <DialogCard {...cardProps} />
+    </Overlay>
+  );
+}
+
+function DialogCard({
+  icon,
+  tone,
+  title,
+  message,
+  actions,
+  children,
+}: Omit<DialogProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { top, bottom, left, right } = useScreenPadding();
+  const { isLargeText } = useLayout();
+  const entranceStyle = useEntranceStyle(0, Spacing.lg);
+  return (
+    <View
+      style={[
+        styles.centre,
+        { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <Animated.View style={[styles.card, isLargeText && styles.wideCard, entranceStyle]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.heading}>
+            {icon && <IconWell icon={icon} tone={tone} size={44} />}
+            <View style={styles.text}>
+              <AppText role="heading" variant="section" numberOfLines={3}>
+                {title}
+              </AppText>
+              {message !== undefined && <AppText color={Colors.secondaryText}>{message}</AppText>}
+            </View>
+          </View>
+          {children}
+          <View style={styles.actions}>{actions}</View>
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: Radius.sheet,
+    backgroundColor: Colors.card,
+    boxShadow: Shadows.raised,
+  },
+  wideCard: { maxWidth: 640 },
+  content: { gap: Spacing.lg, padding: 20 },
+  heading: { flexDirection: 'row', gap: Spacing.md },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: Spacing.sm },
+});

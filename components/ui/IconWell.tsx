@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Radius } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { type Tone, TONES } from './tones';
+
+interface IconWellProps {
+  /** The well shows `icon`, or else a short `text` such as a number. */
+  icon?: IconName;
+  text?: string;
+  tone?: Tone;
+  size?: number;
+  isRound?: boolean;
+}
+
+export function IconWell({ icon, text, tone = 'primary', size = 40, isRound }: IconWellProps): ReactElement {
+  const { fill, ink } = TONES[tone];
+  const shape = { width: size, height: size, borderRadius: isRound ? Radius.round : size * 0.33 };
+  return (
+    <View style={[styles.well, shape, { backgroundColor: fill }]}>
+      {icon ? (
+        <Icon name={icon} size={Math.round(size / 2)} color={ink} />
+      ) : (
+        <AppText variant="label" color={ink} maxScale={1.3}>
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: { alignItems: 'center', justifyContent: 'center' },
+});

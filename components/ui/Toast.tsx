@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Colors } from '@/constants/colors';
+import { Radius, Shadows, Spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconWell } from './IconWell';
+import { useScreenPadding } from './Screen';
+import type { Tone } from './tones';
+import { useEntranceStyle } from './useEntranceStyle';
+
+export type ToastKind = 'info' | 'success' | 'error';
+
+const BADGES: Record<ToastKind, { icon: IconName; tone: Tone }> = {
+  info: { icon: 'info', tone: 'primary' },
+  success: { icon: 'check', tone: 'success' },
+  error: { icon: 'alert', tone: 'danger' },
+};
+
+/** Floats above the bottom edge and lets touches through, so that it never blocks a key. */
+export function Toast({ message, kind }: { message: string; kind: ToastKind }): ReactElement {
+  const { bottom, left, right } = useScreenPadding();
+  const entranceStyle = useEntranceStyle(0, Spacing.xl);
+  return (
+    <View style={[styles.layer, { bottom, left, right }]}>
+      <Animated.View role="alert" style={[styles.toast, entranceStyle]}>
+        <IconWell {...BADGES[kind]} size={30} isRound />
+        <AppText variant="bodyStrong" color={Colors.inverseText} numberOfLines={3} style={styles.message}>
+          {message}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    maxWidth: 560,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: Spacing.sm,
+    paddingRight: Spacing.lg,
+    borderRadius: Radius.sheet,
+    backgroundColor: Colors.text,
+    boxShadow: Shadows.raised,
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.3;
+const MIN_TABLET_SIDE = 600;
+const MIN_REGULAR_WIDTH = 740;
+
+/** Replaces the system's text size for the tree below it. */
+export const FontScaleContext = createContext<number | undefined>(undefined);
+
+export function useFontScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.min(useContext(FontScaleContext) ?? fontScale, MAX_FONT_SCALE);
+}
+
+interface Layout {
+  width: number;
+  height: number;
+  isTablet: boolean;
+  isPortrait: boolean;
+  /** A small phone, such as 667 × 375. */
+  isNarrow: boolean;
+  fontScale: number;
+  isLargeText: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useSafeAreaFrame();
+  const fontScale = useFontScale();
+  return {
+    width,
+    height,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
+    isPortrait: height > width,
+    isNarrow: width < MIN_REGULAR_WIDTH,
+    fontScale,
+    isLargeText: fontScale >= LARGE_FONT_SCALE,
+  };
+}
