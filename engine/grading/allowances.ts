@@ -1,0 +1,72 @@
+import { findLowerBound } from '@/engine/math/search';
+import type { KeyPress } from '@/types/grading';
+import type { ExpectedNote } from '@/types/timeline';
+
+import { EMBELLISHMENT_MS, getLatestDueMs, MATCH_WINDOW_MS } from './noteTiming';
+
+const ORNAMENT_OVERRUN_MS = 50;
+
+/** An interval in which a key that matches no scored note is not wrong. */
+export interface Allowance {
+  noteIndex: number;
+  fromMs: number;
+  toMs: number;
+  /** `Infinity` for an ornament. */
+  remainingKeyCount: number;
+}
+
+interface PitchAllowances {
+  /** In ascending `toMs`. */
+  allowances: Allowance[];
+  longestMs: number;
+}
+
+export type AllowanceIndex = Map<number, PitchAllowances>;
+
+function addAllowance(index: AllowanceIndex, pitch: number, allowance: Allowance): void {
+  const entry = index.get(pitch) ?? { allowances: [], longestMs: 0 };
+  entry.allowances.push(allowance);
+  entry.longestMs = Math.max(entry.longestMs, allowance.toMs - allowance.fromMs);
+  index.set(pitch, entry);
+}
+
+function getRadiusMs(note: ExpectedNote): number {
+  const extraMs =
+    note.role === 'grace' ? EMBELLISHMENT_MS * (note.graceCount ?? 1) : getLatestDueMs(note) - note.onsetMs;
+  return MATCH_WINDOW_MS + extraMs;
+}
+
+/** Allows one key for each note that is not scored, and any number of keys for each ornament. */
+export function indexAllowances(notes: ExpectedNote[], isScored: boolean[]): AllowanceIndex {
+  const index: AllowanceIndex = new Map();
+  notes.forEach((note, noteIndex) => {
+    if (!isScored[noteIndex]) {
+      const radiusMs = getRadiusMs(note);
+      const [fromMs, toMs] = [note.onsetMs - radiusMs, note.onsetMs + radiusMs];
+      addAllowance(index, note.pitch, { noteIndex, fromMs, toMs, remainingKeyCount: 1 });
+    }
+    note.ornamentPitches?.forEach((pitch) => {
+      const fromMs = note.onsetMs - MATCH_WINDOW_MS;
+      const toMs = note.onsetMs + note.durationMs + ORNAMENT_OVERRUN_MS;
+      addAllowance(index, pitch, { noteIndex, fromMs, toMs, remainingKeyCount: Infinity });
+    });
+  });
+  index.forEach(({ allowances }) => allowances.sort((first, second) => first.toMs - second.toMs));
+  return index;
+}
+
+/** The free allowance for `key` that ends first. One for a written note is preferred to an ornament's. */
+export function findAllowance(index: AllowanceIndex, { pitch, timeMs }: KeyPress): Allowance | undefined {
+  const entry = index.get(pitch);
+  if (!entry) return undefined;
+  const { allowances, longestMs } = entry;
+  let ornamentAllowance: Allowance | undefined;
+  let position = findLowerBound(allowances, timeMs, ({ toMs }) => toMs);
+  for (; position < allowances.length && allowances[position].toMs <= timeMs + longestMs; position++) {
+    const allowance = allowances[position];
+    if (allowance.fromMs > timeMs || allowance.remainingKeyCount === 0) continue;
+    if (allowance.remainingKeyCount !== Infinity) return allowance;
+    ornamentAllowance ??= allowance;
+  }
+  return ornamentAllowance;
+}

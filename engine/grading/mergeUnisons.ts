@@ -1,0 +1,48 @@
+import type { ExpectedNote } from '@/types/timeline';
+
+/** Onsets that differ by less than this are one onset with a rounding error. */
+const ONSET_EPSILON_MS = 0.01;
+
+function mergePair(first: ExpectedNote, second: ExpectedNote): ExpectedNote {
+  if (first.role !== second.role) return first.role === 'required' ? first : second;
+  const [longer, shorter] = second.durationMs > first.durationMs ? [second, first] : [first, second];
+  const merged = { ...shorter, ...longer };
+  if (shorter.durationMs < longer.durationMs) merged.alternativeDurationMs = shorter.durationMs;
+  return merged;
+}
+
+function cutDuration(note: ExpectedNote, maximumMs: number): void {
+  note.durationMs = Math.min(note.durationMs, maximumMs);
+  if (note.alternativeDurationMs !== undefined && note.alternativeDurationMs >= maximumMs) {
+    delete note.alternativeDurationMs;
+  }
+}
+
+/**
+ * Sorts `notes` by onset and pitch, makes each unison one note, and cuts each length at the next onset of
+ * its pitch. Ties must be merged already. The array and its notes are modified.
+ */
+export function mergeUnisons(notes: ExpectedNote[]): ExpectedNote[] {
+  notes.sort((first, second) => first.onsetMs - second.onsetMs || first.pitch - second.pitch);
+  const mergedNotes: ExpectedNote[] = [];
+  const lastIndexByPitch = new Map<number, number>();
+  for (const note of notes) {
+    if (note.role === 'grace') {
+      mergedNotes.push(note);
+      continue;
+    }
+    const lastIndex = lastIndexByPitch.get(note.pitch);
+    if (lastIndex !== undefined) {
+      const lastNote = mergedNotes[lastIndex];
+      const intervalMs = note.onsetMs - lastNote.onsetMs;
+      if (intervalMs < ONSET_EPSILON_MS) {
+        mergedNotes[lastIndex] = mergePair(lastNote, note);
+        continue;
+      }
+      cutDuration(lastNote, intervalMs);
+    }
+    lastIndexByPitch.set(note.pitch, mergedNotes.length);
+    mergedNotes.push(note);
+  }
+  return mergedNotes;
+}

@@ -1,0 +1,37 @@
+import { computeMedian } from '@/engine/math/statistics';
+import type { BarScores } from '@/types/grading';
+import type { BarRange } from '@/types/score';
+
+import { GOOD_SCORE } from './scoreBands';
+
+const MAX_BAR_COUNT = 4;
+
+/** No region has a lower mean than the lowest bar, so this is the first longest sequence of lowest bars. */
+function findWeakestRegion(barScores: BarScores, minimum: number): BarRange {
+  let best = { firstBarIndex: 0, lastBarIndex: -1 };
+  let barCount = 0;
+  barScores.forEach((score, barIndex) => {
+    barCount = score === minimum ? Math.min(barCount + 1, MAX_BAR_COUNT) : 0;
+    if (barCount > best.lastBarIndex - best.firstBarIndex + 1) {
+      best = { firstBarIndex: barIndex - barCount + 1, lastBarIndex: barIndex };
+    }
+  });
+  return best;
+}
+
+/** The weakest region, extended over its weak neighbours. `undefined` when every bar is good. */
+export function findPracticeRange(barScores: BarScores): BarRange | undefined {
+  const scores = barScores.filter((score) => score !== null);
+  const minimum = scores.reduce((lowest, score) => Math.min(lowest, score), Infinity);
+  if (minimum >= GOOD_SCORE) return undefined;
+  const threshold = (minimum + computeMedian(scores)) / 2;
+  const range = findWeakestRegion(barScores, minimum);
+  while (range.lastBarIndex - range.firstBarIndex + 1 < MAX_BAR_COUNT) {
+    const previousScore = barScores[range.firstBarIndex - 1] ?? Infinity;
+    const nextScore = barScores[range.lastBarIndex + 1] ?? Infinity;
+    if (Math.min(previousScore, nextScore) >= threshold) break;
+    if (previousScore <= nextScore) range.firstBarIndex--;
+    else range.lastBarIndex++;
+  }
+  return range;
+}

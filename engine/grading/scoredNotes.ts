@@ -1,0 +1,20 @@
+import { isInRange } from '@/engine/theory/pitch';
+import type { PitchRange } from '@/types/input';
+import type { Hand } from '@/types/score';
+import type { ExpectedNote } from '@/types/timeline';
+
+/** The part of a timeline that the player answers for. */
+export interface ScoringScope {
+  hands: Hand[];
+  pitchRange: PitchRange;
+  startMs?: number;
+}
+
+export function isScoredNote(note: ExpectedNote, { hands, pitchRange, startMs = 0 }: ScoringScope): boolean {
+  return (
+    note.role === 'required' &&
+    note.onsetMs >= startMs &&
+    hands.includes(note.hand) &&
+    isInRange(note.pitch, pitchRange)
+  );
+}
