@@ -1,5 +1,5 @@
-import type { ImportNotice } from './importing';
 import type { RunConditions } from './grading';
+import type { ImportNotice, ScoreFormat } from './importing';
 import type { Passage } from './plan';
 import type { Bar, Score } from './score';
 
@@ -10,7 +10,6 @@ interface PieceDescription {
   id: string;
   title: string;
   composer?: string;
-  /** The number of bars that the user is shown. */
   barCount: number;
   /** The opening meter, such as "3/4". */
   meter: string;
@@ -18,14 +17,13 @@ interface PieceDescription {
 
 export interface ImportedPiece extends PieceDescription {
   source: 'imported';
-  format: 'musicxml' | 'midi';
+  format: ScoreFormat;
   /** Relative to the root of the `FileStore`. */
   filePath: string;
   importedAt: string;
   /** The parts that were read, so that the cache can be rebuilt. */
   partIds?: string[];
   notices: ImportNotice[];
-  hasNotes: boolean;
   /** The user's tempo for the first bar divided by the file's. It scales every tempo of the piece. */
   tempoRatio?: number;
 }
@@ -35,7 +33,7 @@ export type Piece = ImportedPiece | (PieceDescription & { source: 'builtin' });
 export interface NewPiece {
   /** The file as picked. */
   bytes: Uint8Array;
-  format: ImportedPiece['format'];
+  format: ScoreFormat;
   score: Score;
   partIds?: string[];
   notices: ImportNotice[];

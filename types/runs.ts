@@ -27,10 +27,6 @@ export interface NewRun extends RunDetail {
   /** From `AppStorage.createRunId`. Saving the same id again changes nothing, so a retry is safe. */
   id: string;
   session: NewSession;
-  /** False when the player stopped before the last bar. */
-  isComplete: boolean;
-  /** Given for a Grade run. */
-  conditions?: RunConditions;
 }
 
 /** The earlier comparable runs that a run is measured against. */
@@ -45,11 +41,12 @@ export interface Run {
   pieceId: string;
   mode: PracticeMode;
   startedAt: string;
+  /** False when the player stopped before the last bar. */
   isComplete: boolean;
   notesHeard: number;
   overall: number;
   components: ComponentScores;
-  conditions?: RunConditions;
+  conditions: RunConditions;
   /** Absent for a first run, and for one that does not count towards the trend. */
   comparison?: RunComparison;
 }

@@ -1,11 +1,20 @@
 import type { LastActivity } from './activity';
 import type { MetronomeSettings } from './metronome';
 import type { PathProgress } from './path';
-import type { ImportedPiece, NewPiece, PieceSummary } from './pieces';
+import type { ImportedPiece, NewPiece, PieceSummary, ScoreCacheHeader, ScoreCacheSegment } from './pieces';
 import type { Plan, WeeklyQuota } from './plan';
 import type { PlayerTools } from './player';
 import type { ReportEvent } from './reports';
-import type { NewRun, NewSession, PlayingWeek, RecentScore, Run, Session, StoredRun } from './runs';
+import type {
+  NewRun,
+  NewSession,
+  PlayingWeek,
+  RecentScore,
+  Run,
+  RunDetail,
+  Session,
+  StoredRun,
+} from './runs';
 import type { BarRange, Score, ScoreExcerpt } from './score';
 import type { Settings } from './settings';
 import type { Unsubscribe } from './store';
@@ -66,6 +75,14 @@ export interface StoredRecords extends FeatureRecords {
   journal: Record<string, string | null>;
 }
 
+/** Every kind of JSON document that is validated outside the `KeyValueStore`. */
+export interface StoredDocuments {
+  score: Score;
+  scoreCacheHeader: ScoreCacheHeader;
+  scoreCacheSegment: ScoreCacheSegment;
+  runDetail: RunDetail;
+}
+
 export type RecordName = keyof StoredRecords;
 
 export interface RecordKey<Name extends RecordName = RecordName> {
@@ -79,7 +96,7 @@ export type FeatureKey =
   | { name: 'trainerProgress'; id: TrainerId }
   | { name: Exclude<keyof FeatureRecords, 'playerTools' | 'plan' | 'trainerProgress'>; id?: undefined };
 
-export type FeatureRecord<Key extends FeatureKey> = FeatureRecords[Key['name']];
+export type FeatureRecord<Key extends FeatureKey> = StoredRecords[Key['name']];
 
 export type RecordUpdate<Key extends FeatureKey> = (
   current: FeatureRecord<Key> | undefined,

@@ -1,0 +1,33 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import type { PlayingWeek } from '@/types/runs';
+
+const DAYS_PER_WEEK = 7;
+
+/** The local date of the week's Monday, as YYYY-MM-DD. */
+export function getWeekStart(date: Date): string {
+  return formatISO(startOfISOWeek(date), { representation: 'date' });
+}
+
+/** The first instant of next Monday, in local time. */
+export function getNextWeekStart(date: Date): Date {
+  return startOfISOWeek(addWeeks(date, 1));
+}
+
+/** 0 for Monday to 6 for Sunday, in local time. */
+export function getWeekdayIndex(date: Date): number {
+  return getISODay(date) - 1;
+}
+
+export function createEmptyWeek(weekStart: string): PlayingWeek {
+  return { weekStart, dailyPlayingMs: new Array<number>(DAYS_PER_WEEK).fill(0) };
+}
+
+export function addToWeek(week: PlayingWeek, date: Date, playingMs: number): PlayingWeek {
+  const dailyPlayingMs = [...week.dailyPlayingMs];
+  dailyPlayingMs[getWeekdayIndex(date)] += Math.round(playingMs);
+  return { ...week, dailyPlayingMs };
+}

@@ -1,0 +1,155 @@
+import { sliceExcerpt } from '@/engine/score/cacheSegments';
+import { scaleTempo } from '@/engine/score/scaleTempo';
+import { StorageError } from '@/engine/store/StorageError';
+import type { ImportedPiece, NewPiece } from '@/types/pieces';
+import type { Score } from '@/types/score';
+import type { AppStorage } from '@/types/storage';
+
+import { tolerateStorageError } from './guardedStores';
+import { computePieceId } from './identifiers';
+import { getScorePath, SCORE_DIRECTORY } from './layout';
+import { getPendingOperations, markPending } from './pendingOperations';
+import {
+  addEmptySummary,
+  addPieceRecords,
+  describePiece,
+  readPieceIds,
+  removePieceRecords,
+  requirePiece,
+} from './pieceRecords';
+import { parseScoreFile, readCachedExcerpt, readCachedScore, writeCache } from './scoreCache';
+import type { StorageContext } from './storageContext';
+
+type PieceStorage = Pick<
+  AppStorage,
+  | 'listImportedPieces'
+  | 'getImportedPiece'
+  | 'findPieceByContent'
+  | 'importPiece'
+  | 'updatePiece'
+  | 'deletePiece'
+  | 'getScore'
+  | 'getExcerpt'
+>;
+
+export function createPieceStorage(context: StorageContext): PieceStorage {
+  const { recordStore, fileStore, pendingOperations, enqueueFileTask, getDate } = context;
+
+  function readPiece(pieceId: string): Promise<ImportedPiece | undefined> {
+    return recordStore.runRead((transaction) => transaction.getRecord({ name: 'piece', id: pieceId }));
+  }
+
+  /** Gives a score file whose record was lost a new one. It must be called from the file queue. */
+  async function readOrRestorePiece(pieceId: string): Promise<ImportedPiece | undefined> {
+    const storedPiece = await readPiece(pieceId);
+    if (storedPiece) return storedPiece;
+    const operations = await recordStore.runRead(getPendingOperations);
+    if (operations.some((operation) => operation.pieceId === pieceId && operation.kind !== 'run'))
+      return undefined;
+    const parsedPiece = await parseScoreFile(fileStore, pieceId);
+    if (!parsedPiece) return undefined;
+
+    // The cache still reflects the parts that the user chose.
+    const score = (await readCachedScore(fileStore, pieceId)) ?? parsedPiece.score;
+    const piece = describePiece(pieceId, { ...parsedPiece, score }, getDate());
+    await tolerateStorageError(recordStore.runWrite((transaction) => addPieceRecords(transaction, piece)));
+    return piece;
+  }
+
+  async function getImportedPiece(pieceId: string): Promise<ImportedPiece | undefined> {
+    return (await readPiece(pieceId)) ?? enqueueFileTask(() => readOrRestorePiece(pieceId));
+  }
+
+  async function requireImportedPiece(pieceId: string): Promise<ImportedPiece> {
+    const piece = await getImportedPiece(pieceId);
+    if (!piece) throw new StorageError('not_found', `pieceId ${pieceId} has no record or file`);
+    return piece;
+  }
+
+  function rebuildCache({ id, partIds }: ImportedPiece): Promise<Score> {
+    return enqueueFileTask(async () => {
+      // An earlier task in the queue may have rebuilt it.
+      const cachedScore = await readCachedScore(fileStore, id);
+      if (cachedScore) return cachedScore;
+      const parsedPiece = await parseScoreFile(fileStore, id, partIds);
+      if (!parsedPiece) {
+        context.reportCorruption(getScorePath(id));
+        throw new StorageError('unreadable', `${getScorePath(id)} is missing or is not a score`);
+      }
+      await tolerateStorageError(writeCache(fileStore, id, parsedPiece.score));
+      return parsedPiece.score;
+    });
+  }
+
+  function addPiece(pieceId: string, newPiece: NewPiece): Promise<ImportedPiece> {
+    return pendingOperations.runOperation(
+      { kind: 'import', pieceId },
+      async () => {
+        await fileStore.writeFile(getScorePath(pieceId), newPiece.bytes);
+        await writeCache(fileStore, pieceId, newPiece.score);
+      },
+      async (transaction) => {
+        const piece = describePiece(pieceId, newPiece, getDate());
+        await addPieceRecords(transaction, piece);
+        addEmptySummary(transaction, pieceId);
+        return piece;
+      },
+    );
+  }
+
+  return {
+    getImportedPiece,
+    findPieceByContent: (bytes) => getImportedPiece(computePieceId(bytes)),
+
+    async listImportedPieces() {
+      const fileIds = await fileStore.listFiles(SCORE_DIRECTORY);
+      const pieceIds = [...new Set([...(await recordStore.runRead(readPieceIds)), ...fileIds])].reverse();
+      const storedPieces = await recordStore.runRead((transaction) =>
+        transaction.getRecords(pieceIds.map((id) => ({ name: 'piece' as const, id }))),
+      );
+      const pieces = await Promise.all(
+        storedPieces.map((piece, index) => piece ?? getImportedPiece(pieceIds[index])),
+      );
+      return pieces
+        .filter((piece) => piece !== undefined)
+        .sort((first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt));
+    },
+
+    importPiece: (newPiece) =>
+      enqueueFileTask(async () => {
+        const pieceId = computePieceId(newPiece.bytes);
+        return (await readOrRestorePiece(pieceId)) ?? addPiece(pieceId, newPiece);
+      }),
+
+    updatePiece: (pieceId, changes) =>
+      recordStore.runWrite(async (transaction) => {
+        const piece = await requirePiece(transaction, pieceId);
+        transaction.setRecord({ name: 'piece', id: pieceId }, { ...piece, ...changes });
+      }),
+
+    deletePiece: (pieceId) =>
+      enqueueFileTask(async () => {
+        await pendingOperations.cleanUpOperations(pieceId);
+        await recordStore.runWrite(async (transaction) => {
+          await requirePiece(transaction, pieceId);
+          await markPending(transaction, { kind: 'delete', pieceId });
+          await removePieceRecords(transaction, pieceId);
+        });
+        await tolerateStorageError(pendingOperations.cleanUpOperations(pieceId));
+      }),
+
+    async getScore(pieceId) {
+      const piece = await requireImportedPiece(pieceId);
+      const score = (await readCachedScore(fileStore, pieceId)) ?? (await rebuildCache(piece));
+      return scaleTempo({ ...score, title: piece.title }, piece.tempoRatio);
+    },
+
+    async getExcerpt(pieceId, range) {
+      const piece = await requireImportedPiece(pieceId);
+      const excerpt =
+        (await readCachedExcerpt(fileStore, pieceId, range)) ??
+        sliceExcerpt(await rebuildCache(piece), range);
+      return scaleTempo(excerpt, piece.tempoRatio);
+    },
+  };
+}

@@ -1,0 +1,11 @@
+/** Runs `task` once every earlier task has settled. */
+export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+export function createSerialQueue(): SerialQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = Promise.allSettled([result]);
+    return result;
+  };
+}
