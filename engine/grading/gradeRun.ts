@@ -65,7 +65,8 @@ function countOutOfRangeNotes({ timeline, hands, capabilities }: GradingInput): 
   ).length;
 }
 
-function getKeyMatches(input: GradingInput): KeyMatch[] {
+/** The final match of each key of the run, in order. */
+export function getKeyMatches(input: GradingInput): KeyMatch[] {
   const { timeline, hands, capabilities, startMs, events, waitMatches } = input;
   return (
     waitMatches ?? matchEvents({ timeline, hands, pitchRange: capabilities.pitchRange, startMs }, events)

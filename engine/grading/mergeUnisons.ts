@@ -3,7 +3,7 @@ import type { ExpectedNote } from '@/types/timeline';
 /** Onsets that differ by less than this are one onset with a rounding error. */
 const ONSET_EPSILON_MS = 0.01;
 
-function mergePair(first: ExpectedNote, second: ExpectedNote): ExpectedNote {
+function mergePair<Note extends ExpectedNote>(first: Note, second: Note): Note {
   if (first.role !== second.role) return first.role === 'required' ? first : second;
   const [longer, shorter] = second.durationMs > first.durationMs ? [second, first] : [first, second];
   const merged = { ...shorter, ...longer };
@@ -22,9 +22,9 @@ function cutDuration(note: ExpectedNote, maximumMs: number): void {
  * Sorts `notes` by onset and pitch, makes each unison one note, and cuts each length at the next onset of
  * its pitch. Ties must be merged already. The array and its notes are modified.
  */
-export function mergeUnisons(notes: ExpectedNote[]): ExpectedNote[] {
+export function mergeUnisons<Note extends ExpectedNote>(notes: Note[]): Note[] {
   notes.sort((first, second) => first.onsetMs - second.onsetMs || first.pitch - second.pitch);
-  const mergedNotes: ExpectedNote[] = [];
+  const mergedNotes: Note[] = [];
   const lastIndexByPitch = new Map<number, number>();
   for (const note of notes) {
     if (note.role === 'grace') {

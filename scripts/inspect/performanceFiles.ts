@@ -1,0 +1,139 @@
+import { readFileSync } from 'node:fs';
+
+import { getKeyMatches } from '@/engine/grading/gradeRun';
+import { mergeUnisons } from '@/engine/grading/mergeUnisons';
+import { findLowerBound } from '@/engine/math/search';
+import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import { PIANO_RANGE, spellPitch } from '@/engine/theory/pitch';
+import type { GradingInput } from '@/types/grading';
+import type { InputEvent } from '@/types/input';
+import type { DynamicLevel } from '@/types/score';
+import type { ExpectedNote, PlayedBar, Timeline } from '@/types/timeline';
+
+const ORNAMENT_INTERVALS = [-2, -1, 0, 1, 2];
+
+interface PerformanceNote {
+  id: string;
+  pitch: number;
+  onsetBeat: number;
+  durationBeats: number;
+  staff: number;
+  /** One-based, in playing order. */
+  bar: number;
+  isGrace?: boolean;
+  dynamic?: DynamicLevel;
+  inHairpin?: boolean;
+  isStaccato?: boolean;
+  hasOrnament?: boolean;
+  isArpeggiated?: boolean;
+  hasFermata?: boolean;
+}
+
+/** A recorded performance with its score, in which a beat is a quarter note. */
+export interface Performance {
+  tempoBpm: number;
+  barStartBeats: number[];
+  pedalMarks?: { startBeat: number; endBeat: number }[];
+  scoreNotes: PerformanceNote[];
+  events: (InputEvent & { metronomicTimeMs: number; scoreNoteId?: string })[];
+}
+
+export interface PerformanceTimeline extends Timeline {
+  notes: (ExpectedNote & { id: string })[];
+}
+
+/** Throws when the file is not JSON or lacks a field of `Performance`. */
+export function readPerformanceFile(path: string): Performance {
+  const performance = JSON.parse(readFileSync(path, 'utf8'));
+  for (const field of ['barStartBeats', 'scoreNotes', 'events']) {
+    if (!Array.isArray(performance?.[field])) throw new Error(`${field} is not an array`);
+  }
+  if (!(performance.tempoBpm > 0))
+    throw new Error(`tempoBpm ${performance.tempoBpm} is not a positive number`);
+  return performance;
+}
+
+function buildBars({ barStartBeats, scoreNotes }: Performance, beatMs: number): PlayedBar[] {
+  const endBeat = scoreNotes.reduce(
+    (latest, note) => Math.max(latest, note.onsetBeat + note.durationBeats),
+    0,
+  );
+  return barStartBeats.map((startBeat, barIndex) => {
+    const beatCount = Math.max(0, (barStartBeats[barIndex + 1] ?? endBeat) - startBeat);
+    const [startMs, durationMs] = [startBeat * beatMs, beatCount * beatMs];
+    const endPoint = { tick: Math.round(beatCount * TICKS_PER_QUARTER), timeMs: startMs + durationMs };
+    return { barIndex, startMs, durationMs, timePoints: [{ tick: 0, timeMs: startMs }, endPoint] };
+  });
+}
+
+function buildNotes(
+  { scoreNotes, barStartBeats }: Performance,
+  beatMs: number,
+): PerformanceTimeline['notes'] {
+  const getGroupKey = (note: PerformanceNote): string => `${note.staff} ${note.onsetBeat}`;
+  const graceCounts = new Map<string, number>();
+  for (const note of scoreNotes.filter(({ isGrace }) => isGrace)) {
+    graceCounts.set(getGroupKey(note), (graceCounts.get(getGroupKey(note)) ?? 0) + 1);
+  }
+  return scoreNotes.map((note) => ({
+    id: note.id,
+    barIndex: note.bar - 1,
+    playedBarIndex: note.bar - 1,
+    tick: Math.round((note.onsetBeat - barStartBeats[note.bar - 1]) * TICKS_PER_QUARTER),
+    pitch: note.pitch,
+    spelling: spellPitch(note.pitch),
+    hand: note.staff === 1 ? 'R' : 'L',
+    onsetMs: note.onsetBeat * beatMs,
+    durationMs: note.durationBeats * beatMs,
+    role: note.isGrace ? 'grace' : 'required',
+    graceCount: graceCounts.get(getGroupKey(note)),
+    ornamentPitches: note.hasOrnament
+      ? ORNAMENT_INTERVALS.map((interval) => note.pitch + interval)
+      : undefined,
+    dynamic: note.dynamic,
+    isInHairpin: note.inHairpin,
+    isStaccato: note.isStaccato,
+    isArpeggiated: note.isArpeggiated,
+    hasFermata: note.hasFermata,
+  }));
+}
+
+/** The score of a performance at its constant tempo. Each played bar counts as its own written bar. */
+export function buildPerformanceTimeline(performance: Performance): PerformanceTimeline {
+  const beatMs = 60_000 / performance.tempoBpm;
+  const bars = buildBars(performance, beatMs);
+  const findBarBefore = (beat: number): number =>
+    Math.max(0, findLowerBound(performance.barStartBeats, beat, (startBeat) => startBeat) - 1);
+  const lastBar = bars[bars.length - 1];
+  return {
+    bars,
+    notes: mergeUnisons(buildNotes(performance, beatMs)),
+    pedals: (performance.pedalMarks ?? []).map(({ startBeat, endBeat }) => ({
+      pressMs: startBeat * beatMs,
+      releaseMs: endBeat * beatMs,
+      pressPlayedBarIndex: findBarBefore(startBeat + 1 / TICKS_PER_QUARTER),
+      releasePlayedBarIndex: findBarBefore(endBeat),
+    })),
+    durationMs: lastBar.startMs + lastBar.durationMs,
+  };
+}
+
+/** The performance on `metronomicTimeMs`, from a keyboard whose capabilities are inferred from its events. */
+export function createGradingInput(performance: Performance, timeline: Timeline): GradingInput {
+  return {
+    timeline,
+    events: performance.events.map((event) => ({ ...event, timeMs: event.metronomicTimeMs })),
+    hands: ['L', 'R'],
+    inputKind: 'midi',
+    capabilities: { pitchRange: PIANO_RANGE },
+    baseQuarterBpm: performance.tempoBpm,
+  };
+}
+
+/** The score note of each `noteOn` event. The other keys of an ornament have none. */
+export function getMatchedNoteIds(input: GradingInput, timeline: PerformanceTimeline): (string | null)[] {
+  return getKeyMatches(input).map(({ kind, noteIndex }) => {
+    const note = timeline.notes[noteIndex];
+    return kind === 'matched' || (kind === 'optional' && note.role === 'grace') ? note.id : null;
+  });
+}
