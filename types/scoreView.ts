@@ -29,7 +29,7 @@ export type CursorMotion =
 
 export interface ScoreCursor {
   /** `Timeline.bars`: the playing order, and the time of each bar. */
-  playedBars: readonly PlayedBar[];
+  playedBars: PlayedBar[];
   motion: CursorMotion;
   getClockTimeMs: () => number;
   /** The first played bar follows the last one. */
@@ -67,3 +67,9 @@ export interface KeyState {
   highlight?: KeyHighlight;
   fingering?: { finger: Finger; hand: Hand };
 }
+
+/** `octaves` names only the Cs, and `all` names every white key. */
+export type KeyLabels = 'octaves' | 'all';
+
+/** `systemTimeMs` is the time of the touch on the `performance.now()` clock. */
+export type KeyListener = (pitch: number, systemTimeMs: number) => void;

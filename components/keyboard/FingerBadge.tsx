@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { Colors } from '@/constants/colors';
+import { Radius } from '@/constants/layout';
+import { Fonts } from '@/constants/typography';
+import { clampValue } from '@/engine/math/statistics';
+import type { Finger, Hand } from '@/types/score';
+
+interface FingerBadgeProps {
+  finger: Finger;
+  hand: Hand;
+  keyWidth: number;
+}
+
+const MIN_DIAMETER = 16;
+const MAX_DIAMETER = 22;
+
+/** A finger number: a filled circle for the right hand and an outlined one for the left. */
+export function FingerBadge({ finger, hand, keyWidth }: FingerBadgeProps): ReactElement {
+  const diameter = clampValue(keyWidth - 2, MIN_DIAMETER, MAX_DIAMETER);
+  const isFilled = hand === 'R';
+  return (
+    <View style={[styles.badge, isFilled && styles.filledBadge, { width: diameter, height: diameter }]}>
+      <Text allowFontScaling={false} style={[styles.number, isFilled && styles.filledNumber]}>
+        {finger}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Radius.round,
+    borderWidth: 1.5,
+    borderColor: Colors.primary,
+    backgroundColor: Colors.whiteKey,
+  },
+  filledBadge: { backgroundColor: Colors.primary },
+  number: { fontFamily: Fonts.bold, fontSize: 12, lineHeight: 15, color: Colors.primary, userSelect: 'none' },
+  filledNumber: { color: Colors.inverseText },
+});

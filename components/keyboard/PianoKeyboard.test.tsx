@@ -1,0 +1,120 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { Colors } from '@/constants/colors';
+import { createKeyedStore } from '@/engine/store/createKeyedStore';
+import { createKeyTouch, fireTouches, pressKeys, releaseKeys } from '@/test/harness/screenKeys';
+
+import { PianoKeyboard } from './PianoKeyboard';
+
+function renderKeyboard(props = {}) {
+  const keyStates = createKeyedStore();
+  const onKeyDown = jest.fn();
+  const onKeyUp = jest.fn();
+  render(
+    <SafeAreaInsetsContext.Provider value={{ top: 0, left: 47, right: 47, bottom: 21 }}>
+      <PianoKeyboard
+        range={{ lowestPitch: 60, highestPitch: 72 }}
+        height={112}
+        {...{ keyStates, onKeyDown, onKeyUp, ...props }}
+      />
+    </SafeAreaInsetsContext.Provider>,
+  );
+  return { keyStates, onKeyDown, onKeyUp };
+}
+
+const listPitches = (listener) => listener.mock.calls.map(([pitch]) => pitch);
+
+beforeEach(() => jest.useFakeTimers());
+
+it('plays every key of a chord', () => {
+  const { onKeyDown } = renderKeyboard();
+  pressKeys(60, 63, 67);
+  expect(listPitches(onKeyDown)).toEqual([60, 63, 67]);
+});
+
+it('releases only the key whose finger lifted', () => {
+  const { onKeyUp } = renderKeyboard();
+  pressKeys(60, 64);
+  releaseKeys(64);
+  expect(listPitches(onKeyUp)).toEqual([64]);
+});
+
+it('passes the timestamp of the touch', () => {
+  const { onKeyDown } = renderKeyboard();
+  fireTouches('responderStart', [{ ...createKeyTouch(60), timestamp: 1234.5 }]);
+  expect(onKeyDown).toHaveBeenCalledWith(60, 1234.5);
+});
+
+it('plays the next key when a finger slides', () => {
+  const { onKeyDown } = renderKeyboard();
+  fireTouches('responderStart', [createKeyTouch(60, 1)]);
+  fireTouches('responderMove', [createKeyTouch(62, 1)]);
+  expect(listPitches(onKeyDown)).toEqual([60, 62]);
+});
+
+it('locates touches relative to the position of the keyboard on the page', () => {
+  const { onKeyDown } = renderKeyboard();
+  const touch = createKeyTouch(64);
+  const pageTouch = { ...touch, pageX: touch.pageX + 47, pageY: touch.pageY + 280 };
+  fireTouches('responderGrant', [pageTouch]);
+  fireTouches('responderStart', [pageTouch]);
+  expect(listPitches(onKeyDown)).toEqual([64]);
+});
+
+it('releases held keys when the system cancels the touches', () => {
+  const { onKeyUp } = renderKeyboard();
+  pressKeys(60, 64);
+  fireTouches('responderTerminate', []);
+  expect(listPitches(onKeyUp)).toEqual([60, 64]);
+});
+
+it('releases held keys when it unmounts', () => {
+  const { onKeyUp } = renderKeyboard();
+  pressKeys(60);
+  screen.unmount();
+  expect(listPitches(onKeyUp)).toEqual([60]);
+});
+
+it('presses and releases a key that a screen reader activates', () => {
+  const { onKeyUp } = renderKeyboard();
+  fireEvent(screen.getByRole('button', { name: 'F♯4' }), 'accessibilityAction');
+  act(() => jest.advanceTimersByTime(300));
+  expect(listPitches(onKeyUp)).toEqual([66]);
+});
+
+it('shows a touched key as pressed', () => {
+  renderKeyboard();
+  pressKeys(60);
+  expect(screen.getByLabelText('C4')).toHaveStyle({ backgroundColor: Colors.primary });
+});
+
+it('shows the result of a touched key instead of the pressed colour', () => {
+  const { keyStates } = renderKeyboard();
+  pressKeys(60);
+  act(() => keyStates.set(60, { highlight: 'late' }));
+  expect(screen.getByLabelText('C4')).toHaveStyle({ backgroundColor: Colors.late });
+});
+
+it('describes the next key and its finger to a screen reader', () => {
+  const { keyStates } = renderKeyboard();
+  act(() => keyStates.set(62, { highlight: 'next', fingering: { finger: 4, hand: 'L' } }));
+  expect(screen.getByHintText('Play next. Left finger 4')).toHaveAccessibleName('D4');
+});
+
+it('re-renders only the key whose state changed', () => {
+  const { keyStates } = renderKeyboard();
+  const getState = jest.spyOn(keyStates, 'get');
+  act(() => keyStates.set(64, { highlight: 'right' }));
+  expect(new Set(listPitches(getState))).toEqual(new Set([64]));
+});
+
+it('labels only the Cs by default', () => {
+  renderKeyboard();
+  expect(screen.getAllByText(/^[A-G]/).map((label) => label.props.children)).toEqual(['C4', 'C5']);
+});
+
+it('labels every white key on request', () => {
+  renderKeyboard({ labels: 'all' });
+  expect(screen.getByLabelText('E4')).toHaveTextContent('E');
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Colors } from '@/constants/colors';
+import { fitRange } from '@/engine/keyboard/keyboardRange';
+import { layoutKeys } from '@/engine/keyboard/keyLayout';
+import type { PitchRange } from '@/types/input';
+import type { KeyLabels, KeyListener, KeyState } from '@/types/scoreView';
+import type { ReadonlyKeyedStore } from '@/types/store';
+
+import { PianoKey } from './PianoKey';
+import { useKeyTouches } from './useKeyTouches';
+
+interface PianoKeyboardProps {
+  /** The pitches that must be shown. More keys are added to fill the width. */
+  range: PitchRange;
+  /** In points, including the bottom safe-area inset. */
+  height: number;
+  /** Keyed by pitch. */
+  keyStates?: ReadonlyKeyedStore<KeyState>;
+  labels?: KeyLabels;
+  /** Without it the keys cannot be played. */
+  onKeyDown?: KeyListener;
+  onKeyUp?: KeyListener;
+}
+
+const TOP_EDGE_HEIGHT = 4;
+
+/** The piano along the bottom of a screen. It spans the window and applies the safe-area insets itself. */
+export function PianoKeyboard({
+  range: { lowestPitch, highestPitch },
+  height,
+  keyStates,
+  labels = 'octaves',
+  onKeyDown,
+  onKeyUp,
+}: PianoKeyboardProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
+  const keys = useMemo(
+    () => layoutKeys(fitRange({ lowestPitch, highestPitch }, width), width, height - TOP_EDGE_HEIGHT),
+    [lowestPitch, highestPitch, width, height],
+  );
+  const { touchedKeys, responderHandlers, activateKey } = useKeyTouches(keys, onKeyDown, onKeyUp);
+
+  return (
+    <View style={[styles.surround, { height, paddingLeft: insets.left }]}>
+      <View role="group" aria-label="Piano keys" style={[styles.surface, { width }]} {...responderHandlers}>
+        {keys.map((frame) => (
+          <PianoKey
+            key={frame.pitch}
+            frame={frame}
+            labels={labels}
+            bottomInset={insets.bottom}
+            keyStates={keyStates}
+            touchedKeys={touchedKeys}
+            onActivate={onKeyDown && activateKey}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surround: { paddingTop: TOP_EDGE_HEIGHT, backgroundColor: Colors.hero },
+  surface: { flex: 1, pointerEvents: 'box-only' },
+});
