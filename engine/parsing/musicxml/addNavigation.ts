@@ -1,0 +1,64 @@
+import type { Bar } from '@/types/score';
+
+import type { NavigationSign } from './events';
+import type { TimedPart } from './partBar';
+
+interface PlacedSign {
+  sign: NavigationSign;
+  bar: Bar;
+  tick: number;
+}
+
+function listSigns(bars: Bar[], parts: TimedPart[]): PlacedSign[] {
+  const placedSigns: PlacedSign[] = [];
+  for (const bar of bars) {
+    for (const part of parts) {
+      const { directions, barlines } = part.bars[bar.index];
+      for (const { event, tick } of directions) {
+        for (const sign of event.signs) placedSigns.push({ sign, bar, tick });
+      }
+      for (const { signs, isLeft } of barlines) {
+        for (const sign of signs) placedSigns.push({ sign, bar, tick: isLeft ? 0 : bar.durationTicks });
+      }
+    }
+  }
+  return placedSigns;
+}
+
+function endsSection(bar: Bar | undefined): boolean {
+  return bar?.repeatCount !== undefined || bar?.endBarline === 'double' || bar?.endBarline === 'final';
+}
+
+/** A sign that marks the start of a bar may be written at the end of the bar before. */
+function getStartedBar(bars: Bar[], { bar, tick }: PlacedSign): Bar {
+  return (tick >= bar.durationTicks && bars[bar.index + 1]) || bar;
+}
+
+/** An instruction belongs to the section's closing bar line, also when it is anchored just beside it. */
+function getEndedBar(bars: Bar[], { bar, tick }: PlacedSign): Bar {
+  if (endsSection(bar)) return bar;
+  if (tick === 0 && bar.index < bars.length - 1 && endsSection(bars[bar.index - 1]))
+    return bars[bar.index - 1];
+  return endsSection(bars[bar.index + 1]) ? bars[bar.index + 1] : bar;
+}
+
+/** Adds segno, coda, Fine, D.C. and D.S. Call it after the bar lines are set. */
+export function addNavigation(bars: Bar[], parts: TimedPart[]): void {
+  const placedSigns = listSigns(bars, parts);
+  for (const placedSign of placedSigns) {
+    if (placedSign.sign.kind === 'jump') getEndedBar(bars, placedSign).jump ??= placedSign.sign.jump;
+  }
+  const firstJumpIndex = bars.findIndex(({ jump }) => jump);
+  for (const placedSign of placedSigns) {
+    const { sign, bar, tick } = placedSign;
+    const startedBar = getStartedBar(bars, placedSign);
+    if (sign.kind === 'fine') getEndedBar(bars, placedSign).hasFine = true;
+    // A segno beside the words "D.S." is a part of that instruction.
+    else if (sign.kind === 'segno' && !(bar.jump && tick > 0)) startedBar.hasSegno = true;
+    else if (sign.kind === 'to_coda') bar.hasToCoda = true;
+    else if ((sign.kind === 'coda' || sign.kind === 'coda_symbol') && firstJumpIndex >= 0) {
+      if (startedBar.index > firstJumpIndex) startedBar.hasCoda = true;
+      else if (!bar.jump) ((tick === 0 && bars[bar.index - 1]) || bar).hasToCoda = true;
+    }
+  }
+}

@@ -1,0 +1,133 @@
+import { addSpan } from '@/engine/score/spans';
+import type { Bar, BarPosition, ChordPosition, Span, StaffIndex } from '@/types/score';
+
+import type { PartVoices } from './addVoices';
+import type { SpanEnd } from './events';
+import { getStaffTarget, type PlacedPart } from './staffLayout';
+
+interface PlacedEnd<Position extends BarPosition> {
+  spanEnd: SpanEnd;
+  position: Position;
+  /** The voice or staff, which tells apart open spans that share a number. */
+  ownerId: number;
+}
+
+type DirectionEnd = PlacedEnd<BarPosition> & { staff: StaffIndex };
+
+/** A longer slur or hairpin comes from a stop that the exporter lost. */
+const MAX_SPAN_BAR_COUNT = 32;
+
+function comparePositions(first: BarPosition, second: BarPosition): number {
+  return first.barIndex - second.barIndex || first.tick - second.tick;
+}
+
+/** `ends` is in time order. A start without a stop is dropped, and so is a stop without a start. */
+function pairEnds<End extends PlacedEnd<BarPosition>>(ends: End[]): [start: End, stop: End][] {
+  const pairs: [End, End][] = [];
+  const openStarts = new Map<string, Map<number, End>>();
+  for (const end of ends) {
+    const key = end.spanEnd.group + end.spanEnd.number;
+    const startsByOwner = openStarts.get(key) ?? new Map<number, End>();
+    openStarts.set(key, startsByOwner);
+    if (end.spanEnd.isStart) {
+      startsByOwner.set(end.ownerId, end);
+      continue;
+    }
+    const start = startsByOwner.get(end.ownerId) ?? [...startsByOwner.values()].pop();
+    if (!start) continue;
+    startsByOwner.delete(start.ownerId);
+    const barCount = end.position.barIndex - start.position.barIndex;
+    if (barCount <= MAX_SPAN_BAR_COUNT || end.spanEnd.group === 'ottava') pairs.push([start, end]);
+  }
+  return pairs;
+}
+
+function listChordSpans(ends: PartVoices['chordSpanEnds']): Span[] {
+  const sortedEnds = [...ends].sort(
+    (first, second) =>
+      comparePositions(first.position, second.position) ||
+      Number(second.isGrace) - Number(first.isGrace) ||
+      (first.isGrace ? first.position.chordIndex - second.position.chordIndex : 0) ||
+      Number(first.spanEnd.isStart) - Number(second.spanEnd.isStart),
+  );
+  const placedEnds = sortedEnds.map<PlacedEnd<ChordPosition>>(({ spanEnd, position }) => ({
+    spanEnd,
+    position,
+    ownerId: position.voiceId,
+  }));
+  return pairEnds(placedEnds).map(([{ spanEnd, position }, stop]) => ({
+    kind: spanEnd.group === 'slur' ? 'slur' : 'glissando',
+    start: position,
+    end: stop.position,
+    ...(spanEnd.placement && { placement: spanEnd.placement }),
+  }));
+}
+
+function listDirectionEnds(bars: Bar[], part: PlacedPart): DirectionEnd[] {
+  const ends: DirectionEnd[] = [];
+  for (const { index: barIndex, durationTicks } of bars) {
+    for (const { event, tick, printedTick } of part.bars[barIndex].directions) {
+      const { staff, isPrimary } = getStaffTarget(part, event.staff);
+      for (const spanEnd of event.spanEnds) {
+        if (spanEnd.group === 'ottava' && !isPrimary) continue;
+        // An ottava's offset only moves its sign: the notes that it covers follow from document order.
+        const position = {
+          barIndex,
+          tick: Math.min(spanEnd.group === 'ottava' ? tick : printedTick, durationTicks),
+        };
+        const isAtNextBar = spanEnd.isStart && position.tick === durationTicks && barIndex + 1 < bars.length;
+        ends.push({
+          spanEnd,
+          position: isAtNextBar ? { barIndex: barIndex + 1, tick: 0 } : position,
+          staff,
+          ownerId: staff,
+        });
+      }
+    }
+  }
+  return ends.sort(
+    (first, second) =>
+      comparePositions(first.position, second.position) ||
+      Number(first.spanEnd.isStart) - Number(second.spanEnd.isStart),
+  );
+}
+
+function listStaffSpans(ends: DirectionEnd[]): Span[] {
+  return pairEnds(ends).map(([{ spanEnd, position: start, staff }, { position: end }]) => {
+    const { octaveShift, isDiminuendo, placement } = spanEnd;
+    if (octaveShift) return { kind: 'ottava', start, end, staff, octaveShift };
+    return {
+      kind: isDiminuendo ? 'diminuendo' : 'crescendo',
+      start,
+      end,
+      staff,
+      ...(placement && { placement }),
+    };
+  });
+}
+
+/** A press lasts until the next pedal mark of any kind, or without one near, to the end of its bar. */
+function listPedalSpans(bars: Bar[], ends: DirectionEnd[]): Span[] {
+  return ends.flatMap<Span>(({ spanEnd, position: start }, index) => {
+    if (!spanEnd.isStart) return [];
+    const next = ends.at(index + 1)?.position;
+    const isNextNear = next && next.barIndex - start.barIndex <= MAX_SPAN_BAR_COUNT;
+    const end = isNextNear ? next : { barIndex: start.barIndex, tick: bars[start.barIndex].durationTicks };
+    if (comparePositions(start, end) === 0) return [];
+    return [{ kind: 'pedal', start, end, style: spanEnd.isLine ? 'line' : 'sign' }];
+  });
+}
+
+/** Adds one part's slurs, glissandi, hairpins, ottavas and pedal marks to `bars`. */
+export function addSpans(bars: Bar[], part: PlacedPart, { chordSpanEnds }: PartVoices): void {
+  const directionEnds = listDirectionEnds(bars, part);
+  const spans = [
+    ...listChordSpans(chordSpanEnds),
+    ...listStaffSpans(directionEnds.filter(({ spanEnd }) => spanEnd.group !== 'pedal')),
+    ...listPedalSpans(
+      bars,
+      directionEnds.filter(({ spanEnd }) => spanEnd.group === 'pedal'),
+    ),
+  ];
+  for (const span of spans) addSpan(bars, span);
+}

@@ -1,0 +1,83 @@
+import { validateScore } from '@/assets/generated/validators';
+import type { ImportResult, ImportTask, ScoreFormat, ScoreSource } from '@/types/importing';
+import type { Score } from '@/types/score';
+
+import { ImportError } from './importError';
+import { drainTask, scaleProgress } from './importTask';
+import { checkLimit } from './limits';
+import { readMusicXmlSource } from './musicxml/readMusicXmlSource';
+import { unzipScore } from './musicxml/unzipScore';
+import { recognizeContent } from './recognizeContent';
+
+const UNZIP_PROGRESS_SHARE = 0.6;
+const CONVERSION_PROGRESS_SHARE = 0.9;
+const VALIDATION_SLICE_BAR_COUNT = 32;
+const MAX_TITLE_LENGTH = 200;
+
+/** The parser libraries throw their own errors, and strings, on malformed input. */
+function* convertFailures<Result>(task: ImportTask<Result>): ImportTask<Result> {
+  try {
+    return yield* task;
+  } catch (error) {
+    throw error instanceof ImportError
+      ? error
+      : new ImportError('damaged', `reader failed: ${String(error)}`);
+  }
+}
+
+function* openSource(bytes: Uint8Array): ImportTask<ScoreSource> {
+  checkLimit('byteLength', bytes.length);
+  const content = recognizeContent(bytes);
+  if (content === 'text') return yield* readMusicXmlSource(bytes);
+  const document = yield* scaleProgress(unzipScore(bytes), 0, UNZIP_PROGRESS_SHARE);
+  return yield* scaleProgress(readMusicXmlSource(document), UNZIP_PROGRESS_SHARE, 1);
+}
+
+function* checkScore(score: Score): ImportTask<void> {
+  checkLimit('playedBarCount', score.playOrder.length);
+  for (let barIndex = 0; barIndex < score.bars.length; barIndex += VALIDATION_SLICE_BAR_COUNT) {
+    const bars = score.bars.slice(barIndex, barIndex + VALIDATION_SLICE_BAR_COUNT);
+    if (!validateScore({ ...score, bars, playOrder: barIndex === 0 ? score.playOrder : [] })) {
+      const [error] = validateScore.errors ?? [];
+      throw new ImportError('damaged', `from barIndex ${barIndex}, ${error?.instancePath} ${error?.message}`);
+    }
+    yield barIndex / score.bars.length;
+  }
+}
+
+function getFileTitle(fileName: string): string {
+  const stem = fileName.replace(/(\.(musicxml|mxl|xml|midi?|rmi|kar|zip|txt))+$/i, '');
+  return stem.replace(/[_\s]+/g, ' ').trim() || 'Untitled';
+}
+
+function hasNotes({ bars }: Score): boolean {
+  return bars.some(({ voices }) => voices.some(({ chords }) => chords.some(({ notes }) => notes.length > 0)));
+}
+
+function* convertSource(source: ScoreSource, partIds: string[], fileName: string): ImportTask<ImportResult> {
+  const { score, notices } = yield* scaleProgress(source.convert(partIds), 0, CONVERSION_PROGRESS_SHARE);
+  yield* scaleProgress(checkScore(score), CONVERSION_PROGRESS_SHARE, 1);
+  return {
+    score: { ...score, title: (score.title || getFileTitle(fileName)).slice(0, MAX_TITLE_LENGTH) },
+    notices: hasNotes(score) ? notices : [{ kind: 'no_notes' }, ...notices],
+  };
+}
+
+/**
+ * Recognises `bytes` by content and lists its parts. `fileName` is only the fallback title.
+ * This task and the source's `convert` throw nothing but `ImportError`.
+ */
+export function* readScoreSource(bytes: Uint8Array, fileName: string): ImportTask<ScoreSource> {
+  const source = yield* convertFailures(openSource(bytes));
+  return { ...source, convert: (partIds) => convertFailures(convertSource(source, partIds, fileName)) };
+}
+
+/** Reads a score without pausing, from `partIds` or else the preselected parts. */
+export function readScore(
+  bytes: Uint8Array,
+  fileName: string,
+  partIds?: string[],
+): ImportResult & { format: ScoreFormat } {
+  const source = drainTask(readScoreSource(bytes, fileName));
+  return { ...drainTask(source.convert(partIds ?? source.preselectedPartIds)), format: source.format };
+}
