@@ -10,6 +10,8 @@ export type SoundEvent =
 export interface SoundProgram {
   /** `Infinity` for a program that runs until it is stopped. */
   durationMs: number;
+  /** Its events can still change while it plays, so it is read as late as possible. */
+  isLive?: boolean;
   /** The events that start in `[fromMs, toMs)`, in ascending time. */
   getEvents(fromMs: number, toMs: number): SoundEvent[];
 }

@@ -1,7 +1,7 @@
 import { findLowerBound } from '@/engine/math/search';
 import type { SoundEvent, SoundProgram } from '@/types/audio';
 
-export const CLICK_DURATION_MS = 50;
+import { CLICK_DURATION_MS } from './clicks';
 
 function getEndTimeMs(event: SoundEvent): number {
   return event.timeMs + (event.kind === 'note' ? event.durationMs : CLICK_DURATION_MS);

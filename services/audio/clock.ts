@@ -2,8 +2,8 @@ import type { Clock } from '@/types/clock';
 
 export interface AdjustableClock extends Clock {
   /**
-   * Moves the clock by `deltaMs` without a jump, by running faster or slower by `slewRate` (above 0, at
-   * most 1) until it is there. It replaces any adjustment that is still under way.
+   * Moves the clock by `deltaMs` without a jump, at `slewRate` milliseconds per millisecond. It may pause
+   * but never runs backwards. An adjustment replaces any that is still under way.
    */
   adjustTime(deltaMs: number, slewRate: number): void;
 }
@@ -35,13 +35,24 @@ export function createClock(): AdjustableClock {
     return systemTimeMs + getOffsetMs(systemTimeMs);
   }
 
+  // While the clock is paused, rounding could otherwise step it backwards.
+  let latestTimeMs = 0;
+
   return {
-    getTimeMs: () => convertSystemTime(performance.now()),
+    getTimeMs() {
+      latestTimeMs = Math.max(latestTimeMs, convertSystemTime(performance.now()));
+      return latestTimeMs;
+    },
     convertSystemTime,
     getDate: () => new Date(),
     adjustTime(deltaMs, slewRate) {
       const systemTimeMs = performance.now();
-      adjustments.push({ systemTimeMs, initialOffsetMs: getOffsetMs(systemTimeMs), deltaMs, slewRate });
+      adjustments.push({
+        systemTimeMs,
+        initialOffsetMs: getOffsetMs(systemTimeMs),
+        deltaMs,
+        slewRate: deltaMs < 0 ? Math.min(1, slewRate) : slewRate,
+      });
       if (adjustments.length > MAX_ADJUSTMENT_COUNT) adjustments.shift();
     },
   };
