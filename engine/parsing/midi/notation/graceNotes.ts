@@ -1,0 +1,73 @@
+import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
+
+import type { Onset } from '../types';
+
+const MAX_GRACE_INTERVAL_MS = 75;
+const MAX_GRACE_COUNT = 3;
+/** A grace note is released within this time of the next note. */
+const MAX_GRACE_OVERLAP_MS = 60;
+const MIN_PRINCIPAL_INTERVAL_MS = 110;
+const EIGHTH_TICKS = TICKS_PER_QUARTER / 2;
+
+/** An onset with the grace notes that lead into it. `tick` is not yet quantised. */
+export interface OrnamentedOnset extends Onset {
+  tick: number;
+  gracePitches: number[][];
+}
+
+function getOnsetTick({ notes }: Onset): number {
+  return notes.reduce((sum, note) => sum + note.startTick, 0) / notes.length;
+}
+
+function getPitches({ notes }: Onset): number[] {
+  return [...new Set(notes.map((note) => note.pitch))];
+}
+
+function isReleasedBy({ notes }: Onset, timeMs: number): boolean {
+  return notes.every((note) => note.endMs <= timeMs + MAX_GRACE_OVERLAP_MS);
+}
+
+function getDistanceToEighth(tick: number): number {
+  return Math.abs(tick - EIGHTH_TICKS * Math.round(tick / EIGHTH_TICKS));
+}
+
+/** `run` is a series of onsets in quick succession, of which the last may be a principal note. */
+function readRun(run: Onset[], nextTimeMs: number): OrnamentedOnset[] {
+  const graces = run.slice(0, -1);
+  const principal = run[run.length - 1];
+  const isOrnament =
+    graces.length <= MAX_GRACE_COUNT &&
+    nextTimeMs - principal.timeMs >= MIN_PRINCIPAL_INTERVAL_MS &&
+    graces.every((grace) => isReleasedBy(grace, principal.timeMs));
+  if (!isOrnament) return run.map((onset) => ({ ...onset, tick: getOnsetTick(onset), gracePitches: [] }));
+
+  // Grace notes are played either before the beat or on it, delaying the principal note.
+  const [firstTick, principalTick] = [run[0], principal].map(getOnsetTick);
+  const tick =
+    getDistanceToEighth(firstTick) < getDistanceToEighth(principalTick) ? firstTick : principalTick;
+  return [{ ...principal, tick, gracePitches: graces.map(getPitches) }];
+}
+
+/** Turns a few very short notes before a longer one into its grace notes. `onsets` are those of one hand. */
+export function attachGraceNotes(onsets: Onset[]): OrnamentedOnset[] {
+  let runStartIndex = 0;
+  return onsets.flatMap((onset, index) => {
+    const nextTimeMs = onsets[index + 1]?.timeMs ?? Infinity;
+    if (nextTimeMs - onset.timeMs <= MAX_GRACE_INTERVAL_MS) return [];
+    const run = onsets.slice(runStartIndex, index + 1);
+    runStartIndex = index + 1;
+    return readRun(run, nextTimeMs);
+  });
+}
+
+/** Combines two onsets that quantise to one tick: as a chord when they sound together, else as a grace note. */
+export function mergeOnsets(earlier: OrnamentedOnset, later: OrnamentedOnset): OrnamentedOnset {
+  const laterPitches = getPitches(later);
+  const isGrace =
+    isReleasedBy(earlier, later.timeMs) || earlier.notes.some((note) => laterPitches.includes(note.pitch));
+  return {
+    ...later,
+    notes: isGrace ? later.notes : [...earlier.notes, ...later.notes],
+    gracePitches: [...earlier.gracePitches, ...(isGrace ? [getPitches(earlier)] : []), ...later.gracePitches],
+  };
+}

@@ -1,0 +1,68 @@
+import { findLowerBound } from '@/engine/math/search';
+import { getBeatDurations } from '@/engine/score/meter';
+import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
+
+import type { BarFrame, TimedNote } from '../types';
+import type { QuantisedOnsets } from './quantiseOnsets';
+import { findEnclosingTuplet } from './tuplets';
+
+const EIGHTH_TICKS = TICKS_PER_QUARTER / 2;
+const MIN_LONG_NOTE_TICKS = 0.8 * TICKS_PER_QUARTER;
+
+/**
+ * `overlapShare` is how far into the next interval a note may ring and still end before it, and `gapShare`
+ * is how much of the time to the next onset may be silent without a rest.
+ */
+const EXACT_ARTICULATION = { overlapShare: 0.3, gapShare: 0.2 };
+const PERFORMED_ARTICULATION = { overlapShare: 0.5, gapShare: 0.45 };
+/** A played note that outlasts the next onset by less than this is legato, not a second voice. */
+const MIN_PERFORMED_HOLD_TICKS = TICKS_PER_QUARTER;
+
+/** The written end of `note`, which belongs to the onset at `onsetIndex`. */
+export type FindEndTick = (note: TimedNote, onsetIndex: number) => number;
+
+/** The ticks at which a note may end: the hand's onsets and the beats, divided into `stepTicks` if possible. */
+function listEndTicks({ onsets, tuplets }: QuantisedOnsets, frames: BarFrame[], stepTicks: number): number[] {
+  const ticks = onsets.map((onset) => onset.tick);
+  for (const frame of frames) {
+    let tick = frame.startTick;
+    for (const beatTicks of getBeatDurations(frame.meter)) {
+      const stepCount = beatTicks % stepTicks === 0 ? beatTicks / stepTicks : 1;
+      for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+        tick += beatTicks / stepCount;
+        if (!findEnclosingTuplet(tuplets, tick)) ticks.push(tick);
+      }
+    }
+  }
+  return [...new Set(ticks)].sort((first, second) => first - second);
+}
+
+/** Notes last until the next onset or the end of a beat, so detached playing does not become short rests. */
+export function createEndTickFinder(
+  quantised: QuantisedOnsets,
+  frames: BarFrame[],
+  isPerformed: boolean,
+): FindEndTick {
+  const { overlapShare, gapShare } = isPerformed ? PERFORMED_ARTICULATION : EXACT_ARTICULATION;
+  const shortNoteEndTicks = listEndTicks(quantised, frames, TICKS_PER_QUARTER);
+  const longNoteEndTicks = isPerformed ? shortNoteEndTicks : listEndTicks(quantised, frames, EIGHTH_TICKS);
+
+  return (note, onsetIndex) => {
+    const startTick = quantised.onsets[onsetIndex].tick;
+    const nextTick = quantised.onsets[onsetIndex + 1]?.tick ?? Infinity;
+    const gapTicks = nextTick - note.endTick;
+    const isLegato =
+      gapTicks >= 0
+        ? gapTicks < gapShare * (nextTick - startTick)
+        : isPerformed && -gapTicks < MIN_PERFORMED_HOLD_TICKS;
+    if (isLegato) return nextTick;
+
+    const endTicks = note.endTick - startTick >= MIN_LONG_NOTE_TICKS ? longNoteEndTicks : shortNoteEndTicks;
+    const laterIndex = findLowerBound(endTicks, Math.max(note.endTick, startTick + 1), (tick) => tick);
+    const laterTick = endTicks[Math.min(laterIndex, endTicks.length - 1)];
+    const earlierTick = endTicks[laterIndex - 1];
+    const isOverlap =
+      earlierTick > startTick && note.endTick - earlierTick < overlapShare * (laterTick - earlierTick);
+    return isOverlap ? earlierTick : laterTick;
+  };
+}

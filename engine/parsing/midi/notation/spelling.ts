@@ -1,0 +1,132 @@
+import { findLowerBound } from '@/engine/math/search';
+import { getNoteKey } from '@/engine/score/noteKey';
+import { getKeyAlter, spellPitch } from '@/engine/theory/pitch';
+import type { KeySignature, Spelling } from '@/types/score';
+
+import type { BarFrame, GridChord } from '../types';
+import type { SpellNote } from './writeStaff';
+
+/** The number of chords on each side that make up a note's harmonic context. */
+const CONTEXT_CHORD_COUNT = 10;
+const RESOLUTION_CHORD_COUNT = 3;
+/** Preferences between two names, in steps on the line of fifths. */
+const RESOLUTION_WEIGHT = 3;
+const CHORD_WEIGHT = 0.5;
+const DOUBLE_ACCIDENTAL_COST = 2;
+/** The mean position of a key's notes lies this far above its signature. */
+const KEY_CENTRES = { major: 2, minor: 2.8 };
+const KEY_CENTRE_WEIGHT = 0.35;
+
+/** A chord with each pitch's name as a position on the line of fifths, where C is 0 and G is 1. */
+interface NamedChord {
+  tick: number;
+  key: KeySignature;
+  pitches: number[];
+  positions: number[];
+}
+
+function getKeyCentre({ fifths, mode = 'major' }: KeySignature): number {
+  return fifths + KEY_CENTRES[mode];
+}
+
+/** The position of the name of `pitch` that is nearest to `centre`. */
+function getNearestPosition(pitch: number, centre: number): number {
+  // Seven fifths make one semitone modulo 12.
+  return 7 * pitch + 12 * Math.round((centre - 7 * pitch) / 12);
+}
+
+/** `spellPitch` names the twelve positions from `fifths - 3`, so this one is in the middle of them. */
+function getSpelling(pitch: number, position: number): Spelling {
+  return spellPitch(pitch, position - 2);
+}
+
+function getContextCentre(chords: NamedChord[], index: number): number {
+  const { key } = chords[index];
+  let sum = 0;
+  let count = 0;
+  for (const chord of chords.slice(
+    Math.max(0, index - CONTEXT_CHORD_COUNT),
+    index + CONTEXT_CHORD_COUNT + 1,
+  )) {
+    if (chord.key.fifths !== key.fifths) continue;
+    for (const position of chord.positions) sum += position;
+    count += chord.positions.length;
+  }
+  return KEY_CENTRE_WEIGHT * getKeyCentre(key) + ((1 - KEY_CENTRE_WEIGHT) * sum) / count;
+}
+
+/** 1 when the note next moves up by a semitone, -1 when down, and otherwise 0. */
+function getResolution(chords: NamedChord[], index: number, pitch: number): number {
+  const { tick } = chords[index];
+  for (const chord of chords.slice(index + 1, index + 1 + RESOLUTION_CHORD_COUNT)) {
+    const direction = Number(chord.pitches.includes(pitch + 1)) - Number(chord.pitches.includes(pitch - 1));
+    if (direction !== 0 && chord.tick >= tick) return direction;
+  }
+  return 0;
+}
+
+/** A rising note takes the sharper name and a falling note the flatter, unless the harmony says otherwise. */
+function choosePosition(chords: NamedChord[], index: number, noteIndex: number): number {
+  const { key, pitches, positions } = chords[index];
+  const pitch = pitches[noteIndex];
+  const { step, alter } = getSpelling(pitch, positions[noteIndex]);
+  if (alter === getKeyAlter(step, key.fifths)) return positions[noteIndex];
+
+  const centre = getContextCentre(chords, index);
+  const resolution = getResolution(chords, index, pitch);
+  const flatPosition = getNearestPosition(pitch, key.fifths - 4);
+  const getCost = (position: number, direction: number): number => {
+    const otherPositions = positions.filter((_, otherIndex) => (pitches[otherIndex] - pitch) % 12 !== 0);
+    const chordCost = otherPositions.reduce(
+      (sum, other) => sum + Math.max(0, Math.abs(position - other) - 6),
+      0,
+    );
+    const accidentalCount = Math.abs(getSpelling(pitch, position).alter);
+    if (accidentalCount > 2) return Infinity;
+    return (
+      Math.abs(position - centre) +
+      CHORD_WEIGHT * chordCost +
+      (accidentalCount === 2 ? DOUBLE_ACCIDENTAL_COST : 0) -
+      (direction === resolution ? RESOLUTION_WEIGHT : 0)
+    );
+  };
+  return getCost(flatPosition, -1) <= getCost(flatPosition + 12, 1) ? flatPosition : flatPosition + 12;
+}
+
+/** Everything that starts at one tick, in either hand, with the grace notes before it. */
+function listNamedChords(chords: GridChord[], frames: BarFrame[], keys: KeySignature[]): NamedChord[] {
+  const pitchesByTick = new Map<number, number[]>();
+  for (const { startTick, pitches, gracePitches } of chords) {
+    pitchesByTick.set(startTick, (pitchesByTick.get(startTick) ?? []).concat(pitches, gracePitches.flat()));
+  }
+  return [...pitchesByTick]
+    .sort(([firstTick], [secondTick]) => firstTick - secondTick)
+    .map(([tick, allPitches]) => {
+      const key = keys[findLowerBound(frames, tick + 1, (frame) => frame.endTick)];
+      const pitches = [...new Set(allPitches)];
+      return {
+        tick,
+        key,
+        pitches,
+        positions: pitches.map((pitch) => getNearestPosition(pitch, getKeyCentre(key))),
+      };
+    });
+}
+
+/** Names every note from its key, its neighbours and its resolution. `keys` has the key of each frame. */
+export function createNoteSpeller(
+  gridChords: GridChord[],
+  frames: BarFrame[],
+  keys: KeySignature[],
+): SpellNote {
+  const chords = listNamedChords(gridChords, frames, keys);
+  const positions = new Map<number, number>();
+  chords.forEach((chord, index) => {
+    chord.pitches.forEach((pitch, noteIndex) => {
+      chord.positions[noteIndex] = choosePosition(chords, index, noteIndex);
+      positions.set(getNoteKey(chord.tick, pitch), chord.positions[noteIndex]);
+    });
+  });
+  return (pitch, tick) =>
+    getSpelling(pitch, positions.get(getNoteKey(tick, pitch)) ?? getNearestPosition(pitch, 0));
+}

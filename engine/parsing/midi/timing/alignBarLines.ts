@@ -1,0 +1,100 @@
+import { getMeterTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import type { Meter } from '@/types/score';
+
+import { groupOnsets } from '../onsets';
+import type { MeterEvent, MetricalPiece } from '../types';
+import { computeAccents } from './accents';
+import { createPeriodicityMeasure, type PulseOnset } from './periodicity';
+
+const COMMON_TIME: Meter = { beatCount: 4, beatValue: 4 };
+const TRIPLE_TIME: Meter = { beatCount: 3, beatValue: 4 };
+const PULSE_TICKS = TICKS_PER_QUARTER / 4;
+const MAX_ANALYSED_NOTE_COUNT = 2000;
+/** Shorter pieces keep the file's bar lines, since their accents prove little. */
+const MIN_ANALYSED_BAR_COUNT = 7;
+const TRIPLE_TIME_MARGIN = 0.02;
+/** The mean accent by which another position must exceed the file's downbeat to replace it. */
+const DOWNBEAT_MARGIN = 0.7;
+
+function getPulseOnsets(piece: MetricalPiece): PulseOnset[] {
+  const onsets = groupOnsets(piece.notes.slice(0, MAX_ANALYSED_NOTE_COUNT));
+  const accents = computeAccents(onsets);
+  return onsets.map((onset, index) => ({
+    pulse: Math.round(onset.notes[0].startTick / PULSE_TICKS),
+    onset,
+    accent: accents[index],
+  }));
+}
+
+function inferMeter(pulseOnsets: PulseOnset[]): Meter {
+  const firstPulse = pulseOnsets[0].pulse;
+  const measurePeriodicity = createPeriodicityMeasure(
+    pulseOnsets.map((pulseOnset) => ({ ...pulseOnset, pulse: pulseOnset.pulse - firstPulse })),
+  );
+  const isTriple = measurePeriodicity([12, 24]) > measurePeriodicity([16, 32]) + TRIPLE_TIME_MARGIN;
+  return isTriple ? TRIPLE_TIME : COMMON_TIME;
+}
+
+/** The length of a pickup that the file starts at tick 0 without declaring, or 0. */
+function findPickupTicks(pulseOnsets: PulseOnset[], meter: Meter): number {
+  const pulsesPerBar = Math.ceil(getMeterTicks(meter) / PULSE_TICKS);
+  const barCount = pulseOnsets[pulseOnsets.length - 1].pulse / pulsesPerBar;
+  if (barCount < MIN_ANALYSED_BAR_COUNT) return 0;
+  const strengths = new Array<number>(pulsesPerBar).fill(0);
+  // A position without an onset counts as an accent of -1.
+  for (const { pulse, accent } of pulseOnsets) strengths[pulse % pulsesPerBar] += (accent + 1) / barCount;
+  const strongestPulse = strengths.indexOf(Math.max(...strengths));
+  return strengths[strongestPulse] > strengths[0] + DOWNBEAT_MARGIN ? strongestPulse * PULSE_TICKS : 0;
+}
+
+/** Delays everything after tick 0, so that the first bar is full and begins with silence. */
+function delayPiece(piece: MetricalPiece, delayTicks: number, meters: MeterEvent[]): MetricalPiece {
+  const delayEvent = <Event extends { tick: number }>(event: Event): Event =>
+    event.tick === 0 ? event : { ...event, tick: event.tick + delayTicks };
+  return {
+    notes: piece.notes.map((note) => ({
+      ...note,
+      startTick: note.startTick + delayTicks,
+      endTick: note.endTick + delayTicks,
+    })),
+    tempos: piece.tempos.map(delayEvent),
+    meters: meters.map(delayEvent),
+    keys: piece.keys.map(delayEvent),
+    isPerformed: piece.isPerformed,
+    hasPickup: true,
+  };
+}
+
+/** Notation programs write a pickup as one short bar with a meter of its own. */
+function isDeclaredPickup([first, second]: MeterEvent[]): boolean {
+  return (
+    second !== undefined &&
+    second.tick <= getMeterTicks(first.meter) &&
+    second.tick < getMeterTicks(second.meter)
+  );
+}
+
+/** The last event at each tick, starting from tick 0. */
+function normaliseMeters(meters: MeterEvent[]): MeterEvent[] {
+  return [{ tick: 0, meter: COMMON_TIME }, ...meters].filter(
+    (event, index, events) => event.tick !== events[index + 1]?.tick,
+  );
+}
+
+/** Supplies a missing meter and completes a pickup bar, for a file whose ticks are already metrical. */
+export function alignBarLines(piece: MetricalPiece): MetricalPiece {
+  const meters = normaliseMeters(piece.meters);
+  if (isDeclaredPickup(meters)) {
+    const { tick, meter } = meters[1];
+    return delayPiece(piece, getMeterTicks(meter) - tick, [{ tick: 0, meter }, ...meters.slice(2)]);
+  }
+  if (meters.length > 1 || piece.notes.length === 0) return { ...piece, meters };
+
+  const pulseOnsets = getPulseOnsets(piece);
+  if (piece.meters.length === 0) meters[0] = { tick: 0, meter: inferMeter(pulseOnsets) };
+  const [{ meter }] = meters;
+  const pickupTicks = pulseOnsets[0].pulse === 0 ? findPickupTicks(pulseOnsets, meter) : 0;
+  return pickupTicks > 0
+    ? delayPiece(piece, getMeterTicks(meter) - pickupTicks, meters)
+    : { ...piece, meters };
+}
