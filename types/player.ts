@@ -1,7 +1,10 @@
+import type { Expectation } from './expectation';
 import type { RunGrade } from './grading';
 import type { InputCapabilities, InputEvent, InputKind } from './input';
-import type { BarRange, Hand } from './score';
-import type { Timeline } from './timeline';
+import type { BarRange, Finger, Hand } from './score';
+import type { BarMarks, CursorMotion, KeyState } from './scoreView';
+import type { ReadonlyKeyedStore, Unsubscribe } from './store';
+import type { ExpectedNote, Timeline } from './timeline';
 
 export type PracticeMode = 'play' | 'coach' | 'grade';
 
@@ -20,6 +23,39 @@ export interface PlayerTools {
 
 export type ToolName = keyof PlayerTools;
 
+export interface PlayerInput {
+  kind: InputKind;
+  capabilities: InputCapabilities;
+  /** How long after its own `timeMs` an event arrives. */
+  latencyMs: number;
+}
+
+/** `ended` is the end of the piece in Play. `closed` follows Stop, or the end of a scored attempt. */
+export type PlayerStatus = 'ready' | 'playing' | 'paused' | 'ended' | 'closed';
+
+export type Interruption = 'keyboard_lost' | 'backgrounded' | 'audio_interrupted';
+
+/** What adaptive tempo made of a pass. */
+export interface TempoAdaptation {
+  passScore: number;
+  previousTempoPct: number;
+  tempoPct: number;
+}
+
+/** What the Player shows, apart from the colours of notes and keys. */
+export interface PlayerState {
+  status: PlayerStatus;
+  tools: PlayerTools;
+  timeline: Timeline;
+  playedBarIndex: number;
+  motion: CursorMotion;
+  /** The beat being counted; 0 before the first click, and undefined outside a count-in. */
+  countInBeat?: number;
+  /** What paused the music, if the player did not. */
+  interruption?: Interruption;
+  expectation: Expectation;
+}
+
 /** `keyboard_lost` and `backgrounded` are voided Grade runs. */
 export type AttemptEnding = 'completed' | 'stopped' | 'keyboard_lost' | 'backgrounded';
 
@@ -33,6 +69,7 @@ export interface Attempt {
   haveToolsChanged: boolean;
   input: InputKind;
   capabilities: InputCapabilities;
+  /** When the Player opened. */
   startedAt: string;
   /** Time spent playing since the Player opened, including discarded passes. */
   playingMs: number;
@@ -41,4 +78,39 @@ export interface Attempt {
   events: InputEvent[];
   /** Absent when nothing was heard or the run was voided. */
   grade?: RunGrade;
+}
+
+export type FingerLookup = (note: ExpectedNote) => Finger | undefined;
+
+/** The playback state machine. It reads no clock: each `nowMs` is the caller's time on `Clock`. */
+export interface Player {
+  /** Keyed by `barIndex`. */
+  marks: ReadonlyKeyedStore<BarMarks>;
+  /** Keyed by pitch. */
+  keyStates: ReadonlyKeyedStore<KeyState>;
+  /** The same object until something in it changes. */
+  getState(): PlayerState;
+  subscribe(listener: () => void): Unsubscribe;
+  onTempoAdapted(listener: (adaptation: TempoAdaptation) => void): Unsubscribe;
+  onFinish(listener: (attempt: Attempt) => void): Unsubscribe;
+  getPlayingMs(): number;
+  /** Call it about once a frame while the status is `playing`. */
+  advance(nowMs: number): void;
+  handleInput(event: InputEvent, nowMs: number): void;
+  /** Starts, resumes, or plays again after the end. */
+  start(nowMs: number): void;
+  pause(): void;
+  /** Discards the attempt and returns to the ready state at the first bar. */
+  restart(): void;
+  seekToBar(barIndex: number, nowMs: number): void;
+  /** Changes to locked tools are ignored. */
+  changeTools(changes: Partial<PlayerTools>, nowMs: number): void;
+  setInput(input: PlayerInput): void;
+  /** Without a lookup the keys show no finger numbers. */
+  setFingerLookup(lookup: FingerLookup | undefined): void;
+  interrupt(interruption: Interruption): void;
+  /** Ends the session with an `Attempt`. */
+  stop(): void;
+  /** Ends the session without one. */
+  close(): void;
 }

@@ -1,4 +1,5 @@
 import type { Bar, BarRange, Score } from '@/types/score';
+import type { Timeline } from '@/types/timeline';
 
 function getLastPass(bar: Bar): number {
   return Math.max(...(bar.volta?.passes ?? []));
@@ -25,4 +26,20 @@ export function getBarOrder(score: Score, range?: BarRange): number[] {
     .slice(firstBarIndex, lastBarIndex + 1)
     .map((bar) => bar.index)
     .filter((barIndex) => !isSkippedEnding(score.bars, barIndex, range));
+}
+
+/** The pass through the written bar `barIndex` that is nearest to `playedBarIndex`, if the timeline has one. */
+export function findNearestPass(
+  timeline: Timeline,
+  barIndex: number,
+  playedBarIndex: number,
+): number | undefined {
+  const getDistance = (index: number): number => Math.abs(index - playedBarIndex);
+  return timeline.bars
+    .flatMap((bar, index) => (bar.barIndex === barIndex ? [index] : []))
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+export function getWholeRange(score: Score): BarRange {
+  return { firstBarIndex: 0, lastBarIndex: score.bars.length - 1 };
 }

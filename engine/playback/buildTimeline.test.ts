@@ -78,7 +78,15 @@ describe('ties', () => {
   });
 
   it('makes one required press of a grace note tied to its principal note', () => {
-    expect(build('R: C4/8~+grace C/1 |').notes).toMatchObject([{ role: 'required', durationMs: 4000 }]);
+    const score = compileNotation('tempo: 60\nR: C4/8+grace C/1 |');
+    const [graceChord, principalChord] = score.bars[0].voices[0].chords;
+    graceChord.notes[0].isTieStart = true;
+    principalChord.notes[0].isTieStop = true;
+    expect(buildTimeline(score).notes).toMatchObject([{ role: 'required', durationMs: 4000 }]);
+  });
+
+  it('makes one press of a unison', () => {
+    expect(build('R: C4/1 |\nL: C4/2 r |').notes).toHaveLength(1);
   });
 });
 

@@ -1,3 +1,4 @@
+import { mergeUnisons } from '@/engine/grading/mergeUnisons';
 import type { BarRange, Score } from '@/types/score';
 import type { Timeline } from '@/types/timeline';
 
@@ -17,7 +18,7 @@ export function buildTimeline(score: Score, { barRange, tempoPct = 100 }: Timeli
   const lastBar = bars[bars.length - 1];
   return {
     bars,
-    notes: buildExpectedNotes(score.bars, bars).sort((a, b) => a.onsetMs - b.onsetMs || a.pitch - b.pitch),
+    notes: mergeUnisons(buildExpectedNotes(score.bars, bars)),
     pedals: buildPedals(score.bars, bars),
     durationMs: lastBar ? lastBar.startMs + lastBar.durationMs : 0,
   };

@@ -1,6 +1,8 @@
-import { getBeatDurations } from '@/engine/score/meter';
+import { createMetronomeProgram } from '@/engine/metronome/createMetronomeProgram';
+import { DEFAULT_METRONOME_SETTINGS } from '@/engine/metronome/settings';
+import { getBeatDurations, getBeatGroups } from '@/engine/score/meter';
 import { convertTicksToMs } from '@/engine/score/ticks';
-import type { SoundEvent } from '@/types/audio';
+import type { SoundEvent, SoundProgram } from '@/types/audio';
 import type { Bar } from '@/types/score';
 import type { PlayedBar } from '@/types/timeline';
 
@@ -58,4 +60,11 @@ export function getCountIn(bar: Bar, startMs: number, tempoPct: number): CountIn
     ...createClick(convertToTime(beat.tick), beat.number),
     beatNumber: beat.number,
   }));
+}
+
+/** An endless click in the meter and tempo of `bar`, for pacing in which the music has no fixed time. */
+export function createSteadyClickProgram({ meter, quarterBpm }: Bar, tempoPct: number): SoundProgram {
+  const beatMs = convertTicksToMs(Math.min(...getBeatDurations(meter)), (quarterBpm * tempoPct) / 100);
+  const settings = { meter, beatGroups: getBeatGroups(meter), bpm: 60_000 / beatMs };
+  return createMetronomeProgram({ ...DEFAULT_METRONOME_SETTINGS, ...settings });
 }

@@ -27,7 +27,7 @@ export function getTimeAtTick(playedBar: PlayedBar, tick: number): number {
 }
 
 /** A time outside the timeline gives its first or last bar. */
-export function findPlayedBarIndex(timeline: Timeline, timeMs: number): number {
+export function findPlayedBarIndex(timeline: { bars: readonly PlayedBar[] }, timeMs: number): number {
   const nextIndex = findLowerBound(timeline.bars, timeMs + TIME_EPSILON_MS, (bar) => bar.startMs);
   return Math.max(0, nextIndex - 1);
 }

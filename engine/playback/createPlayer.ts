@@ -1,0 +1,237 @@
+import { PEDAL_DOWN_VALUE } from '@/engine/grading/keyReleases';
+import { createEmitter } from '@/engine/store/createEmitter';
+import type { Expectation } from '@/types/expectation';
+import type { InputEvent } from '@/types/input';
+import type {
+  Attempt,
+  AttemptEnding,
+  Interruption,
+  Player,
+  PlayerInput,
+  PlayerState,
+  PlayerStatus,
+  PlayerTools,
+  TempoAdaptation,
+} from '@/types/player';
+
+import { createAttempt } from './attempt';
+import { findNearestPass } from './barOrder';
+import { createKeyStates } from './createKeyStates';
+import { createNextNoteDisplay } from './createNextNoteDisplay';
+import { createPlayingTimer } from './createPlayingTimer';
+import { createScoreMarks } from './createScoreMarks';
+import { createStateStore } from './createStateStore';
+import { createTransport, type Transport } from './createTransport';
+import { createPass, gradePass, type Pass, type PlayedPass } from './pass';
+import {
+  applyToolChanges,
+  findBarAfterChange,
+  getInitialTools,
+  getToolsForSeek,
+  type PlayerSetup,
+} from './setup';
+import { adaptTempo, areToolsEquivalent, isNewLoop } from './tools';
+
+const READY_EXPECTATION: Expectation = { kind: 'ready' };
+const NO_EXPECTATION: Expectation = { kind: 'none' };
+
+export function createPlayer(setup: PlayerSetup): Player {
+  const { mode, audioOutput, startedAt } = setup;
+  const isGrade = mode === 'grade';
+  const initialTools = getInitialTools(setup);
+  const marks = createScoreMarks();
+  const keyStates = createKeyStates();
+  const nextNotes = createNextNoteDisplay(marks, keyStates);
+  const playingTimer = createPlayingTimer();
+  const adaptations = createEmitter<[TempoAdaptation]>();
+  const finishes = createEmitter<[Attempt]>();
+
+  let status: PlayerStatus = 'ready';
+  let interruption: Interruption | undefined;
+  let isPedalDown = false;
+  /** The last pass of the current loop that was played from start to end. */
+  let lastWholePass: PlayedPass | undefined;
+  let transport = loadPass(createPass(setup, initialTools, setup.input), 0);
+  const store = createStateStore(buildState());
+
+  function loadPass(pass: Pass, playedBarIndex: number): Transport {
+    return createTransport(pass, playedBarIndex, { audioOutput, marks, nextNotes });
+  }
+
+  function canStart(): boolean {
+    return !isGrade || transport.getPass().input.kind === 'midi';
+  }
+
+  function buildState(): PlayerState {
+    const { tools, timeline } = transport.getPass();
+    const idleExpectation = status === 'ready' && canStart() ? READY_EXPECTATION : NO_EXPECTATION;
+    const expectation = transport.getPacer()?.expectation ?? idleExpectation;
+    return { status, interruption, tools, timeline, expectation, ...transport.getView() };
+  }
+
+  function halt(nextStatus: PlayerStatus, cause?: Interruption): void {
+    transport.halt();
+    playingTimer.suspend();
+    status = nextStatus;
+    interruption = cause;
+  }
+
+  /** Discards the current pass and waits at a bar of a new one. */
+  function cuePass(tools: PlayerTools, findBar: (pass: Pass) => number = () => 0, input?: PlayerInput): void {
+    halt('ready');
+    const previousPass = transport.getPass();
+    const pass = createPass(setup, tools, input ?? previousPass.input, previousPass);
+    marks.clearFrom(0);
+    transport = loadPass(pass, findBar(pass));
+  }
+
+  function start(nowMs: number): void {
+    if (status === 'playing' || !canStart()) return;
+    if (status === 'ended') cuePass(transport.getPass().tools);
+    status = 'playing';
+    interruption = undefined;
+    transport.start(nowMs);
+    transport.advance(nowMs);
+  }
+
+  function finish(ending: AttemptEnding): void {
+    halt('closed');
+    const session = { mode, initialTools, startedAt, playingMs: playingTimer.getPlayingMs() };
+    finishes.emit(createAttempt(lastWholePass ?? transport.getPlayedPass(), ending, session));
+  }
+
+  /** Scores the pass that has just ended, and returns the tools for the next one. */
+  function scorePass(playedPass: PlayedPass): PlayerTools {
+    const { tools } = playedPass.pass;
+    const grade = tools.isAdaptive && playedPass.startMs === 0 ? gradePass(playedPass) : undefined;
+    if (!grade) return tools;
+    const tempoPct = adaptTempo(tools.tempoPct, grade.overall);
+    adaptations.emit({ passScore: grade.overall, previousTempoPct: tools.tempoPct, tempoPct });
+    return tempoPct === tools.tempoPct ? tools : { ...tools, tempoPct };
+  }
+
+  function endPass(nowMs: number): void {
+    if (mode !== 'play' && !transport.getPass().tools.loop) return finish('completed');
+    halt('ended');
+    const playedPass = transport.getPlayedPass();
+    const tools = scorePass(playedPass);
+    if (!tools.loop) {
+      // The colours stay on the score until the piece is played again.
+      transport = loadPass(createPass(setup, tools, playedPass.pass.input, playedPass.pass), 0);
+      return;
+    }
+    if (playedPass.startMs === 0 && playedPass.recording.some((entry) => entry.match))
+      lastWholePass = playedPass;
+    cuePass(tools);
+    start(nowMs);
+  }
+
+  function advance(nowMs: number): void {
+    if (transport.advance(nowMs)) endPass(nowMs);
+  }
+
+  /** Returns whether the event belongs to the music, rather than only starting it. */
+  function startOnPress(event: InputEvent, nowMs: number): boolean {
+    const isPedalPress = event.type === 'sustain' && event.value >= PEDAL_DOWN_VALUE && !isPedalDown;
+    if (status === 'ready' && isPedalPress) start(nowMs);
+    if (event.type !== 'noteOn') return true;
+    if (status === 'ready') start(nowMs);
+    else if (transport.getPass().tools.loop && transport.getPacer()?.isExhausted()) endPass(nowMs);
+    else return true;
+    return transport.getPacer()?.isFirstKey(event.pitch) ?? false;
+  }
+
+  function handleInput(event: InputEvent, nowMs: number): void {
+    const outcome = startOnPress(event, nowMs) ? transport.handleEvent(event, nowMs) : undefined;
+    if (event.type === 'noteOn') keyStates.pressKey(event.pitch, outcome ?? 'pressed');
+    else if (event.type === 'noteOff') keyStates.releaseKey(event.pitch);
+    else isPedalDown = event.value >= PEDAL_DOWN_VALUE;
+    if (status === 'playing') playingTimer.addKeyEvent(event.timeMs);
+    transport.advance(nowMs);
+  }
+
+  function seekToBar(barIndex: number, nowMs: number): void {
+    const state = store.getState();
+    const tools = getToolsForSeek(setup, state.tools, barIndex);
+    if (!tools) return;
+    lastWholePass = undefined;
+    cuePass(tools, ({ timeline }) => findNearestPass(timeline, barIndex, state.playedBarIndex) ?? 0);
+    if (state.status === 'playing') start(nowMs);
+  }
+
+  function changeTools(changes: Partial<PlayerTools>, nowMs: number): void {
+    const state = store.getState();
+    const tools = applyToolChanges(setup, state.tools, changes);
+    if (areToolsEquivalent(tools, state.tools)) {
+      if (tools.isClickOn !== state.tools.isClickOn && status === 'playing') halt('paused');
+      transport.updatePass({ tools });
+    } else {
+      lastWholePass = undefined;
+      cuePass(tools, (pass) => findBarAfterChange(setup, state, pass));
+    }
+    // A new loop waits, so that its ends can be adjusted.
+    if (state.status === 'playing' && !isNewLoop(tools, state.tools)) start(nowMs);
+  }
+
+  function interrupt(cause: Interruption): void {
+    if (cause !== 'audio_interrupted') keyStates.releaseAllKeys();
+    if (status !== 'playing') return;
+    if (!isGrade) halt('paused', cause);
+    else if (cause !== 'audio_interrupted') finish(cause);
+  }
+
+  function setInput(input: PlayerInput): void {
+    const { tools, input: previousInput } = transport.getPass();
+    const [previousRange, range] = [previousInput, input].map(({ capabilities }) => capabilities.pitchRange);
+    const isSameRange =
+      range.lowestPitch === previousRange.lowestPitch && range.highestPitch === previousRange.highestPitch;
+    if (input.kind === previousInput.kind && isSameRange) return transport.updatePass({ input });
+
+    if (previousInput.kind === 'midi' && input.kind === 'screen') interrupt('keyboard_lost');
+    if (status === 'closed') return;
+    const [isUnderWay, cause] = [status === 'playing' || status === 'paused', interruption];
+    const state = buildState();
+    keyStates.releaseAllKeys();
+    isPedalDown = false;
+    cuePass(tools, (pass) => findBarAfterChange(setup, state, pass), input);
+    if (isUnderWay && !isGrade) halt('paused', cause);
+  }
+
+  /** A command does nothing once the session is closed, and publishes the state that it leaves. */
+  function createCommand<Arguments extends unknown[]>(
+    run: (...args: Arguments) => void,
+  ): (...args: Arguments) => void {
+    return (...args) => {
+      if (status === 'closed') return;
+      run(...args);
+      store.setState(buildState());
+    };
+  }
+
+  return {
+    marks: marks.store,
+    keyStates: keyStates.store,
+    getState: store.getState,
+    subscribe: store.subscribe,
+    onTempoAdapted: adaptations.subscribe,
+    onFinish: finishes.subscribe,
+    getPlayingMs: playingTimer.getPlayingMs,
+    setFingerLookup: nextNotes.setFingerLookup,
+    advance: createCommand(advance),
+    handleInput: createCommand(handleInput),
+    start: createCommand(start),
+    pause: createCommand(() => {
+      if (status === 'playing' && !isGrade) halt('paused');
+    }),
+    restart: createCommand(() => {
+      lastWholePass = undefined;
+      cuePass(transport.getPass().tools);
+    }),
+    seekToBar: createCommand(seekToBar),
+    changeTools: createCommand(changeTools),
+    setInput: createCommand(setInput),
+    interrupt: createCommand(interrupt),
+    stop: createCommand(() => finish('stopped')),
+    close: createCommand(() => halt('closed')),
+  };
+}

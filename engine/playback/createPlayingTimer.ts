@@ -1,0 +1,26 @@
+/** A longer silence between two keys is a break, not playing. */
+const MAXIMUM_GAP_MS = 6000;
+
+export interface PlayingTimer {
+  addKeyEvent(timeMs: number): void;
+  /** Leaves out the time until the next key. */
+  suspend(): void;
+  getPlayingMs(): number;
+}
+
+/** Adds up the time between key events, so that a Player left running counts for nothing. */
+export function createPlayingTimer(): PlayingTimer {
+  let playingMs = 0;
+  let lastKeyMs = -Infinity;
+  return {
+    addKeyEvent(timeMs) {
+      if (timeMs <= lastKeyMs) return;
+      if (timeMs - lastKeyMs <= MAXIMUM_GAP_MS) playingMs += timeMs - lastKeyMs;
+      lastKeyMs = timeMs;
+    },
+    suspend() {
+      lastKeyMs = -Infinity;
+    },
+    getPlayingMs: () => Math.round(playingMs),
+  };
+}

@@ -1,0 +1,59 @@
+import type { CursorMotion } from '@/types/scoreView';
+
+import { createSteadyClickProgram } from './clickEvents';
+import { createAccompanist } from './createAccompanist';
+import type { PacerOptions, PacerProgress } from './pacer';
+import { TIME_EPSILON_MS } from './timeConversion';
+
+/** The least time for which the last chord's result is shown, and the lead-in of the next pass. */
+const MINIMUM_END_MS = 700;
+
+export interface SelfPacedTransport {
+  /** The player has reached `playedMs`. The music runs on in tempo up to `nextMs`, or to the end without it. */
+  moveTo(playedMs: number, nextMs: number | undefined, nowMs: number): void;
+  advance(nowMs: number): PacerProgress;
+  stop(): void;
+}
+
+/** The cursor, the app's hand and the click of a pass that the player's keys move forward. */
+export function createSelfPacedTransport({
+  pass,
+  playedBarIndex,
+  audioOutput,
+}: PacerOptions): SelfPacedTransport {
+  const { score, timeline, tools } = pass;
+  const accompanist = createAccompanist(pass, audioOutput);
+  const startBar = score.bars[timeline.bars[playedBarIndex].barIndex];
+  const click = tools.isClickOn
+    ? audioOutput.play(createSteadyClickProgram(startBar, tools.tempoPct))
+    : undefined;
+  let originMs = 0;
+  let endMs = Infinity;
+  let pendingFromMs = Infinity;
+  let motion: CursorMotion = { kind: 'resting', timeMs: 0 };
+
+  return {
+    moveTo(playedMs, nextMs, nowMs) {
+      originMs = nowMs - playedMs;
+      pendingFromMs = nextMs ?? Infinity;
+      endMs = nextMs === undefined ? Math.max(timeline.durationMs, playedMs + MINIMUM_END_MS) : Infinity;
+      motion =
+        nextMs === undefined || accompanist.hasNotesBetween(playedMs, nextMs)
+          ? { kind: 'moving', originMs, fromMs: playedMs, untilMs: nextMs ?? timeline.durationMs }
+          : { kind: 'resting', timeMs: nextMs };
+      accompanist.seekTo(playedMs);
+    },
+    advance(nowMs) {
+      const timeMs = nowMs - originMs;
+      // The app's notes on the awaited onset sound only when the player's note arrives.
+      accompanist.advanceTo(Math.min(timeMs, pendingFromMs - 3 * TIME_EPSILON_MS));
+      const positionMs =
+        motion.kind === 'resting' ? motion.timeMs : Math.min(timeMs, pendingFromMs, timeline.durationMs);
+      return { positionMs, pendingFromMs, motion, isEnded: timeMs >= endMs };
+    },
+    stop() {
+      accompanist.stop();
+      click?.stop();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { gradeRun } from '@/engine/grading/gradeRun';
+import { isScoredNote, type ScoringScope } from '@/engine/grading/scoredNotes';
+import { isInRange } from '@/engine/theory/pitch';
+import type { RunGrade } from '@/types/grading';
+import type { PlayerInput, PlayerTools } from '@/types/player';
+import type { Score } from '@/types/score';
+import type { ExpectedNote, Timeline } from '@/types/timeline';
+
+import { buildTimeline } from './buildTimeline';
+import type { Recording } from './recording';
+import type { PlayerSetup } from './setup';
+import { areRangesEqual } from './tools';
+
+/** One way through the music under one set of tools. */
+export interface Pass {
+  score: Score;
+  timeline: Timeline;
+  tools: PlayerTools;
+  input: PlayerInput;
+  scope: ScoringScope;
+  playerNotes: ExpectedNote[];
+  /** The hand that is off and the notes beyond the keyboard. Empty in Grade. */
+  appNotes: ExpectedNote[];
+}
+
+/** Reuses the timeline of `previousPass` when the bars and the tempo are the same. */
+export function createPass(
+  { score, barRange, mode }: PlayerSetup,
+  tools: PlayerTools,
+  input: PlayerInput,
+  previousPass?: Pass,
+): Pass {
+  const timeline =
+    previousPass?.tools.tempoPct === tools.tempoPct && areRangesEqual(previousPass.tools.loop, tools.loop)
+      ? previousPass.timeline
+      : buildTimeline(score, { barRange: tools.loop ?? barRange, tempoPct: tools.tempoPct });
+  const { notes } = timeline;
+  const scope = { hands: tools.hands, pitchRange: input.capabilities.pitchRange };
+  const isAppNote = (note: ExpectedNote): boolean =>
+    !scope.hands.includes(note.hand) || !isInRange(note.pitch, scope.pitchRange);
+  return {
+    score,
+    timeline,
+    tools,
+    input,
+    scope,
+    playerNotes: notes.filter((note) => isScoredNote(note, scope)),
+    appNotes: mode === 'grade' ? [] : notes.filter(isAppNote),
+  };
+}
+
+export interface PlayedPass {
+  pass: Pass;
+  recording: Recording;
+  startMs: number;
+  /** Absent when the pass was played to its end. */
+  stopMs?: number;
+}
+
+/** `undefined` when nothing was heard. */
+export function gradePass({ pass, recording, startMs, stopMs }: PlayedPass): RunGrade | undefined {
+  const { score, timeline, tools, input } = pass;
+  const grade = gradeRun({
+    timeline,
+    events: recording.map((entry) => entry.event),
+    hands: tools.hands,
+    inputKind: input.kind,
+    capabilities: input.capabilities,
+    baseQuarterBpm: score.bars[0].quarterBpm,
+    startMs,
+    stopMs,
+    waitMatches: tools.pacing === 'timed' ? undefined : recording.flatMap((entry) => entry.match ?? []),
+  });
+  return grade ?? undefined;
+}

@@ -1,0 +1,71 @@
+import type { AudioOutput } from '@/types/audio';
+import type { PlayerInput, PlayerState, PlayerTools, PracticeMode, ToolName } from '@/types/player';
+import type { BarRange, Score } from '@/types/score';
+import type { Timeline } from '@/types/timeline';
+
+import { findNearestPass, getWholeRange } from './barOrder';
+import { ALL_TOOLS, constrainTools, DEFAULT_TOOLS, isBarInRange, isNewLoop, omitTools } from './tools';
+
+/** What stays fixed for as long as the Player is open. */
+export interface PlayerSetup {
+  score: Score;
+  /** Without it the whole piece is played, with its repeats. */
+  barRange?: BarRange;
+  mode: PracticeMode;
+  initialTools?: Partial<PlayerTools>;
+  lockedTools?: readonly ToolName[];
+  /** The input at opening. */
+  input: PlayerInput;
+  audioOutput: AudioOutput;
+  startedAt: string;
+}
+
+export function getPassage({ score, barRange }: Pick<PlayerSetup, 'score' | 'barRange'>): BarRange {
+  return barRange ?? getWholeRange(score);
+}
+
+export function getLockedTools({
+  mode,
+  lockedTools = [],
+}: Pick<PlayerSetup, 'mode' | 'lockedTools'>): readonly ToolName[] {
+  if (mode === 'grade') return ALL_TOOLS;
+  return lockedTools.includes('tempoPct') ? [...lockedTools, 'isAdaptive'] : lockedTools;
+}
+
+export function getInitialTools(setup: PlayerSetup): PlayerTools {
+  if (setup.mode === 'grade') return DEFAULT_TOOLS;
+  return constrainTools({ ...DEFAULT_TOOLS, ...setup.initialTools }, getPassage(setup));
+}
+
+export function applyToolChanges(
+  setup: PlayerSetup,
+  tools: PlayerTools,
+  changes: Partial<PlayerTools>,
+): PlayerTools {
+  const allowedChanges = omitTools(changes, getLockedTools(setup));
+  if (Object.keys(allowedChanges).length === 0) return tools;
+  return constrainTools({ ...tools, ...allowedChanges }, getPassage(setup));
+}
+
+/** Play carries on from the current bar. A scored attempt, and a new loop, start from their first bar. */
+export function findBarAfterChange(
+  { mode }: PlayerSetup,
+  state: PlayerState,
+  pass: { timeline: Timeline; tools: PlayerTools },
+): number {
+  if (mode !== 'play' || isNewLoop(pass.tools, state.tools)) return 0;
+  const { barIndex } = state.timeline.bars[state.playedBarIndex];
+  return findNearestPass(pass.timeline, barIndex, state.playedBarIndex) ?? 0;
+}
+
+/** The tools with which to start at `barIndex`: a bar outside the loop ends it. Undefined when not allowed. */
+export function getToolsForSeek(
+  setup: PlayerSetup,
+  tools: PlayerTools,
+  barIndex: number,
+): PlayerTools | undefined {
+  if (setup.mode === 'grade' || !isBarInRange(barIndex, getPassage(setup))) return undefined;
+  if (!tools.loop || isBarInRange(barIndex, tools.loop)) return tools;
+  const nextTools = applyToolChanges(setup, tools, { loop: undefined });
+  return nextTools.loop ? undefined : nextTools;
+}
