@@ -5,6 +5,7 @@ import type { Score } from '@/types/score';
 import { ImportError } from './importError';
 import { drainTask, scaleProgress } from './importTask';
 import { checkLimit } from './limits';
+import { readMidiSource } from './midi/readMidiSource';
 import { readMusicXmlSource } from './musicxml/readMusicXmlSource';
 import { unzipScore } from './musicxml/unzipScore';
 import { recognizeContent } from './recognizeContent';
@@ -28,6 +29,7 @@ function* convertFailures<Result>(task: ImportTask<Result>): ImportTask<Result> 
 function* openSource(bytes: Uint8Array): ImportTask<ScoreSource> {
   checkLimit('byteLength', bytes.length);
   const content = recognizeContent(bytes);
+  if (content === 'midi') return yield* readMidiSource(bytes);
   if (content === 'text') return yield* readMusicXmlSource(bytes);
   const document = yield* scaleProgress(unzipScore(bytes), 0, UNZIP_PROGRESS_SHARE);
   return yield* scaleProgress(readMusicXmlSource(document), UNZIP_PROGRESS_SHARE, 1);
