@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Colors } from '@/constants/colors';
 import { createKeyedStore } from '@/engine/store/createKeyedStore';
@@ -7,18 +7,23 @@ import { createKeyTouch, fireTouches, pressKeys, releaseKeys } from '@/test/harn
 
 import { PianoKeyboard } from './PianoKeyboard';
 
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 844, height: 390 },
+  insets: { top: 0, left: 47, right: 47, bottom: 21 },
+};
+
 function renderKeyboard(props = {}) {
   const keyStates = createKeyedStore();
   const onKeyDown = jest.fn();
   const onKeyUp = jest.fn();
   render(
-    <SafeAreaInsetsContext.Provider value={{ top: 0, left: 47, right: 47, bottom: 21 }}>
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <PianoKeyboard
         range={{ lowestPitch: 60, highestPitch: 72 }}
         height={112}
         {...{ keyStates, onKeyDown, onKeyUp, ...props }}
       />
-    </SafeAreaInsetsContext.Provider>,
+    </SafeAreaProvider>,
   );
   return { keyStates, onKeyDown, onKeyUp };
 }

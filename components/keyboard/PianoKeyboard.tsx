@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { fitRange } from '@/engine/keyboard/keyboardRange';
 import { layoutKeys } from '@/engine/keyboard/keyLayout';
@@ -37,7 +38,7 @@ export function PianoKeyboard({
   onKeyUp,
 }: PianoKeyboardProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - insets.left - insets.right;
+  const width = useLayout().width - insets.left - insets.right;
   const keys = useMemo(
     () => layoutKeys(fitRange({ lowestPitch, highestPitch }, width), width, height - TOP_EDGE_HEIGHT),
     [lowestPitch, highestPitch, width, height],
