@@ -103,6 +103,9 @@ export interface RunGrade {
   componentBarScores: Partial<Record<ComponentName, BarScores>>;
   /** The bars reached, in playing order. */
   passes: BarPass[];
+  /** The start of the first pass and the end of the last, on the clock of the run's events. */
+  startMs: number;
+  endMs: number;
   /** Present when the run was stopped before its last bar. */
   stoppedAtBarIndex?: number;
   /** Absent when no bar is weak. */

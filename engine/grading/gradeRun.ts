@@ -83,6 +83,7 @@ export function gradeRun(input: GradingInput): RunGrade | null {
   if (components.length === 0) return null;
 
   const barRange = getBarRange(input.timeline.bars.slice(firstPlayedBarIndex));
+  const lastPlayedBar = input.timeline.bars[bars.length - 1];
   const barCount = barRange.lastBarIndex + 1;
   const matchRatios = bars.map(computeMatchRatio);
   const componentPassScores = components.map((component) => scorePasses(component, matchRatios));
@@ -127,7 +128,9 @@ export function gradeRun(input: GradingInput): RunGrade | null {
         noteResults: listNoteResults(bar, input.timeline.notes),
       }))
       .slice(firstPlayedBarIndex),
-    stoppedAtBarIndex: isStoppedEarly ? bars[bars.length - 1].barIndex : undefined,
+    startMs: input.timeline.bars[firstPlayedBarIndex].startMs,
+    endMs: lastPlayedBar.startMs + lastPlayedBar.durationMs,
+    stoppedAtBarIndex: isStoppedEarly ? lastPlayedBar.barIndex : undefined,
     practiceRange,
     diagnoses: diagnoseRun(bars, components, practiceRange),
     steadyOffsetMs: findSteadyOffset(keys),

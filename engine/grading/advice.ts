@@ -1,0 +1,104 @@
+import { formatPitch, formatSpelling } from '@/engine/theory/pitch';
+import type { Diagnosis, RunGrade } from '@/types/grading';
+import type { Bar, BarRange, DynamicLevel, Hand } from '@/types/score';
+
+export interface Advice {
+  title: string;
+  message: string;
+}
+
+const DYNAMIC_WORDS: Record<DynamicLevel, string> = {
+  ppp: 'ppp',
+  pp: 'pianissimo',
+  p: 'piano',
+  mp: 'mezzo-piano',
+  mf: 'mezzo-forte',
+  f: 'forte',
+  ff: 'fortissimo',
+  fff: 'fff',
+};
+
+/** The name of `pitch` as it is written in `bars`, or else as their key would spell it. */
+export function formatWrittenPitch(pitch: number, bars: Bar[]): string {
+  for (const { voices } of bars) {
+    const note = voices
+      .flatMap(({ chords }) => chords.flatMap(({ notes }) => notes))
+      .find((other) => other.pitch === pitch);
+    if (note) return formatSpelling(note.spelling);
+  }
+  return formatPitch(pitch, bars[0].key.fifths);
+}
+
+/** "bar 7" or "bars 7–8", by printed number. `bars` is the whole piece. */
+export function formatBarRange({ firstBarIndex, lastBarIndex }: BarRange, bars: Bar[]): string {
+  const [firstNumber, lastNumber] = [bars[firstBarIndex].number, bars[lastBarIndex].number];
+  if (firstNumber === lastNumber) return firstNumber === 0 ? 'the pickup' : `bar ${firstNumber}`;
+  return `bars ${firstNumber}–${lastNumber}`;
+}
+
+function getHandName(hand: Hand): string {
+  return hand === 'L' ? 'left hand' : 'right hand';
+}
+
+/** A sentence about one hand, or about the player when the fault is in both. */
+function describeAction(hand: Hand | undefined, handAction: string, playerAction: string): string {
+  return hand ? `The ${getHandName(hand)} ${handAction}.` : `You ${playerAction}.`;
+}
+
+/** One sentence. `bars` are the bars that the diagnosis describes. */
+export function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
+  switch (diagnosis.kind) {
+    case 'repeated_wrong_key': {
+      const played = formatPitch(diagnosis.playedPitch, bars[0].key.fifths);
+      const expected = formatWrittenPitch(diagnosis.expectedPitch, bars);
+      return `The ${getHandName(diagnosis.hand)} keeps playing ${played} instead of ${expected}.`;
+    }
+    case 'missed_notes': {
+      const { hand, pitch, count } = diagnosis;
+      const notes = pitch === undefined ? `${count} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
+      return describeAction(hand, `misses ${notes}`, `miss ${notes}`);
+    }
+    case 'wrong_keys':
+      return diagnosis.count === 1 ? 'One wrong key slips in.' : `${diagnosis.count} wrong keys slip in.`;
+    case 'rushing':
+      return describeAction(diagnosis.hand, 'rushes ahead of the beat', 'rush ahead of the beat');
+    case 'dragging':
+      return describeAction(diagnosis.hand, 'comes in late', 'drag behind the beat');
+    case 'unsteady':
+      return diagnosis.hand ? `The ${getHandName(diagnosis.hand)} is uneven.` : 'The rhythm is uneven.';
+    case 'split_chords':
+      return describeAction(diagnosis.hand, 'splits its chords', 'split the chords');
+    case 'short_notes':
+      return describeAction(diagnosis.hand, 'lets go of notes too soon', 'let go of notes too soon');
+    case 'long_notes':
+      return describeAction(diagnosis.hand, 'holds notes too long', 'hold notes too long');
+    case 'ignored_dynamic':
+      return `The ${DYNAMIC_WORDS[diagnosis.level]} is too ${diagnosis.isTooLoud ? 'loud' : 'soft'}.`;
+    case 'late_pedal':
+      return 'The pedal changes late.';
+    case 'missed_pedal':
+      return 'The pedal does not follow the marks.';
+  }
+}
+
+/** A whole run of 100 in which every note was right and no key was wrong. */
+export function isFlawless({ overall, stoppedAtBarIndex, practiceRange, passes }: RunGrade): boolean {
+  if (overall < 100 || stoppedAtBarIndex !== undefined || practiceRange) return false;
+  return passes.every(({ noteResults }) => noteResults.every(({ result }) => result === 'right'));
+}
+
+/** What to practise and why. `bars` is the whole piece. */
+export function getAdvice(grade: RunGrade, bars: Bar[]): Advice {
+  if (isFlawless(grade))
+    return { title: 'Nothing to fix', message: 'Every note was right, from the first bar to the last.' };
+  const { practiceRange, barRange, diagnoses } = grade;
+  const { firstBarIndex, lastBarIndex } = practiceRange ?? barRange;
+  const describedBars = bars.slice(firstBarIndex, lastBarIndex + 1);
+  const sentences = diagnoses.map((diagnosis) => describeDiagnosis(diagnosis, describedBars)).join(' ');
+  if (!practiceRange)
+    return { title: 'No weak bars', message: sentences || 'Every bar you played scored 85 or more.' };
+  return {
+    title: `Practise ${formatBarRange(practiceRange, bars)}`,
+    message: sentences || 'Small slips add up here, with no one fault standing out.',
+  };
+}
