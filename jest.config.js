@@ -30,7 +30,11 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        '<rootDir>/test/harness/setup.ts',
+        '<rootDir>/test/harness/viewMeasurement.ts',
+      ],
       testRegex: '\\.test\\.tsx?$',
       testPathIgnorePatterns: ['/node_modules/', PURE_TEST_PATTERN],
       moduleNameMapper,

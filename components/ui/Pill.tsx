@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Spacing } from '@/constants/layout';
+import { getScoreBand } from '@/engine/grading/scoreBands';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { getScoreBand, SCORE_BAND_TONES } from './scoreBands';
+import { SCORE_BAND_TONES } from './scoreBands';
 import { type Tone, TONES } from './tones';
 
 interface PillProps {

@@ -1,13 +1,7 @@
 import { Colors } from '@/constants/colors';
+import type { ScoreBand } from '@/engine/grading/scoreBands';
 
 import type { Tone } from './tones';
-
-export type ScoreBand = 'good' | 'fair' | 'weak';
-
-export function getScoreBand(score: number): ScoreBand {
-  if (score >= 85) return 'good';
-  return score >= 70 ? 'fair' : 'weak';
-}
 
 export const SCORE_BAND_FILLS: Record<ScoreBand, string> = {
   good: Colors.right,

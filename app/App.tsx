@@ -1,0 +1,77 @@
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import { Poppins_800ExtraBold } from '@expo-google-fonts/poppins/800ExtraBold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { Colors } from '@/constants/colors';
+import { Fonts } from '@/constants/typography';
+import { DeviceProvider } from '@/context/DeviceContext';
+import { InputProvider } from '@/context/InputContext';
+import { ServicesProvider } from '@/context/ServicesContext';
+import { SettingsProvider } from '@/context/SettingsContext';
+import { ToastProvider } from '@/context/ToastContext';
+import { createStorageQueryClient } from '@/hooks/storage/queryClient';
+import type { Services } from '@/types/services';
+
+import { Navigation, type NavigationRef } from './navigation/Navigation';
+
+const FONT_SOURCES = {
+  [Fonts.regular]: Poppins_400Regular,
+  [Fonts.semiBold]: Poppins_600SemiBold,
+  [Fonts.bold]: Poppins_700Bold,
+  [Fonts.extraBold]: Poppins_800ExtraBold,
+  [Fonts.accidentals]: require('@/assets/generated/accidentals.otf'),
+};
+
+interface AppProps {
+  services: Services;
+  navigationRef?: NavigationRef;
+}
+
+/** The root component. The entry point renders it inside a safe-area provider. */
+export function App({ services, navigationRef }: AppProps): ReactElement {
+  const { storage, reportSink } = services;
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [queryClient] = useState(() => createStorageQueryClient(storage));
+
+  useEffect(() => {
+    void storage.recoverOnLaunch();
+    return () => queryClient.clear();
+  }, [storage, queryClient]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="dark" />
+      {(areFontsLoaded || fontError) && (
+        <ServicesProvider services={services}>
+          <QueryClientProvider client={queryClient}>
+            <ToastProvider>
+              <SettingsProvider>
+                <DeviceProvider>
+                  <InputProvider>
+                    <ErrorBoundary
+                      onError={() => reportSink.send({ area: 'render', code: 'uncaught_error' })}
+                    >
+                      <Navigation ref={navigationRef} />
+                    </ErrorBoundary>
+                  </InputProvider>
+                </DeviceProvider>
+              </SettingsProvider>
+            </ToastProvider>
+          </QueryClientProvider>
+        </ServicesProvider>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: Colors.background },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
+
+interface TabRailProps<Name> {
+  tabs: readonly { name: Name; icon: IconName }[];
+  selectedName: string;
+  onSelect(name: Name): void;
+}
+
+export function TabRail<Name extends string>({
+  tabs,
+  selectedName,
+  onSelect,
+}: TabRailProps<Name>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isTablet } = useLayout();
+  const padding = { paddingLeft: Math.max(insets.left - Spacing.xs, 0), paddingTop: insets.top };
+  return (
+    <View style={styles.backdrop}>
+      <View role="tablist" style={[styles.rail, padding, isTablet && styles.tabletRail]}>
+        {tabs.map(({ name, icon }) => {
+          const isSelected = name === selectedName;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(name)}
+              style={[styles.tab, isTablet && styles.tabletTab]}
+            >
+              {({ pressed }) => (
+                <>
+                  <View
+                    style={[styles.well, isSelected && styles.selectedWell, pressed && styles.pressedWell]}
+                  >
+                    <Icon name={icon} size={22} color={isSelected ? Colors.primary : Colors.secondaryText} />
+                  </View>
+                  <AppText
+                    variant="smallStrong"
+                    color={isSelected ? Colors.primary : Colors.mutedText}
+                    maxScale={1.4}
+                  >
+                    {name}
+                  </AppText>
+                </>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: Colors.background },
+  rail: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: Spacing.lg,
+    borderTopRightRadius: Radius.sheet,
+    borderBottomRightRadius: Radius.sheet,
+    borderRightWidth: 1,
+    borderColor: Colors.border,
+    backgroundColor: Colors.card,
+  },
+  tabletRail: { gap: Spacing.xl },
+  tab: { width: 77, alignItems: 'center', gap: 3 },
+  tabletTab: { width: 96 },
+  well: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Radius.round,
+    borderWidth: 1,
+    borderColor: Colors.border,
+    backgroundColor: Colors.subtle,
+  },
+  selectedWell: { borderColor: Colors.primaryBorder, backgroundColor: Colors.primaryTint },
+  pressedWell: { backgroundColor: Colors.primaryTintPressed },
+});
