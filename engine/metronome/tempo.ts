@@ -6,20 +6,21 @@ const MAX_TAP_COUNT = 8;
 /** An interval that differs from the previous one by more than this factor is a new tempo. */
 const MAX_INTERVAL_RATIO = 1.5;
 
-const TEMPO_MARKINGS = [
-  { minBpm: 200, name: 'Prestissimo' },
-  { minBpm: 176, name: 'Presto' },
-  { minBpm: 156, name: 'Vivace' },
-  { minBpm: 120, name: 'Allegro' },
-  { minBpm: 108, name: 'Moderato' },
-  { minBpm: 76, name: 'Andante' },
-  { minBpm: 66, name: 'Adagio' },
-  { minBpm: 60, name: 'Larghetto' },
-  { minBpm: 40, name: 'Largo' },
-];
+/** In ascending tempo. */
+export const TEMPO_MARKINGS = [
+  { name: 'Grave', minBpm: 0, typicalBpm: 36 },
+  { name: 'Largo', minBpm: 40, typicalBpm: 50 },
+  { name: 'Larghetto', minBpm: 60, typicalBpm: 63 },
+  { name: 'Adagio', minBpm: 66, typicalBpm: 72 },
+  { name: 'Andante', minBpm: 76, typicalBpm: 92 },
+  { name: 'Moderato', minBpm: 108, typicalBpm: 112 },
+  { name: 'Allegro', minBpm: 120, typicalBpm: 132 },
+  { name: 'Vivace', minBpm: 156, typicalBpm: 160 },
+  { name: 'Presto', minBpm: 176, typicalBpm: 184 },
+] as const;
 
 export function getTempoMarking(bpm: number): string {
-  return TEMPO_MARKINGS.find(({ minBpm }) => bpm >= minBpm)?.name ?? 'Grave';
+  return TEMPO_MARKINGS.filter(({ minBpm }) => bpm >= minBpm).reverse()[0].name;
 }
 
 /** Returns the recent taps that belong to the same tempo as a tap at `timeMs`, that tap included. */

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { IconWell } from '@/components/ui/IconWell';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
+import type { CalibrationResult } from '@/engine/calibration/calibration';
+
+import { describeResult, READY_TEXT, RUNNING_TEXT } from './calibrationText';
+import { PlayedBeats } from './PlayedBeats';
+
+export interface AttemptProps {
+  isRunning: boolean;
+  playedBeatIndexes: number[];
+  result: CalibrationResult | undefined;
+  onStart(): void;
+  onStop(): void;
+  onBack(): void;
+}
+
+function ResultIcon({ result }: Pick<AttemptProps, 'result'>): ReactElement {
+  if (!result) return <IconWell icon="metronome" tone="hero" size={44} />;
+  if (result.kind === 'measured') return <IconWell icon="check" tone="success" size={44} />;
+  return <IconWell icon="alert" tone="danger" size={44} />;
+}
+
+function AttemptActions({ isRunning, result, onStart, onStop, onBack }: AttemptProps): ReactElement {
+  if (isRunning)
+    return (
+      <Button variant="heroSecondary" icon="stop" label="Stop" onPress={onStop} style={styles.mainAction} />
+    );
+  if (result?.kind !== 'measured') {
+    return (
+      <Button
+        variant="hero"
+        icon={result ? 'restart' : 'play'}
+        label={result ? 'Try again' : 'Start'}
+        onPress={onStart}
+        style={styles.mainAction}
+      />
+    );
+  }
+  return (
+    <>
+      <Button variant="heroSecondary" label="Measure again" onPress={onStart} />
+      <Button variant="hero" label="Done" onPress={onBack} style={styles.mainAction} />
+    </>
+  );
+}
+
+export function AttemptCard({
+  style,
+  ...attempt
+}: AttemptProps & { style: StyleProp<ViewStyle> }): ReactElement {
+  const { isTablet } = useLayout();
+  const { isRunning, playedBeatIndexes, result } = attempt;
+  const promptText = isRunning ? RUNNING_TEXT : READY_TEXT;
+  const { title, message } = result ? describeResult(result) : promptText;
+  return (
+    <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
+      <View style={styles.heading}>
+        <ResultIcon result={result} />
+        <View role="status" aria-live="polite" style={styles.text}>
+          <AppText role="heading" variant={isTablet ? 'title' : 'heading'} color={Colors.inverseText}>
+            {title}
+          </AppText>
+          <AppText color={Colors.heroSecondaryText}>{message}</AppText>
+        </View>
+      </View>
+      <PlayedBeats playedBeatIndexes={isRunning || result ? playedBeatIndexes : []} />
+      <View style={styles.actions}>
+        <AttemptActions {...attempt} />
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'space-between', gap: Spacing.sm },
+  tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
+  heading: { flexDirection: 'row', gap: Spacing.md },
+  text: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  mainAction: { flexGrow: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PianoKeyboard } from '@/components/keyboard/PianoKeyboard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
+import { MIDDLE_C_PITCH } from '@/engine/theory/pitch';
+import type { InputProfile } from '@/types/settings';
+
+import { AttemptCard, type AttemptProps } from './AttemptCard';
+import { InputProfileCard } from './InputProfileCard';
+
+const KEY_RANGE = { lowestPitch: MIDDLE_C_PITCH, highestPitch: MIDDLE_C_PITCH + 12 };
+const PHONE_KEYBOARD_HEIGHT = 124;
+const TABLET_KEYBOARD_HEIGHT = 200;
+
+interface CalibrationViewProps extends AttemptProps {
+  /** Undefined for the on-screen keys. */
+  deviceName: string | undefined;
+  profile: InputProfile;
+  onChangeProfile(changes: InputProfile): void;
+  onKeyDown(pitch: number, systemTimeMs: number): void;
+  onKeyUp(pitch: number, systemTimeMs: number): void;
+}
+
+export function CalibrationView({
+  deviceName,
+  profile,
+  onChangeProfile,
+  onKeyDown,
+  onKeyUp,
+  ...attempt
+}: CalibrationViewProps): ReactElement {
+  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const isStacked = isPortrait || (isLargeText && !isTablet);
+  const isKeyboard = deviceName !== undefined;
+  const keyboardHeight = isTablet ? TABLET_KEYBOARD_HEIGHT : PHONE_KEYBOARD_HEIGHT;
+  return (
+    <Screen
+      isScrollable
+      header={
+        <ScreenHeader
+          title="Timing calibration"
+          subtitle={deviceName ?? 'On-screen keys'}
+          onBack={attempt.onBack}
+        />
+      }
+      footer={
+        !isKeyboard && (
+          <PianoKeyboard range={KEY_RANGE} height={keyboardHeight} onKeyDown={onKeyDown} onKeyUp={onKeyUp} />
+        )
+      }
+    >
+      <View style={[styles.content, !isStacked && styles.columns, { gap: isTablet ? Spacing.lg : 10 }]}>
+        <AttemptCard {...attempt} style={isStacked ? styles.content : { flex: isKeyboard ? 1 : 1.6 }} />
+        <InputProfileCard
+          isKeyboard={isKeyboard}
+          profile={profile}
+          onChange={onChangeProfile}
+          style={!isStacked && styles.profileColumn}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  columns: { flexDirection: 'row' },
+  profileColumn: { flex: 1 },
+});

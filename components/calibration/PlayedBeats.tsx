@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Colors } from '@/constants/colors';
+import { Radius, Spacing } from '@/constants/layout';
+import { BEATS_PER_BAR, MEASURED_BEAT_COUNT } from '@/engine/calibration/calibration';
+
+/** A dot fills when its click is played. Nothing moves with the click itself, which would be followed by eye. */
+export function PlayedBeats({ playedBeatIndexes }: { playedBeatIndexes: number[] }): ReactElement {
+  const playedBeats = new Set(playedBeatIndexes);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Clicks played"
+      aria-valuemin={0}
+      aria-valuemax={MEASURED_BEAT_COUNT}
+      aria-valuenow={playedBeats.size}
+      style={styles.row}
+    >
+      {Array.from({ length: MEASURED_BEAT_COUNT }, (_, index) => (
+        <View key={index} style={[styles.cell, index > 0 && index % BEATS_PER_BAR === 0 && styles.barStart]}>
+          <View style={[styles.dot, playedBeats.has(index) && styles.played]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center' },
+  barStart: { marginLeft: Spacing.md },
+  dot: {
+    width: '70%',
+    aspectRatio: 1,
+    borderRadius: Radius.round,
+    backgroundColor: Colors.heroOverlayPressed,
+  },
+  played: { backgroundColor: Colors.inverseText },
+});
