@@ -6,7 +6,7 @@ import type { Run } from '@/types/runs';
 
 import { useServices } from './ServicesContext';
 
-export interface RunSubmission {
+interface RunSubmission {
   pieceId: string;
   mode: PracticeMode;
   passageId?: string;
@@ -14,7 +14,7 @@ export interface RunSubmission {
 }
 
 /** An attempt that has just ended, kept in memory so that its report does not wait for storage. */
-export interface SubmittedRun extends RunSubmission {
+interface SubmittedRun extends RunSubmission {
   id: string;
   /** Present once the run is stored. An attempt without a grade is never stored. */
   savedRun?: Run;

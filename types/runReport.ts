@@ -13,8 +13,6 @@ export type ReplaySource = 'played' | 'written';
 
 export interface ReplayState {
   source: ReplaySource;
-  /** Absent for the whole run. */
-  barIndex?: number;
   isPlaying: boolean;
   cursor: ScoreCursor;
 }

@@ -1,10 +1,12 @@
 import { computeMedian } from '@/engine/math/statistics';
+import { clampTempo, TEMPO_STEP_PCT } from '@/engine/playback/tools';
 import type { BarScores } from '@/types/grading';
 import type { BarRange } from '@/types/score';
 
 import { GOOD_SCORE } from './scoreBands';
 
 const MAX_BAR_COUNT = 4;
+const PRACTICE_TEMPO_RATIO = 0.7;
 
 /** No region has a lower mean than the lowest bar, so this is the first longest sequence of lowest bars. */
 function findWeakestRegion(barScores: BarScores, minimum: number): BarRange {
@@ -34,4 +36,9 @@ export function findPracticeRange(barScores: BarScores): BarRange | undefined {
     else range.lastBarIndex++;
   }
   return range;
+}
+
+/** The tempo at which to loop weak bars that were played at `tempoPct`. */
+export function getPracticeTempo(tempoPct: number): number {
+  return clampTempo(Math.round((tempoPct * PRACTICE_TEMPO_RATIO) / TEMPO_STEP_PCT) * TEMPO_STEP_PCT);
 }

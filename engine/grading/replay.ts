@@ -103,3 +103,11 @@ export function cutReplay(
     }));
   return { program: createEventProgram(clipEvents, untilMs - startMs), startMs, fromMs, untilMs };
 }
+
+/** The index in `passes` of the lowest-scoring pass through a bar that the run reached. */
+export function findWeakestPassIndex({ passes }: RunGrade, barIndex: number): number {
+  const weakestPass = passes
+    .filter((pass) => pass.barIndex === barIndex)
+    .reduce((weakest, pass) => ((pass.score ?? Infinity) < (weakest.score ?? Infinity) ? pass : weakest));
+  return passes.indexOf(weakestPass);
+}

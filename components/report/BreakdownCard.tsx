@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SCORE_BAND_FILLS } from '@/components/ui/scoreBands';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Radius, Spacing } from '@/constants/layout';
+import { COMPONENT_NAMES } from '@/engine/grading/componentNames';
+import { getScoreBand } from '@/engine/grading/scoreBands';
+import type { ComponentName, RunGrade } from '@/types/grading';
+
+import { COMPONENT_TEXT, getExclusionLabel } from './componentText';
+
+interface BreakdownCardProps {
+  grade: RunGrade;
+  selectedComponent?: ComponentName;
+  onSelect(name: ComponentName): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function BreakdownCard({
+  grade,
+  selectedComponent,
+  onSelect,
+  style,
+}: BreakdownCardProps): ReactElement {
+  const { isTablet } = useLayout();
+  return (
+    <Card style={[styles.card, style]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {isTablet && (
+          <AppText role="heading" variant="section" style={styles.heading}>
+            Breakdown
+          </AppText>
+        )}
+        {COMPONENT_NAMES.map((name) => (
+          <ComponentRow
+            key={name}
+            grade={grade}
+            name={name}
+            isSelected={name === selectedComponent}
+            onPress={() => onSelect(name)}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+interface ComponentRowProps {
+  grade: RunGrade;
+  name: ComponentName;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): ReactElement {
+  const { isLargeText, isTablet } = useLayout();
+  const { label } = COMPONENT_TEXT[name];
+  const score = grade.components[name];
+  const exclusionLabel = getExclusionLabel(name, grade.exclusions[name]);
+  const restingColor = score === null ? Colors.mutedText : Colors.text;
+  const color = isSelected ? Colors.primary : restingColor;
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${label}, ${score ?? exclusionLabel}`}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.row,
+        isTablet && styles.tabletRow,
+        (pressed || isSelected) && styles.selectedRow,
+      ]}
+    >
+      <AppText
+        variant="captionStrong"
+        color={color}
+        style={isLargeText ? styles.fullWidthLabel : styles.label}
+      >
+        {label}
+      </AppText>
+      {score === null ? (
+        <AppText variant="caption" color={Colors.mutedText} style={styles.value}>
+          {exclusionLabel}
+        </AppText>
+      ) : (
+        <View style={styles.value}>
+          <ProgressBar
+            fraction={score / 100}
+            color={SCORE_BAND_FILLS[getScoreBand(score)]}
+            style={styles.bar}
+          />
+          <AppText variant="bodyStrong" color={color} style={styles.score}>
+            {score}
+          </AppText>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  content: { flexGrow: 1, padding: Spacing.xs },
+  heading: { paddingHorizontal: Spacing.md, paddingTop: 10, paddingBottom: Spacing.xs },
+  // Seven rows share the height of a phone, so each is a little under 44 pt and the full width of the card.
+  row: {
+    flexGrow: 1,
+    minHeight: 40,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: Spacing.xs,
+    borderRadius: Radius.control,
+  },
+  tabletRow: { minHeight: 44, paddingHorizontal: Spacing.md },
+  selectedRow: { backgroundColor: Colors.primaryTint },
+  label: { width: 92 },
+  fullWidthLabel: { width: '100%' },
+  value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
+  bar: { flex: 1 },
+  score: { minWidth: 26, textAlign: 'right' },
+});

@@ -1,0 +1,176 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
+import { getAdvice } from '@/engine/grading/advice';
+import { findPracticeRange } from '@/engine/grading/practiceRange';
+import type { BarScores, ComponentName, RunGrade } from '@/types/grading';
+import type { GradedRun, ReplayControls } from '@/types/runReport';
+import type { Run } from '@/types/runs';
+import type { BarRange, Score } from '@/types/score';
+import type { NotationSize } from '@/types/settings';
+
+import { BarSheet } from './BarSheet';
+import { BreakdownCard } from './BreakdownCard';
+import { HeatStrip } from './HeatStrip';
+import { ResultScoreCard } from './ResultScoreCard';
+import { describeRunSettings, getRunStatus } from './runStatus';
+import { type ReportAction, SummaryCard } from './SummaryCard';
+
+const TABS = [
+  { value: false, label: 'Overview' },
+  { value: true, label: 'Breakdown' },
+];
+const MAX_BANNER_FONT_SCALE = 1.3;
+
+interface ReportViewProps {
+  title: string;
+  modeLabel: string;
+  score: Score;
+  run: GradedRun;
+  storedRun?: Run;
+  notationSize: NotationSize;
+  replay?: ReplayControls;
+  banner?: ReactNode;
+  primaryAction?: ReportAction;
+  onLoop?(barRange: BarRange): void;
+  onRetry(): void;
+  onOpenGuide(): void;
+  onBack(): void;
+}
+
+function getBarScores(grade: RunGrade, component: ComponentName | undefined): BarScores {
+  return component ? (grade.componentBarScores[component] ?? []) : grade.barScores;
+}
+
+export function ReportView(props: ReportViewProps): ReactElement {
+  const { score, run, storedRun, replay, onLoop, onBack } = props;
+  const { grade } = run;
+  const { practiceRange, barRange } = grade;
+  const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const [component, setComponent] = useState<ComponentName>();
+  const [focusBarIndex, setFocusBarIndex] = useState(practiceRange?.firstBarIndex);
+  const [openBarIndex, setOpenBarIndex] = useState<number>();
+  const barScores = getBarScores(grade, component);
+  const weakRange = useMemo(() => findPracticeRange(barScores), [barScores]);
+  const status = useMemo(() => getRunStatus(grade, score.bars, storedRun), [grade, score, storedRun]);
+  const advice = useMemo(() => getAdvice(grade, score.bars), [grade, score]);
+  const settingsText = useMemo(() => describeRunSettings(run, score.bars), [run, score]);
+
+  function showComponent(name: ComponentName | undefined): void {
+    setComponent(name);
+    setFocusBarIndex(findPracticeRange(getBarScores(grade, name))?.firstBarIndex ?? focusBarIndex);
+  }
+
+  function openBar(barIndex: number): void {
+    replay?.close();
+    setOpenBarIndex(barIndex);
+  }
+
+  function goToBar(barIndex: number): void {
+    setFocusBarIndex(barIndex);
+    openBar(barIndex);
+  }
+
+  function leaveSheet(action: (barIndex: number) => void): () => void {
+    return () => {
+      setOpenBarIndex(undefined);
+      if (openBarIndex !== undefined) action(openBarIndex);
+    };
+  }
+
+  const header = (
+    <ScreenHeader title={props.title} subtitle={`${props.modeLabel} · ${settingsText}`} onBack={onBack}>
+      <IconButton icon="info" label="How scoring works" variant="plain" onPress={props.onOpenGuide} />
+      {!isTablet && (
+        <SegmentedControl
+          label="Report"
+          optionRole="tab"
+          options={TABS}
+          value={component !== undefined}
+          onChange={(isBreakdown) => showComponent(isBreakdown ? (component ?? 'notes') : undefined)}
+        />
+      )}
+      <Button label="Try again" variant="secondary" onPress={props.onRetry} />
+    </ScreenHeader>
+  );
+  const isStacked = isTablet && isPortrait;
+  const sideWidth = (isTablet ? 310 : 236) * (isLargeText ? 1.15 : 1);
+  const gap = isTablet ? Spacing.lg : 10;
+
+  return (
+    <Screen header={header}>
+      <View style={[styles.fill, { gap }, !isStacked && styles.row]}>
+        <View style={[{ gap }, isStacked ? styles.topPanel : { width: sideWidth }]}>
+          {(isTablet || !component) && (
+            <SummaryCard
+              score={grade.overall}
+              status={status}
+              advice={advice}
+              primaryAction={props.primaryAction}
+              onLoop={onLoop && practiceRange && (() => onLoop(practiceRange))}
+              onDone={onBack}
+              style={isTablet && !isStacked ? styles.tabletSummary : styles.fill}
+            />
+          )}
+          {(isTablet || component) && (
+            <BreakdownCard
+              grade={grade}
+              selectedComponent={component}
+              onSelect={(name) => showComponent(isTablet && name === component ? undefined : name)}
+              style={styles.fill}
+            />
+          )}
+        </View>
+        <View style={[styles.fill, { gap: isTablet ? gap : Spacing.sm }]}>
+          <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_BANNER_FONT_SCALE)}>
+            {props.banner}
+          </FontScaleContext>
+          <ResultScoreCard
+            score={score}
+            grade={grade}
+            component={component}
+            focusBarIndex={focusBarIndex}
+            notationSize={props.notationSize}
+            replay={replay}
+            onBarPress={openBar}
+          />
+          <HeatStrip
+            bars={score.bars}
+            barRange={barRange}
+            barScores={barScores}
+            outlinedRange={weakRange}
+            onBarPress={goToBar}
+            onZoom={setFocusBarIndex}
+          />
+        </View>
+      </View>
+      {openBarIndex !== undefined && (
+        <BarSheet
+          bar={score.bars[openBarIndex]}
+          grade={grade}
+          onHear={replay && leaveSheet(replay.open)}
+          onLoop={
+            onLoop && leaveSheet((barIndex) => onLoop({ firstBarIndex: barIndex, lastBarIndex: barIndex }))
+          }
+          onPrevious={openBarIndex > barRange.firstBarIndex ? () => goToBar(openBarIndex - 1) : undefined}
+          onNext={openBarIndex < barRange.lastBarIndex ? () => goToBar(openBarIndex + 1) : undefined}
+          onClose={() => setOpenBarIndex(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  topPanel: { flexDirection: 'row', height: 360 },
+  tabletSummary: { maxHeight: '55%' },
+});

@@ -1,0 +1,124 @@
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ResultLegend } from '@/components/score/ResultLegend';
+import { WrappedScore } from '@/components/score/WrappedScore';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
+import { buildResultMarks } from '@/engine/grading/resultMarks';
+import { getScoreBand } from '@/engine/grading/scoreBands';
+import type { ComponentName, RunGrade } from '@/types/grading';
+import type { ReplayControls } from '@/types/runReport';
+import type { Score } from '@/types/score';
+import type { BarTint } from '@/types/scoreView';
+import type { NotationSize } from '@/types/settings';
+
+import { COMPONENT_TEXT, describeComponent } from './componentText';
+import { ReplayBar } from './ReplayBar';
+
+/** The footer shares a fixed height with the music, so its text grows less than other text. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
+interface ResultScoreCardProps {
+  score: Score;
+  grade: RunGrade;
+  /** Tints each bar by this component, in place of the marks on the notes. */
+  component?: ComponentName;
+  focusBarIndex?: number;
+  notationSize: NotationSize;
+  replay?: ReplayControls;
+  onBarPress(barIndex: number): void;
+}
+
+export function ResultScoreCard({
+  score,
+  grade,
+  component,
+  focusBarIndex,
+  notationSize,
+  replay,
+  onBarPress,
+}: ResultScoreCardProps): ReactElement {
+  const { fontScale, isNarrow, isLargeText } = useLayout();
+  const excerpt = useMemo(
+    () => ({
+      staffCount: score.staffCount,
+      bars: score.bars.slice(grade.barRange.firstBarIndex, grade.barRange.lastBarIndex + 1),
+    }),
+    [score, grade],
+  );
+  const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
+  const reachedBarIndexes = useMemo(() => new Set(grade.passes.map(({ barIndex }) => barIndex)), [grade]);
+  const getBarTint = useCallback(
+    (barIndex: number): BarTint | undefined => {
+      if (!reachedBarIndexes.has(barIndex)) return 'unreached';
+      if (component) {
+        const barScore = grade.componentBarScores[component]?.[barIndex] ?? null;
+        return barScore === null ? undefined : getScoreBand(barScore);
+      }
+      const { practiceRange, barScores } = grade;
+      const isInRange =
+        practiceRange && barIndex >= practiceRange.firstBarIndex && barIndex <= practiceRange.lastBarIndex;
+      return isInRange ? getScoreBand(barScores[barIndex] ?? 0) : undefined;
+    },
+    [grade, component, reachedBarIndexes],
+  );
+  const hearControl =
+    isNarrow || isLargeText || component ? (
+      <IconButton icon="speaker" label="Hear my run" variant="plain" onPress={() => replay?.open()} />
+    ) : (
+      <Button label="Hear my run" icon="speaker" variant="text" onPress={() => replay?.open()} />
+    );
+
+  return (
+    <Card variant="score" style={styles.card}>
+      <WrappedScore
+        score={excerpt}
+        notationSize={notationSize}
+        marks={component ? undefined : marks}
+        getBarTint={getBarTint}
+        focusBarIndex={focusBarIndex}
+        cursor={replay?.state?.cursor}
+        isPlaying={replay?.state?.isPlaying}
+        onBarPress={onBarPress}
+      />
+      <FontScaleContext value={Math.min(fontScale, MAX_FOOTER_FONT_SCALE)}>
+        <View style={styles.footer}>
+          {replay?.state ? (
+            <ReplayBar state={replay.state} controls={replay} />
+          ) : (
+            <>
+              <View style={styles.caption}>
+                {component ? (
+                  <AppText aria-live="polite" variant="caption" color={Colors.secondaryText}>
+                    <AppText variant="captionStrong">{COMPONENT_TEXT[component].label}</AppText>
+                    {` · ${describeComponent(component, grade.exclusions[component])}`}
+                  </AppText>
+                ) : (
+                  <ResultLegend />
+                )}
+              </View>
+              {replay && hearControl}
+            </>
+          )}
+        </View>
+      </FontScaleContext>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0 },
+  footer: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: Spacing.xs,
+  },
+  caption: { flex: 1, paddingLeft: 10 },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
+import type { Advice } from '@/engine/grading/advice';
+
+import type { RunStatus } from './runStatus';
+import { ScoreRing } from './ScoreRing';
+
+export type ReportAction = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+
+const LOOP_LABEL = 'Loop worst bars';
+
+interface SummaryCardProps {
+  score: number;
+  status: RunStatus;
+  advice: Advice;
+  /** Takes the main button from `onLoop`, which then becomes an icon beside it. */
+  primaryAction?: ReportAction;
+  onLoop?(): void;
+  onDone(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SummaryCard({
+  score,
+  status,
+  advice,
+  primaryAction,
+  onLoop,
+  onDone,
+  style,
+}: SummaryCardProps): ReactElement {
+  const { isTablet, isLargeText } = useLayout();
+  const defaultAction: ReportAction = onLoop
+    ? { label: LOOP_LABEL, icon: 'loop', onPress: onLoop }
+    : { label: 'Done', icon: 'check', onPress: onDone };
+  return (
+    <HeroCard style={[styles.card, style]}>
+      <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
+        <View style={[styles.scoreRow, isLargeText && styles.stackedScoreRow]}>
+          <ScoreRing score={score} size={isTablet ? 110 : 78} />
+          <View style={styles.status}>
+            {status.badge && <Pill label={status.badge} tone="hero" />}
+            <AppText variant="caption" color={Colors.heroSecondaryText}>
+              {status.detail}
+            </AppText>
+          </View>
+        </View>
+        <View style={styles.advice}>
+          <AppText role="heading" variant="section" color={Colors.inverseText}>
+            {advice.title}
+          </AppText>
+          <AppText color={Colors.heroSecondaryText}>{advice.message}</AppText>
+        </View>
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button {...(primaryAction ?? defaultAction)} variant="hero" style={styles.mainButton} />
+        {primaryAction && onLoop && (
+          <IconButton icon="loop" label={LOOP_LABEL} variant="hero" onPress={onLoop} />
+        )}
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14, gap: Spacing.md },
+  content: { flexGrow: 1, gap: Spacing.md },
+  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
+  stackedScoreRow: { flexDirection: 'column', alignItems: 'flex-start' },
+  status: { flexShrink: 1, maxWidth: '100%', alignItems: 'flex-start', gap: Spacing.xs },
+  advice: { flexGrow: 1, justifyContent: 'center', gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+  mainButton: { flex: 1, paddingHorizontal: Spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { formatBarRange, isFlawless } from '@/engine/grading/advice';
+import { getScoredHands } from '@/engine/grading/replay';
+import { convertToBeatBpm } from '@/engine/score/meter';
+import type { RunGrade } from '@/types/grading';
+import type { GradedRun } from '@/types/runReport';
+import type { Run } from '@/types/runs';
+import type { Bar } from '@/types/score';
+
+export interface RunStatus {
+  badge?: string;
+  detail?: string;
+}
+
+function describeChange(change: number): string {
+  if (change === 0) return 'Same as your last run';
+  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on your last run`;
+}
+
+function describeRightNotes({ passes }: RunGrade): string {
+  const results = passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result !== 'wrong');
+  return `${results.filter(({ result }) => result === 'right').length} of ${results.length} notes right`;
+}
+
+/** The text beside the score. `storedRun` is absent until the run is saved, and for a run that never is. */
+export function getRunStatus(grade: RunGrade, bars: Bar[], storedRun: Run | undefined): RunStatus {
+  const isGrade = storedRun?.mode === 'grade';
+  const barIndex = grade.stoppedAtBarIndex;
+  if (barIndex !== undefined) {
+    return {
+      badge: `Stopped at ${formatBarRange({ firstBarIndex: barIndex, lastBarIndex: barIndex }, bars)}`,
+      detail: isGrade ? 'Not in your best or trend' : describeRightNotes(grade),
+    };
+  }
+  const flawlessBadge = isFlawless(grade) ? 'Flawless' : undefined;
+  if (!isGrade) return { badge: flawlessBadge, detail: describeRightNotes(grade) };
+  const { comparison } = storedRun;
+  if (!comparison) return { badge: flawlessBadge ?? 'First score', detail: describeRightNotes(grade) };
+  return {
+    badge: flawlessBadge ?? (grade.overall > comparison.previousBest ? 'New best' : undefined),
+    detail: describeChange(grade.overall - comparison.previousOverall),
+  };
+}
+
+/** Such as "both hands · 108 bpm". */
+export function describeRunSettings({ grade, tempoPct }: GradedRun, bars: Bar[]): string {
+  const hands = getScoredHands(grade);
+  const handText = hands.length > 1 ? 'both hands' : `${hands[0] === 'L' ? 'left' : 'right'} hand`;
+  if (grade.exclusions.timing === 'wait_mode') return `${handText} · wait mode`;
+  const { quarterBpm, meter } = bars[grade.barRange.firstBarIndex];
+  // The piece's tempo may have been changed since the run.
+  const beatBpm =
+    (convertToBeatBpm(quarterBpm, meter) * grade.conditions.baseQuarterBpm) / bars[0].quarterBpm;
+  return `${handText} · ${Math.round((beatBpm * tempoPct) / 100)} bpm`;
+}
