@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Colors } from '@/constants/colors';
 import { Radius } from '@/constants/layout';
-import { Fonts } from '@/constants/typography';
 import { clampValue } from '@/engine/math/statistics';
 import type { Finger, Hand } from '@/types/score';
 
@@ -22,9 +22,14 @@ export function FingerBadge({ finger, hand, keyWidth }: FingerBadgeProps): React
   const isFilled = hand === 'R';
   return (
     <View style={[styles.badge, isFilled && styles.filledBadge, { width: diameter, height: diameter }]}>
-      <Text allowFontScaling={false} style={[styles.number, isFilled && styles.filledNumber]}>
+      <AppText
+        variant="captionStrong"
+        color={isFilled ? Colors.inverseText : Colors.primary}
+        maxScale={1}
+        style={styles.number}
+      >
         {finger}
-      </Text>
+      </AppText>
     </View>
   );
 }
@@ -39,6 +44,5 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.whiteKey,
   },
   filledBadge: { backgroundColor: Colors.primary },
-  number: { fontFamily: Fonts.bold, fontSize: 12, lineHeight: 15, color: Colors.primary, userSelect: 'none' },
-  filledNumber: { color: Colors.inverseText },
+  number: { lineHeight: 15, userSelect: 'none' },
 });

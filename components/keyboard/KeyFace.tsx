@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Colors } from '@/constants/colors';
-import { TextStyles } from '@/constants/typography';
 import type { KeyFrame } from '@/engine/keyboard/keyLayout';
 import { formatPitch, spellPitch } from '@/engine/theory/pitch';
 import type { KeyHighlight, KeyLabels, KeyState } from '@/types/scoreView';
@@ -62,9 +62,9 @@ export function KeyFace({
     >
       {fingering && <FingerBadge {...fingering} keyWidth={frame.width} />}
       {!fingering && label && (
-        <Text maxFontSizeMultiplier={1.2} style={[styles.label, { color: getLabelColor(highlight) }]}>
+        <AppText variant="smallStrong" color={getLabelColor(highlight)} maxScale={1.2} style={styles.label}>
           {label}
-        </Text>
+        </AppText>
       )}
     </View>
   );
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 4,
     borderBottomRightRadius: 4,
   },
-  label: { ...TextStyles.smallStrong, userSelect: 'none' },
+  label: { userSelect: 'none' },
 });
