@@ -36,6 +36,7 @@ export type ImportErrorReason =
   | 'too_many_bars'
   | 'too_many_notes'
   | 'too_many_played_bars'
+  | 'inaccessible'
   | 'truncated'
   | 'damaged'
   | 'unsupported_encoding'
@@ -44,3 +45,12 @@ export type ImportErrorReason =
   | 'image'
   | 'audio'
   | 'musescore_project';
+
+/** What the Library shows while a file is being imported. */
+export type ImportState =
+  | { status: 'idle' }
+  | { status: 'reading'; fileName: string; progress: number }
+  | { status: 'choosing_parts'; parts: ScorePart[]; preselectedPartIds: string[] }
+  | { status: 'saving'; fileName: string }
+  | { status: 'imported_with_notices'; title: string; notices: ImportNotice[] }
+  | { status: 'failed'; title: string; detail: string };

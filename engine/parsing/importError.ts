@@ -9,6 +9,7 @@ const IMPORT_ERROR_DETAILS: Record<ImportErrorReason, string> = {
   too_many_bars: 'It has more than 5,000 bars. Export one movement at a time.',
   too_many_notes: 'It has more than 100,000 notes. Export one movement at a time.',
   too_many_played_bars: 'With its repeats, it is more than 20,000 bars long.',
+  inaccessible: 'It could not be opened. If it is in cloud storage, download it to this device first.',
   truncated: 'It is incomplete. Download or export it again.',
   damaged: 'It is damaged. Download or export it again.',
   unsupported_encoding: 'Its text encoding is not supported. Export it again as UTF-8.',

@@ -3,6 +3,8 @@ import type { ImportErrorReason } from '@/types/importing';
 
 import { ImportError } from './importError';
 
+export const MAX_TITLE_LENGTH = 200;
+
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const LIMITS = {

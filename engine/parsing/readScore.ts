@@ -4,7 +4,7 @@ import type { Score } from '@/types/score';
 
 import { ImportError } from './importError';
 import { drainTask, scaleProgress } from './importTask';
-import { checkLimit } from './limits';
+import { checkLimit, MAX_TITLE_LENGTH } from './limits';
 import { readMidiSource } from './midi/readMidiSource';
 import { readMusicXmlSource } from './musicxml/readMusicXmlSource';
 import { unzipScore } from './musicxml/unzipScore';
@@ -13,7 +13,6 @@ import { recognizeContent } from './recognizeContent';
 const UNZIP_PROGRESS_SHARE = 0.6;
 const CONVERSION_PROGRESS_SHARE = 0.9;
 const VALIDATION_SLICE_BAR_COUNT = 32;
-const MAX_TITLE_LENGTH = 200;
 
 /** The parser libraries throw their own errors, and strings, on malformed input. */
 function* convertFailures<Result>(task: ImportTask<Result>): ImportTask<Result> {

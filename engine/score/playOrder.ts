@@ -10,6 +10,8 @@ interface Position {
   pass: number;
   /** The bar of the D.C. or D.S. being followed. Repeats are not taken until that bar is passed again. */
   activeJumpIndex?: number;
+  /** The section to resume after a repeat that lies within one of its endings. */
+  outerSection?: Position;
 }
 
 function startSection(barIndex: number, activeJumpIndex?: number): Position {
@@ -33,13 +35,13 @@ function findVoltaEndIndex(bars: Bar[], startIndex: number): number {
 }
 
 function isVoltaSkipped(bars: Bar[], { barIndex, pass, activeJumpIndex }: Position): boolean {
-  const { volta } = bars[barIndex];
+  const { volta, isRepeatStart } = bars[barIndex];
   if (!volta?.isStart) return false;
-  const leadsBack = bars[findVoltaEndIndex(bars, barIndex)].repeatCount !== undefined;
-  if (activeJumpIndex !== undefined) return leadsBack;
+  const endIndex = findVoltaEndIndex(bars, barIndex);
   // An ending that leads on is played whatever its number, so that no bar is unreachable.
-  const hasLaterEnding = bars[findVoltaEndIndex(bars, barIndex) + 1]?.volta !== undefined;
-  return (leadsBack || hasLaterEnding) && !volta.passes.includes(pass);
+  const leadsBack = bars[endIndex].repeatCount !== undefined && !isRepeatStart;
+  const leadsOn = !leadsBack && !bars[endIndex + 1]?.volta;
+  return !leadsOn && (activeJumpIndex !== undefined || !volta.passes.includes(pass));
 }
 
 function findJumpTargetIndex(bars: Bar[], jumpIndex: number): number {
@@ -56,13 +58,16 @@ function findJumpTargetIndex(bars: Bar[], jumpIndex: number): number {
 function isRepeatTaken(bars: Bar[], { barIndex, sectionStartIndex, pass }: Position): boolean {
   const { repeatCount, volta } = bars[barIndex];
   if (repeatCount === undefined) return false;
-  const isEndingOfSection =
-    volta !== undefined && bars[sectionStartIndex].volta?.passes[0] !== volta.passes[0];
-  return pass < repeatCount || (isEndingOfSection && bars[barIndex + 1]?.volta !== undefined);
+  // An ending is played only on its own passes, so its repeat sign needs no count.
+  const isEnding = volta?.end !== undefined && !bars[sectionStartIndex].volta;
+  return (
+    pass < repeatCount ||
+    (isEnding && (bars[barIndex + 1]?.volta !== undefined || volta.passes.includes(pass + 1)))
+  );
 }
 
 function getNextPosition(bars: Bar[], position: Position, takenJumpIndexes: Set<number>): Position {
-  const { barIndex, sectionStartIndex, pass, activeJumpIndex } = position;
+  const { barIndex, sectionStartIndex, pass, activeJumpIndex, outerSection } = position;
   const bar = bars[barIndex];
   if (activeJumpIndex !== undefined) {
     if (bar.hasToCoda) {
@@ -73,15 +78,18 @@ function getNextPosition(bars: Bar[], position: Position, takenJumpIndexes: Set<
     if (bar.hasFine || barIndex >= activeJumpIndex) return startSection(activeJumpIndex + 1);
     return startSection(barIndex + 1, activeJumpIndex);
   }
-  if (isRepeatTaken(bars, position))
-    return { barIndex: sectionStartIndex, sectionStartIndex, pass: pass + 1 };
+  if (isRepeatTaken(bars, position)) return { ...position, barIndex: sectionStartIndex, pass: pass + 1 };
   if (bar.jump && !takenJumpIndexes.has(barIndex)) {
     takenJumpIndexes.add(barIndex);
     return startSection(findJumpTargetIndex(bars, barIndex), barIndex);
   }
-  const isSectionEnd =
-    bar.repeatCount !== undefined || (bar.volta?.end && pass > 1 && !bars[barIndex + 1]?.volta);
-  return isSectionEnd ? startSection(barIndex + 1) : { barIndex: barIndex + 1, sectionStartIndex, pass };
+  if (bar.repeatCount && outerSection && bar.volta && !bar.volta.end)
+    return { ...outerSection, barIndex: barIndex + 1 };
+  const isLastEnding =
+    bar.volta?.end && !bars[barIndex + 1]?.volta && !bars[sectionStartIndex].volta && pass > 1;
+  return bar.repeatCount || isLastEnding
+    ? startSection(barIndex + 1)
+    : { ...position, barIndex: barIndex + 1 };
 }
 
 /**
@@ -102,7 +110,8 @@ export function computePlayOrder(bars: Bar[]): number[] {
       continue;
     }
     if (bars[barIndex].isRepeatStart && barIndex !== position.sectionStartIndex) {
-      position = startSection(barIndex, position.activeJumpIndex);
+      const outerSection = bars[barIndex].volta ? position : undefined;
+      position = { ...startSection(barIndex, position.activeJumpIndex), outerSection };
     }
     playOrder.push(barIndex);
     position = getNextPosition(bars, position, takenJumpIndexes);

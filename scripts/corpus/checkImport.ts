@@ -51,7 +51,8 @@ function checkFile(filePath: string, expectedValues: Values): boolean[] {
         const [actual, expected] = [JSON.stringify(value), JSON.stringify(expectedValues[key])];
         if (actual === expected) return true;
         const difference = EXPLAINED_DIFFERENCES[fileName];
-        const explanation = difference?.values[key] === value ? difference.explanation : undefined;
+        const explanation =
+          difference && difference.values[key] === value ? difference.explanation : undefined;
         reportDifference(`${fileName} ${key} is ${actual}, expected ${expected}`, explanation);
         return false;
       });

@@ -9,6 +9,8 @@ interface PlacedSign {
   tick: number;
 }
 
+const TRIO_HEADING = /^(trio\b|[a-zé]+ (II|2)\.?$)/i;
+
 function listSigns(bars: Bar[], parts: TimedPart[]): PlacedSign[] {
   const placedSigns: PlacedSign[] = [];
   for (const bar of bars) {
@@ -42,7 +44,17 @@ function getEndedBar(bars: Bar[], { bar, tick }: PlacedSign): Bar {
   return endsSection(bars[bar.index + 1]) ? bars[bar.index + 1] : bar;
 }
 
-/** Adds segno, coda, Fine, D.C. and D.S. Call it after the bar lines are set. */
+/** In a minuet and trio the D.C. often has no Fine: the piece then ends where the trio begins. */
+function addImpliedFine(bars: Bar[], jumpIndex: number): void {
+  if (bars[jumpIndex]?.jump?.to !== 'start' || bars.some(({ hasFine, hasToCoda }) => hasFine || hasToCoda))
+    return;
+  const trioBar = bars
+    .slice(1, jumpIndex)
+    .find(({ marks }) => marks?.some(({ text }) => TRIO_HEADING.test(text)));
+  if (trioBar) bars[trioBar.index - 1].hasFine = true;
+}
+
+/** Adds segno, coda, Fine, D.C. and D.S. Call it after the bar lines and marks are set. */
 export function addNavigation(bars: Bar[], parts: TimedPart[]): void {
   const placedSigns = listSigns(bars, parts);
   for (const placedSign of placedSigns) {
@@ -61,4 +73,5 @@ export function addNavigation(bars: Bar[], parts: TimedPart[]): void {
       else if (!bar.jump) ((tick === 0 && bars[bar.index - 1]) || bar).hasToCoda = true;
     }
   }
+  addImpliedFine(bars, firstJumpIndex);
 }

@@ -14,7 +14,11 @@ function addBarline(bars: Bar[], barIndex: number, barline: BarlineEvent): void 
   else if (barline.style && !barline.isRepeatStart) barBefore.endBarline ??= barline.style;
 }
 
-/** A first ending runs to its repeat sign even where its bracket is drawn shorter or is never closed. */
+function hasEnding(endings: Ending[] | undefined, isStart: boolean): boolean {
+  return endings?.some(({ type }) => (type === 'start') === isStart) ?? false;
+}
+
+/** A first ending runs to its repeat sign, even where its bracket is drawn shorter or never closed. */
 function findVoltaEndIndex(
   bars: Bar[],
   endingsByBar: Ending[][],
@@ -22,14 +26,15 @@ function findVoltaEndIndex(
   isFirst: boolean,
 ): number {
   let stopIndex: number | undefined;
+  let repeatIndex: number | undefined;
   for (let barIndex = startIndex; barIndex < bars.length; barIndex++) {
-    const { repeatCount, isRepeatStart } = bars[barIndex];
-    const endings = endingsByBar[barIndex];
-    if (barIndex > startIndex && (isRepeatStart || endings.some(({ type }) => type === 'start'))) break;
-    if (repeatCount && (isFirst || stopIndex === undefined)) return barIndex;
-    if (endings.some(({ type }) => type !== 'start')) stopIndex ??= barIndex;
+    if (hasEnding(endingsByBar[barIndex], false)) stopIndex ??= barIndex;
+    if (bars[barIndex].repeatCount) repeatIndex ??= barIndex;
+    if (!hasEnding(endingsByBar[barIndex + 1], true)) continue;
+    if (isFirst && repeatIndex === barIndex) return barIndex;
+    break;
   }
-  return stopIndex ?? startIndex;
+  return stopIndex ?? (isFirst ? repeatIndex : undefined) ?? startIndex;
 }
 
 function addVoltas(bars: Bar[], endingsByBar: Ending[][]): void {

@@ -6,10 +6,11 @@ import type { TimedDirection, TimedPart } from './partBar';
 
 const DEFAULT_BEAT_BPM = 100;
 
-/** A tempo word names a felt speed, so longer beats are taken slower and shorter ones faster, by half as much. */
+/** A tempo word names a felt speed: a quick one is taken faster, in quarter notes, where the beat is longer. */
 function convertWordBpm(wordBpm: number, meter: Meter): number {
   const beatQuarters = getBeatDurations(meter)[0] / TICKS_PER_QUARTER;
-  return Math.round(wordBpm / Math.sqrt(beatQuarters)) * beatQuarters;
+  const isScaled = beatQuarters < 1 || wordBpm >= DEFAULT_BEAT_BPM;
+  return Math.round(wordBpm / (isScaled ? Math.sqrt(beatQuarters) : beatQuarters)) * beatQuarters;
 }
 
 /** Sets the tempo of every bar: from the marks, and from tempo words where no mark has come yet. */

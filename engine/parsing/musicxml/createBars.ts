@@ -1,11 +1,13 @@
-import { getMeterTicks } from '@/engine/score/ticks';
+import { getMeterTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import type { Bar, Clef, ClefChange, KeySignature } from '@/types/score';
 
+import { ImportError } from '../importError';
 import type { OutlineBar } from './outline';
 import type { PartBar } from './partBar';
 import { limitFifths, UNMETERED } from './readAttributes';
 import { getStaffTarget, type PlacedPart } from './staffLayout';
 
+const MAX_BAR_TICKS = 4_096 * TICKS_PER_QUARTER;
 const DEFAULT_CLEFS: readonly Clef[] = ['treble', 'bass'];
 
 /** The length of the bar's content. A whole-bar rest counts only where nothing else gives a length. */
@@ -18,6 +20,12 @@ function measureDurationTicks(partBars: PartBar[], meterTicks: number): number {
       if (event.chordDetails.isBarRest) barRestEndTick = Math.max(barRestEndTick, tick + durationTicks);
       else endTick = Math.max(endTick, tick + durationTicks);
     }
+  }
+  if (!(endTick + barRestEndTick <= MAX_BAR_TICKS)) {
+    throw new ImportError(
+      'damaged',
+      `endTick ${Math.max(endTick, barRestEndTick)} exceeds MAX_BAR_TICKS ${MAX_BAR_TICKS}`,
+    );
   }
   return endTick || barRestEndTick || meterTicks;
 }

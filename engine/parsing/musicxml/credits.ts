@@ -5,10 +5,12 @@ import { findChild, findChildren, getChildText, parseNumber, type XmlElement } f
 /** What notation programs write when the author has entered nothing. */
 const PLACEHOLDER_TEXT = /^(untitled( score)?|title|score|music21( fragment)?|composer( \/ arranger)?)$/i;
 
+const MIN_HEADING_FONT_SIZE = 18;
+
 function selectText(candidates: string[]): string | undefined {
   return candidates
     .map((text) => text.replace(/\s+/g, ' ').trim())
-    .find((text) => text !== '' && !PLACEHOLDER_TEXT.test(text));
+    .find((text) => /[^\s!-/:-@]/.test(text) && !PLACEHOLDER_TEXT.test(text));
 }
 
 function getCreditText(credit: XmlElement): string {
@@ -23,14 +25,16 @@ function getCreditTexts(root: XmlElement, creditType: string): string[] {
     .map(getCreditText);
 }
 
-/** Without a credit type, the title is the largest centred text on the first page. */
+/** Without a credit type, the title is the largest heading on the first page. */
 function getHeadingTexts(root: XmlElement): string[] {
   const getStyle = (credit: XmlElement): XmlElement['attributes'] =>
     findChild(credit, 'credit-words')?.attributes ?? {};
+  const isCentered = (credit: XmlElement): boolean =>
+    (getStyle(credit).halign ?? getStyle(credit).justify) === 'center';
   const getFontSize = (credit: XmlElement): number => parseNumber(getStyle(credit)['font-size']) ?? 0;
   return findChildren(root, 'credit')
     .filter((credit) => (credit.attributes.page ?? '1') === '1' && !findChild(credit, 'credit-type'))
-    .filter((credit) => (getStyle(credit).halign ?? getStyle(credit).justify) === 'center')
+    .filter((credit) => isCentered(credit) || getFontSize(credit) >= MIN_HEADING_FONT_SIZE)
     .filter((credit) => getStyle(credit).valign !== 'bottom')
     .sort((first, second) => getFontSize(second) - getFontSize(first))
     .map(getCreditText);

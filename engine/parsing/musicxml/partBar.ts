@@ -1,6 +1,5 @@
 import { getValueTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 
-import { ImportError } from '../importError';
 import type {
   AttributesEvent,
   BarEvent,
@@ -40,7 +39,6 @@ export interface PartState {
   transposition?: Transposition;
 }
 
-const MAX_BAR_TICKS = 4_096 * TICKS_PER_QUARTER;
 const ROUNDING_TOLERANCE_RATIO = 0.03;
 
 /** A tuplet that the divisions cannot express is rounded in the file, so its written length is used. Not rounded. */
@@ -64,39 +62,69 @@ function snapTick(tick: number, toleranceTicks: number): number {
   return tick;
 }
 
+/** Some converters sort a bar's children by name, which leaves every `<backup>` at the end. Each belongs to a change of voice. */
+function restoreBackups(events: BarEvent[]): BarEvent[] {
+  const firstMoveIndex = events.findIndex(({ kind }) => kind === 'move');
+  if (firstMoveIndex < 0 || events.slice(firstMoveIndex).some(({ kind }) => kind === 'note')) return events;
+  const backups = events.filter((event) => event.kind === 'move' && event.duration < 0);
+  if (backups.length === 0) return events;
+  const restoredEvents: BarEvent[] = [];
+  let voiceNumber: number | undefined;
+  for (const event of events) {
+    if (event.kind === 'note' && !event.isChordMember) {
+      if (event.voiceNumber !== (voiceNumber ?? event.voiceNumber))
+        restoredEvents.push(...backups.splice(0, 1));
+      voiceNumber = event.voiceNumber;
+    }
+    if (event.kind !== 'move') restoredEvents.push(event);
+  }
+  return restoredEvents;
+}
+
+/** Sibelius omits dots and tuplets from the `<duration>` of a chord's further notes, so an equal value decides. */
+function timeChordMember(event: NoteEvent, firstNote: TimedNote, ticksPerDivision: number): TimedNote {
+  const hasSameValue = event.value !== undefined && event.value === firstNote.event.value;
+  const durationTicks = hasSameValue
+    ? firstNote.durationTicks
+    : Math.round(getExactTicks(event, ticksPerDivision));
+  return { event, tick: firstNote.tick, durationTicks };
+}
+
+/** A move no longer than the rounding error only corrects that error, which exact tuplet lengths do not have. */
+function movePosition(position: number, moveTicks: number, roundingErrorTicks: number): number {
+  if (Math.abs(moveTicks) <= roundingErrorTicks) return position;
+  const movedPosition = Math.max(0, position + moveTicks);
+  return roundingErrorTicks > 0 ? snapTick(movedPosition, roundingErrorTicks + 1) : movedPosition;
+}
+
 /** Follows the position through notes, `<backup>` and `<forward>`. Updates `state`. */
 export function timeEvents(events: BarEvent[], state: PartState): PartBar {
   const bar: PartBar = { notes: [], directions: [], attributes: [], barlines: [], forwardEndTick: 0 };
   let position = 0;
-  let chordPosition = 0;
   let roundingErrorTicks = 0;
-  for (const event of events) {
-    if (event.kind === 'note') {
+  let firstNote: TimedNote | undefined;
+  for (const event of restoreBackups(events)) {
+    const tick = Math.round(position);
+    if (event.kind === 'note' && event.isChordMember && firstNote) {
+      bar.notes.push(timeChordMember(event, firstNote, state.ticksPerDivision));
+    } else if (event.kind === 'note') {
       const exactTicks = getExactTicks(event, state.ticksPerDivision);
-      if (!event.isChordMember) {
-        chordPosition = position;
-        position += exactTicks;
-        if (event.chordDetails.tuplet && event.duration) {
-          roundingErrorTicks += Math.abs(exactTicks - event.duration * state.ticksPerDivision);
-        }
+      if (event.chordDetails.tuplet && event.duration) {
+        roundingErrorTicks += Math.abs(exactTicks - event.duration * state.ticksPerDivision);
       }
-      const tick = Math.round(chordPosition);
-      const endTick = Math.round(chordPosition + exactTicks);
-      if (!(endTick <= MAX_BAR_TICKS)) {
-        throw new ImportError('damaged', `note endTick ${endTick} exceeds MAX_BAR_TICKS ${MAX_BAR_TICKS}`);
-      }
-      bar.notes.push({ event, tick, durationTicks: endTick - tick });
+      position += exactTicks;
+      firstNote = { event, tick, durationTicks: Math.round(position) - tick };
+      bar.notes.push(firstNote);
     } else if (event.kind === 'move') {
-      position = Math.max(0, position + event.duration * state.ticksPerDivision);
-      if (roundingErrorTicks > 0) position = snapTick(position, roundingErrorTicks + 1);
+      position = movePosition(position, event.duration * state.ticksPerDivision, roundingErrorTicks);
       if (event.duration > 0) bar.forwardEndTick = Math.max(bar.forwardEndTick, Math.round(position));
     } else if (event.kind === 'direction') {
       const printedTick = Math.max(0, Math.round(position + event.offset * state.ticksPerDivision));
-      bar.directions.push({ event, tick: Math.round(position), printedTick });
+      bar.directions.push({ event, tick, printedTick });
     } else if (event.kind === 'attributes') {
       if (event.divisions) state.ticksPerDivision = TICKS_PER_QUARTER / event.divisions;
       state.transposition = event.transposition ?? state.transposition;
-      bar.attributes.push({ event, tick: Math.round(position) });
+      bar.attributes.push({ event, tick });
     } else {
       bar.barlines.push(event);
     }

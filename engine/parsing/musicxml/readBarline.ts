@@ -35,7 +35,7 @@ export function readBarline(barline: XmlElement): BarlineEvent {
         : BARLINE_STYLES.get(getChildText(barline, 'bar-style')),
     isRepeatStart: repeat?.direction === 'forward',
     repeatCount:
-      repeat?.direction === 'backward' ? Math.max(2, Math.round(parseNumber(repeat.times) ?? 2)) : undefined,
+      repeat?.direction === 'backward' ? Math.max(1, Math.round(parseNumber(repeat.times) || 2)) : undefined,
     ending: ending && {
       type: ending.attributes.type ?? '',
       passes: parsePasses(ending.attributes.number?.trim() || ending.text).filter((pass) => pass > 0),

@@ -10,7 +10,7 @@ const TEMPO_WORDS: readonly [pattern: RegExp, bpm: number][] = [
   [/allegro|schnell|rasch|\bvite\b|\bfast\b|animé/, 126],
   [/andantino/, 88],
   [/andante|gehend/, 80],
-  [/moderato|moderate|modéré|mässig|mäßig/, 100],
+  [/moderato|moderate|modéré|m[äa](ss|ß)ig/, 100],
   [/tempo di (minuetto|menuetto)|menuet|minuet/, 116],
   [/tempo di valse|waltz|walzer/, 144],
   [/marcia|\bmarch\b/, 112],

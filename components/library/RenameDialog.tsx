@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import { Spacing } from '@/constants/layout';
+import { MAX_TITLE_LENGTH } from '@/engine/parsing/limits';
+
+import { useDialogAction } from './useDialogAction';
+
+interface RenameDialogProps {
+  title: string;
+  onSave(title: string): Promise<void>;
+  onClose(): void;
+}
+
+export function RenameDialog({ title, onSave, onClose }: RenameDialogProps): ReactElement {
+  const [text, setText] = useState(title);
+  const { isBusy, errorText, runAction } = useDialogAction(onClose);
+  const newTitle = text.trim();
+
+  function saveTitle(): void {
+    if (newTitle !== '') runAction(() => onSave(newTitle));
+  }
+
+  return (
+    <Dialog
+      isVisible
+      title="Rename piece"
+      // Once the title is edited, only Cancel discards it.
+      onClose={text === title ? onClose : Keyboard.dismiss}
+      actions={
+        <>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Save" isBusy={isBusy} isDisabled={newTitle === ''} onPress={saveTitle} />
+        </>
+      }
+    >
+      <View style={styles.field}>
+        <TextField
+          label="Title"
+          placeholder="Enter a title"
+          autoFocus
+          selectTextOnFocus
+          enterKeyHint="done"
+          maxLength={MAX_TITLE_LENGTH}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={saveTitle}
+        />
+        {errorText !== undefined && <Banner icon="alert" tone="danger" message={errorText} />}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: Spacing.sm },
+});

@@ -1,0 +1,139 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Colors } from '@/constants/colors';
+import { MOTION_DURATION_MS, Radius, Spacing } from '@/constants/layout';
+
+const ACTION_WIDTH = 76;
+const OPEN_WIDTH = 2 * (ACTION_WIDTH + Spacing.sm);
+const ACTIVATION_DISTANCE = 12;
+/** A release settles at the end that the row's speed would carry it nearer to in this time. */
+const PROJECTION_SECONDS = 0.1;
+const TIMING = { duration: MOTION_DURATION_MS };
+
+const ACTION_COLORS = {
+  neutral: { fill: Colors.primaryTint, pressedFill: Colors.primaryTintPressed, ink: Colors.primary },
+  danger: { fill: Colors.missed, pressedFill: Colors.missedPressed, ink: Colors.inverseText },
+};
+
+interface ActionButtonProps {
+  icon: IconName;
+  label: string;
+  title: string;
+  tone: keyof typeof ACTION_COLORS;
+  onPress(): void;
+}
+
+function ActionButton({ icon, label, title, tone, onPress }: ActionButtonProps): ReactElement {
+  const { fill, pressedFill, ink } = ACTION_COLORS[tone];
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label} ${title}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.action, { backgroundColor: pressed ? pressedFill : fill }]}
+    >
+      <Icon name={icon} size={18} color={ink} />
+      <AppText variant="captionStrong" color={ink} maxScale={1.3}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+interface SwipeActionsProps {
+  title: string;
+  isOpen: boolean;
+  onOpenChange(isOpen: boolean): void;
+  onRename(): void;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+/** A swipe to the left narrows the row, so that its title stays in view, and shows Rename and Delete beside it. */
+export function SwipeActions({
+  title,
+  isOpen,
+  onOpenChange,
+  onRename,
+  onDelete,
+  children,
+}: SwipeActionsProps): ReactElement {
+  const revealedWidth = useSharedValue(0);
+  const [isDragging, setIsDragging] = useState(false);
+
+  useEffect(() => {
+    if (!isDragging) revealedWidth.set(withTiming(isOpen ? OPEN_WIDTH : 0, TIMING));
+  }, [isOpen, isDragging, revealedWidth]);
+
+  function finishDrag(shouldOpen: boolean): void {
+    onOpenChange(shouldOpen);
+    setIsDragging(false);
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId(`swipe ${title}`)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsDragging, true))
+    .onUpdate(({ translationX }) =>
+      revealedWidth.set(clamp((isOpen ? OPEN_WIDTH : 0) - translationX, 0, OPEN_WIDTH)),
+    )
+    .onEnd(({ translationX, velocityX }) => {
+      const projectedWidth = (isOpen ? OPEN_WIDTH : 0) - translationX - velocityX * PROJECTION_SECONDS;
+      scheduleOnRN(finishDrag, projectedWidth > OPEN_WIDTH / 2);
+    });
+  const trayStyle = useAnimatedStyle(() => ({ width: revealedWidth.get() }));
+
+  function runAction(action: () => void): void {
+    onOpenChange(false);
+    action();
+  }
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={styles.row}>
+        <View style={[styles.content, isDragging && styles.inert]}>{children}</View>
+        <Animated.View style={[styles.tray, trayStyle]}>
+          {(isOpen || isDragging) && (
+            <>
+              <ActionButton
+                icon="edit"
+                label="Rename"
+                title={title}
+                tone="neutral"
+                onPress={() => runAction(onRename)}
+              />
+              <ActionButton
+                icon="trash"
+                label="Delete"
+                title={title}
+                tone="danger"
+                onPress={() => runAction(onDelete)}
+              />
+            </>
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  content: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  tray: { flexDirection: 'row', overflow: 'hidden' },
+  action: {
+    width: ACTION_WIDTH,
+    marginLeft: Spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Radius.row,
+  },
+});

@@ -1,0 +1,22 @@
+import type { Clock } from '@/types/clock';
+import type { ImportTask } from '@/types/importing';
+
+const SLICE_DURATION_MS = 24;
+
+/** Runs `task` with a pause for touches and drawing before each slice. Resolves to `undefined` once aborted. */
+export async function runInSlices<Result>(
+  task: ImportTask<Result>,
+  clock: Clock,
+  signal: AbortSignal,
+  onProgress: (progress: number) => void,
+): Promise<Result | undefined> {
+  while (true) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal.aborted) return undefined;
+    const deadlineMs = clock.getTimeMs() + SLICE_DURATION_MS;
+    let step = task.next();
+    while (!step.done && clock.getTimeMs() < deadlineMs) step = task.next();
+    if (step.done) return step.value;
+    onProgress(step.value);
+  }
+}
