@@ -1,7 +1,7 @@
 import type { RunConditions } from './grading';
 import type { ImportNotice, ScoreFormat } from './importing';
 import type { Passage } from './plan';
-import type { Bar, Score } from './score';
+import type { Bar, Score, TempoSource } from './score';
 
 export type PlanStatus = 'none' | 'ready' | 'failed' | 'locked';
 
@@ -37,6 +37,14 @@ export interface NewPiece {
   score: Score;
   partIds?: string[];
   notices: ImportNotice[];
+}
+
+/** A tempo that the file does not state, in felt beats per minute. */
+export interface InferredTempo {
+  source: Exclude<TempoSource, 'marked'>;
+  /** The user's choice, or else `inferredBpm`. */
+  bpm: number;
+  inferredBpm: number;
 }
 
 export interface PlanSummary {

@@ -56,6 +56,18 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
     return piece;
   }
 
+  /** A stored copy that is missing or damaged is replaced by `bytes`. It must be called from the file queue. */
+  async function findAndRepairPiece(pieceId: string, bytes: Uint8Array): Promise<ImportedPiece | undefined> {
+    const piece = await readOrRestorePiece(pieceId);
+    if (!piece) return undefined;
+    const storedBytes = await fileStore.readBytes(piece.filePath);
+    if (!storedBytes || computePieceId(storedBytes) !== pieceId) {
+      await fileStore.writeFile(piece.filePath, bytes);
+      await recordStore.runWrite((transaction) => addPieceRecords(transaction, piece));
+    }
+    return piece;
+  }
+
   async function getImportedPiece(pieceId: string): Promise<ImportedPiece | undefined> {
     return (await readPiece(pieceId)) ?? enqueueFileTask(() => readOrRestorePiece(pieceId));
   }
@@ -99,7 +111,7 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
 
   return {
     getImportedPiece,
-    findPieceByContent: (bytes) => getImportedPiece(computePieceId(bytes)),
+    findPieceByContent: (bytes) => enqueueFileTask(() => findAndRepairPiece(computePieceId(bytes), bytes)),
 
     async listImportedPieces() {
       const fileIds = await fileStore.listFiles(SCORE_DIRECTORY);
@@ -118,7 +130,7 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
     importPiece: (newPiece) =>
       enqueueFileTask(async () => {
         const pieceId = computePieceId(newPiece.bytes);
-        return (await readOrRestorePiece(pieceId)) ?? addPiece(pieceId, newPiece);
+        return (await findAndRepairPiece(pieceId, newPiece.bytes)) ?? addPiece(pieceId, newPiece);
       }),
 
     updatePiece: (pieceId, changes) =>

@@ -28,9 +28,9 @@ export interface MemoryStores {
 }
 
 /** In-memory stores with fault injection. A failed file write leaves half of the file, as a real one may. */
-export function createMemoryStores(): MemoryStores {
-  const values = new Map<string, string>();
-  const files = new Map<string, string | Uint8Array>();
+export function createMemoryStores(initialContent?: Pick<MemoryStores, 'values' | 'files'>): MemoryStores {
+  const values = new Map(initialContent?.values);
+  const files = new Map(initialContent?.files);
   const readLog: string[] = [];
   let writeCount = 0;
   let failingWrites: { startIndex: number; endIndex: number; message: string } | undefined;

@@ -1,0 +1,137 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/EmptyState';
+import { IconWell } from '@/components/ui/IconWell';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScorePill } from '@/components/ui/Pill';
+import { useScreenPadding } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Colors } from '@/constants/colors';
+import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
+import { isCountedRun } from '@/engine/progress/gradeSeries';
+import { describeConditions, formatDay } from '@/engine/progress/progressText';
+import type { RunConditions } from '@/types/grading';
+import type { Run } from '@/types/runs';
+
+const CARD_RUN_COUNT = 4;
+
+export interface HistoryProps {
+  /** Newest first; `undefined` while loading or after a failure. */
+  runs: Run[] | undefined;
+  hasFailed: boolean;
+  /** The conditions of the trend, from which a run may differ. */
+  currentConditions: RunConditions | undefined;
+  currentDate: Date;
+  onRetry(): void;
+  onOpenRun(runId: string): void;
+}
+
+function describeOutcome(run: Run, currentConditions: RunConditions | undefined): string {
+  if (!run.isComplete) return 'stopped early';
+  if (!isCountedRun(run) || !currentConditions) return '';
+  const isNewBest = run.comparison && run.overall > run.comparison.previousBest;
+  return describeConditions(run.conditions, currentConditions) || (isNewBest ? 'new best' : '');
+}
+
+function RunRow({ run, index, history }: { run: Run; index: number; history: HistoryProps }): ReactElement {
+  const date = new Date(run.startedAt);
+  const title = [run.mode === 'grade' ? 'Grade' : 'Coach', describeOutcome(run, history.currentConditions)]
+    .filter(Boolean)
+    .join(' · ');
+  const day = formatDay(date, history.currentDate);
+  const subtitle = `${day[0].toUpperCase()}${day.slice(1)}, ${format(date, 'HH:mm')}`;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconWell icon={run.mode === 'grade' ? 'award' : 'route'} size={36} />}
+      trailing={<ScorePill score={run.overall} />}
+      hasChevron
+      hasDivider={index > 0}
+      accessibilityLabel={`${title}, ${subtitle}, score ${run.overall}`}
+      onPress={() => history.onOpenRun(run.id)}
+    />
+  );
+}
+
+/** What stands in for the rows when there are none to show. */
+function HistoryStatus({ runs, hasFailed, onRetry }: HistoryProps): ReactElement {
+  if (hasFailed) {
+    return (
+      <Banner icon="alert" tone="danger" message="Your runs could not be opened." style={styles.banner}>
+        <Button label="Try again" variant="text" onPress={onRetry} />
+      </Banner>
+    );
+  }
+  if (!runs) return <LoadingState label="Opening your runs" />;
+  return (
+    <View style={styles.empty}>
+      <IconWell icon="history" size={48} isRound />
+      <AppText variant="label">No runs yet</AppText>
+      <AppText color={Colors.secondaryText} isCentered>
+        Every Coach and Grade run is kept here with its report.
+      </AppText>
+    </View>
+  );
+}
+
+export function HistorySheet({ onClose, ...history }: HistoryProps & { onClose(): void }): ReactElement {
+  const { bottom } = useScreenPadding();
+  return (
+    <Sheet isVisible title="History" isScrollable={false} onClose={onClose}>
+      <FlatList
+        data={history.runs}
+        keyExtractor={(run) => run.id}
+        renderItem={({ item, index }) => <RunRow run={item} index={index} history={history} />}
+        ListEmptyComponent={<HistoryStatus {...history} />}
+        contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
+      />
+    </Sheet>
+  );
+}
+
+/** The latest runs, for a tablet. */
+export function HistoryCard({ onShowAll, ...history }: HistoryProps & { onShowAll(): void }): ReactElement {
+  const runs = history.runs ?? [];
+  return (
+    <Card style={styles.card}>
+      <View style={styles.cardHeader}>
+        <AppText role="heading" variant="section">
+          History
+        </AppText>
+        {runs.length > CARD_RUN_COUNT && (
+          <Button label={`See all ${runs.length} runs`} variant="text" onPress={onShowAll} />
+        )}
+      </View>
+      {runs.length === 0 && <HistoryStatus {...history} />}
+      {runs.slice(0, CARD_RUN_COUNT).map((run, index) => (
+        <RunRow key={run.id} run={run} index={index} history={history} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+  banner: { marginVertical: Spacing.md },
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: Spacing.xs,
+    paddingBottom: Spacing.xl,
+  },
+  card: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
+  cardHeader: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

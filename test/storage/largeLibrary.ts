@@ -1,0 +1,32 @@
+import type { MemoryStores } from '@/test/fakes/stores';
+
+import { launchStorage } from './launchStorage';
+import { createNewPiece, createNewRun, SAMPLE_WEEK_START, savePlanWithQuota } from './sampleData';
+
+/** Imports `pieceCount` pieces and saves `runCount` runs across them. The last piece has the active plan. */
+export async function createLibrary(pieceCount: number, runCount: number): Promise<MemoryStores> {
+  const { storage, stores } = await launchStorage();
+  const runsPerPiece = runCount / pieceCount;
+  for (let pieceIndex = 0; pieceIndex < pieceCount; pieceIndex++) {
+    const { id } = await storage.importPiece(createNewPiece(`Piece ${pieceIndex}`));
+    for (let runIndex = 0; runIndex < runsPerPiece; runIndex++) {
+      await storage.saveRun(createNewRun(storage, id, { overall: 60 + runIndex }));
+    }
+    await savePlanWithQuota(storage, id);
+    await storage.updateRecord({ name: 'lastActivity' }, () => ({ kind: 'plan', pieceId: id }));
+  }
+  return stores;
+}
+
+/** Launches, and reads what Today shows: the next step with its bars, the week and the recent scores. */
+export async function readToday(stores: MemoryStores): Promise<void> {
+  const { storage } = await launchStorage(stores);
+  await storage.getRecord({ name: 'settings' });
+  await storage.getRecord({ name: 'pathProgress' });
+  await storage.getWeek(SAMPLE_WEEK_START);
+  for (const { pieceId } of await storage.getRecentScores()) await storage.getImportedPiece(pieceId);
+  const lastActivity = await storage.getRecord({ name: 'lastActivity' });
+  if (lastActivity?.kind !== 'plan') throw new Error(`lastActivity is ${JSON.stringify(lastActivity)}`);
+  await storage.getPieceSummaries([lastActivity.pieceId]);
+  await storage.getExcerpt(lastActivity.pieceId, { firstBarIndex: 0, lastBarIndex: 3 });
+}
