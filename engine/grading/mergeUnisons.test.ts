@@ -1,0 +1,26 @@
+import { mergeUnisons } from './mergeUnisons';
+
+function createNote(onsetMs, durationMs, role = 'required') {
+  return { pitch: 60, onsetMs, durationMs, role };
+}
+
+it('keeps both lengths of a unison in one note', () => {
+  expect(mergeUnisons([createNote(0, 500), createNote(0, 2000)])).toEqual([
+    { ...createNote(0, 2000), alternativeDurationMs: 500 },
+  ]);
+});
+
+it('cuts a length at the next onset of its pitch', () => {
+  expect(mergeUnisons([createNote(1000, 500), createNote(0, 4000)])).toEqual([
+    createNote(0, 1000),
+    createNote(1000, 500),
+  ]);
+});
+
+it('keeps the required note of a unison with a cue note', () => {
+  expect(mergeUnisons([createNote(0, 2000, 'optional'), createNote(0, 500)])).toEqual([createNote(0, 500)]);
+});
+
+it('does not merge a grace note with a principal note of its pitch', () => {
+  expect(mergeUnisons([createNote(0, 70, 'grace'), createNote(0, 500)])).toHaveLength(2);
+});
