@@ -53,6 +53,8 @@ export interface PlayerState {
   countInBeat?: number;
   /** What paused the music, if the player did not. */
   interruption?: Interruption;
+  /** Present from the end of a pass until the player next stops or changes something. */
+  adaptation?: TempoAdaptation;
   expectation: Expectation;
 }
 
@@ -71,7 +73,7 @@ export interface Attempt {
   capabilities: InputCapabilities;
   /** When the Player opened. */
   startedAt: string;
-  /** Time spent playing since the Player opened, including discarded passes. */
+  /** Time spent playing, discarded passes included, that has not been added to the week yet. */
   playingMs: number;
   timeline: Timeline;
   /** On the time of `timeline`, with the input's latency subtracted. */
@@ -91,9 +93,9 @@ export interface Player {
   /** The same object until something in it changes. */
   getState(): PlayerState;
   subscribe(listener: () => void): Unsubscribe;
-  onTempoAdapted(listener: (adaptation: TempoAdaptation) => void): Unsubscribe;
   onFinish(listener: (attempt: Attempt) => void): Unsubscribe;
-  getPlayingMs(): number;
+  /** The time spent playing since the last call, which the `Attempt` then leaves out. */
+  takePlayingMs(): number;
   /** Call it about once a frame while the status is `playing`. */
   advance(nowMs: number): void;
   handleInput(event: InputEvent, nowMs: number): void;
@@ -113,4 +115,15 @@ export interface Player {
   stop(): void;
   /** Ends the session without one. */
   close(): void;
+}
+
+/** The commands of `Player` that the screen offers, bound to the clock. */
+export interface PlayerControls {
+  start(): void;
+  pause(): void;
+  restart(): void;
+  stop(): void;
+  seekToBar(barIndex: number): void;
+  changeTools(changes: Partial<PlayerTools>): void;
+  setLoop(loop: BarRange): void;
 }

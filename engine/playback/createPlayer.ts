@@ -22,7 +22,7 @@ import { createPlayingTimer } from './createPlayingTimer';
 import { createScoreMarks } from './createScoreMarks';
 import { createStateStore } from './createStateStore';
 import { createTransport, type Transport } from './createTransport';
-import { createPass, gradePass, type Pass, type PlayedPass } from './pass';
+import { adaptToPass, createPass, isSameInstrument, type Pass, type PlayedPass } from './pass';
 import {
   applyToolChanges,
   findBarAfterChange,
@@ -30,7 +30,7 @@ import {
   getToolsForSeek,
   type PlayerSetup,
 } from './setup';
-import { adaptTempo, areToolsEquivalent, isNewLoop } from './tools';
+import { areToolsEquivalent, isNewLoop } from './tools';
 
 const READY_EXPECTATION: Expectation = { kind: 'ready' };
 const NO_EXPECTATION: Expectation = { kind: 'none' };
@@ -43,15 +43,16 @@ export function createPlayer(setup: PlayerSetup): Player {
   const keyStates = createKeyStates();
   const nextNotes = createNextNoteDisplay(marks, keyStates);
   const playingTimer = createPlayingTimer();
-  const adaptations = createEmitter<[TempoAdaptation]>();
   const finishes = createEmitter<[Attempt]>();
 
+  let { input } = setup;
   let status: PlayerStatus = 'ready';
   let interruption: Interruption | undefined;
+  let adaptation: TempoAdaptation | undefined;
   let isPedalDown = false;
   /** The last pass of the current loop that was played from start to end. */
   let lastWholePass: PlayedPass | undefined;
-  let transport = loadPass(createPass(setup, initialTools, setup.input), 0);
+  let transport = loadPass(createPass(setup, initialTools, input), 0);
   const store = createStateStore(buildState());
 
   function loadPass(pass: Pass, playedBarIndex: number): Transport {
@@ -59,14 +60,14 @@ export function createPlayer(setup: PlayerSetup): Player {
   }
 
   function canStart(): boolean {
-    return !isGrade || transport.getPass().input.kind === 'midi';
+    return !isGrade || input.kind === 'midi';
   }
 
   function buildState(): PlayerState {
     const { tools, timeline } = transport.getPass();
     const idleExpectation = status === 'ready' && canStart() ? READY_EXPECTATION : NO_EXPECTATION;
     const expectation = transport.getPacer()?.expectation ?? idleExpectation;
-    return { status, interruption, tools, timeline, expectation, ...transport.getView() };
+    return { status, interruption, adaptation, tools, timeline, expectation, ...transport.getView() };
   }
 
   function halt(nextStatus: PlayerStatus, cause?: Interruption): void {
@@ -74,20 +75,28 @@ export function createPlayer(setup: PlayerSetup): Player {
     playingTimer.suspend();
     status = nextStatus;
     interruption = cause;
+    adaptation = undefined;
   }
 
   /** Discards the current pass and waits at a bar of a new one. */
-  function cuePass(tools: PlayerTools, findBar: (pass: Pass) => number = () => 0, input?: PlayerInput): void {
+  function cuePass(tools: PlayerTools, findBar: (pass: Pass) => number = () => 0): void {
     halt('ready');
-    const previousPass = transport.getPass();
-    const pass = createPass(setup, tools, input ?? previousPass.input, previousPass);
+    const pass = createPass(setup, tools, input, transport.getPass());
     marks.clearFrom(0);
     transport = loadPass(pass, findBar(pass));
   }
 
+  function recuePass(tools: PlayerTools): void {
+    const state = store.getState();
+    lastWholePass = undefined;
+    cuePass(tools, (pass) => findBarAfterChange(setup, state, pass));
+  }
+
   function start(nowMs: number): void {
     if (status === 'playing' || !canStart()) return;
-    if (status === 'ended') cuePass(transport.getPass().tools);
+    const pass = transport.getPass();
+    if (status === 'ended') cuePass(pass.tools);
+    else if (!isSameInstrument(input, pass.input)) recuePass(pass.tools);
     status = 'playing';
     interruption = undefined;
     transport.start(nowMs);
@@ -96,34 +105,28 @@ export function createPlayer(setup: PlayerSetup): Player {
 
   function finish(ending: AttemptEnding): void {
     halt('closed');
-    const session = { mode, initialTools, startedAt, playingMs: playingTimer.getPlayingMs() };
+    const session = { mode, initialTools, startedAt, playingMs: playingTimer.takePlayingMs() };
     finishes.emit(createAttempt(lastWholePass ?? transport.getPlayedPass(), ending, session));
-  }
-
-  /** Scores the pass that has just ended, and returns the tools for the next one. */
-  function scorePass(playedPass: PlayedPass): PlayerTools {
-    const { tools } = playedPass.pass;
-    const grade = tools.isAdaptive && playedPass.startMs === 0 ? gradePass(playedPass) : undefined;
-    if (!grade) return tools;
-    const tempoPct = adaptTempo(tools.tempoPct, grade.overall);
-    adaptations.emit({ passScore: grade.overall, previousTempoPct: tools.tempoPct, tempoPct });
-    return tempoPct === tools.tempoPct ? tools : { ...tools, tempoPct };
   }
 
   function endPass(nowMs: number): void {
     if (mode !== 'play' && !transport.getPass().tools.loop) return finish('completed');
     halt('ended');
     const playedPass = transport.getPlayedPass();
-    const tools = scorePass(playedPass);
-    if (!tools.loop) {
+    const { pass } = playedPass;
+    const passAdaptation = adaptToPass(playedPass);
+    const tempoPct = passAdaptation?.tempoPct ?? pass.tools.tempoPct;
+    const tools = tempoPct === pass.tools.tempoPct ? pass.tools : { ...pass.tools, tempoPct };
+    if (tools.loop) {
+      if (playedPass.startMs === 0 && playedPass.recording.some(({ match }) => match))
+        lastWholePass = playedPass;
+      cuePass(tools);
+      start(nowMs);
+    } else {
       // The colours stay on the score until the piece is played again.
-      transport = loadPass(createPass(setup, tools, playedPass.pass.input, playedPass.pass), 0);
-      return;
+      transport = loadPass(createPass(setup, tools, input, pass), 0);
     }
-    if (playedPass.startMs === 0 && playedPass.recording.some((entry) => entry.match))
-      lastWholePass = playedPass;
-    cuePass(tools);
-    start(nowMs);
+    adaptation = passAdaptation;
   }
 
   function advance(nowMs: number): void {
@@ -166,8 +169,7 @@ export function createPlayer(setup: PlayerSetup): Player {
       if (tools.isClickOn !== state.tools.isClickOn && status === 'playing') halt('paused');
       transport.updatePass({ tools });
     } else {
-      lastWholePass = undefined;
-      cuePass(tools, (pass) => findBarAfterChange(setup, state, pass));
+      recuePass(tools);
     }
     // A new loop waits, so that its ends can be adjusted.
     if (state.status === 'playing' && !isNewLoop(tools, state.tools)) start(nowMs);
@@ -180,21 +182,16 @@ export function createPlayer(setup: PlayerSetup): Player {
     else if (cause !== 'audio_interrupted') finish(cause);
   }
 
-  function setInput(input: PlayerInput): void {
-    const { tools, input: previousInput } = transport.getPass();
-    const [previousRange, range] = [previousInput, input].map(({ capabilities }) => capabilities.pitchRange);
-    const isSameRange =
-      range.lowestPitch === previousRange.lowestPitch && range.highestPitch === previousRange.highestPitch;
-    if (input.kind === previousInput.kind && isSameRange) return transport.updatePass({ input });
-
-    if (previousInput.kind === 'midi' && input.kind === 'screen') interrupt('keyboard_lost');
-    if (status === 'closed') return;
-    const [isUnderWay, cause] = [status === 'playing' || status === 'paused', interruption];
-    const state = buildState();
+  function setInput(nextInput: PlayerInput): void {
+    const isKeyboardLost = input.kind === 'midi' && nextInput.kind === 'screen';
+    input = nextInput;
+    if (isSameInstrument(input, transport.getPass().input)) return transport.updatePass({ input });
     keyStates.releaseAllKeys();
     isPedalDown = false;
-    cuePass(tools, (pass) => findBarAfterChange(setup, state, pass), input);
-    if (isUnderWay && !isGrade) halt('paused', cause);
+    // A paused pass is kept, in case its keyboard comes back.
+    if (isKeyboardLost || isGrade) interrupt('keyboard_lost');
+    if (status === 'playing') halt('paused');
+    else if (status === 'ready') recuePass(transport.getPass().tools);
   }
 
   /** A command does nothing once the session is closed, and publishes the state that it leaves. */
@@ -213,9 +210,8 @@ export function createPlayer(setup: PlayerSetup): Player {
     keyStates: keyStates.store,
     getState: store.getState,
     subscribe: store.subscribe,
-    onTempoAdapted: adaptations.subscribe,
     onFinish: finishes.subscribe,
-    getPlayingMs: playingTimer.getPlayingMs,
+    takePlayingMs: playingTimer.takePlayingMs,
     setFingerLookup: nextNotes.setFingerLookup,
     advance: createCommand(advance),
     handleInput: createCommand(handleInput),

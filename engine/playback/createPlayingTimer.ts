@@ -5,7 +5,8 @@ export interface PlayingTimer {
   addKeyEvent(timeMs: number): void;
   /** Leaves out the time until the next key. */
   suspend(): void;
-  getPlayingMs(): number;
+  /** The total since the last call. */
+  takePlayingMs(): number;
 }
 
 /** Adds up the time between key events, so that a Player left running counts for nothing. */
@@ -21,6 +22,10 @@ export function createPlayingTimer(): PlayingTimer {
     suspend() {
       lastKeyMs = -Infinity;
     },
-    getPlayingMs: () => Math.round(playingMs),
+    takePlayingMs() {
+      const totalMs = Math.round(playingMs);
+      playingMs = 0;
+      return totalMs;
+    },
   };
 }

@@ -2,14 +2,14 @@ import { gradeRun } from '@/engine/grading/gradeRun';
 import { isScoredNote, type ScoringScope } from '@/engine/grading/scoredNotes';
 import { isInRange } from '@/engine/theory/pitch';
 import type { RunGrade } from '@/types/grading';
-import type { PlayerInput, PlayerTools } from '@/types/player';
+import type { PlayerInput, PlayerTools, TempoAdaptation } from '@/types/player';
 import type { Score } from '@/types/score';
 import type { ExpectedNote, Timeline } from '@/types/timeline';
 
 import { buildTimeline } from './buildTimeline';
 import type { Recording } from './recording';
 import type { PlayerSetup } from './setup';
-import { areRangesEqual } from './tools';
+import { adaptTempo, areRangesEqual } from './tools';
 
 /** One way through the music under one set of tools. */
 export interface Pass {
@@ -49,6 +49,16 @@ export function createPass(
   };
 }
 
+/** Whether a pass that was made for one of the inputs suits the other. */
+export function isSameInstrument(first: PlayerInput, second: PlayerInput): boolean {
+  const [firstRange, secondRange] = [first.capabilities.pitchRange, second.capabilities.pitchRange];
+  return (
+    first.kind === second.kind &&
+    firstRange.lowestPitch === secondRange.lowestPitch &&
+    firstRange.highestPitch === secondRange.highestPitch
+  );
+}
+
 export interface PlayedPass {
   pass: Pass;
   recording: Recording;
@@ -72,4 +82,17 @@ export function gradePass({ pass, recording, startMs, stopMs }: PlayedPass): Run
     waitMatches: tools.pacing === 'timed' ? undefined : recording.flatMap((entry) => entry.match ?? []),
   });
   return grade ?? undefined;
+}
+
+/** `undefined` unless adaptive tempo is on and the pass was heard from its first bar. */
+export function adaptToPass(playedPass: PlayedPass): TempoAdaptation | undefined {
+  const { isAdaptive, tempoPct } = playedPass.pass.tools;
+  const grade = isAdaptive && playedPass.startMs === 0 ? gradePass(playedPass) : undefined;
+  return (
+    grade && {
+      passScore: grade.overall,
+      previousTempoPct: tempoPct,
+      tempoPct: adaptTempo(tempoPct, grade.overall),
+    }
+  );
 }

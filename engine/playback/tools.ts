@@ -5,7 +5,7 @@ import type { BarRange, Hand } from '@/types/score';
 export const MINIMUM_TEMPO_PCT = 40;
 export const MAXIMUM_TEMPO_PCT = 120;
 export const TEMPO_STEP_PCT = 5;
-const CLEAN_PASS_SCORE = 90;
+export const CLEAN_PASS_SCORE = 90;
 const WEAK_PASS_SCORE = 70;
 const DEFAULT_LOOP_BAR_COUNT = 4;
 
@@ -24,9 +24,7 @@ export function clampTempo(tempoPct: number): number {
   return clampValue(tempoPct, MINIMUM_TEMPO_PCT, MAXIMUM_TEMPO_PCT);
 }
 
-/** The tempo after a pass. `passScore` is undefined when nothing was heard. */
-export function adaptTempo(tempoPct: number, passScore: number | undefined): number {
-  if (passScore === undefined) return tempoPct;
+export function adaptTempo(tempoPct: number, passScore: number): number {
   if (passScore >= CLEAN_PASS_SCORE) return clampTempo(tempoPct + TEMPO_STEP_PCT);
   return passScore < WEAK_PASS_SCORE ? clampTempo(tempoPct - TEMPO_STEP_PCT) : tempoPct;
 }

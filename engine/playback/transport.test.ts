@@ -1,4 +1,4 @@
-import { createPlayerFixture, SCREEN_INPUT } from '@/test/fixtures/playerFixture';
+import { createPlayerFixture, MIDI_INPUT, SCREEN_INPUT } from '@/test/fixtures/playerFixture';
 
 const THREE_BARS = 'R: C4/2 D | E F | G A |';
 
@@ -178,6 +178,15 @@ describe('pause', () => {
     player.setInput(SCREEN_INPUT);
     expect(getState()).toMatchObject({ status: 'paused', interruption: 'keyboard_lost', playedBarIndex: 1 });
   });
+
+  it('keeps a scored attempt when the keyboard comes back', () => {
+    const { player, advanceToPosition, start, getState } = startPlaying(THREE_BARS, { mode: 'coach' });
+    advanceToPosition(5000);
+    player.setInput(SCREEN_INPUT);
+    player.setInput(MIDI_INPUT);
+    start();
+    expect(getState().playedBarIndex).toBe(1);
+  });
 });
 
 describe('moving about', () => {
@@ -224,7 +233,7 @@ describe('playing time', () => {
   it('is the time between the keys', () => {
     const { player, playPass } = startPlaying();
     playPass();
-    expect(player.getPlayingMs()).toBeCloseTo(12_000, -3);
+    expect(player.takePlayingMs()).toBeCloseTo(12_000, -3);
   });
 
   it('leaves out a long silence', () => {
@@ -232,7 +241,7 @@ describe('playing time', () => {
     tapKeys(60);
     advanceBy(60_000);
     tapKeys(62);
-    expect(player.getPlayingMs()).toBe(0);
+    expect(player.takePlayingMs()).toBe(0);
   });
 
   it('leaves out keys that are tried during a pause', () => {
@@ -241,6 +250,6 @@ describe('playing time', () => {
     tapKeys(60);
     advanceBy(1000);
     tapKeys(62);
-    expect(player.getPlayingMs()).toBe(0);
+    expect(player.takePlayingMs()).toBe(0);
   });
 });

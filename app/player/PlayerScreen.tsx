@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { PieceStatusView } from '@/components/piece/PieceStatusView';
+import { LoadingState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useSubmittedRuns } from '@/context/RunContext';
+import { usePieceDetail } from '@/hooks/piece/usePieceDetail';
+import { usePlayHistory } from '@/hooks/player/usePlayHistory';
+import type { Attempt } from '@/types/player';
+
+import { PlayerSession } from './PlayerSession';
+
+const MODE_LABELS = { play: 'Play', grade: 'Grade' };
+
+export function PlayerScreen({ navigation, route }: StackScreenProps<'Player'>): ReactElement {
+  const { pieceId, mode, loop, tempoPct } = route.params;
+  const detail = usePieceDetail(pieceId);
+  const history = usePlayHistory(pieceId);
+  const { submitRun } = useSubmittedRuns();
+
+  function finishAttempt(attempt: Attempt): void {
+    if (mode === 'grade')
+      return navigation.replace('Report', { pieceId, runId: submitRun({ pieceId, mode, attempt }) });
+    history.saveSession(attempt);
+    navigation.goBack();
+  }
+
+  if (detail.status !== 'ready') {
+    return (
+      <PieceStatusView
+        status={detail.status}
+        title={detail.title}
+        onRetry={detail.retry}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  if (!detail.score || history.isLoading) {
+    return (
+      <Screen header={<ScreenHeader title={detail.piece.title} onBack={navigation.goBack} />}>
+        <LoadingState label="Opening the piece" />
+      </Screen>
+    );
+  }
+  return (
+    <PlayerSession
+      key={JSON.stringify(route.params)}
+      title={detail.piece.title}
+      modeLabel={MODE_LABELS[mode]}
+      mode={mode}
+      score={detail.score}
+      initialTools={{ ...history.rememberedTools, ...(loop && { loop }), ...(tempoPct && { tempoPct }) }}
+      onToolsChange={history.rememberTools}
+      onFinish={finishAttempt}
+      onLeave={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
+import type { PlayerState } from '@/types/player';
+import type { BarRange } from '@/types/score';
+
+import { PositionLabel } from './PositionLabel';
+import type { SessionModel } from './sessionModel';
+import { getBarIndex, usePlayerState } from './usePlayerState';
+
+interface PlayerHeaderProps {
+  session: SessionModel;
+  title: string;
+  modeLabel: string;
+  /** The practice tools. */
+  children: ReactNode;
+}
+
+function getProgress(state: PlayerState, { firstBarIndex, lastBarIndex }: BarRange): number {
+  if (state.status === 'ended') return 1;
+  const currentBarCount = state.status === 'playing' ? 1 : 0;
+  return state.tools.loop
+    ? (getBarIndex(state) - firstBarIndex + currentBarCount) / (lastBarIndex - firstBarIndex + 1)
+    : (state.playedBarIndex + currentBarCount) / state.timeline.bars.length;
+}
+
+export function PlayerHeader({ session, title, modeLabel, children }: PlayerHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isTablet, isPortrait, isNarrow, fontScale } = useLayout();
+  const margin = isTablet ? Spacing.xl : Spacing.sm;
+  const padding = {
+    paddingTop: insets.top + Spacing.xs,
+    paddingBottom: isTablet ? Spacing.sm : Spacing.xs,
+    paddingLeft: Math.max(insets.left, margin),
+    paddingRight: Math.max(insets.right, margin),
+  };
+  return (
+    <View style={styles.header}>
+      <View style={[isPortrait ? styles.column : styles.row, padding]}>
+        <View style={[styles.transport, !isPortrait && styles.flexible]}>
+          <FontScaleContext value={Math.min(fontScale, isTablet ? 1.5 : 1.1)}>
+            <Button
+              label="Stop"
+              icon="stop"
+              onPress={session.controls.stop}
+              style={isNarrow ? styles.narrowStop : styles.stop}
+            />
+          </FontScaleContext>
+          <TransportButton session={session} />
+          <PositionLabel session={session} title={title} modeLabel={modeLabel} />
+        </View>
+        {children}
+      </View>
+      <PieceProgress session={session} />
+    </View>
+  );
+}
+
+function TransportButton({
+  session: { player, controls, mode, inputKind },
+}: {
+  session: SessionModel;
+}): ReactElement {
+  const isPlaying = usePlayerState(player, (state) => state.status === 'playing');
+  if (!isPlaying) {
+    const isDisabled = mode === 'grade' && inputKind !== 'midi';
+    return (
+      <IconButton
+        icon="play"
+        label="Start playing"
+        variant="tint"
+        isDisabled={isDisabled}
+        onPress={controls.start}
+      />
+    );
+  }
+  if (mode === 'grade') return <IconButton icon="restart" label="Restart" onPress={controls.restart} />;
+  return <IconButton icon="pause" label="Pause" onPress={controls.pause} />;
+}
+
+function PieceProgress({ session: { player, passage } }: { session: SessionModel }): ReactElement {
+  const fraction = usePlayerState(player, (state) => getProgress(state, passage));
+  return <ProgressBar fraction={fraction} style={styles.progress} />;
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: Colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
+  column: { alignItems: 'center', gap: Spacing.sm },
+  transport: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+  flexible: { flex: 1 },
+  stop: { gap: 6, paddingLeft: 10, paddingRight: 14 },
+  narrowStop: { gap: Spacing.xs, paddingLeft: Spacing.sm, paddingRight: Spacing.md },
+  progress: { height: 3, borderRadius: 0 },
+});

@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PianoKeyboard } from '@/components/keyboard/PianoKeyboard';
+import { IconButton } from '@/components/ui/IconButton';
+import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
+import { getKeyRange } from '@/engine/playback/keyRange';
+import type { KeyLabels, KeyListener } from '@/types/scoreView';
+
+import type { SessionModel } from './sessionModel';
+import { usePlayerState } from './usePlayerState';
+
+const PHONE_KEYS_HEIGHT = 112;
+const TABLET_KEYS_HEIGHT = 170;
+/** How far the prompt reaches over the back of the keys, so that it hides little of the score. */
+const PROMPT_OVERLAP = 26;
+const MAX_PROMPT_FONT_SCALE = 1.4;
+
+interface PlayerKeysProps {
+  session: SessionModel;
+  labels: KeyLabels;
+  /** Applies only while a MIDI keyboard is connected. */
+  isCollapsed: boolean;
+  onToggleCollapsed(): void;
+  onKeyDown: KeyListener;
+  onKeyUp: KeyListener;
+  /** The prompt. */
+  children: ReactNode;
+}
+
+/** The piano keys, and what floats over their top edge. */
+export function PlayerKeys(props: PlayerKeysProps): ReactElement {
+  const { session, labels, onToggleCollapsed, onKeyDown, onKeyUp, children } = props;
+  const { player, score, passage, mode, inputKind } = session;
+  const { isTablet, fontScale } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { hands, loop } = usePlayerState(player, (state) => state.tools);
+  const isPlaying = usePlayerState(player, (state) => state.status === 'playing');
+  const range = useMemo(() => getKeyRange(score.bars, loop ?? passage, hands), [score, loop, passage, hands]);
+
+  const hasKeyboard = inputKind === 'midi';
+  const isCollapsed = hasKeyboard && props.isCollapsed;
+  // A scored attempt comes from one input only.
+  const isPlayable = mode === 'play' || (mode === 'coach' && !hasKeyboard);
+  const height = isTablet ? TABLET_KEYS_HEIGHT : PHONE_KEYS_HEIGHT;
+  const overlayPosition = {
+    bottom: isCollapsed ? Math.max(insets.bottom, Spacing.sm) : height - PROMPT_OVERLAP,
+    left: Math.max(insets.left, Spacing.sm),
+    right: Math.max(insets.right, Spacing.sm),
+  };
+  return (
+    <>
+      {isCollapsed ? (
+        <View style={{ height: overlayPosition.bottom + MIN_TARGET_SIZE - Spacing.md }} />
+      ) : (
+        <PianoKeyboard
+          range={range}
+          height={height}
+          keyStates={player.keyStates}
+          labels={labels}
+          onKeyDown={isPlayable ? onKeyDown : undefined}
+          onKeyUp={isPlayable ? onKeyUp : undefined}
+        />
+      )}
+      <View style={[styles.overlay, overlayPosition]}>
+        <View style={[styles.prompt, hasKeyboard && styles.promptBesideButton]}>
+          <FontScaleContext value={Math.min(fontScale, MAX_PROMPT_FONT_SCALE)}>{children}</FontScaleContext>
+        </View>
+        {hasKeyboard && !isPlaying && (
+          <View style={styles.collapseButton}>
+            <IconButton
+              icon={isCollapsed ? 'keyboard' : 'chevronDown'}
+              label={isCollapsed ? 'Show the keys' : 'Hide the keys'}
+              onPress={onToggleCollapsed}
+            />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', minHeight: MIN_TARGET_SIZE, pointerEvents: 'box-none' },
+  prompt: { alignItems: 'center', pointerEvents: 'box-none' },
+  promptBesideButton: { marginHorizontal: MIN_TARGET_SIZE + Spacing.xs },
+  collapseButton: { position: 'absolute', right: 0, bottom: 1 },
+});

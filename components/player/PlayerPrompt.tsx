@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+
+import { PromptBar } from './PromptBar';
+import { describeAdaptation, INTERRUPTION_MESSAGES } from './promptText';
+import { ReadyPrompt, type ReadyPromptProps } from './ReadyPrompt';
+import { usePlayerState } from './usePlayerState';
+
+/** Says what the Player is waiting for. It is absent while the music plays. */
+export function PlayerPrompt(props: ReadyPromptProps): ReactElement | null {
+  const { player, controls } = props.session;
+  const status = usePlayerState(player, (state) => state.status);
+  const countInBeat = usePlayerState(player, (state) => state.countInBeat);
+  const interruption = usePlayerState(player, (state) => state.interruption);
+  const adaptation = usePlayerState(player, (state) => state.adaptation);
+  const isAtFirstBar = usePlayerState(player, (state) => state.playedBarIndex === 0);
+  const isTimed = usePlayerState(player, (state) => state.tools.pacing === 'timed');
+  const adaptationText = adaptation && describeAdaptation(adaptation);
+
+  switch (status) {
+    case 'ready':
+      return <ReadyPrompt {...props} />;
+    case 'playing':
+      if (countInBeat !== undefined)
+        return <PromptBar beat={countInBeat} title={adaptationText ?? 'Count-in'} />;
+      return adaptationText && !isTimed && isAtFirstBar ? (
+        <PromptBar icon="trend" title={adaptationText} />
+      ) : null;
+    case 'paused':
+      return (
+        <PromptBar icon="pause" title="Paused" message={interruption && INTERRUPTION_MESSAGES[interruption]}>
+          <Button label="Restart" variant="text" onPress={controls.restart} />
+          <Button label="Resume" variant="secondary" onPress={controls.start} />
+        </PromptBar>
+      );
+    case 'ended':
+      return (
+        <PromptBar icon="check" title="You reached the end" message={adaptationText}>
+          <Button label="Play again" variant="secondary" onPress={controls.start} />
+        </PromptBar>
+      );
+    case 'closed':
+      return null;
+  }
+}

@@ -1,0 +1,85 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useEntranceStyle } from '@/components/ui/useEntranceStyle';
+import { Colors } from '@/constants/colors';
+import { MIN_TARGET_SIZE, Radius, Shadows, Spacing } from '@/constants/layout';
+
+interface PromptBarProps {
+  icon?: IconName;
+  /** Shown in place of the icon, and not announced. */
+  beat?: number;
+  title: string;
+  message?: string;
+  /** Controls at the right. */
+  children?: ReactNode;
+}
+
+/** What the Player has to say between the score and the keys. Touches pass through all but its controls. */
+export function PromptBar({ icon, beat, title, message, children }: PromptBarProps): ReactElement {
+  const entranceStyle = useEntranceStyle(0, Spacing.sm);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+  }, [title, message]);
+  return (
+    <Animated.View style={[styles.bar, entranceStyle]}>
+      <View style={styles.content}>
+        {icon && <Icon name={icon} color={Colors.primary} />}
+        {beat !== undefined && (
+          <View aria-hidden style={styles.beat}>
+            <AppText variant="heading" color={Colors.inverseText} maxScale={1}>
+              {beat || ''}
+            </AppText>
+          </View>
+        )}
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText variant="small" color={Colors.secondaryText} numberOfLines={2}>
+              {message}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: Radius.control + 1,
+    borderWidth: 1,
+    borderColor: Colors.primaryBorder,
+    backgroundColor: Colors.card,
+    boxShadow: Shadows.raised,
+    pointerEvents: 'box-none',
+  },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: Spacing.md,
+    pointerEvents: 'none',
+  },
+  beat: {
+    width: 34,
+    height: 34,
+    marginLeft: -6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Radius.round,
+    backgroundColor: Colors.primary,
+  },
+  text: { flexShrink: 1, paddingVertical: Spacing.xs },
+});

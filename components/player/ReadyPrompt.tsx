@@ -1,0 +1,105 @@
+import { type ReactElement, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { useLayout } from '@/components/ui/useLayout';
+import { formatBarRange } from '@/engine/grading/advice';
+import { findRangeRemedy, type RangeRemedy } from '@/engine/playback/keyRange';
+
+import { LoopSteppers } from './LoopSteppers';
+import { PromptBar } from './PromptBar';
+import { describeStart } from './promptText';
+import type { SessionModel } from './sessionModel';
+import { getBarIndex, usePlayerState } from './usePlayerState';
+
+export interface ReadyPromptProps {
+  session: SessionModel;
+  hint?: string;
+  onConnectKeyboard(): void;
+  onLeave(): void;
+}
+
+const REMEDY_MESSAGES: Record<RangeRemedy['kind'], string> = {
+  hand: 'Keys too narrow? Try one hand, a shorter loop or a keyboard.',
+  loop: 'Keys too narrow? Try a shorter loop or a keyboard.',
+  keyboard: 'Keys too narrow? This music is easier on a keyboard.',
+};
+
+function useRangeRemedy({
+  player,
+  score,
+  passage,
+  lockedTools,
+  inputKind,
+}: SessionModel): RangeRemedy | undefined {
+  const tools = usePlayerState(player, (state) => state.tools);
+  const barIndex = usePlayerState(player, getBarIndex);
+  const insets = useSafeAreaInsets();
+  const keyboardWidth = useLayout().width - insets.left - insets.right;
+  return useMemo(() => {
+    if (inputKind !== 'screen') return undefined;
+    return findRangeRemedy({ bars: score.bars, passage, barIndex, tools, lockedTools, keyboardWidth });
+  }, [inputKind, score, passage, barIndex, tools, lockedTools, keyboardWidth]);
+}
+
+export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: ReadyPromptProps): ReactElement {
+  const { player, controls, score, mode, lockedTools, inputKind } = session;
+  const { pacing, loop } = usePlayerState(player, (state) => state.tools);
+  const isAtFirstBar = usePlayerState(player, (state) => state.playedBarIndex === 0);
+  const remedy = useRangeRemedy(session);
+  const startText = describeStart(pacing, inputKind);
+  const leaveButton = mode !== 'play' && <Button label="Not now" variant="text" onPress={onLeave} />;
+  const connectButton = (
+    <Button
+      label="Connect"
+      accessibilityLabel="Connect a keyboard"
+      variant="secondary"
+      onPress={onConnectKeyboard}
+    />
+  );
+
+  function renderRemedyButton(chosenRemedy: RangeRemedy): ReactElement {
+    if (chosenRemedy.kind === 'keyboard') return connectButton;
+    if (chosenRemedy.kind === 'loop') {
+      const label = `Loop ${formatBarRange(chosenRemedy.loop, score.bars)}`;
+      return <Button label={label} variant="secondary" onPress={() => controls.setLoop(chosenRemedy.loop)} />;
+    }
+    const label = chosenRemedy.hand === 'R' ? 'Right hand only' : 'Left hand only';
+    return (
+      <Button
+        label={label}
+        variant="secondary"
+        onPress={() => controls.changeTools({ hands: [chosenRemedy.hand] })}
+      />
+    );
+  }
+
+  if (mode === 'grade' && inputKind !== 'midi') {
+    return (
+      <PromptBar icon="keyboard" title="Connect a keyboard to grade">
+        {leaveButton}
+        {connectButton}
+      </PromptBar>
+    );
+  }
+  if (loop && !lockedTools.includes('loop')) {
+    return (
+      <PromptBar icon="loop" title={startText} message={remedy && REMEDY_MESSAGES[remedy.kind]}>
+        <LoopSteppers session={session} loop={loop} />
+      </PromptBar>
+    );
+  }
+  if (remedy) {
+    return (
+      <PromptBar icon="keyboard" title={hint ?? startText} message={REMEDY_MESSAGES[remedy.kind]}>
+        {leaveButton}
+        {renderRemedyButton(remedy)}
+      </PromptBar>
+    );
+  }
+  return (
+    <PromptBar icon={hint ? 'info' : 'keyboard'} title={hint ?? startText} message={hint && startText}>
+      {isAtFirstBar ? leaveButton : <Button label="Restart" variant="text" onPress={controls.restart} />}
+    </PromptBar>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { MIN_TARGET_SIZE, Radius } from '@/constants/layout';
+
+interface ToolButtonProps {
+  icon: IconName;
+  label: string;
+  /** The tool's full name, which starts with `label`. */
+  accessibilityLabel: string;
+  isOn: boolean;
+  isDisabled?: boolean;
+  /** The button opens a list of choices, and is not a switch. */
+  hasMenu?: boolean;
+  onPress(): void;
+}
+
+const REGULAR_WIDTH = 48;
+
+export function ToolButton({
+  icon,
+  label,
+  accessibilityLabel,
+  isOn,
+  isDisabled,
+  hasMenu,
+  onPress,
+}: ToolButtonProps): ReactElement {
+  const { isNarrow, isTablet } = useLayout();
+  const activeInk = isDisabled ? Colors.secondaryText : Colors.primary;
+  const idleInk = isDisabled ? Colors.mutedText : Colors.secondaryText;
+  const ink = isOn ? activeInk : idleInk;
+  return (
+    <Pressable
+      {...(hasMenu ? { role: 'button' } : { role: 'switch', 'aria-checked': isOn })}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { minWidth: isNarrow ? MIN_TARGET_SIZE : REGULAR_WIDTH },
+        isOn && (isDisabled ? styles.lockedOn : styles.on),
+        !isOn && isDisabled && styles.lockedOff,
+        pressed && styles.pressed,
+      ]}
+    >
+      <Icon name={icon} size={18} color={ink} />
+      <AppText variant="smallStrong" color={ink} maxScale={isTablet ? 1.3 : 1.1} numberOfLines={1}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 3,
+    paddingHorizontal: 2,
+    borderRadius: Radius.control,
+  },
+  on: { backgroundColor: Colors.primaryTint },
+  lockedOn: { backgroundColor: Colors.neutralTint },
+  lockedOff: { opacity: 0.5 },
+  pressed: { backgroundColor: Colors.primaryTintPressed },
+});

@@ -1,0 +1,48 @@
+import { type ParamListBase, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Player, PracticeMode } from '@/types/player';
+
+interface LeaveGuard {
+  isConfirming: boolean;
+  leaveSession(): void;
+  cancelLeaving(): void;
+}
+
+/** Turns Android's back button into `onLeave`, after asking when a scored attempt is under way. */
+export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () => void): LeaveGuard {
+  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function leaveSession(): void {
+    setIsConfirming(false);
+    player.close();
+    onLeave();
+  }
+
+  const handleBack = useEffectEvent(() => {
+    if (mode === 'play' || player.getState().status === 'ready') return leaveSession();
+    player.pause();
+    setIsConfirming(true);
+  });
+
+  useEffect(() => {
+    // A slide on the lowest keys would otherwise start the system's back gesture.
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (event.data.action.type !== 'GO_BACK' || player.getState().status === 'closed') return;
+        event.preventDefault();
+        // The navigator is still handling this action, and `onLeave` dispatches another.
+        queueMicrotask(() => handleBack());
+      }),
+    [navigation, player],
+  );
+
+  return { isConfirming, leaveSession, cancelLeaving: () => setIsConfirming(false) };
+}
