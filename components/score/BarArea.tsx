@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Colors } from '@/constants/colors';
+import type { BarTint } from '@/types/scoreView';
+
+import type { Frame } from './scoreGeometry';
+
+interface BarAreaProps extends Frame {
+  barNumber: number;
+  tint?: BarTint;
+  /** For a screen reader. Taps are hit-tested by the view that holds the bars. */
+  onPress?: () => void;
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+const TINTS: Record<BarTint, { color: string; description: string }> = {
+  loop: { color: Colors.primaryWash, description: 'in the loop' },
+  good: { color: Colors.rightWash, description: 'good' },
+  fair: { color: Colors.missedLightWash, description: 'fair' },
+  weak: { color: Colors.missedWash, description: 'weak' },
+  unreached: { color: Colors.transparent, description: 'not reached' },
+};
+
+/** The tint behind a bar, which is also the bar's accessibility element. */
+export function BarArea({ barNumber, tint, onPress, ...frame }: BarAreaProps): ReactElement {
+  return (
+    <View
+      accessible
+      role={onPress ? 'button' : 'img'}
+      aria-label={tint ? `Bar ${barNumber}, ${TINTS[tint].description}` : `Bar ${barNumber}`}
+      accessibilityActions={onPress && ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onPress}
+      style={[styles.area, frame, tint && { backgroundColor: TINTS[tint].color }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute' },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { ScoreViewProps } from '@/types/scoreView';
+
+import { CursorLine } from './CursorLine';
+import type { TrackPoint } from './cursorTrack';
+import { LoopHandle } from './LoopHandle';
+import { PlacedBars } from './PlacedBars';
+import type { PlacedBar } from './scoreGeometry';
+import type { LoopDraft } from './useBarGestures';
+
+interface ScoreLayersProps {
+  viewProps: ScoreViewProps;
+  placedBars: readonly PlacedBar[];
+  track: readonly TrackPoint[];
+  timeMs: SharedValue<number>;
+  loopDraft: LoopDraft;
+  zoom?: number;
+}
+
+/** Everything that scrolls: the bars, then the cursor, then the loop handles. */
+export function ScoreLayers({
+  viewProps,
+  placedBars,
+  track,
+  timeMs,
+  loopDraft,
+  zoom,
+}: ScoreLayersProps): ReactElement {
+  const handleProps = { score: viewProps.score, placedBars, loopDraft, zoom };
+  return (
+    <>
+      <PlacedBars {...viewProps} placedBars={placedBars} loop={loopDraft.loop} />
+      {track.length > 0 && <CursorLine track={track} timeMs={timeMs} />}
+      <LoopHandle edge="firstBarIndex" {...handleProps} />
+      <LoopHandle edge="lastBarIndex" {...handleProps} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { Colors } from '@/constants/colors';
+import type { EngravedBar } from '@/types/engraving';
+import type { WrongKeyMark } from '@/types/scoreView';
+
+import { MarkPath } from './MarkPath';
+import { getMarkShape, MARK_PADDING } from './markShapes';
+import { NotationCanvas } from './NotationCanvas';
+
+interface WrongKeyCrossesProps {
+  bar: EngravedBar;
+  /** At least one. */
+  wrongKeys: readonly WrongKeyMark[];
+  x: number;
+  y: number;
+  scale: number;
+}
+
+const LEDGER_LINE_LENGTH = 170;
+const LEDGER_LINE_THICKNESS = 12;
+
+/** Has its own canvas, because a wrong key can lie outside the bounds of the bar. */
+export function WrongKeyCrosses({ bar, wrongKeys, ...placement }: WrongKeyCrossesProps): ReactElement {
+  const positions = wrongKeys.map(({ tick, pitch }) => bar.getPitchPosition(tick, pitch));
+  const xs = positions.map(({ x }) => x);
+  const ys = positions.flatMap(({ y, ledgerLineYs }) => [y, ...ledgerLineYs]);
+  const bounds = {
+    left: Math.min(...xs),
+    right: Math.max(...xs),
+    top: Math.min(...ys),
+    bottom: Math.max(...ys),
+  };
+  const ledgerLines = positions
+    .flatMap(({ x, ledgerLineYs }) =>
+      ledgerLineYs.map((y) => `M${x - LEDGER_LINE_LENGTH / 2} ${y}h${LEDGER_LINE_LENGTH}`),
+    )
+    .join('');
+  return (
+    <NotationCanvas {...placement} bounds={bounds} padding={MARK_PADDING}>
+      {ledgerLines !== '' && (
+        <Path d={ledgerLines} stroke={Colors.wrong} strokeWidth={LEDGER_LINE_THICKNESS} />
+      )}
+      <MarkPath kind="wrong" shapes={positions.map(({ x, y }) => getMarkShape('wrong', x, y)).join('')} />
+    </NotationCanvas>
+  );
+}

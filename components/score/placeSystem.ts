@@ -1,0 +1,18 @@
+import type { EngravedSystem } from '@/types/engraving';
+
+import { fitSystem, type Frame, type PlacedBar } from './scoreGeometry';
+
+/** Fits a system into `frame`, centred. `keyPrefix` distinguishes it from the other mounted systems. */
+export function placeSystem(system: EngravedSystem, frame: Frame, keyPrefix: string): PlacedBar[] {
+  const { y, scale, staffTops } = fitSystem(system.bounds, system.staffTops, system.scale, frame.height);
+  const left = frame.left + (system.width * (system.scale - scale)) / 2;
+  return system.bars.map(({ x, bar }, index) => ({
+    key: `${keyPrefix}:${bar.barIndex}`,
+    x: left + x * scale,
+    y: frame.top + y,
+    scale,
+    staffTops,
+    bar,
+    header: index === 0 ? system.header : undefined,
+  }));
+}

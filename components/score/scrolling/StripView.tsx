@@ -1,0 +1,110 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import type { Size } from '@/components/ui/useMeasuredSize';
+import { MOTION_DURATION_MS } from '@/constants/layout';
+import type { ScoreViewProps } from '@/types/scoreView';
+
+import type { CursorPosition } from '../cursorPosition';
+import { buildCursorTrack } from '../cursorTrack';
+import { fitSystem, getStaffSpace } from '../scoreGeometry';
+import { ScoreLayers } from '../ScoreLayers';
+import { useBarGestures } from '../useBarGestures';
+import { useCursorPosition } from '../useCursorPosition';
+import { useTargetBarIndex } from '../useTargetBarIndex';
+import { PinnedHeader } from './PinnedHeader';
+import { getHeaderAt, type StripBar } from './stripBars';
+import { useStrip } from './useStrip';
+import { REST_FRACTION, useStripBars } from './useStripBars';
+import { SCROLL_STEP, useStripScroll } from './useStripScroll';
+
+interface StripViewProps {
+  viewProps: ScoreViewProps;
+  size: Size;
+  leftInset: number;
+}
+
+/** Marks belong to the current pass, so a bar that is yet to be played again shows none. */
+function hideMarksAhead(bars: readonly StripBar[], position: CursorPosition): StripBar[] {
+  return bars.map((stripBar) => {
+    const distance = stripBar.ordinal - position.ordinal;
+    const isRevisit = stripBar.bar.barIndex <= position.barIndex;
+    return { ...stripBar, areMarksHidden: distance > 1 || (distance === 1 && isRevisit) };
+  });
+}
+
+export function StripView({ viewProps, size, leftInset }: StripViewProps): ReactElement {
+  const { score, cursor, isPlaying, notationSize } = viewProps;
+  const viewWidth = size.width - leftInset;
+  const { position, timeMs } = useCursorPosition(cursor);
+  const followedPosition = isPlaying ? position : undefined;
+  const targetBarIndex = useTargetBarIndex(viewProps, position);
+  const targetOrdinal = followedPosition?.ordinal ?? targetBarIndex;
+
+  const strip = useStrip(score, getStaffSpace(notationSize, size.height), followedPosition?.cursor);
+  const { layout } = strip;
+  const [scrollLeft, setScrollLeft] = useState(-viewWidth * REST_FRACTION);
+  const { bars, extent } = useStripBars(strip, targetOrdinal, { left: scrollLeft, width: viewWidth });
+
+  // A tall passage is fitted by a transform, so that the bars are not drawn again.
+  const { y, scale } = fitSystem(extent, layout.staffTops, layout.scale, size.height);
+  const targetZoom = scale / layout.scale;
+  const zoom = useDerivedValue(() => withTiming(targetZoom, { duration: MOTION_DURATION_MS }));
+  const originY = useDerivedValue(() => withTiming(y, { duration: MOTION_DURATION_MS }));
+
+  const track = useMemo(
+    () =>
+      buildCursorTrack(position, (ordinal, barIndex) =>
+        bars.find((stripBar) => stripBar.ordinal === (isPlaying ? ordinal : barIndex)),
+      ),
+    [position, bars, isPlaying],
+  );
+  const { scrollX, panGesture, scrollAlongDrag } = useStripScroll({
+    strip,
+    bars,
+    targetOrdinal,
+    followedTrack: followedPosition && track,
+    timeMs,
+    viewWidth,
+    zoom,
+    onScroll: setScrollLeft,
+  });
+  const { tapGesture, selectionGesture, loopDraft } = useBarGestures(viewProps, bars, {
+    convertToContent: ({ x }) => ({ x: scrollX.get() + (x - leftInset) / targetZoom, y: 0 }),
+    trackDrag: (point) => scrollAlongDrag(point?.x),
+  });
+
+  const systemStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: leftInset }, { translateY: originY.get() }, { scale: zoom.get() }],
+  }));
+  const stripStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+
+  const headerWidth = layout.getHeader(bars[0].bar.barIndex).width * layout.scale;
+  const header = getHeaderAt(layout, bars, scrollLeft + headerWidth + SCROLL_STEP / 2);
+
+  return (
+    <GestureDetector gesture={Gesture.Race(selectionGesture, panGesture, tapGesture)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.origin, systemStyle]}>
+          <Animated.View style={[styles.origin, stripStyle]}>
+            <ScoreLayers
+              viewProps={viewProps}
+              placedBars={followedPosition ? hideMarksAhead(bars, followedPosition) : bars}
+              track={track}
+              timeMs={timeMs}
+              loopDraft={loopDraft}
+              zoom={targetZoom}
+            />
+          </Animated.View>
+          <PinnedHeader header={header} scale={layout.scale} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: { position: 'absolute', left: 0, top: 0 },
+});

@@ -1,0 +1,112 @@
+import type { EngravedHeader, ScrollingLayout } from '@/types/engraving';
+import type { ScoreExcerpt } from '@/types/score';
+
+import type { PlacedBar } from '../scoreGeometry';
+
+/** An endless line of bars, in written or playing order. */
+export interface Strip {
+  score: ScoreExcerpt;
+  layout: ScrollingLayout;
+  /** `undefined` beyond either end. */
+  getBarIndex(ordinal: number): number | undefined;
+}
+
+export interface StripBar extends PlacedBar {
+  ordinal: number;
+}
+
+/** In points along the strip. */
+export interface HorizontalRange {
+  left: number;
+  right: number;
+}
+
+export function getBarRight({ x, bar, scale }: PlacedBar): number {
+  return x + bar.width * scale;
+}
+
+function getBarLeft({ x, header, scale }: PlacedBar): number {
+  return x - (header?.width ?? 0) * scale;
+}
+
+/** A bar reached by a jump restates its clefs and key when they differ from those before the jump. */
+function getJumpHeader(
+  { score, layout, getBarIndex }: Strip,
+  ordinal: number,
+  barIndex: number,
+): EngravedHeader | undefined {
+  const previousBarIndex = getBarIndex(ordinal - 1);
+  if (previousBarIndex === undefined || previousBarIndex === barIndex - 1) return undefined;
+  const { durationTicks } = score.bars[previousBarIndex - score.bars[0].index];
+  const header = layout.getHeader(barIndex);
+  return header.path === layout.getHeader(previousBarIndex, durationTicks).path ? undefined : header;
+}
+
+/** Engraves the bar at `ordinal`, if any. `getX` receives it at x = 0 and returns its position. */
+export function createStripBar(
+  strip: Strip,
+  ordinal: number,
+  getX: (bar: PlacedBar) => number,
+): StripBar | undefined {
+  const barIndex = strip.getBarIndex(ordinal);
+  if (barIndex === undefined) return undefined;
+  const { layout } = strip;
+  const unplacedBar: PlacedBar = {
+    key: '',
+    x: 0,
+    y: 0,
+    scale: layout.scale,
+    staffTops: layout.staffTops,
+    bar: layout.getBar(barIndex),
+    header: getJumpHeader(strip, ordinal, barIndex),
+  };
+  const x = getX(unplacedBar);
+  // Keyed by position, so that a bar stays mounted when the order of the strip changes around it.
+  return { ...unplacedBar, key: `${barIndex}@${Math.round(x)}`, x, ordinal };
+}
+
+/** Adds at most one bar towards covering `range`. Returns `bars` itself when there is none to add. */
+export function extendBars(
+  strip: Strip,
+  bars: readonly StripBar[],
+  range: HorizontalRange,
+): readonly StripBar[] {
+  const first = bars[0];
+  const last = bars[bars.length - 1];
+  if (getBarRight(last) < range.right) {
+    const next = createStripBar(strip, last.ordinal + 1, (bar) => getBarRight(last) - getBarLeft(bar));
+    if (next) return [...bars, next];
+  }
+  if (first.x > range.left) {
+    const previous = createStripBar(strip, first.ordinal - 1, (bar) => getBarLeft(first) - getBarRight(bar));
+    if (previous) return [previous, ...bars];
+  }
+  return bars;
+}
+
+export function coverRange(
+  strip: Strip,
+  bars: readonly StripBar[],
+  range: HorizontalRange,
+): readonly StripBar[] {
+  const extendedBars = extendBars(strip, bars, range);
+  return extendedBars === bars ? bars : coverRange(strip, extendedBars, range);
+}
+
+/** Drops the bars that lie outside `range` and are not next to it. At least one bar remains. */
+export function trimBars(bars: readonly StripBar[], range: HorizontalRange): readonly StripBar[] {
+  const keptBars = bars.filter((bar, index) => {
+    const isFarLeft = index < bars.length - 1 && bars[index + 1].x < range.left;
+    const isFarRight = index > 0 && getBarRight(bars[index - 1]) > range.right;
+    return !isFarLeft && !isFarRight;
+  });
+  return keptBars.length === bars.length ? bars : keptBars;
+}
+
+/** The clefs and key in force at `x`. */
+export function getHeaderAt(layout: ScrollingLayout, bars: readonly StripBar[], x: number): EngravedHeader {
+  const stripBar = bars.find((bar) => getBarRight(bar) > x) ?? bars[bars.length - 1];
+  const { barIndex, tickPoints } = stripBar.bar;
+  const nextPoint = tickPoints.find((point) => stripBar.x + point.x * stripBar.scale >= x);
+  return layout.getHeader(barIndex, nextPoint?.tick);
+}

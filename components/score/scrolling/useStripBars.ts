@@ -1,0 +1,103 @@
+import { useEffect } from 'react';
+
+import { mergeExtents, type VerticalExtent } from '../scoreGeometry';
+import { useDerivedState } from '../useDerivedState';
+import { coverRange, createStripBar, extendBars, type Strip, type StripBar, trimBars } from './stripBars';
+
+interface StripWindow {
+  strip: Strip;
+  targetOrdinal: number;
+  /** Consecutive, and never empty. */
+  bars: readonly StripBar[];
+  /** Covers `bars`, and recent bars too, so that the scale does not change at every bar. */
+  extent: VerticalExtent;
+  /** The ordinal of the first of `bars` when `extent` last changed. */
+  extentOrdinal: number;
+}
+
+interface StripViewport {
+  /** The scroll position, to within a few points. */
+  left: number;
+  width: number;
+}
+
+/** The fraction of the view's width at which the cursor rests. */
+export const REST_FRACTION = 1 / 3;
+
+/** Both are in widths of the view, which shows more than its width when it is zoomed out. */
+const MOUNTED_WIDTH_BEHIND = 0.3;
+const MOUNTED_WIDTH_AHEAD = 1.8;
+const EXTENT_RETENTION_BAR_COUNT = 16;
+
+function updateExtent(
+  bars: readonly StripBar[],
+  previous?: StripWindow,
+): Pick<StripWindow, 'extent' | 'extentOrdinal'> {
+  const extent = mergeExtents(bars.map(({ bar }) => bar.bounds));
+  const extentOrdinal = bars[0].ordinal;
+  if (!previous || Math.abs(extentOrdinal - previous.extentOrdinal) > EXTENT_RETENTION_BAR_COUNT) {
+    return { extent, extentOrdinal };
+  }
+  const hasGrown = extent.top < previous.extent.top || extent.bottom > previous.extent.bottom;
+  return hasGrown
+    ? { extent: mergeExtents([extent, previous.extent]), extentOrdinal }
+    : { extent: previous.extent, extentOrdinal: previous.extentOrdinal };
+}
+
+/** The mounted copy of the target bar, whose position a new window keeps so that nothing appears to move. */
+function findMountedTarget(
+  strip: Strip,
+  targetOrdinal: number,
+  previous?: StripWindow,
+): StripBar | undefined {
+  const copies = previous?.bars.filter(({ bar }) => bar.barIndex === strip.getBarIndex(targetOrdinal)) ?? [];
+  return (
+    copies.find(({ ordinal }) => ordinal === targetOrdinal) ??
+    copies.find(({ ordinal }) => ordinal === previous?.targetOrdinal)
+  );
+}
+
+/** Lays out one screen of bars around the target. */
+function createWindow(
+  strip: Strip,
+  targetOrdinal: number,
+  viewport: StripViewport,
+  previous?: StripWindow,
+): StripWindow {
+  const restOffset = viewport.width * REST_FRACTION;
+  const x = findMountedTarget(strip, targetOrdinal, previous)?.x ?? viewport.left + restOffset;
+  const target = createStripBar(strip, targetOrdinal, () => x);
+  if (!target) throw new RangeError(`targetOrdinal ${targetOrdinal} is outside the strip`);
+  const barsBehind = coverRange(strip, [target], { left: viewport.left, right: x });
+  const right = Math.max(viewport.left, barsBehind[0].x) + viewport.width;
+  const bars = coverRange(strip, barsBehind, { left: viewport.left, right });
+  return { strip, targetOrdinal, bars, ...updateExtent(bars, previous) };
+}
+
+/**
+ * The bars to mount. The first screen is laid out at once, and the bars around it one per task, so that key
+ * presses are handled in between. A target outside the mounted bars starts a new window in the same viewport.
+ */
+export function useStripBars(strip: Strip, targetOrdinal: number, viewport: StripViewport): StripWindow {
+  const [stripWindow, setStripWindow] = useDerivedState<StripWindow>((previous) => {
+    if (previous?.strip !== strip) return createWindow(strip, targetOrdinal, viewport, previous);
+    if (previous.targetOrdinal === targetOrdinal) return previous;
+    return previous.bars.some(({ ordinal }) => ordinal === targetOrdinal)
+      ? { ...previous, targetOrdinal }
+      : createWindow(strip, targetOrdinal, viewport, previous);
+  });
+
+  const { left, width } = viewport;
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      const range = { left: left - width * MOUNTED_WIDTH_BEHIND, right: left + width * MOUNTED_WIDTH_AHEAD };
+      const extendedBars = extendBars(stripWindow.strip, stripWindow.bars, range);
+      if (extendedBars === stripWindow.bars) return;
+      const bars = trimBars(extendedBars, range);
+      setStripWindow({ ...stripWindow, bars, ...updateExtent(bars, stripWindow) });
+    });
+    return () => clearTimeout(timeout);
+  }, [stripWindow, setStripWindow, left, width]);
+
+  return stripWindow;
+}
