@@ -46,6 +46,50 @@ export interface PitchPosition {
   ledgerLineYs: number[];
 }
 
+export type InkKind =
+  | 'notehead'
+  | 'accidental'
+  | 'dot'
+  | 'rest'
+  | 'ledgerLine'
+  | 'stem'
+  | 'flag'
+  | 'beam'
+  | 'tremolo'
+  | 'arpeggio'
+  | 'tie'
+  | 'slur'
+  | 'glissando'
+  | 'articulation'
+  | 'ornament'
+  | 'fermata'
+  | 'tuplet'
+  | 'fingering'
+  | 'dynamic'
+  | 'hairpin'
+  | 'ottava'
+  | 'pedal'
+  | 'text'
+  | 'volta'
+  | 'barNumber'
+  | 'clef'
+  | 'key'
+  | 'meter'
+  | 'repeatDot';
+
+/** Shared by the boxes of one chord or one mark. */
+export interface InkSource {
+  /** Absent for a mark between the staves and for ink that crosses from one staff to the other. */
+  staff?: StaffIndex;
+  voiceId?: number;
+}
+
+/** The bounding box of a glyph, or of one slice of a curve or sloped line. */
+export interface InkBox extends Bounds {
+  kind: InkKind;
+  source: InkSource;
+}
+
 /** One bar, with x = 0 at its left bar line. */
 export interface EngravedBar {
   barIndex: number;
@@ -59,6 +103,8 @@ export interface EngravedBar {
   handPaths: Record<Hand, string>;
   fingeringPaths: Record<Hand, string>;
   noteheads: EngravedNotehead[];
+  /** Everything drawn except staff lines and bar lines. */
+  inkBoxes: InkBox[];
   /** The notehead centre of each onset, ascending. The last point is `durationTicks` at `width`. */
   tickPoints: TickPoint[];
   /** Where a key pressed at `tick` would be written, under the clef and ottava in force. */
@@ -118,4 +164,13 @@ export interface WrappedLayout {
 export interface MusicSymbol {
   path: string;
   bounds: Bounds;
+}
+
+/**
+ * An outline as relative path data. It starts at the glyph's origin and ends `advance` to the right of it, so
+ * concatenated paths form a run of glyphs.
+ */
+export interface Glyph extends Bounds {
+  advance: number;
+  path: string;
 }

@@ -1,0 +1,148 @@
+/** Chooses the slope and height of a beam. */
+import { clampValue } from '@/engine/math/statistics';
+
+import { getBeamCount } from '../noteGlyphs';
+import { type Direction, MIDDLE_POSITION, STAFF_SPACE, STEM_THICKNESS, UP } from '../units';
+import {
+  type BarCanvas,
+  getHeadY,
+  getOuterHead,
+  getPositionY,
+  getSegmentY,
+  type PlacedChord,
+  type Segment,
+} from './canvas';
+import { getNoteScale, getTremoloExtension } from './stems';
+
+export const BEAM_THICKNESS = 48;
+export const BEAM_DISTANCE = 75;
+/** From the head nearest the beam to the centre of the innermost beam. */
+const PREFERRED_FREE_STEM = 290;
+const SHORT_FREE_STEM = 235;
+const SHORTEST_FREE_STEM = 160;
+const MAXIMUM_SLOPE = 0.22;
+const MAXIMUM_KNEE_SLOPE = 0.3;
+const MAXIMUM_RISE = 1.5 * STAFF_SPACE;
+/** Beam ends sit on, straddle or hang from a staff line at multiples of this. */
+const BEAM_GRID = STAFF_SPACE / 4;
+const OBSTACLE_CLEARANCE = 30;
+const MAXIMUM_OBSTACLE_SHIFT = 3 * STAFF_SPACE;
+
+function getNearHeadY(canvas: BarCanvas, { layout }: PlacedChord): number {
+  return getHeadY(canvas, getOuterHead(layout, layout.direction));
+}
+
+/** From the centre of the primary beam to the centre of the chord's innermost beam. */
+function getStackDepth(placed: PlacedChord): number {
+  return (getBeamCount(placed.layout.chord.value) - 1) * BEAM_DISTANCE * getNoteScale(placed);
+}
+
+/** Follows the outer notes, and is level when an inner note is nearer the beam than both. */
+function getRise(headYs: number[], length: number, direction: Direction): number {
+  const firstY = headYs[0];
+  const lastY = headYs[headYs.length - 1];
+  const nearestEnd = Math.max(direction * firstY, direction * lastY);
+  if (headYs.some((y) => direction * y > nearestEnd)) return 0;
+  const limit = Math.min(MAXIMUM_RISE, length * MAXIMUM_SLOPE);
+  return Math.round(clampValue((lastY - firstY) / 2, -limit, limit) / BEAM_GRID) * BEAM_GRID;
+}
+
+/** How far the beam must move outwards to clear accidentals and the heads of other voices. */
+function getObstacleShift(canvas: BarCanvas, line: Segment, direction: Direction, depth: number): number {
+  const obstacles = canvas.boxes.filter(
+    ({ kind, left, right }) =>
+      (kind === 'notehead' || kind === 'accidental' || kind === 'clef' || kind === 'dot') &&
+      right > line.startX &&
+      left < line.endX,
+  );
+  const margin = BEAM_THICKNESS / 2 + OBSTACLE_CLEARANCE;
+  let shift = 0;
+  for (let isMoved = true; isMoved;) {
+    isMoved = false;
+    for (const box of obstacles) {
+      const y = getSegmentY(line, (box.left + box.right) / 2);
+      const outerDistance = direction * ((direction === UP ? box.top : box.bottom) - y);
+      const innerDistance = outerDistance - (box.bottom - box.top);
+      if (outerDistance + margin + depth <= shift || innerDistance - BEAM_THICKNESS / 2 >= shift) continue;
+      shift = outerDistance + margin + depth;
+      isMoved = true;
+    }
+  }
+  return shift > MAXIMUM_OBSTACLE_SHIFT + depth ? 0 : shift;
+}
+
+function createOuterLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
+  const { direction, isSmall } = group[0].layout;
+  const headYs = group.map((placed) => getNearHeadY(canvas, placed));
+  const rise = getRise(headYs, endX - startX, direction);
+  const isSharingStaff = group.some(({ layout }) => layout.side);
+
+  // Distances are measured along `direction`, so the greatest is the one that satisfies every stem.
+  let distance = -Infinity;
+  let depth = 0;
+  group.forEach((placed, index) => {
+    const head = getOuterHead(placed.layout, direction);
+    const stackDepth = getStackDepth(placed);
+    const isPointingOutward = direction * (head.position - MIDDLE_POSITION) > 0;
+    const freeStem =
+      stackDepth > 0 || isPointingOutward || isSharingStaff ? SHORT_FREE_STEM : PREFERRED_FREE_STEM;
+    let stemEnd =
+      direction * headYs[index] + freeStem * getNoteScale(placed) + stackDepth + getTremoloExtension(placed);
+    if (!isSmall && !isSharingStaff) {
+      stemEnd = Math.max(stemEnd, direction * getPositionY(canvas.staffTops, head.staff, MIDDLE_POSITION));
+    }
+    distance = Math.max(distance, stemEnd - (direction * rise * (placed.stemX - startX)) / (endX - startX));
+    depth = Math.max(depth, stackDepth);
+  });
+
+  const line = { startX, startY: direction * distance, endX, endY: direction * distance + rise };
+  distance += getObstacleShift(canvas, line, direction, depth);
+  let gridIndex = Math.ceil(distance / BEAM_GRID);
+  // A level beam in the middle of a space would leave slivers of white on both sides.
+  if (Math.abs(gridIndex % 4) === 2) gridIndex++;
+  const startY = direction * gridIndex * BEAM_GRID;
+  return { startX, startY, endX, endY: startY + rise };
+}
+
+/** The range of `startY` that leaves every stem of a kneed beam its shortest length at `slope`. */
+function getKneeRange(
+  canvas: BarCanvas,
+  group: PlacedChord[],
+  slope: number,
+): { minimum: number; maximum: number } {
+  const stackDirection = group[0].layout.direction;
+  let minimum = -Infinity;
+  let maximum = Infinity;
+  for (const placed of group) {
+    const { direction } = placed.layout;
+    const length = SHORTEST_FREE_STEM + (direction === stackDirection ? getStackDepth(placed) : 0);
+    const limit = getNearHeadY(canvas, placed) + direction * length - slope * (placed.stemX - group[0].stemX);
+    if (direction === UP) maximum = Math.min(maximum, limit);
+    else minimum = Math.max(minimum, limit);
+  }
+  return { minimum, maximum };
+}
+
+/** A beam between notes above and below it: level when there is room, and otherwise as steep as it must be. */
+function createKneeLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
+  const slopeSign = Math.sign(getNearHeadY(canvas, group[group.length - 1]) - getNearHeadY(canvas, group[0]));
+  let slope = 0;
+  let range = getKneeRange(canvas, group, slope);
+  for (let step = 1; step <= 3 && range.maximum - range.minimum < 2 * STAFF_SPACE; step++) {
+    const steeperSlope = (slopeSign * MAXIMUM_KNEE_SLOPE * step) / 3;
+    const steeperRange = getKneeRange(canvas, group, steeperSlope);
+    if (steeperRange.maximum - steeperRange.minimum <= range.maximum - range.minimum) break;
+    [slope, range] = [steeperSlope, steeperRange];
+  }
+  canvas.missingGap = Math.max(canvas.missingGap, range.minimum - range.maximum);
+  const startY = (range.minimum + range.maximum) / 2;
+  return { startX, startY, endX, endY: startY + slope * (endX - startX) };
+}
+
+/** The centre line of the primary beam. Further beams stack towards the first chord's heads. */
+export function createBeamLine(canvas: BarCanvas, group: PlacedChord[]): Segment {
+  const startX = group[0].stemX;
+  const endX = group[group.length - 1].stemX + STEM_THICKNESS;
+  const isKneed = group.some(({ layout }) => layout.direction !== group[0].layout.direction);
+  return (isKneed ? createKneeLine : createOuterLine)(canvas, group, startX, endX);
+}

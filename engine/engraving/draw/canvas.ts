@@ -1,0 +1,216 @@
+import type { EngravedNotehead, Glyph, InkBox, InkKind, InkSource, TickPoint } from '@/types/engraving';
+import type { Hand, StaffIndex } from '@/types/score';
+
+import type { BarFrame } from '../measure/barFrame';
+import { getBottomHead, getStemOffset, getTopHead } from '../measure/chordLayouts';
+import type { ChordLayout, HeadLayout, MeasuredBar } from '../measure/model';
+import { getSpringLength } from '../measure/springs';
+import { type Direction, POSITION_HEIGHT, STAFF_HEIGHT, UP } from '../units';
+import { formatBand, formatGlyph, formatRectangle } from './shapes';
+
+/** Sloped ink is recorded as boxes of about this width. */
+export const SLICE_WIDTH = 110;
+const NOTEHEAD_CENTER = 59;
+
+export type Layer = 'staff' | Hand | `fingering${Hand}`;
+
+/** Says which path receives a shape, and whom its boxes belong to. */
+export interface Pen extends InkSource {
+  layer: Layer;
+}
+
+export interface PlacedChord extends Pen {
+  layout: ChordLayout;
+  staff: StaffIndex;
+  /** The left edge of the noteheads or the rest. */
+  x: number;
+  /** The left edge of the stem. */
+  stemX: number;
+  stemTipY: number;
+  /** The vertical extent of the heads, stem and articulations drawn so far. */
+  top: number;
+  bottom: number;
+}
+
+/** A bar that is being drawn, with x = 0 at its left edge. */
+export interface BarCanvas {
+  measured: MeasuredBar;
+  frame: BarFrame;
+  width: number;
+  staffTops: number[];
+  columnXs: number[];
+  /** The right end of the space for notes. */
+  notesRight: number;
+  tickPoints: TickPoint[];
+  chords: Map<ChordLayout, PlacedChord>;
+  paths: Record<Layer, string>;
+  noteheads: EngravedNotehead[];
+  boxes: InkBox[];
+  /** How much further apart the staves would need to be for everything between them to fit. */
+  missingGap: number;
+  isFallback: boolean;
+}
+
+export function getPositionY(staffTops: number[], staff: StaffIndex, position: number): number {
+  return staffTops[staff] + position * POSITION_HEIGHT;
+}
+
+export function getHeadY(canvas: BarCanvas, head: HeadLayout): number {
+  return canvas.staffTops[head.staff] + head.position * POSITION_HEIGHT;
+}
+
+export function getStaffEdgeY(staffTops: number[], staff: StaffIndex, direction: Direction): number {
+  return staffTops[staff] + (direction === UP ? 0 : STAFF_HEIGHT);
+}
+
+export function getOuterHead(layout: ChordLayout, direction: Direction): HeadLayout {
+  return direction === UP ? getTopHead(layout) : getBottomHead(layout);
+}
+
+export function getOuterY(placed: PlacedChord, direction: Direction): number {
+  return direction === UP ? placed.top : placed.bottom;
+}
+
+export function getCenterX(placed: PlacedChord): number {
+  return placed.x + placed.layout.headWidth / 2;
+}
+
+export function extendChord(placed: PlacedChord, y: number): void {
+  if (y < placed.top) placed.top = y;
+  if (y > placed.bottom) placed.bottom = y;
+}
+
+export function createCanvas(
+  measured: MeasuredBar,
+  frame: BarFrame,
+  staffTops: number[],
+  stretch: number,
+  width: number,
+): BarCanvas {
+  const { bar, columns, springs } = measured;
+  let columnX = frame.leadingWidth;
+  const columnXs = columns.map((_, index) => (columnX += getSpringLength(springs[index], stretch)));
+
+  const tickPoints: TickPoint[] = [];
+  columns.forEach(({ tick }, index) => {
+    if (tick < bar.durationTicks) tickPoints.push({ tick, x: columnXs[index] + NOTEHEAD_CENTER });
+  });
+  tickPoints.push({ tick: bar.durationTicks, x: width });
+
+  const chords = new Map<ChordLayout, PlacedChord>();
+  for (const layout of measured.chords) {
+    const x = columnXs[layout.columnIndex] + layout.offsetX;
+    chords.set(layout, {
+      layout,
+      layer: layout.hand,
+      staff: layout.heads[0]?.staff ?? layout.chord.staff,
+      voiceId: layout.voiceId,
+      x,
+      stemX: x + getStemOffset(layout),
+      stemTipY: 0,
+      top: Infinity,
+      bottom: -Infinity,
+    });
+  }
+
+  return {
+    measured,
+    frame,
+    width,
+    staffTops,
+    columnXs,
+    notesRight: width - frame.trailingWidth,
+    tickPoints,
+    chords,
+    paths: { staff: '', L: '', R: '', fingeringL: '', fingeringR: '' },
+    noteheads: [],
+    boxes: [],
+    missingGap: 0,
+    isFallback: measured.isFallback,
+  };
+}
+
+export function getPlacedChord(canvas: BarCanvas, layout: ChordLayout): PlacedChord {
+  const placed = canvas.chords.get(layout);
+  if (!placed)
+    throw new RangeError(`chord at tick ${layout.chord.tick} is not in bar ${canvas.measured.bar.index}`);
+  return placed;
+}
+
+export function createGlyphBox(source: InkSource, kind: InkKind, glyph: Glyph, x: number, y: number): InkBox {
+  return {
+    kind,
+    source,
+    left: x + glyph.left,
+    top: y + glyph.top,
+    right: x + glyph.right,
+    bottom: y + glyph.bottom,
+  };
+}
+
+export function drawGlyph(
+  canvas: BarCanvas,
+  pen: Pen,
+  kind: InkKind,
+  glyph: Glyph,
+  x: number,
+  y: number,
+): void {
+  canvas.paths[pen.layer] += formatGlyph(glyph, x, y);
+  canvas.boxes.push(createGlyphBox(pen, kind, glyph, x, y));
+}
+
+export function drawRectangle(
+  canvas: BarCanvas,
+  pen: Pen,
+  kind: InkKind,
+  left: number,
+  top: number,
+  width: number,
+  height: number,
+): void {
+  canvas.paths[pen.layer] += formatRectangle(left, top, width, height);
+  canvas.boxes.push({ kind, source: pen, left, top, right: left + width, bottom: top + height });
+}
+
+/** The centre line of a straight stroke, from left to right. */
+export interface Segment {
+  startX: number;
+  startY: number;
+  endX: number;
+  endY: number;
+}
+
+export function getSegmentY({ startX, startY, endX, endY }: Segment, x: number): number {
+  return endX === startX ? startY : startY + ((endY - startY) * (x - startX)) / (endX - startX);
+}
+
+export function drawSegment(
+  canvas: BarCanvas,
+  pen: Pen,
+  kind: InkKind,
+  segment: Segment,
+  thickness: number,
+): void {
+  const { startX, startY, endX, endY } = segment;
+  canvas.paths[pen.layer] += formatBand(startX, startY, endX, endY, thickness);
+  const sliceCount = Math.max(
+    1,
+    Math.ceil(Math.min((endX - startX) / SLICE_WIDTH, Math.abs(endY - startY) / 20)),
+  );
+  const sliceWidth = (endX - startX) / sliceCount;
+  const sliceRise = (endY - startY) / sliceCount;
+  for (let index = 0; index < sliceCount; index++) {
+    const left = startX + index * sliceWidth;
+    const y = startY + index * sliceRise;
+    const top = Math.min(y, y + sliceRise) - thickness / 2;
+    canvas.boxes.push({
+      kind,
+      source: pen,
+      left,
+      top,
+      right: left + sliceWidth,
+      bottom: top + Math.abs(sliceRise) + thickness,
+    });
+  }
+}

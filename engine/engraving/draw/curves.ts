@@ -1,0 +1,108 @@
+import type { InkKind } from '@/types/engraving';
+
+import { type BarCanvas, type Pen, SLICE_WIDTH } from './canvas';
+import { forEachRegionPart, type Region } from './region';
+
+const { round } = Math;
+const END_HALF_THICKNESS = 4;
+const CONTROL_HALF_THICKNESS = 13;
+const MAXIMUM_SLICE_COUNT = 48;
+
+/** The four control values of a cubic Bézier curve along one axis. */
+export type Cubic = [number, number, number, number];
+
+/** `xs` is ascending. */
+export interface Curve {
+  xs: Cubic;
+  ys: Cubic;
+}
+
+/** The blossom of the cubic: its value when the three parameters are equal, and otherwise a control value. */
+function evaluateBlossom(cubic: Cubic, first: number, second: number, third: number): number {
+  const a = cubic[0] + (cubic[1] - cubic[0]) * first;
+  const b = cubic[1] + (cubic[2] - cubic[1]) * first;
+  const c = cubic[2] + (cubic[3] - cubic[2]) * first;
+  const d = a + (b - a) * second;
+  return d + (b + (c - b) * second - d) * third;
+}
+
+function evaluateCubic(cubic: Cubic, t: number): number {
+  return evaluateBlossom(cubic, t, t, t);
+}
+
+function sliceCubic(cubic: Cubic, from: number, to: number, offset: number): Cubic {
+  return [
+    round(evaluateBlossom(cubic, from, from, from) + offset),
+    round(evaluateBlossom(cubic, from, from, to) + offset),
+    round(evaluateBlossom(cubic, from, to, to) + offset),
+    round(evaluateBlossom(cubic, to, to, to) + offset),
+  ];
+}
+
+/** The parameter at which the ascending `xs` reaches `x`, by Newton's method. */
+export function findParameter(xs: Cubic, x: number): number {
+  if (x <= xs[0]) return 0;
+  if (x >= xs[3]) return 1;
+  let t = (x - xs[0]) / (xs[3] - xs[0]);
+  for (let iteration = 0; iteration < 2; iteration++) {
+    const slope = 3 * (evaluateBlossom(xs, t, t, 1) - evaluateBlossom(xs, t, t, 0));
+    t -= (evaluateCubic(xs, t) - x) / slope;
+  }
+  return t;
+}
+
+/** Control points at `shoulder` from each end. A smaller shoulder gives a flatter arch. */
+export function createCurveXs(startX: number, endX: number, shoulder: number): Cubic {
+  return [startX, startX + shoulder, endX - shoulder, endX];
+}
+
+function offsetEdge([start, first, second, end]: Cubic, sign: number): Cubic {
+  const endOffset = sign * END_HALF_THICKNESS;
+  const controlOffset = sign * CONTROL_HALF_THICKNESS;
+  return [start + endOffset, first + controlOffset, second + controlOffset, end + endOffset];
+}
+
+function formatCurve({ xs, ys }: Curve, from: number, to: number, offsetX: number): string {
+  const [x0, x1, x2, x3] = sliceCubic(xs, from, to, offsetX);
+  const lower = sliceCubic(offsetEdge(ys, 1), from, to, 0);
+  const upper = sliceCubic(offsetEdge(ys, -1), from, to, 0);
+  return (
+    `M${x0} ${lower[0]}C${x1} ${lower[1]} ${x2} ${lower[2]} ${x3} ${lower[3]}` +
+    `V${upper[3]}C${x2} ${upper[2]} ${x1} ${upper[1]} ${x0} ${upper[0]}z`
+  );
+}
+
+function addCurveBoxes(
+  canvas: BarCanvas,
+  pen: Pen,
+  kind: InkKind,
+  { xs, ys }: Curve,
+  from: number,
+  to: number,
+  offsetX: number,
+): void {
+  const length = (xs[3] - xs[0] + Math.abs(ys[3] - ys[0])) * (to - from);
+  const sliceCount = Math.min(MAXIMUM_SLICE_COUNT, 2 + Math.ceil(length / SLICE_WIDTH));
+  let left = evaluateCubic(xs, from) + offsetX;
+  let leftY = evaluateCubic(ys, from);
+  for (let index = 1; index <= sliceCount; index++) {
+    const t = from + ((to - from) * index) / sliceCount;
+    const right = evaluateCubic(xs, t) + offsetX;
+    const rightY = evaluateCubic(ys, t);
+    const top = Math.min(leftY, rightY) - 2 * END_HALF_THICKNESS;
+    const bottom = Math.max(leftY, rightY) + 2 * END_HALF_THICKNESS;
+    canvas.boxes.push({ kind, source: pen, left, top, right, bottom });
+    left = right;
+    leftY = rightY;
+  }
+}
+
+/** Draws a tapered curve, cut at the bar lines. */
+export function drawCurve(region: Region, pen: Pen, kind: InkKind, curve: Curve): void {
+  forEachRegionPart(region, curve.xs[0], curve.xs[3], (canvas, barX, left, right) => {
+    const from = findParameter(curve.xs, left);
+    const to = findParameter(curve.xs, right);
+    canvas.paths[pen.layer] += formatCurve(curve, from, to, -barX);
+    addCurveBoxes(canvas, pen, kind, curve, from, to, -barX);
+  });
+}

@@ -1,0 +1,112 @@
+import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
+import { getNoteKey } from '@/engine/score/noteKey';
+
+import { DOT_ADVANCE } from '../measure/dots';
+import type { HeadLayout } from '../measure/model';
+import { getNoteGlyph } from '../noteGlyphs';
+import { getLedgerPositions, needsLedgerLines } from '../staffPositions';
+import { LEDGER_EXTENSION, SMALL_NOTE_SCALE, STAFF_SPACE } from '../units';
+import {
+  type BarCanvas,
+  createGlyphBox,
+  drawGlyph,
+  drawRectangle,
+  extendChord,
+  getHeadY,
+  getPositionY,
+  type Pen,
+  type PlacedChord,
+} from './canvas';
+import { formatGlyph } from './shapes';
+
+const LEDGER_THICKNESS = 15;
+const ARPEGGIO_OVERHANG = 60;
+
+export function drawDots(canvas: BarCanvas, placed: PlacedChord, pen: Pen, x: number, y: number): void {
+  const { chord, isSmall } = placed.layout;
+  for (let index = 0; index < (chord.dotCount ?? 0); index++) {
+    drawGlyph(canvas, pen, 'dot', getNoteGlyph('dot', isSmall), x + index * DOT_ADVANCE, y);
+  }
+}
+
+export function drawLedgerLine(canvas: BarCanvas, placed: PlacedChord, pen: Pen, x: number, y: number): void {
+  const { headWidth, isSmall } = placed.layout;
+  const extension = isSmall ? LEDGER_EXTENSION * SMALL_NOTE_SCALE : LEDGER_EXTENSION;
+  drawRectangle(
+    canvas,
+    pen,
+    'ledgerLine',
+    x - extension,
+    y - LEDGER_THICKNESS / 2,
+    headWidth + 2 * extension,
+    LEDGER_THICKNESS,
+  );
+}
+
+/** Whether another head of the chord lies further out, so that its ledger lines serve `head` too. */
+function hasCoveringHead(heads: HeadLayout[], head: HeadLayout): boolean {
+  return heads.some(
+    ({ staff, offsetX, position }) =>
+      staff === head.staff &&
+      offsetX === head.offsetX &&
+      (head.position < 0 ? position < head.position : position > head.position),
+  );
+}
+
+function drawHead(canvas: BarCanvas, placed: PlacedChord, head: HeadLayout): void {
+  const { chord, hand, heads, isSmall, voiceId, dotX } = placed.layout;
+  const { glyph, note, staff } = head;
+  const pen: Pen = staff === placed.staff ? placed : { layer: hand, staff, voiceId };
+  const x = placed.x + head.offsetX;
+  const y = getHeadY(canvas, head);
+  canvas.noteheads.push({
+    noteKey: getNoteKey(chord.tick, note.pitch),
+    tick: chord.tick,
+    pitch: note.pitch,
+    hand,
+    isSmall,
+    path: formatGlyph(glyph, x, y),
+    centerX: x + glyph.right / 2,
+    centerY: y,
+  });
+  canvas.boxes.push(createGlyphBox(pen, 'notehead', glyph, x, y));
+  extendChord(placed, y + glyph.top);
+  extendChord(placed, y + glyph.bottom);
+
+  if (head.accidental) drawGlyph(canvas, pen, 'accidental', head.accidental, placed.x + head.accidentalX, y);
+  if (head.dotPosition !== undefined) {
+    drawDots(canvas, placed, pen, placed.x + dotX, getPositionY(canvas.staffTops, staff, head.dotPosition));
+  }
+  if (needsLedgerLines(head.position) && !hasCoveringHead(heads, head)) {
+    for (const position of getLedgerPositions(head.position)) {
+      drawLedgerLine(canvas, placed, pen, x, getPositionY(canvas.staffTops, staff, position));
+    }
+  }
+}
+
+function drawArpeggios(canvas: BarCanvas): void {
+  const glyph = SIGN_GLYPHS.arpeggio;
+  canvas.measured.columns.forEach(({ arpeggios }, columnIndex) => {
+    for (const { heads, hand, offsetX } of arpeggios) {
+      const [topHead, bottomHead] = [heads[0], heads[heads.length - 1]];
+      const pen: Pen = { layer: hand, staff: topHead.staff === bottomHead.staff ? topHead.staff : undefined };
+      const top = getHeadY(canvas, topHead) - ARPEGGIO_OVERHANG;
+      const x = canvas.columnXs[columnIndex] + offsetX - glyph.left;
+      for (
+        let y = getHeadY(canvas, bottomHead) + ARPEGGIO_OVERHANG;
+        y - STAFF_SPACE / 2 > top;
+        y -= glyph.advance
+      ) {
+        drawGlyph(canvas, pen, 'arpeggio', glyph, x, y);
+      }
+    }
+  });
+}
+
+/** Draws the noteheads with their accidentals, dots, ledger lines and arpeggio signs. */
+export function drawNoteheads(canvas: BarCanvas): void {
+  canvas.chords.forEach((placed) => {
+    for (const head of placed.layout.heads) drawHead(canvas, placed, head);
+  });
+  drawArpeggios(canvas);
+}

@@ -1,0 +1,99 @@
+import { hasFlag } from '../measure/chordLayouts';
+import { getBeamCount, getFlagGlyph } from '../noteGlyphs';
+import { MIDDLE_POSITION, reverseDirection, SMALL_NOTE_SCALE, STEM_THICKNESS, UP } from '../units';
+import {
+  type BarCanvas,
+  drawGlyph,
+  drawRectangle,
+  drawSegment,
+  extendChord,
+  getHeadY,
+  getOuterHead,
+  getPositionY,
+  type Pen,
+  type PlacedChord,
+} from './canvas';
+
+export const STEM_LENGTH = 350;
+const SHORTEST_STEM_LENGTH = 270;
+const STEM_SHORTENING_PER_POSITION = 16;
+/** From the centre of a notehead to where the stem meets its edge. */
+const STEM_ATTACHMENT = 17;
+const TREMOLO_STROKE_DISTANCE = 70;
+
+export function getNoteScale({ layout }: PlacedChord): number {
+  return layout.isSmall ? SMALL_NOTE_SCALE : 1;
+}
+
+/** How far a stem must grow to hold the chord's tremolo strokes. */
+export function getTremoloExtension({ layout }: PlacedChord): number {
+  const { tremolo, value } = layout.chord;
+  if (tremolo?.kind !== 'single') return 0;
+  return Math.max(0, tremolo.strokeCount - (value >= 8 ? 0.5 : 2)) * TREMOLO_STROKE_DISTANCE;
+}
+
+/** `pen` is the chord itself unless the stem crosses between the staves. */
+export function drawStem(canvas: BarCanvas, placed: PlacedChord, tipY: number, pen: Pen): void {
+  const { direction } = placed.layout;
+  const baseY =
+    getHeadY(canvas, getOuterHead(placed.layout, reverseDirection(direction))) +
+    direction * STEM_ATTACHMENT * getNoteScale(placed);
+  drawRectangle(
+    canvas,
+    pen,
+    'stem',
+    placed.stemX,
+    Math.min(baseY, tipY),
+    STEM_THICKNESS,
+    Math.abs(tipY - baseY),
+  );
+  placed.stemTipY = tipY;
+  extendChord(placed, tipY);
+}
+
+function getFreeTipY(canvas: BarCanvas, placed: PlacedChord): number {
+  const { layout } = placed;
+  const head = getOuterHead(layout, layout.direction);
+  const outwardPositions = Math.max(0, layout.direction * (head.position - MIDDLE_POSITION));
+  const shortening = hasFlag(layout) ? 0 : outwardPositions * STEM_SHORTENING_PER_POSITION;
+  const length =
+    Math.max(SHORTEST_STEM_LENGTH, STEM_LENGTH - shortening) * getNoteScale(placed) +
+    getTremoloExtension(placed);
+  const tipY = getHeadY(canvas, head) + layout.direction * length;
+  if (layout.isSmall || layout.side) return tipY;
+  const middleY = getPositionY(canvas.staffTops, head.staff, MIDDLE_POSITION);
+  return layout.direction === UP ? Math.min(tipY, middleY) : Math.max(tipY, middleY);
+}
+
+export function drawGraceSlash(canvas: BarCanvas, placed: PlacedChord): void {
+  const { stemX, stemTipY, layout } = placed;
+  const startY = stemTipY - layout.direction * 155;
+  const endY = stemTipY - layout.direction * 55;
+  drawSegment(canvas, placed, 'flag', { startX: stemX - 45, startY, endX: stemX + 85, endY }, 15);
+}
+
+function drawFreeStem(canvas: BarCanvas, placed: PlacedChord): void {
+  const { layout } = placed;
+  const { chord, direction, heads } = layout;
+  const isCrossStaff = heads[0].staff !== heads[heads.length - 1].staff;
+  const pen: Pen = isCrossStaff ? { layer: placed.layer, voiceId: placed.voiceId } : placed;
+  const tipY = getFreeTipY(canvas, placed);
+  if (!hasFlag(layout)) {
+    drawStem(canvas, placed, tipY, pen);
+    return;
+  }
+  // The third and later flags extend beyond the glyph's origin, and the stem follows them.
+  const flag = getFlagGlyph(chord.value, direction, layout.isSmall);
+  const extension =
+    getBeamCount(chord.value) > 2 ? (direction === UP ? flag.top : flag.bottom) - direction * 15 : 0;
+  drawStem(canvas, placed, tipY + extension, pen);
+  drawGlyph(canvas, pen, 'flag', flag, placed.stemX, tipY);
+  if (chord.grace === 'slashed') drawGraceSlash(canvas, placed);
+}
+
+/** Draws the stems and flags of the chords that are not beamed. */
+export function drawFreeStems(canvas: BarCanvas): void {
+  canvas.chords.forEach((placed) => {
+    if (placed.layout.hasStem && !placed.layout.isBeamed) drawFreeStem(canvas, placed);
+  });
+}

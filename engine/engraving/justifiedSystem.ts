@@ -1,0 +1,132 @@
+import { computeSum } from '@/engine/math/statistics';
+import type { EngravedSystem, EngravingOptions, PositionedBar } from '@/types/engraving';
+import type { BarRange } from '@/types/score';
+
+import type { BarSource } from './barSource';
+import { computeBounds, engraveHeader, getHeaderWidth } from './draw/header';
+import { createBarFrame } from './measure/barFrame';
+import { estimateStaffGap } from './measure/estimates';
+import type { Spring } from './measure/model';
+import { getTotalLength, MINIMUM_STRETCH } from './measure/springs';
+import { getStaffTops, measureMissingGap } from './staffGap';
+import { type BarSpacing, createSystemEngraver, type SystemEngraver } from './systemEngraver';
+import { STAFF_HEIGHT, STAFF_SPACE } from './units';
+
+const MAXIMUM_STAFF_GAP = 20 * STAFF_SPACE;
+const MAXIMUM_ATTEMPT_COUNT = 3;
+/** A gap that is short by less than this only narrows the clearance, so the system is not drawn again. */
+const GAP_TOLERANCE = 20;
+
+export interface SystemRequest {
+  source: BarSource;
+  range: BarRange;
+  /** In engraving units. */
+  width: number;
+  /** A system that would need more stretch than this is left short of `width`. */
+  maximumStretch: number;
+  options: EngravingOptions;
+}
+
+/** The stretch at which the springs add up to `length`. Each round fixes the springs that are at their minimum. */
+function solveStretch(springs: Spring[], length: number): number {
+  let stretch = Infinity;
+  for (;;) {
+    let fixedLength = 0;
+    let naturalLength = 0;
+    for (const { natural, minimum } of springs) {
+      if (natural > 0 && natural * stretch > minimum) naturalLength += natural;
+      else fixedLength += minimum;
+    }
+    const nextStretch = (length - fixedLength) / naturalLength;
+    if (!(nextStretch > MINIMUM_STRETCH)) return MINIMUM_STRETCH;
+    if (nextStretch >= stretch) return stretch;
+    stretch = nextStretch;
+  }
+}
+
+function spaceBars(
+  { source, range, maximumStretch, options }: SystemRequest,
+  barIndexes: number[],
+  width: number,
+): BarSpacing[] {
+  const frames = barIndexes.map((barIndex) =>
+    createBarFrame(source, barIndex, {
+      isSystemStart: barIndex === range.firstBarIndex,
+      isSystemEnd: barIndex === range.lastBarIndex,
+      isMeterHidden: options.isMeterHidden ?? false,
+    }),
+  );
+  const springLists = barIndexes.map((barIndex) => source.getMeasuredBar(barIndex).springs);
+  const frameWidths = frames.map((frame) => frame.leadingWidth + frame.trailingWidth);
+  const fillingStretch = solveStretch(springLists.flat(), width - computeSum(frameWidths));
+  const stretch = fillingStretch > maximumStretch ? Math.sqrt(maximumStretch) : fillingStretch;
+  const spacings = frames.map((frame, index) => ({
+    frame,
+    stretch,
+    width: frameWidths[index] + getTotalLength(springLists[index], stretch),
+  }));
+  // The last bar absorbs the rounding, so that every system ends at the same x.
+  if (stretch === fillingStretch && stretch > MINIMUM_STRETCH) {
+    spacings[spacings.length - 1].width += width - computeSum(spacings.map((spacing) => spacing.width));
+  }
+  return spacings;
+}
+
+/** Draws at an estimated staff distance, and again further apart if the ink between the staves does not fit. */
+function drawBars(
+  { source, range }: SystemRequest,
+  barIndexes: number[],
+  spacings: BarSpacing[],
+): { engraver: SystemEngraver; staffTops: number[] } {
+  let gap = estimateStaffGap(barIndexes.map(source.getBar));
+  for (let attemptCount = 1; ; attemptCount++) {
+    const staffTops = getStaffTops(source.staffCount, gap);
+    const getSpacing = (barIndex: number): BarSpacing => spacings[barIndex - range.firstBarIndex];
+    const engraver = createSystemEngraver({
+      source,
+      range,
+      staffTops,
+      isScrolling: false,
+      areBarNumbersShown: false,
+      getSpacing,
+    });
+    const canvases = barIndexes.map(engraver.getCanvas);
+    const missingGap = source.staffCount === 2 ? Math.max(...canvases.map(measureMissingGap)) : 0;
+    if (missingGap < GAP_TOLERANCE || attemptCount === MAXIMUM_ATTEMPT_COUNT || gap === MAXIMUM_STAFF_GAP) {
+      return { engraver, staffTops };
+    }
+    gap = Math.min(MAXIMUM_STAFF_GAP, staffTops[1] - STAFF_HEIGHT + missingGap);
+  }
+}
+
+export function engraveSystem(request: SystemRequest): EngravedSystem {
+  const { source, range, options } = request;
+  const barIndexes = Array.from(
+    { length: range.lastBarIndex - range.firstBarIndex + 1 },
+    (_, index) => range.firstBarIndex + index,
+  );
+  const { clefs, key, number } = source.getBar(range.firstBarIndex);
+  const spacings = spaceBars(request, barIndexes, request.width - getHeaderWidth(clefs, key.fifths));
+  const { engraver, staffTops } = drawBars(request, barIndexes, spacings);
+  const header = engraveHeader(
+    clefs,
+    key.fifths,
+    staffTops,
+    options.areBarNumbersHidden || number <= 1 ? undefined : number,
+  );
+
+  let width = header.width;
+  const bars = barIndexes.map((barIndex): PositionedBar => {
+    const positionedBar = { x: width, bar: engraver.getBar(barIndex) };
+    width += positionedBar.bar.width;
+    return positionedBar;
+  });
+  const barBounds = bars.map(({ x, bar: { bounds } }) => ({
+    ...bounds,
+    left: bounds.left + x,
+    right: bounds.right + x,
+  }));
+  const bounds = computeBounds(barBounds, header.bounds);
+  const scale = (options.staffSpace / STAFF_SPACE) * Math.min(1, request.width / bounds.right);
+  return { width, bounds, staffTops, header, bars, scale };
+}

@@ -1,0 +1,47 @@
+import type { InkBox } from '@/types/engraving';
+import type { Placement, StaffIndex } from '@/types/score';
+
+import type { BarCanvas, Pen } from '../draw/canvas';
+import { getGapCenterY, isFacingOtherStaff, placeBetweenStaves, placeOutsideStaff } from '../draw/placement';
+import { type Direction, DOWN, UP } from '../units';
+
+/** From a staff to the centre line of the dynamics outside it. */
+const OUTSIDE_CENTER_DISTANCE = 230;
+const MINIMUM_STAFF_DISTANCE = 70;
+
+export interface ExpressionRequest {
+  staff: StaffIndex;
+  placement: Placement | undefined;
+  height: number;
+  /** From the mark's top to the line on which dynamics, hairpins and words align. */
+  centerOffset: number;
+  /** The y of that line, to align with a neighbouring mark. */
+  preferredCenterY?: number;
+}
+
+/**
+ * Places a dynamic, hairpin or word. They belong between the staves unless the file puts them outside. One that
+ * does not fit there goes outside, and records the missing room on `canvas`.
+ */
+export function placeExpression(
+  canvas: BarCanvas,
+  boxes: InkBox[],
+  request: ExpressionRequest,
+): { pen: Pen; top: number } {
+  const { staffTops } = canvas;
+  const { staff, placement, height, centerOffset } = request;
+  let direction: Direction = (placement ?? (staff === 0 ? 'below' : 'above')) === 'above' ? UP : DOWN;
+  if (isFacingOtherStaff(staffTops, staff, direction)) {
+    const centerY = request.preferredCenterY ?? getGapCenterY(staffTops);
+    const result = placeBetweenStaves(boxes, staffTops, height, centerY - centerOffset);
+    if ('top' in result) return { pen: { layer: 'staff' }, top: result.top };
+    canvas.missingGap = Math.max(canvas.missingGap, result.missingGap);
+    direction = staff === 0 ? UP : DOWN;
+  }
+  const nearOffset = direction === UP ? height - centerOffset : centerOffset;
+  const distance = Math.max(MINIMUM_STAFF_DISTANCE, OUTSIDE_CENTER_DISTANCE - nearOffset);
+  return {
+    pen: { layer: 'staff', staff },
+    top: placeOutsideStaff(boxes, staffTops, staff, direction, height, distance),
+  };
+}

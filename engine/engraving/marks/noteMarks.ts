@@ -1,0 +1,86 @@
+/** Fingering, ornaments and fermatas: marks that stand over one chord, outside the staff. */
+import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
+import type { Glyph, InkKind } from '@/types/engraving';
+
+import {
+  type BarCanvas,
+  drawGlyph,
+  getCenterX,
+  getOuterHead,
+  getOuterY,
+  getStaffEdgeY,
+  type Layer,
+  type PlacedChord,
+} from '../draw/canvas';
+import { findFreeTop, getTopFromEdge, isFacingOtherStaff, selectBoxes } from '../draw/placement';
+import type { StageContext } from '../draw/region';
+import { shapeText, stackGlyphs } from '../glyphRuns';
+import { type Direction, DOWN, STAFF_HEIGHT, UP } from '../units';
+
+const NOTE_GAP = 42;
+const PADDING = 26;
+const FINGER_LINE_HEIGHT = 138;
+
+/** Takes the nearest free space beyond the chord, which can be inside a slur. */
+function drawOverChord(
+  canvas: BarCanvas,
+  placed: PlacedChord,
+  layer: Layer,
+  kind: InkKind,
+  glyph: Glyph,
+  direction: Direction,
+): void {
+  const { layout } = placed;
+  const staff = layout.heads.length > 0 ? getOuterHead(layout, direction).staff : placed.staff;
+  const height = glyph.bottom - glyph.top;
+  const x = getCenterX(placed) - (glyph.left + glyph.right) / 2;
+  const staffEdgeY = getStaffEdgeY(canvas.staffTops, staff, direction);
+  const edgeY =
+    direction * (Math.max(direction * staffEdgeY, direction * getOuterY(placed, direction)) + NOTE_GAP);
+  const boxes = selectBoxes(canvas.boxes, x + glyph.left - PADDING / 2, x + glyph.right + PADDING / 2);
+  const nearestTop = getTopFromEdge(edgeY, height, direction);
+  const top = findFreeTop(boxes, nearestTop, height, direction, PADDING);
+
+  const isInOtherStaff =
+    direction === UP ? top < STAFF_HEIGHT + PADDING : top + height > canvas.staffTops[1] - PADDING;
+  if (isFacingOtherStaff(canvas.staffTops, staff, direction) && isInOtherStaff) {
+    drawOverChord(canvas, placed, layer, kind, glyph, direction === UP ? DOWN : UP);
+    return;
+  }
+  drawGlyph(canvas, { layer, staff }, kind, glyph, x, top - glyph.top);
+}
+
+/** The right hand's fingers go above and the left hand's below, except for an inner voice. */
+function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
+  const { heads, hand, side } = placed.layout;
+  const digits: Glyph[] = [];
+  for (const { note } of heads) {
+    if (note.finger) digits.push(shapeText(String(note.finger), 'fingering'));
+  }
+  if (digits.length === 0) return;
+  const glyph = digits.length === 1 ? digits[0] : stackGlyphs(digits, FINGER_LINE_HEIGHT);
+  drawOverChord(canvas, placed, `fingering${hand}`, 'fingering', glyph, side ?? (hand === 'R' ? UP : DOWN));
+}
+
+export function drawNoteMarks({ canvas }: StageContext): void {
+  const fermataKeys = new Set<number>();
+  canvas.chords.forEach((placed) => drawFingering(canvas, placed));
+  canvas.chords.forEach((placed) => {
+    const { chord, side } = placed.layout;
+    if (chord.ornament)
+      drawOverChord(canvas, placed, placed.layer, 'ornament', SIGN_GLYPHS[chord.ornament], side ?? UP);
+    // Voices that pause together on one staff share a fermata.
+    const fermataKey = chord.tick * 2 + placed.staff;
+    if (!chord.hasFermata || fermataKeys.has(fermataKey)) return;
+    fermataKeys.add(fermataKey);
+    const isBelow = placed.staff === 1;
+    drawOverChord(
+      canvas,
+      placed,
+      placed.layer,
+      'fermata',
+      SIGN_GLYPHS[isBelow ? 'fermataBelow' : 'fermataAbove'],
+      isBelow ? DOWN : UP,
+    );
+  });
+}

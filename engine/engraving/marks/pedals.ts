@@ -1,0 +1,103 @@
+import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
+import type { InkBox } from '@/types/engraving';
+import type { PedalSpan } from '@/types/score';
+
+import type { Pen } from '../draw/canvas';
+import { placeOutsideStaff } from '../draw/placement';
+import {
+  drawRegionGlyph,
+  drawRegionRectangle,
+  getRegionBoxes,
+  type Region,
+  type StageContext,
+} from '../draw/region';
+import { DOWN, LINE_THICKNESS } from '../units';
+import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
+
+const STAFF_DISTANCE = 150;
+const HOOK_HEIGHT = 95;
+const HEAD_HALF_WIDTH = 59;
+const RELEASE_GAP = 45;
+const { pedalDown, pedalUp } = SIGN_GLYPHS;
+
+function getPedalBoxes(region: Region): InkBox[] {
+  return getRegionBoxes(region, -Infinity, Infinity).filter(({ kind }) => kind !== 'pedal');
+}
+
+/** Where the next press starts, or the end of the region. */
+function findNextPressX(region: Region, span: PedalSpan): number {
+  const { canvas } = region.bars[region.bars.length - 1];
+  const startXs = (canvas.measured.bar.spans ?? [])
+    .filter(
+      ({ kind, start }) =>
+        kind === 'pedal' &&
+        (start.barIndex > span.start.barIndex ||
+          (start.barIndex === span.start.barIndex && start.tick > span.start.tick)),
+    )
+    .map(({ start }) => (findPositionX(region, start) ?? Infinity) - HEAD_HALF_WIDTH);
+  return Math.min(region.notesRight + RELEASE_GAP, ...startXs);
+}
+
+/** `rowRegion` is the region whose pedal marks share one height. */
+function drawPedal(region: Region, rowRegion: Region, span: PedalSpan): void {
+  const staff = region.staffTops.length === 2 ? 1 : 0;
+  const pen: Pen = { layer: 'staff', staff };
+  const pressX = findPositionX(region, span.start);
+  const hasRelease = isEndInRegion(region, span);
+  const left = pressX === undefined ? region.notesLeft : pressX - HEAD_HALF_WIDTH;
+  const releaseX = Math.min(
+    region.notesRight,
+    (findPositionX(region, span.end) ?? Infinity) - HEAD_HALF_WIDTH,
+  );
+  const right = hasRelease ? releaseX - RELEASE_GAP : region.notesRight;
+  const height = -pedalDown.top;
+  const top = placeOutsideStaff(
+    getPedalBoxes(rowRegion),
+    region.staffTops,
+    staff,
+    DOWN,
+    height,
+    STAFF_DISTANCE,
+  );
+
+  // A press too short for its sign is shown as a line.
+  const signRoom = findNextPressX(region, span) - RELEASE_GAP / 2 - left;
+  if (span.style === 'sign' && (pressX === undefined || signRoom >= pedalDown.right)) {
+    const signWidth = pressX === undefined ? 0 : pedalDown.right + RELEASE_GAP / 2;
+    if (pressX !== undefined) drawRegionGlyph(region, pen, 'pedal', pedalDown, left, top + height);
+    if (hasRelease && signRoom >= signWidth + pedalUp.right) {
+      drawRegionGlyph(
+        region,
+        pen,
+        'pedal',
+        pedalUp,
+        Math.max(left + signWidth, right - pedalUp.right),
+        top + height,
+      );
+    }
+    return;
+  }
+  const width = Math.max(right - left, RELEASE_GAP);
+  drawRegionRectangle(region, pen, 'pedal', left, top + HOOK_HEIGHT, width, LINE_THICKNESS);
+  if (pressX !== undefined) drawRegionRectangle(region, pen, 'pedal', left, top, LINE_THICKNESS, HOOK_HEIGHT);
+  if (hasRelease)
+    drawRegionRectangle(
+      region,
+      pen,
+      'pedal',
+      left + width - LINE_THICKNESS,
+      top,
+      LINE_THICKNESS,
+      HOOK_HEIGHT,
+    );
+}
+
+export function drawPedals(context: StageContext): void {
+  for (const span of context.canvas.measured.bar.spans ?? []) {
+    if (span.kind !== 'pedal') continue;
+    const region = claimSpanRegion(context, span);
+    if (!region) continue;
+    const { firstBarIndex, lastBarIndex } = context.range;
+    drawPedal(region, context.isScrolling ? region : context.getRegion(firstBarIndex, lastBarIndex), span);
+  }
+}

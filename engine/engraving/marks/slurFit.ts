@@ -1,0 +1,130 @@
+/** Shapes a slur around the ink beneath it. */
+import { clampValue } from '@/engine/math/statistics';
+import type { InkBox } from '@/types/engraving';
+
+import type { Segment } from '../draw/canvas';
+import { createCurveXs, type Cubic, type Curve, findParameter } from '../draw/curves';
+import { type Direction, UP } from '../units';
+
+const CLEARANCE = 42;
+/** The reluctance of the ends to leave their notes: the share of a correction that they take beside the arch. */
+const END_WEIGHT = 0.07;
+const MAXIMUM_CORRECTION_COUNT = 12;
+/** Ink this far outside the slur is left there. */
+const NEAR_DISTANCE = 25;
+
+/** A point that the slur must pass beyond. Distances are along the slur's direction, from its baseline. */
+interface Constraint {
+  /** The Bernstein weights of the two control points, and the fraction of the way from start to end. */
+  firstWeight: number;
+  secondWeight: number;
+  fraction: number;
+  innerDistance: number;
+  outerDistance: number;
+  isRequired: boolean;
+}
+
+interface Shape {
+  startLift: number;
+  firstHeight: number;
+  secondHeight: number;
+  endLift: number;
+}
+
+function getDistance(shape: Shape, { firstWeight, secondWeight, fraction }: Constraint): number {
+  const lift = shape.startLift * (1 - fraction) + shape.endLift * fraction;
+  return lift + shape.firstHeight * firstWeight + shape.secondHeight * secondWeight;
+}
+
+function createConstraint(
+  baseline: Segment,
+  xs: Cubic,
+  direction: Direction,
+  box: InkBox,
+  x: number,
+  isRequired: boolean,
+): Constraint {
+  const t = findParameter(xs, x);
+  const fraction = (x - baseline.startX) / (baseline.endX - baseline.startX);
+  const baseY = baseline.startY + (baseline.endY - baseline.startY) * fraction;
+  const outerDistance = direction * ((direction === UP ? box.top : box.bottom) - baseY);
+  return {
+    firstWeight: 3 * t * (1 - t) * (1 - t),
+    secondWeight: 3 * t * t * (1 - t),
+    fraction,
+    innerDistance: outerDistance - (box.bottom - box.top),
+    // The clearance tapers, so that the ends stay close to their own notes.
+    outerDistance: outerDistance + CLEARANCE * Math.min(1, 0.3 + 5 * Math.min(fraction, 1 - fraction)),
+    isRequired,
+  };
+}
+
+/** The smallest change of shape that passes the constraint, in the least-squares sense. */
+function correctShape(shape: Shape, constraint: Constraint, maximumHeight: number): void {
+  const { firstWeight, secondWeight, fraction, outerDistance } = constraint;
+  const liftNorm = (1 - fraction) ** 2 + fraction ** 2;
+  const step =
+    (outerDistance - getDistance(shape, constraint)) /
+    (firstWeight ** 2 + secondWeight ** 2 + END_WEIGHT * liftNorm);
+  const firstHeight = Math.min(maximumHeight, shape.firstHeight + step * firstWeight);
+  const secondHeight = Math.min(maximumHeight, shape.secondHeight + step * secondWeight);
+  shape.firstHeight = Math.max(firstHeight, 0.6 * secondHeight);
+  shape.secondHeight = Math.max(secondHeight, 0.6 * firstHeight);
+  const liftStep = Math.max(0, outerDistance - getDistance(shape, constraint)) / liftNorm;
+  shape.startLift += liftStep * (1 - fraction);
+  shape.endLift += liftStep * fraction;
+}
+
+function findWorstConstraint(shape: Shape, constraints: Constraint[]): Constraint | undefined {
+  let worst: Constraint | undefined;
+  let worstDeficit = 1;
+  for (const constraint of constraints) {
+    const distance = getDistance(shape, constraint);
+    if (!constraint.isRequired && distance < constraint.innerDistance - NEAR_DISTANCE) continue;
+    if (constraint.outerDistance - distance > worstDeficit) {
+      worst = constraint;
+      worstDeficit = constraint.outerDistance - distance;
+    }
+  }
+  return worst;
+}
+
+/** Passes beyond every box that `isRequired`, and beyond any other box that it would otherwise touch. */
+export function fitSlur(
+  baseline: Segment,
+  direction: Direction,
+  boxes: InkBox[],
+  isRequired: (box: InkBox) => boolean,
+): Curve {
+  const { startX, startY, endX, endY } = baseline;
+  const length = endX - startX;
+  const shoulder = length * clampValue(0.3 - length / 25_000, 0.17, 0.3);
+  const xs = createCurveXs(startX, endX, shoulder);
+
+  const constraints: Constraint[] = [];
+  for (const box of boxes) {
+    const isBoxRequired = isRequired(box);
+    // The arch is convex, so a box is tightest at one of its corners. A notehead's corners are rounded.
+    const inset = box.kind === 'notehead' ? (box.right - box.left) / 6 : 0;
+    for (const x of box.kind === 'stem' ? [box.left] : [box.left + inset, box.right - inset]) {
+      if (x > startX && x < endX)
+        constraints.push(createConstraint(baseline, xs, direction, box, x, isBoxRequired));
+    }
+  }
+
+  const height = clampValue(38 + 0.11 * Math.hypot(length, endY - startY), 50, 230);
+  const maximumHeight = Math.max(height, Math.min(620, 60 + length * 0.3));
+  const shape: Shape = { startLift: 0, firstHeight: height, secondHeight: height, endLift: 0 };
+  for (let count = 0; count < MAXIMUM_CORRECTION_COUNT; count++) {
+    const worst = findWorstConstraint(shape, constraints);
+    if (!worst) break;
+    correctShape(shape, worst, maximumHeight);
+  }
+
+  const liftedStartY = startY + direction * shape.startLift;
+  const liftedEndY = endY + direction * shape.endLift;
+  const shoulderRise = ((liftedEndY - liftedStartY) * shoulder) / length;
+  const firstY = liftedStartY + shoulderRise + direction * shape.firstHeight;
+  const secondY = liftedEndY - shoulderRise + direction * shape.secondHeight;
+  return { xs, ys: [liftedStartY, firstY, secondY, liftedEndY] };
+}

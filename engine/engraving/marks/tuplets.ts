@@ -1,0 +1,97 @@
+import { computeSum } from '@/engine/math/statistics';
+import type { Tuplet } from '@/types/score';
+
+import {
+  type BarCanvas,
+  drawGlyph,
+  drawRectangle,
+  getCenterX,
+  getOuterY,
+  getSegmentY,
+  getStaffEdgeY,
+  type Pen,
+  type PlacedChord,
+} from '../draw/canvas';
+import { findFreeTop, getTopFromEdge, selectBoxes } from '../draw/placement';
+import { shapeText } from '../glyphRuns';
+import { type Direction, DOWN, LINE_THICKNESS, UP } from '../units';
+
+const NUMBER_GAP = 35;
+const HOOK_HEIGHT = 65;
+
+function getTupletDirection(group: PlacedChord[]): Direction {
+  const side = group.find(({ layout }) => layout.side)?.layout.side;
+  const stemDirections = group.filter(({ layout }) => layout.hasStem).map(({ layout }) => layout.direction);
+  return side ?? (computeSum(stemDirections) > 0 ? DOWN : UP);
+}
+
+function isUnderOneBeam(canvas: BarCanvas, group: PlacedChord[]): boolean {
+  const [first, last] = [group[0].layout, group[group.length - 1].layout];
+  return canvas.measured.beamGroups.some((layouts) => layouts.includes(first) && layouts.includes(last));
+}
+
+function drawTuplet(canvas: BarCanvas, group: PlacedChord[], tuplet: Tuplet): void {
+  const [first, last] = [group[0], group[group.length - 1]];
+  const direction = getTupletDirection(group);
+  const isBeamed = isUnderOneBeam(canvas, group);
+  const hasBracket = group.length > 1 && (tuplet.hasBracket ?? !isBeamed);
+  const glyph = shapeText(String(tuplet.actualCount), 'tuplet');
+  const height = glyph.bottom - glyph.top;
+  const centerX =
+    isBeamed && !hasBracket ? (first.stemX + last.stemX) / 2 : (getCenterX(first) + getCenterX(last)) / 2;
+  const x = centerX - glyph.right / 2;
+  const left = hasBracket ? first.x - NUMBER_GAP / 2 : x;
+  const right = hasBracket ? last.x + last.layout.headWidth + NUMBER_GAP / 2 : x + glyph.right;
+
+  const beamLine = { startX: first.stemX, startY: first.stemTipY, endX: last.stemX, endY: last.stemTipY };
+  const edgeYs =
+    isBeamed && !hasBracket
+      ? [getSegmentY(beamLine, centerX)]
+      : group.map((placed) => getOuterY(placed, direction));
+  const isOnOneStaff = group.every(({ staff }) => staff === first.staff);
+  if (isOnOneStaff)
+    edgeYs.push(getStaffEdgeY(canvas.staffTops, first.staff, direction) - (direction * NUMBER_GAP) / 2);
+  const edgeY = direction * (Math.max(...edgeYs.map((y) => direction * y)) + NUMBER_GAP);
+  const top = findFreeTop(
+    selectBoxes(canvas.boxes, left, right),
+    getTopFromEdge(edgeY, height, direction),
+    height,
+    direction,
+    NUMBER_GAP * 0.75,
+  );
+
+  const pen: Pen = {
+    layer: first.layer,
+    staff: isOnOneStaff ? first.staff : undefined,
+    voiceId: first.voiceId,
+  };
+  drawGlyph(canvas, pen, 'tuplet', glyph, x, top - glyph.top);
+  if (!hasBracket) return;
+  const lineTop = top + (height - LINE_THICKNESS) / 2;
+  const armLength = Math.max(LINE_THICKNESS, x - NUMBER_GAP - left);
+  const hookTop = direction === UP ? lineTop : lineTop + LINE_THICKNESS - HOOK_HEIGHT;
+  drawRectangle(canvas, pen, 'tuplet', left, lineTop, armLength, LINE_THICKNESS);
+  drawRectangle(canvas, pen, 'tuplet', right - armLength, lineTop, armLength, LINE_THICKNESS);
+  drawRectangle(canvas, pen, 'tuplet', left, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
+  drawRectangle(canvas, pen, 'tuplet', right - LINE_THICKNESS, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
+}
+
+/** Numbers each tuplet on its stem side, with a bracket unless one beam already joins it. */
+export function drawTuplets(canvas: BarCanvas): void {
+  const groups: { tuplet: Tuplet; members: PlacedChord[] }[] = [];
+  let openMembers: PlacedChord[] | undefined;
+  canvas.chords.forEach((placed) => {
+    const { tuplet, grace } = placed.layout.chord;
+    if (grace) return;
+    if (!tuplet || openMembers?.[0].voiceId !== placed.voiceId) openMembers = undefined;
+    if (tuplet?.isStart) {
+      openMembers = [];
+      groups.push({ tuplet, members: openMembers });
+    }
+    openMembers?.push(placed);
+    if (tuplet?.isStop) openMembers = undefined;
+  });
+  for (const { tuplet, members } of groups) {
+    if (!tuplet.isNumberHidden) drawTuplet(canvas, members, tuplet);
+  }
+}

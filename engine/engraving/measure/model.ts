@@ -1,0 +1,72 @@
+/** What is known about a bar before it has a width or a staff distance. */
+import type { Glyph } from '@/types/engraving';
+import type { Bar, Chord, ClefChange, Hand, ScoreNote, StaffIndex } from '@/types/score';
+
+import type { Direction } from '../units';
+
+export interface HeadLayout {
+  note: ScoreNote;
+  staff: StaffIndex;
+  position: number;
+  /** `position`, offset by staff, so that heads on different staves compare as far apart. */
+  rank: number;
+  glyph: Glyph;
+  /** From the chord's x. Not 0 for the displaced head of a second. */
+  offsetX: number;
+  accidental: Glyph | undefined;
+  /** From the chord's x. */
+  accidentalX: number;
+  /** Absent when the head has no dots of its own. */
+  dotPosition: number | undefined;
+}
+
+export interface ChordLayout {
+  chord: Chord;
+  voiceId: number;
+  hand: Hand;
+  chordIndex: number;
+  isSmall: boolean;
+  /** The visible heads from top to bottom. Empty for a rest. */
+  heads: HeadLayout[];
+  /** Of one notehead, or of the rest. */
+  headWidth: number;
+  /** Of the stem. A stemless chord has the direction that its stem would take. */
+  direction: Direction;
+  /** Whether this is the upper or the lower voice. Absent when the chord has its staff to itself. */
+  side: Direction | undefined;
+  hasStem: boolean;
+  isBeamed: boolean;
+  columnIndex: number;
+  /** From the column's x. */
+  offsetX: number;
+  /** From the chord's x. */
+  dotX: number;
+}
+
+/** The chords that start at one tick, with the grace notes and clef changes before them. */
+export interface Column {
+  tick: number;
+  chords: ChordLayout[];
+  /** How far the ink of each staff reaches from the column's x. `-Infinity` for an empty staff. */
+  leftExtents: number[];
+  rightExtents: number[];
+  clefs: { change: ClefChange; offsetX: number }[];
+  arpeggios: { heads: HeadLayout[]; hand: Hand; offsetX: number }[];
+}
+
+/** A horizontal distance of `max(minimum, natural * stretch)`. */
+export interface Spring {
+  natural: number;
+  minimum: number;
+}
+
+export interface MeasuredBar {
+  bar: Bar;
+  /** By voice, then in each voice's order. */
+  chords: ChordLayout[];
+  beamGroups: ChordLayout[][];
+  columns: Column[];
+  /** One before each column and one after the last. */
+  springs: Spring[];
+  isFallback: boolean;
+}
