@@ -145,6 +145,17 @@ describe('mixing', () => {
     expect(getPeak(errors)).toBeLessThan(400);
   });
 
+  it('fades out the oldest of thirteen held notes', () => {
+    const samples = new Map([
+      [36, new Int16Array(SAMPLE_RATE).fill(10_000)],
+      [60, new Int16Array(SAMPLE_RATE)],
+    ]);
+    const laterNotes = Array.from({ length: 12 }, (_, index) => createNote(60, { timeMs: (index + 1) * 20 }));
+    const [pcm] = renderProgram(createEventProgram([createNote(36), ...laterNotes]), samples);
+    expect(getPeak(sliceMs(pcm, 221, 239))).toBeGreaterThan(3000);
+    expect(getPeak(sliceMs(pcm, 266, 900))).toBe(0);
+  });
+
   it('joins chunks into the same signal as one unbroken mix', () => {
     const chunks = renderChunks(loudChords);
     const joined = joinChunks(chunks);

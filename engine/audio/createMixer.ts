@@ -4,7 +4,7 @@ import { getClickSample } from './clicks';
 import { createLimiter } from './createLimiter';
 import { convertToFrames } from './pcm';
 import { getVelocityGain } from './piano';
-import { createVoice, mixVoices, releaseVoice, type Voice } from './voices';
+import { createVoice, mixVoices, stealVoice, type Voice } from './voices';
 
 export interface Mixer {
   /** `events` must not start before the frames rendered so far. A pitch without a sample is silent. */
@@ -36,7 +36,7 @@ export function createMixer(pianoSamples: ReadonlyMap<number, Int16Array>, initi
     heldNotes = heldNotes.filter((other) => other.releaseFrame > note.startFrame).concat(note);
     if (heldNotes.length <= MAX_POLYPHONY) return;
     const [oldestNote] = heldNotes.splice(0, 1);
-    releaseVoice(oldestNote, note.startFrame);
+    stealVoice(oldestNote, note.startFrame);
   }
 
   function addEvent(event: SoundEvent): void {

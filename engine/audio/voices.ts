@@ -8,10 +8,16 @@ export interface Voice {
   gain: number;
   startFrame: number;
   releaseFrame: number;
+  /** The length of the fade that starts at `releaseFrame`. */
+  fadeFrameCount: number;
   endFrame: number;
 }
 
 const RELEASE_FRAME_COUNT = convertToFrames(NOTE_RELEASE_MS);
+/** The attack of the new note masks a fade this short. */
+const STEAL_FRAME_COUNT = convertToFrames(25);
+/** The extra fractional bits of a fade's step. */
+const FADE_BITS = 16;
 /** Voices that fill a slice are summed this many to a loop, which spares most reads and writes of the mix. */
 const BATCH_SIZE = 4;
 
@@ -21,15 +27,21 @@ export function createVoice(
   startFrame: number,
   heldFrameCount: number,
 ): Voice {
-  const endFrame = startFrame + sample.length;
-  const voice = { sample, gain: Math.round(gain * UNITY_GAIN), startFrame, releaseFrame: endFrame, endFrame };
-  releaseVoice(voice, startFrame + heldFrameCount);
-  return voice;
+  return {
+    sample,
+    gain: Math.round(gain * UNITY_GAIN),
+    startFrame,
+    releaseFrame: startFrame + Math.min(sample.length, heldFrameCount),
+    fadeFrameCount: RELEASE_FRAME_COUNT,
+    endFrame: startFrame + Math.min(sample.length, heldFrameCount + RELEASE_FRAME_COUNT),
+  };
 }
 
-export function releaseVoice(voice: Voice, frame: number): void {
-  voice.releaseFrame = Math.min(voice.releaseFrame, frame);
-  voice.endFrame = Math.min(voice.endFrame, frame + RELEASE_FRAME_COUNT);
+/** Fades out a voice that is still held at `frame`, to make room for the note that starts then. */
+export function stealVoice(voice: Voice, frame: number): void {
+  voice.releaseFrame = frame;
+  voice.fadeFrameCount = STEAL_FRAME_COUNT;
+  voice.endFrame = Math.min(voice.endFrame, frame + STEAL_FRAME_COUNT);
 }
 
 function addVoice(voice: Voice, mix: Int32Array, firstFrame: number): void {
@@ -37,13 +49,13 @@ function addVoice(voice: Voice, mix: Int32Array, firstFrame: number): void {
   const sampleOffset = firstFrame - voice.startFrame;
   const endIndex = Math.min(mix.length, voice.endFrame - firstFrame);
   const heldEndIndex = Math.min(endIndex, voice.releaseFrame - firstFrame);
-  const silenceIndex = voice.releaseFrame + RELEASE_FRAME_COUNT - firstFrame;
-  const gainStep = Math.floor((gain << 16) / RELEASE_FRAME_COUNT);
+  const silenceIndex = voice.releaseFrame + voice.fadeFrameCount - firstFrame;
+  const gainStep = Math.floor((gain << FADE_BITS) / voice.fadeFrameCount);
 
   let index = Math.max(0, -sampleOffset);
   for (; index < heldEndIndex; index++) mix[index] += sample[index + sampleOffset] * gain;
   for (; index < endIndex; index++)
-    mix[index] += sample[index + sampleOffset] * (((silenceIndex - index) * gainStep) >> 16);
+    mix[index] += sample[index + sampleOffset] * (((silenceIndex - index) * gainStep) >> FADE_BITS);
 }
 
 function addBatch(voices: Voice[], mix: Int32Array, firstFrame: number): void {

@@ -11,10 +11,13 @@ import {
   measureLatency,
 } from '@/engine/calibration/calibration';
 import { createCalibrationTimeline } from '@/engine/calibration/createCalibrationTimeline';
+import { MIDDLE_C_PITCH } from '@/engine/theory/pitch';
 import { useSoundPlayback } from '@/hooks/audio/useSoundPlayback';
 import { useExpectation } from '@/hooks/useExpectation';
 import { useInputEvents } from '@/hooks/useInputEvents';
 import type { Expectation } from '@/types/expectation';
+
+const MIDDLE_OCTAVE_PITCHES = Array.from({ length: 12 }, (_, index) => MIDDLE_C_PITCH + index);
 
 interface Calibration {
   isRunning: boolean;
@@ -27,7 +30,7 @@ interface Calibration {
 
 /** Measures the current input against the click, and stores its latency when the attempt is steady. */
 export function useCalibration(): Calibration {
-  const { haptics } = useServices();
+  const { audioOutput, haptics } = useServices();
   const { inputId, inputKind, profile } = useInput();
   const { updateInputProfile } = useSettings();
   const { isPlaying, startTimeMs, play, stop } = useSoundPlayback();
@@ -69,6 +72,7 @@ export function useCalibration(): Calibration {
   }
 
   function startAttempt(): void {
+    if (inputKind === 'screen') audioOutput.preloadPitches(MIDDLE_OCTAVE_PITCHES);
     pressTimesRef.current = [];
     setPlayedBeatIndexes([]);
     setResult(undefined);

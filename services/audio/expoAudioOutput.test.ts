@@ -88,6 +88,11 @@ describe('clock anchoring', () => {
     },
   );
 
+  it('is within 2 ms from the first note after the position stalls for 300 ms', async () => {
+    device.positionStallMs = 300;
+    expect(getMaxErrorMs(await tracePlayback(5000))).toBeLessThan(2);
+  });
+
   it('follows audio that runs 0.1% fast', async () => {
     device.playbackSpeed = 1.001;
     expect(getMaxErrorMs(await tracePlayback(30_000))).toBeLessThan(2);

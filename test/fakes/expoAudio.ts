@@ -10,6 +10,8 @@ export const device = {
   audioMode: undefined as object | undefined,
   /** The time from `play` until the position moves. */
   startDelayMs: 0,
+  /** How long the reported position sticks at 20 ms while the audio plays on, as on Android. */
+  positionStallMs: 0,
   /** Silence that the player inserts between two tracks. */
   joinGapMs: 0,
   /** Audio milliseconds per system millisecond. */
@@ -19,7 +21,13 @@ export const device = {
 
 export function resetDevice(): void {
   Object.assign(device, { files: new Map(), playlists: [], players: [], audioMode: undefined });
-  Object.assign(device, { startDelayMs: 0, joinGapMs: 0, playbackSpeed: 1, isDiskFull: false });
+  Object.assign(device, {
+    startDelayMs: 0,
+    positionStallMs: 0,
+    joinGapMs: 0,
+    playbackSpeed: 1,
+    isDiskFull: false,
+  });
 }
 
 class FakePlaylist {
@@ -67,11 +75,12 @@ class FakePlaylist {
     const { index, durationMs, positionMs } = this.getTrackPosition();
     if (!device.files.has(this.tracks[index].uri))
       throw new Error(`track ${index} was deleted while playing`);
+    const isStalled = performance.now() < this.startTimeMs + device.positionStallMs;
     const isLoaded = performance.now() >= this.startTimeMs;
     return {
       currentIndex: index,
       // Android reports whole milliseconds.
-      currentTime: Math.round(positionMs) / 1000,
+      currentTime: Math.round(isStalled ? Math.min(20, positionMs) : positionMs) / 1000,
       duration: durationMs / 1000,
       playing: isLoaded && this.pauseTimeMs === Infinity,
       isBuffering: !isLoaded,
