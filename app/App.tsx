@@ -14,6 +14,7 @@ import { Colors } from '@/constants/colors';
 import { Fonts } from '@/constants/typography';
 import { DeviceProvider } from '@/context/DeviceContext';
 import { InputProvider } from '@/context/InputContext';
+import { RunProvider } from '@/context/RunContext';
 import { ServicesProvider } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { ToastProvider } from '@/context/ToastContext';
@@ -59,7 +60,9 @@ export function App({ services, navigationRef }: AppProps): ReactElement {
                     <ErrorBoundary
                       onError={() => reportSink.send({ area: 'render', code: 'uncaught_error' })}
                     >
-                      <Navigation ref={navigationRef} />
+                      <RunProvider>
+                        <Navigation ref={navigationRef} />
+                      </RunProvider>
                     </ErrorBoundary>
                   </InputProvider>
                 </DeviceProvider>

@@ -5,6 +5,7 @@ import type { Services } from '@/types/services';
 
 import { createDevAudioOutput } from './audio/devAudioOutput';
 import { createFakeMidi, type FakeMidi } from './fakeMidi';
+import { devFilePicker } from './filePicker';
 import { indexedDbFileStore } from './fileStore';
 import { createSimulatedPianist, type SimulatedPianist } from './simulatedPianist';
 
@@ -23,7 +24,7 @@ export function createDevEnvironment(): DevEnvironment {
     midiInput: midi,
     audioOutput: createDevAudioOutput(clock),
     ...createStorageServices({ keyValueStore: asyncKeyValueStore, fileStore: indexedDbFileStore, clock }),
-    filePicker: { pickFile: async () => undefined },
+    filePicker: devFilePicker,
     widgetSink: { writeSummary: async () => undefined },
     haptics: { notifySuccess: () => undefined, notifyFailure: () => undefined },
     screenLock: { keepAwake: () => () => undefined },

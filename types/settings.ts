@@ -22,6 +22,8 @@ export interface Settings {
   showFingering: boolean;
   keyLabels: boolean;
   notationSize: NotationSize;
+  /** Hides the Player's on-screen keys while a MIDI keyboard is connected. */
+  areKeysCollapsed?: boolean;
   isFirstSessionComplete: boolean;
   /** Keyed by device id, or by "screen" for the on-screen keys. */
   inputProfiles: Record<string, InputProfile>;

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '
 import type { ReactElement, Ref } from 'react';
 
 import { Colors } from '@/constants/colors';
+import { useAudioFailureNotice } from '@/hooks/audio/useAudioFailureNotice';
 
 import { RootNavigator } from './RootNavigator';
 import type { StackParamList } from './routes';
@@ -14,6 +15,7 @@ const THEME = {
 export type NavigationRef = Ref<NavigationContainerRef<StackParamList>>;
 
 export function Navigation({ ref }: { ref?: NavigationRef }): ReactElement {
+  useAudioFailureNotice();
   return (
     <NavigationContainer ref={ref} theme={THEME} documentTitle={{ enabled: false }}>
       <RootNavigator />

@@ -2,6 +2,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CalibrationScreen } from '@/app/calibration/CalibrationScreen';
+import { FirstSessionScreen } from '@/app/input/FirstSessionScreen';
+import { InputPickerScreen } from '@/app/input/InputPickerScreen';
+import { MetronomeScreen } from '@/app/metronome/MetronomeScreen';
+import { PieceDetailScreen } from '@/app/piece/PieceDetailScreen';
+import { PlayerScreen } from '@/app/player/PlayerScreen';
+import { ReportScreen } from '@/app/report/ReportScreen';
+import { ScoringGuideScreen } from '@/app/report/ScoringGuideScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { useSettings } from '@/context/SettingsContext';
+
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -9,9 +20,22 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const { isFirstSessionComplete } = useSettings().settings;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {isFirstSessionComplete ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="FirstSession" component={FirstSessionScreen} />
+      )}
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="InputPicker" component={InputPickerScreen} />
+      <Stack.Screen name="Calibration" component={CalibrationScreen} />
+      <Stack.Screen name="PieceDetail" component={PieceDetailScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="ScoringGuide" component={ScoringGuideScreen} />
+      <Stack.Screen name="Metronome" component={MetronomeScreen} />
     </Stack.Navigator>
   );
 }

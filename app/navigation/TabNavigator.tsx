@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { LibraryScreen } from '@/app/library/LibraryScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { TabRail } from '@/components/navigation/TabRail';
 
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabRail} screenOptions={{ headerShown: false, tabBarPosition: 'left' }}>
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,40 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { PREVIEW_DEVICES } from '@/dev/panel/previewDevices';
+
+import { ErrorBoundary } from './ErrorBoundary';
+
+function renderFailingChild() {
+  const fault = { isActive: true };
+  const onError = jest.fn();
+  function Child() {
+    if (fault.isActive) throw new Error('injected render failure');
+    return <Text>Recovered</Text>;
+  }
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { width, height, insets } = PREVIEW_DEVICES.phone;
+  render(
+    <SafeAreaProvider initialMetrics={{ frame: { x: 0, y: 0, width, height }, insets }}>
+      <ErrorBoundary onError={onError}>
+        <Child />
+      </ErrorBoundary>
+    </SafeAreaProvider>,
+  );
+  return { fault, onError };
+}
+
+it('reports a render error once', () => {
+  const { onError } = renderFailingChild();
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+it('renders its children again on "Try again"', () => {
+  const { fault } = renderFailingChild();
+  fault.isActive = false;
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
