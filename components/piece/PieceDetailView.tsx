@@ -7,7 +7,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import type { GradeSeries, InferredTempo, Piece } from '@/types/pieces';
 import type { ScoreExcerpt } from '@/types/score';
 
-import type { ModeActions, ModeState } from './ModeChooser';
+import type { ModeActions, ModeState } from './ModeCards';
 import { PieceFrame } from './PieceFrame';
 import { PieceOverview } from './PieceOverview';
 import { describeNotice, describePieceFacts } from './pieceText';

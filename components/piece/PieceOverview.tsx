@@ -12,7 +12,7 @@ import type { GradeSeries } from '@/types/pieces';
 import type { ScoreExcerpt } from '@/types/score';
 
 import { BestGradeCard } from './BestGradeCard';
-import { ModeChooser, type ModeActions, type ModeState } from './ModeChooser';
+import { ModeCards, type ModeActions, type ModeState } from './ModeCards';
 import { describeNotice } from './pieceText';
 
 /** Below this width, at the normal text size, three mode cards do not fit side by side. */
@@ -37,36 +37,40 @@ export function PieceOverview({
 }: PieceOverviewProps): ReactElement {
   const { width, fontScale, isTablet } = useLayout();
   const [size, measurementProps] = useMeasuredSize();
-  const isStacked = (size?.width ?? width) < MIN_COLUMNS_WIDTH * Math.max(1, fontScale / 1.15);
+  const contentWidth = size?.width ?? width;
+  const isStacked = contentWidth < MIN_COLUMNS_WIDTH * Math.max(1, fontScale);
+  const gap = isTablet ? Spacing.lg : 10;
+  const gapStyle = { gap };
+  // As wide as the mode card below it.
+  const columnStyle = { width: (contentWidth - 2 * gap) / 3 };
 
   return (
-    <View {...measurementProps} style={styles.overview}>
+    <View {...measurementProps} style={[styles.overview, gapStyle]}>
       {notices.map((notice) => (
         <Banner key={notice.kind} icon="info" tone="neutral" message={describeNotice(notice)} />
       ))}
-      <View style={[styles.summary, !isStacked && styles.row, !isTablet && styles.growing]}>
+      <View style={[gapStyle, !isStacked && styles.row, !isTablet && styles.growing]}>
         <Card
           variant="score"
           style={[styles.preview, isTablet && styles.tallPreview, !isStacked && styles.widePreview]}
         >
           {openingBars && <ScorePreview score={openingBars} accessibilityLabel="Opening bars" />}
         </Card>
-        <BestGradeCard gradeSeries={gradeSeries} style={!isStacked && styles.besideGrade} />
+        <BestGradeCard gradeSeries={gradeSeries} style={!isStacked && columnStyle} />
       </View>
-      <ModeChooser {...modes} isStacked={isStacked} />
+      <View style={[gapStyle, !isStacked && styles.row]}>
+        <ModeCards {...modes} isStacked={isStacked} />
+      </View>
       {footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { flexGrow: 1, gap: 10 },
-  summary: { gap: 10 },
+  overview: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   growing: { flexGrow: 1 },
   preview: { minHeight: 112, paddingHorizontal: Spacing.sm, paddingVertical: 2 },
   tallPreview: { minHeight: 180, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.sm },
   widePreview: { flex: 1 },
-  // As wide as the mode card below it.
-  besideGrade: { width: '32.5%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { describePassageBars, describePassageJob } from '@/engine/progress/progressText';
@@ -41,7 +41,7 @@ function describeCoach({ plan, isPlanAvailable, bars }: ModeState): { text: stri
     : { text: 'You can make your next plan on Monday.', planLabel: 'See options' };
 }
 
-export function ModeChooser(props: ModeState & ModeActions & { isStacked: boolean }): ReactElement {
+export function ModeCards(props: ModeState & ModeActions & { isStacked: boolean }): ReactElement {
   const { suggestion, plan, isKeyboardConnected, isStacked, onPlay, onGrade, onOpenPlan, onOpenPassage } =
     props;
   const { nextPassage } = plan;
@@ -59,7 +59,7 @@ export function ModeChooser(props: ModeState & ModeActions & { isStacked: boolea
     suggestion.mode === mode ? 'primary' : 'secondary';
 
   return (
-    <View style={[styles.chooser, !isStacked && styles.row]}>
+    <>
       <ModeCard icon="play" title="Play" {...getCardProps('play', 'Every tool unlocked. Nothing is scored.')}>
         <Button label="Play freely" variant={getVariant('play')} onPress={onPlay} style={styles.mainButton} />
       </ModeCard>
@@ -93,12 +93,10 @@ export function ModeChooser(props: ModeState & ModeActions & { isStacked: boolea
           style={styles.mainButton}
         />
       </ModeCard>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  chooser: { gap: 10 },
-  row: { flexDirection: 'row' },
   mainButton: { flexGrow: 1, flexShrink: 1 },
 });
