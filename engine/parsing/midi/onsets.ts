@@ -6,6 +6,9 @@ const CHORD_SPREAD_MS = 100;
 /** The notes of a chord sound together for at least this long, which the notes of a fast run do not. */
 const CHORD_OVERLAP_MS = 25;
 const SIMULTANEOUS_MS = 15;
+/** A player may roll a chord, or play the bass early, by this much when the notes then sound together. */
+const ROLLED_SPREAD_MS = 110;
+const ROLLED_OVERLAP_MS = 150;
 
 function isPartOfOnset(onset: Onset, note: TimedNote): boolean {
   const previousNote = onset.notes[onset.notes.length - 1];
@@ -28,4 +31,24 @@ export function groupOnsets<Note extends TimedNote>(notes: Note[]): Onset<Note>[
   }
   for (const onset of onsets) onset.notes.sort((first, second) => first.pitch - second.pitch);
   return onsets;
+}
+
+/** Joins the onsets of a rolled chord, which only a performance has. */
+export function mergeSpreadChords<Note extends TimedNote>(onsets: Onset<Note>[]): Onset<Note>[] {
+  const mergedOnsets: Onset<Note>[] = [];
+  for (const { timeMs, notes } of onsets) {
+    const previous = mergedOnsets[mergedOnsets.length - 1];
+    const isHeld = (note: Note): boolean => note.endMs - timeMs >= ROLLED_OVERLAP_MS;
+    if (
+      previous &&
+      timeMs - previous.timeMs <= ROLLED_SPREAD_MS &&
+      previous.notes.every(isHeld) &&
+      notes.every(isHeld)
+    ) {
+      previous.notes = previous.notes.concat(notes).sort((first, second) => first.pitch - second.pitch);
+    } else {
+      mergedOnsets.push({ timeMs, notes });
+    }
+  }
+  return mergedOnsets;
 }

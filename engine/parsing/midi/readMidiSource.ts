@@ -1,7 +1,6 @@
 import { computeSum } from '@/engine/math/statistics';
 import { isInRange, PIANO_RANGE } from '@/engine/theory/pitch';
 import type { ImportResult, ImportTask, ScoreSource } from '@/types/importing';
-import type { TempoSource } from '@/types/score';
 
 import { scaleProgress } from '../importTask';
 import { readSequence } from './file/readSequence';
@@ -10,7 +9,7 @@ import { writeBars } from './notation/writeBars';
 import { describeParts } from './parts';
 import { alignBarLines } from './timing/alignBarLines';
 import { classifyFileGrid } from './timing/fileGrid';
-import { isRubato } from './timing/steadyTempo';
+import { getTempoSource } from './timing/steadyTempo';
 import { createTickToMs } from './timing/tempoMap';
 import { trackBeats } from './timing/trackBeats';
 import type { HandNote, KeyEvent, MetricalPiece, MidiPart, MidiSequence } from './types';
@@ -42,12 +41,7 @@ function* createMetricalPiece(
     note.endTick -= delayTicks;
   }
   const { tempos, meters } = sequence;
-  return alignBarLines({ notes, tempos, meters, keys, isPerformed: kind === 'approximate' });
-}
-
-function getTempoSource({ tempos }: MetricalPiece, barCount: number): TempoSource {
-  if (tempos.length === 0) return 'default';
-  return isRubato(tempos, barCount) ? 'estimated' : 'marked';
+  return yield* alignBarLines({ notes, tempos, meters, keys, isPerformed: kind === 'approximate' });
 }
 
 function* convertParts(sequence: MidiSequence, partIds: Set<string>): ImportTask<ImportResult> {
@@ -68,7 +62,7 @@ function* convertParts(sequence: MidiSequence, partIds: Set<string>): ImportTask
     score: {
       title: GENERIC_TITLE_PATTERN.test(sequence.title) ? '' : sequence.title,
       staffCount: 2,
-      tempoSource: getTempoSource(piece, bars.length),
+      tempoSource: getTempoSource(piece),
       bars,
       playOrder: bars.map((bar) => bar.index),
     },

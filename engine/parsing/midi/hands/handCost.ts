@@ -5,36 +5,40 @@ import type { TimedNote } from '../types';
 
 /** The cost of each difficulty, per semitone where it has a size. See docs/midi-import.md. */
 const WEIGHTS = {
-  wideSpan: 3,
-  span: 0.1,
-  extraNote: 6,
+  wideSpan: 6.8,
+  span: 0.18,
+  extraNote: 11,
   chordNote: 0.3,
-  unequalRelease: 1.5,
-  overlap: 0.7,
+  unequalRelease: 4.9,
+  overlap: 1.3,
+  heldSpan: 0.25,
+  leftHeldStretch: 7.2,
+  rightHeldStretch: 8,
   leap: 0.1,
-  fastLeap: 0.2,
+  fastLeap: 0.13,
   drift: 0.1,
-  register: 0.05,
-  entry: 0.7,
-  rhythmChange: 0.3,
-  chordSizeChange: 0.3,
-  octave: 0.7,
-  crossing: 0.3,
-  proximity: 0.3,
-  handover: 0.5,
-  velocityChange: 0.01,
+  register: 0.09,
+  entry: 1.3,
+  rhythmChange: 1,
+  chordSizeChange: 1,
+  octave: 0.17,
+  crossing: 0.17,
+  proximity: 0.17,
+  handover: 0.38,
+  velocityChange: 0.015,
 };
 
 const OCTAVE_SEMITONES = 12;
 const FINGER_COUNT = 5;
+const COMFORTABLE_NOTE_COUNT = 4;
 /** A note that ends within this time of the next onset is legato, not held. */
-const LEGATO_OVERLAP_MS = 90;
+const LEGATO_OVERLAP_MS = 45;
 /** The time constant with which a hand's mean position follows its notes. */
 const POSITION_DECAY_MS = 1500;
 const FAST_INTERVAL_MS = 200;
-const ENTRY_SILENCE_MS = 300;
+const ENTRY_SILENCE_MS = 110;
 /** Hands rarely play within this many semitones of each other. */
-const HAND_CLEARANCE = 5;
+const HAND_CLEARANCE = 4;
 
 export interface HandState {
   hand: Hand;
@@ -64,23 +68,33 @@ function getLengthDifference(first: TimedNote, second: TimedNote): number {
   return Math.min(1, Math.abs(Math.log2(ratio)));
 }
 
-function getShapeCost(state: HandState, notes: TimedNote[]): number {
-  let lowestPitch = notes[0].pitch;
-  let highestPitch = notes[notes.length - 1].pitch;
+function getShapeCost(notes: TimedNote[]): number {
+  const span = notes[notes.length - 1].pitch - notes[0].pitch;
   let cost =
-    WEIGHTS.chordNote * (notes.length - 1) + WEIGHTS.extraNote * Math.max(0, notes.length - FINGER_COUNT + 1);
-  if (highestPitch - lowestPitch === OCTAVE_SEMITONES) cost -= WEIGHTS.octave;
+    WEIGHTS.span * span +
+    WEIGHTS.wideSpan * Math.sqrt(Math.max(0, span - OCTAVE_SEMITONES)) +
+    WEIGHTS.chordNote * (notes.length - 1) +
+    WEIGHTS.extraNote * Math.max(0, notes.length - COMFORTABLE_NOTE_COUNT) -
+    (span === OCTAVE_SEMITONES ? WEIGHTS.octave : 0);
   for (let index = 1; index < notes.length; index++) {
     cost += WEIGHTS.unequalRelease * getLengthDifference(notes[index - 1], notes[index]);
   }
-  for (const heldNote of state.heldNotes) {
+  return cost;
+}
+
+/** The cost of playing while earlier notes are held. The pedal can hold a bass that is out of reach. */
+function getHoldCost({ hand, heldNotes }: HandState, notes: TimedNote[]): number {
+  let cost = 0;
+  let span = 0;
+  for (const heldNote of heldNotes) {
     if (!isHeldAt(heldNote, notes[0].startMs)) continue;
-    lowestPitch = Math.min(lowestPitch, heldNote.pitch);
-    highestPitch = Math.max(highestPitch, heldNote.pitch);
+    span = Math.max(span, heldNote.pitch - notes[0].pitch, notes[notes.length - 1].pitch - heldNote.pitch);
     cost += WEIGHTS.overlap;
   }
-  const span = highestPitch - lowestPitch;
-  return cost + WEIGHTS.span * span + WEIGHTS.wideSpan * Math.sqrt(Math.max(0, span - OCTAVE_SEMITONES));
+  const stretchCost = hand === 'L' ? WEIGHTS.leftHeldStretch : WEIGHTS.rightHeldStretch;
+  return (
+    cost + WEIGHTS.heldSpan * Math.min(span, OCTAVE_SEMITONES) + (span > OCTAVE_SEMITONES ? stretchCost : 0)
+  );
 }
 
 function getContinuityCost(state: HandState, notes: TimedNote[]): number {
@@ -109,7 +123,9 @@ function getContinuityCost(state: HandState, notes: TimedNote[]): number {
 
 /** The cost of playing `notes`, in ascending pitch, from `state`. */
 export function getChordCost(state: HandState, notes: TimedNote[]): number {
-  return notes.length === 0 ? 0 : getShapeCost(state, notes) + getContinuityCost(state, notes);
+  return notes.length === 0
+    ? 0
+    : getShapeCost(notes) + getHoldCost(state, notes) + getContinuityCost(state, notes);
 }
 
 /** The cost of the hands' positions relative to each other at `timeMs`. */

@@ -1,7 +1,8 @@
 import { computeMean } from '@/engine/math/statistics';
+import { getNoteKey } from '@/engine/score/noteKey';
 import type { Hand } from '@/types/score';
 
-import type { MidiPart } from '../types';
+import type { MidiNote, MidiPart } from '../types';
 
 const HAND_NAME_PATTERNS: Record<Hand, RegExp> = {
   R: /(^|[^a-z])(right|r\.?h|rechts|rechte|droite|destra|derecha|upper|up|treble)([^a-z]|$)/i,
@@ -24,10 +25,17 @@ function areConcurrent([first, second]: MidiPart[]): boolean {
   return first.notes[0].startTick < getEndTick(second) && second.notes[0].startTick < getEndTick(first);
 }
 
+/** True when the parts are one line played by two instruments. */
+function areDoubled([first, second]: MidiPart[]): boolean {
+  const getKey = (note: MidiNote): number => getNoteKey(Math.round(note.startTick), note.pitch);
+  const firstKeys = new Set(first.notes.map(getKey));
+  return second.notes.filter((note) => firstKeys.has(getKey(note))).length > second.notes.length / 2;
+}
+
 /** The hand of each part, where its track name or a pair of tracks gives one. */
 export function getTrackHands(parts: MidiPart[]): (Hand | undefined)[] {
   const namedHands = parts.map(getNamedHand);
   const isNamedPair = namedHands.includes('R') && namedHands.includes('L');
-  if (parts.length !== 2 || isNamedPair || !areConcurrent(parts)) return namedHands;
+  if (parts.length !== 2 || isNamedPair || !areConcurrent(parts) || areDoubled(parts)) return namedHands;
   return getMeanPitch(parts[0]) >= getMeanPitch(parts[1]) ? ['R', 'L'] : ['L', 'R'];
 }

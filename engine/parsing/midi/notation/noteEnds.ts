@@ -8,6 +8,7 @@ import { findEnclosingTuplet } from './tuplets';
 
 const EIGHTH_TICKS = TICKS_PER_QUARTER / 2;
 const MIN_LONG_NOTE_TICKS = 0.8 * TICKS_PER_QUARTER;
+const MAX_LENGTH_ERROR = 0.06;
 
 /**
  * `overlapShare` is how far into the next interval a note may ring and still end before it, and `gapShare`
@@ -44,8 +45,8 @@ export function createEndTickFinder(
   isPerformed: boolean,
 ): FindEndTick {
   const { overlapShare, gapShare } = isPerformed ? PERFORMED_ARTICULATION : EXACT_ARTICULATION;
-  const shortNoteEndTicks = listEndTicks(quantised, frames, TICKS_PER_QUARTER);
-  const longNoteEndTicks = isPerformed ? shortNoteEndTicks : listEndTicks(quantised, frames, EIGHTH_TICKS);
+  const beatEndTicks = listEndTicks(quantised, frames, TICKS_PER_QUARTER);
+  const eighthEndTicks = new Set(isPerformed ? [] : listEndTicks(quantised, frames, EIGHTH_TICKS));
 
   return (note, onsetIndex) => {
     const startTick = quantised.onsets[onsetIndex].tick;
@@ -57,10 +58,16 @@ export function createEndTickFinder(
         : isPerformed && -gapTicks < MIN_PERFORMED_HOLD_TICKS;
     if (isLegato) return nextTick;
 
-    const endTicks = note.endTick - startTick >= MIN_LONG_NOTE_TICKS ? longNoteEndTicks : shortNoteEndTicks;
-    const laterIndex = findLowerBound(endTicks, Math.max(note.endTick, startTick + 1), (tick) => tick);
-    const laterTick = endTicks[Math.min(laterIndex, endTicks.length - 1)];
-    const earlierTick = endTicks[laterIndex - 1];
+    // A long note that fills its value to the eighth, such as a dotted quarter before a rest, is as written.
+    const lengthTicks = note.endTick - startTick;
+    const eighthTick = EIGHTH_TICKS * Math.round(note.endTick / EIGHTH_TICKS);
+    const isFullLength =
+      lengthTicks >= MIN_LONG_NOTE_TICKS &&
+      Math.abs(eighthTick - note.endTick) < MAX_LENGTH_ERROR * lengthTicks;
+    if (isFullLength && eighthEndTicks.has(eighthTick)) return eighthTick;
+
+    const laterIndex = findLowerBound(beatEndTicks, Math.max(note.endTick, startTick + 1), (tick) => tick);
+    const [earlierTick, laterTick] = [beatEndTicks[laterIndex - 1], beatEndTicks[laterIndex]];
     const isOverlap =
       earlierTick > startTick && note.endTick - earlierTick < overlapShare * (laterTick - earlierTick);
     return isOverlap ? earlierTick : laterTick;

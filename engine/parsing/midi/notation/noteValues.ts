@@ -55,7 +55,8 @@ function isReadableAcrossBeats(
   if (beatIndex < 0) return false;
   const beatCount = beatOffsets.length - 1;
   const endsOnBeat = beatOffsets.includes(offset + candidate.ticks);
-  if (isRest) return endsOnBeat && beatCount % 2 === 0 && offset % candidate.ticks === 0;
+  if (isRest)
+    return endsOnBeat && candidate.ticks * 2 === beatOffsets[beatCount] && offset % candidate.ticks === 0;
   if (endsOnBeat || isDottedLength(beatOffsets[beatIndex + 1] - offset)) return endsOnBeat;
   return beatCount !== 4 || beatIndex !== 1;
 }

@@ -1,8 +1,11 @@
 import { computeMean } from '@/engine/math/statistics';
+import type { ImportTask } from '@/types/importing';
 
 import type { GridChord } from '../types';
 import type { OrnamentedOnset } from './graceNotes';
 import type { FindEndTick } from './noteEnds';
+
+const ONSETS_PER_SLICE = 128;
 
 /** The upper voice, which holds every chord that needs no other, and the lower voice. */
 export type StaffVoices = [GridChord[], GridChord[]];
@@ -67,15 +70,19 @@ function appendChord(voice: GridChord[], chord: GridChord): void {
 }
 
 /** Writes one hand as a single voice, and uses a second only while a note is held under or over others. */
-export function separateVoices(onsets: OrnamentedOnset[], findEndTick: FindEndTick): StaffVoices {
+export function* separateVoices(
+  onsets: OrnamentedOnset[],
+  findEndTick: FindEndTick,
+): ImportTask<StaffVoices> {
   const voices: StaffVoices = [[], []];
-  onsets.forEach(({ tick, gracePitches }, onsetIndex) => {
+  for (const [onsetIndex, { tick, gracePitches }] of onsets.entries()) {
     const notes = getGridNotes(onsets, onsetIndex, findEndTick);
     const isOneVoiceFree = voices.filter((voice) => getSoundingChord(voice, tick)).length === 1;
     const chords = isOneVoiceFree ? [createChord(tick, notes)] : splitByLength(tick, notes);
     chords[0].gracePitches = gracePitches;
     if (chords.length === 2) chords.forEach((chord, voiceIndex) => appendChord(voices[voiceIndex], chord));
     else appendChord(voices[chooseVoiceIndex(voices, chords[0], onsets[onsetIndex + 1])], chords[0]);
-  });
+    if (onsetIndex % ONSETS_PER_SLICE === 0) yield onsetIndex / onsets.length;
+  }
   return voices;
 }

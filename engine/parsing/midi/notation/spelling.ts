@@ -1,11 +1,13 @@
 import { findLowerBound } from '@/engine/math/search';
 import { getNoteKey } from '@/engine/score/noteKey';
 import { getKeyAlter, spellPitch } from '@/engine/theory/pitch';
+import type { ImportTask } from '@/types/importing';
 import type { KeySignature, Spelling } from '@/types/score';
 
 import type { BarFrame, GridChord } from '../types';
 import type { SpellNote } from './writeStaff';
 
+const CHORDS_PER_SLICE = 128;
 /** The number of chords on each side that make up a note's harmonic context. */
 const CONTEXT_CHORD_COUNT = 10;
 const RESOLUTION_CHORD_COUNT = 3;
@@ -57,10 +59,9 @@ function getContextCentre(chords: NamedChord[], index: number): number {
 
 /** 1 when the note next moves up by a semitone, -1 when down, and otherwise 0. */
 function getResolution(chords: NamedChord[], index: number, pitch: number): number {
-  const { tick } = chords[index];
   for (const chord of chords.slice(index + 1, index + 1 + RESOLUTION_CHORD_COUNT)) {
     const direction = Number(chord.pitches.includes(pitch + 1)) - Number(chord.pitches.includes(pitch - 1));
-    if (direction !== 0 && chord.tick >= tick) return direction;
+    if (direction !== 0) return direction;
   }
   return 0;
 }
@@ -114,19 +115,20 @@ function listNamedChords(chords: GridChord[], frames: BarFrame[], keys: KeySigna
 }
 
 /** Names every note from its key, its neighbours and its resolution. `keys` has the key of each frame. */
-export function createNoteSpeller(
+export function* createNoteSpeller(
   gridChords: GridChord[],
   frames: BarFrame[],
   keys: KeySignature[],
-): SpellNote {
+): ImportTask<SpellNote> {
   const chords = listNamedChords(gridChords, frames, keys);
   const positions = new Map<number, number>();
-  chords.forEach((chord, index) => {
+  for (const [index, chord] of chords.entries()) {
     chord.pitches.forEach((pitch, noteIndex) => {
       chord.positions[noteIndex] = choosePosition(chords, index, noteIndex);
       positions.set(getNoteKey(chord.tick, pitch), chord.positions[noteIndex]);
     });
-  });
+    if (index % CHORDS_PER_SLICE === 0) yield index / chords.length;
+  }
   return (pitch, tick) =>
     getSpelling(pitch, positions.get(getNoteKey(tick, pitch)) ?? getNearestPosition(pitch, 0));
 }

@@ -2,12 +2,12 @@ import { findLowerBound } from '@/engine/math/search';
 import { convertToBeatBpm, isCompoundMeter } from '@/engine/score/meter';
 import { getMeterTicks } from '@/engine/score/ticks';
 import type { ImportTask } from '@/types/importing';
-import type { Bar, Hand, NoteValue, TextMark } from '@/types/score';
+import type { Bar, Hand, NoteValue, TempoSource, TextMark } from '@/types/score';
 
 import { scaleProgress } from '../../importTask';
 import { checkLimit } from '../../limits';
 import { createBarFrames } from '../timing/barFrames';
-import { computeSteadyTempos } from '../timing/steadyTempo';
+import { computeSteadyTempos, getTempoSource } from '../timing/steadyTempo';
 import type { BarFrame, GridChord, MetricalPiece } from '../types';
 import { assignClefs } from './clefs';
 import { findBarKeys } from './keys';
@@ -27,9 +27,14 @@ function* createGridStaff(
   quarterBpms: number[],
 ): ImportTask<GridStaff> {
   const notes = piece.notes.filter((note) => note.hand === hand);
-  const quantised = yield* quantiseOnsets(notes, frames, quarterBpms, piece.isPerformed);
+  const quantised = yield* scaleProgress(
+    quantiseOnsets(notes, frames, quarterBpms, piece.isPerformed),
+    0,
+    0.6,
+  );
   const findEndTick = createEndTickFinder(quantised, frames, piece.isPerformed);
-  return { hand, voices: separateVoices(quantised.onsets, findEndTick), tuplets: quantised.tuplets };
+  const voices = yield* scaleProgress(separateVoices(quantised.onsets, findEndTick), 0.6, 1);
+  return { hand, voices, tuplets: quantised.tuplets };
 }
 
 /** The tick of the first note, or of the tuplet that it is in. */
@@ -69,11 +74,18 @@ function createTempoMark({ meter, quarterBpm }: Bar): TextMark {
   return { kind: 'tempo', tick: 0, staff: 0, placement: 'above', text: '', metronome };
 }
 
+/** An inferred tempo is printed only when the piece has several. */
+function addTempoMarks(bars: Bar[], tempoSource: TempoSource): void {
+  const markedBars = bars.filter((bar, index) => bar.quarterBpm !== bars[index - 1]?.quarterBpm);
+  if (tempoSource !== 'marked' && markedBars.length === 1) return;
+  for (const bar of markedBars) bar.marks = [createTempoMark(bar)];
+}
+
 /** Writes the piece on two staves, as at least one bar. */
 export function* writeBars(piece: MetricalPiece): ImportTask<Bar[]> {
   const lastTick = piece.notes.reduce((tick, note) => Math.max(tick, note.startTick, note.endTick), 0);
   const allFrames = createBarFrames(piece.meters, lastTick);
-  const allTempos = computeSteadyTempos(piece.tempos, allFrames);
+  const allTempos = computeSteadyTempos(piece, allFrames);
   const staves = [
     yield* scaleProgress(createGridStaff(piece, 'R', allFrames, allTempos), 0, 0.3),
     yield* scaleProgress(createGridStaff(piece, 'L', allFrames, allTempos), 0.3, 0.5),
@@ -82,10 +94,9 @@ export function* writeBars(piece: MetricalPiece): ImportTask<Bar[]> {
   const firstTick = getFirstTick(staves);
   const frames = trimFrames(allFrames, chords, firstTick);
   checkLimit('barCount', frames.length);
-  const quarterBpms = allTempos.slice(allFrames.indexOf(frames[0]));
+  const quarterBpms = computeSteadyTempos(piece, frames);
   const keys = findBarKeys(chords, frames, piece.keys);
-  yield 0.55;
-  const spellNote = createNoteSpeller(chords, frames, keys);
+  const spellNote = yield* scaleProgress(createNoteSpeller(chords, frames, keys), 0.5, 0.6);
 
   // A first note early in its bar follows a written rest. A later one is a pickup.
   const isLateEntry = firstTick >= (frames[0].startTick + frames[0].endTick) / 2;
@@ -105,10 +116,10 @@ export function* writeBars(piece: MetricalPiece): ImportTask<Bar[]> {
       quarterBpm: quarterBpms[index],
       voices: staves.flatMap((staff) => writeStaff(staff, { frame, startTick, spellNote })),
     };
-    if (bar.quarterBpm !== bars[index - 1]?.quarterBpm) bar.marks = [createTempoMark(bar)];
     bars.push(bar);
     if (index % BARS_PER_SLICE === 0) yield 0.6 + (0.4 * index) / frames.length;
   }
+  addTempoMarks(bars, getTempoSource(piece));
   assignClefs(bars);
   bars[bars.length - 1].endBarline = 'final';
   return bars;

@@ -1,12 +1,28 @@
 import { clampValue, computeMean, computeStandardDeviation } from '@/engine/math/statistics';
+import type { ImportTask } from '@/types/importing';
 
 import type { HandNote, Onset } from '../types';
 
-const CUE_WEIGHTS = { length: 1, bass: 1, noteCount: 0.4, harmony: 1, velocity: 0.3 };
+/** How much each cue says that an onset is on a strong beat. */
+const ACCENT_WEIGHTS = {
+  duration: 1.8,
+  gap: 0.2,
+  bass: 1,
+  leftHand: 0.3,
+  rightHand: 0.35,
+  noteCount: 0.4,
+  harmony: 1,
+  velocity: 0.3,
+};
+const CUE_NAMES = Object.keys(ACCENT_WEIGHTS) as (keyof Cues)[];
+const ONSETS_PER_SLICE = 128;
 const MIN_LENGTH_MS = 100;
 const NEIGHBOURHOOD_MS = 900;
 const MAX_NEIGHBOUR_COUNT = 8;
 const MAX_ACCENT = 2.5;
+
+/** The standardised value of each cue at each onset. */
+export type Cues = Record<keyof typeof ACCENT_WEIGHTS, number[]>;
 
 type HandOnset = Onset<HandNote>;
 
@@ -28,7 +44,7 @@ function getNeighbours(onsets: HandOnset[], index: number, direction: -1 | 1): H
   return neighbours;
 }
 
-function getLengthCue({ notes }: HandOnset): number {
+function getDurationCue({ notes }: HandOnset): number {
   return Math.log(
     notes.reduce((lengthMs, note) => Math.max(lengthMs, note.endMs - note.startMs), MIN_LENGTH_MS),
   );
@@ -56,21 +72,46 @@ function getHarmonyCue(onset: HandOnset, [before, after]: HandOnset[][]): number
   return countBits(previousMask ^ nextMask) / countBits(previousMask | nextMask);
 }
 
+/** Positive when the onset is nearer to the previous onset than to the next, as after a dotted rhythm. */
+function getGapCue({ timeMs }: HandOnset, [[previous], [next]]: HandOnset[][]): number {
+  return previous && next ? Math.tanh(Math.log((next.timeMs - timeMs) / (timeMs - previous.timeMs))) : 0;
+}
+
+export function* computeCues(onsets: HandOnset[]): ImportTask<Cues> {
+  const cues: Cues = {
+    duration: [],
+    gap: [],
+    bass: [],
+    leftHand: [],
+    rightHand: [],
+    noteCount: [],
+    harmony: [],
+    velocity: [],
+  };
+  for (const [index, onset] of onsets.entries()) {
+    const { notes } = onset;
+    const sides = [getNeighbours(onsets, index, -1), getNeighbours(onsets, index, 1)];
+    cues.duration.push(getDurationCue(onset));
+    cues.gap.push(getGapCue(onset, sides));
+    cues.bass.push(getBassCue(onset, sides));
+    cues.leftHand.push(Number(notes.some((note) => note.hand === 'L')));
+    cues.rightHand.push(Number(notes.some((note) => note.hand === 'R')));
+    cues.noteCount.push(Math.log(notes.length));
+    cues.harmony.push(getHarmonyCue(onset, sides));
+    cues.velocity.push(notes[notes.length - 1].velocity);
+    if (index % ONSETS_PER_SLICE === 0) yield index / onsets.length;
+  }
+  for (const name of CUE_NAMES) {
+    cues[name] = standardiseValues(cues[name]);
+    yield 1;
+  }
+  return cues;
+}
+
 /** How much each onset sounds like a strong beat, in standard deviations from the mean. */
-export function computeAccents(onsets: HandOnset[]): number[] {
-  const sides = onsets.map((_, index) => [getNeighbours(onsets, index, -1), getNeighbours(onsets, index, 1)]);
-  const lengths = standardiseValues(onsets.map(getLengthCue));
-  const basses = standardiseValues(onsets.map((onset, index) => getBassCue(onset, sides[index])));
-  const noteCounts = standardiseValues(onsets.map(({ notes }) => Math.log(notes.length)));
-  const harmonies = standardiseValues(onsets.map((onset, index) => getHarmonyCue(onset, sides[index])));
-  const velocities = standardiseValues(onsets.map(({ notes }) => notes[notes.length - 1].velocity));
-  const accents = onsets.map(
-    (_, index) =>
-      CUE_WEIGHTS.length * lengths[index] +
-      CUE_WEIGHTS.bass * basses[index] +
-      CUE_WEIGHTS.noteCount * noteCounts[index] +
-      CUE_WEIGHTS.harmony * harmonies[index] +
-      CUE_WEIGHTS.velocity * velocities[index],
+export function computeAccents(cues: Cues): number[] {
+  const accents = cues.bass.map((_, index) =>
+    CUE_NAMES.reduce((sum, name) => sum + ACCENT_WEIGHTS[name] * cues[name][index], 0),
   );
   return standardiseValues(accents).map((accent) => clampValue(accent, -MAX_ACCENT, MAX_ACCENT));
 }

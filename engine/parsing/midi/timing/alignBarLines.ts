@@ -1,24 +1,29 @@
 import { getMeterTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import type { ImportTask } from '@/types/importing';
 import type { Meter } from '@/types/score';
 
 import { groupOnsets } from '../onsets';
-import type { MeterEvent, MetricalPiece } from '../types';
-import { computeAccents } from './accents';
+import type { HandNote, MeterEvent, MetricalPiece } from '../types';
+import { computeAccents, computeCues } from './accents';
 import { createPeriodicityMeasure, type PulseOnset } from './periodicity';
 
 const COMMON_TIME: Meter = { beatCount: 4, beatValue: 4 };
 const TRIPLE_TIME: Meter = { beatCount: 3, beatValue: 4 };
 const PULSE_TICKS = TICKS_PER_QUARTER / 4;
-const MAX_ANALYSED_NOTE_COUNT = 2000;
+const COMMON_BAR_PULSES = getMeterTicks(COMMON_TIME) / PULSE_TICKS;
+const TRIPLE_BAR_PULSES = getMeterTicks(TRIPLE_TIME) / PULSE_TICKS;
+const MAX_ANALYSED_NOTE_COUNT = 1000;
 /** Shorter pieces keep the file's bar lines, since their accents prove little. */
 const MIN_ANALYSED_BAR_COUNT = 7;
 const TRIPLE_TIME_MARGIN = 0.02;
 /** The mean accent by which another position must exceed the file's downbeat to replace it. */
-const DOWNBEAT_MARGIN = 0.7;
+const DOWNBEAT_MARGINS = { leftHandWaits: 0.5, leftHandStarts: 1 };
+/** Of positions this close in mean accent, the one that gives the shortest pickup is the downbeat. */
+const DOWNBEAT_TOLERANCE = 0.45;
 
-function getPulseOnsets(piece: MetricalPiece): PulseOnset[] {
-  const onsets = groupOnsets(piece.notes.slice(0, MAX_ANALYSED_NOTE_COUNT));
-  const accents = computeAccents(onsets);
+function* getPulseOnsets(notes: HandNote[]): ImportTask<PulseOnset[]> {
+  const onsets = groupOnsets(notes.slice(0, MAX_ANALYSED_NOTE_COUNT));
+  const accents = computeAccents(yield* computeCues(onsets));
   return onsets.map((onset, index) => ({
     pulse: Math.round(onset.notes[0].startTick / PULSE_TICKS),
     onset,
@@ -28,10 +33,13 @@ function getPulseOnsets(piece: MetricalPiece): PulseOnset[] {
 
 function inferMeter(pulseOnsets: PulseOnset[]): Meter {
   const firstPulse = pulseOnsets[0].pulse;
+  if (pulseOnsets[pulseOnsets.length - 1].pulse - firstPulse < MIN_ANALYSED_BAR_COUNT * TRIPLE_BAR_PULSES)
+    return COMMON_TIME;
   const measurePeriodicity = createPeriodicityMeasure(
     pulseOnsets.map((pulseOnset) => ({ ...pulseOnset, pulse: pulseOnset.pulse - firstPulse })),
   );
-  const isTriple = measurePeriodicity([12, 24]) > measurePeriodicity([16, 32]) + TRIPLE_TIME_MARGIN;
+  const measureBars = (barPulses: number): number => measurePeriodicity([barPulses, 2 * barPulses]);
+  const isTriple = measureBars(TRIPLE_BAR_PULSES) > measureBars(COMMON_BAR_PULSES) + TRIPLE_TIME_MARGIN;
   return isTriple ? TRIPLE_TIME : COMMON_TIME;
 }
 
@@ -43,8 +51,13 @@ function findPickupTicks(pulseOnsets: PulseOnset[], meter: Meter): number {
   const strengths = new Array<number>(pulsesPerBar).fill(0);
   // A position without an onset counts as an accent of -1.
   for (const { pulse, accent } of pulseOnsets) strengths[pulse % pulsesPerBar] += (accent + 1) / barCount;
-  const strongestPulse = strengths.indexOf(Math.max(...strengths));
-  return strengths[strongestPulse] > strengths[0] + DOWNBEAT_MARGIN ? strongestPulse * PULSE_TICKS : 0;
+  const highestStrength = Math.max(...strengths);
+  const leftEntryIndex = pulseOnsets.findIndex(({ onset }) => onset.notes.some((note) => note.hand === 'L'));
+  // A melody alone has too few cues to overrule the file.
+  if (leftEntryIndex < 0) return 0;
+  const margin = leftEntryIndex > 0 ? DOWNBEAT_MARGINS.leftHandWaits : DOWNBEAT_MARGINS.leftHandStarts;
+  if (highestStrength < strengths[0] + margin) return 0;
+  return PULSE_TICKS * strengths.findIndex((strength) => strength > highestStrength - DOWNBEAT_TOLERANCE);
 }
 
 /** Delays everything after tick 0, so that the first bar is full and begins with silence. */
@@ -82,15 +95,16 @@ function normaliseMeters(meters: MeterEvent[]): MeterEvent[] {
 }
 
 /** Supplies a missing meter and completes a pickup bar, for a file whose ticks are already metrical. */
-export function alignBarLines(piece: MetricalPiece): MetricalPiece {
+export function* alignBarLines(piece: MetricalPiece): ImportTask<MetricalPiece> {
   const meters = normaliseMeters(piece.meters);
   if (isDeclaredPickup(meters)) {
     const { tick, meter } = meters[1];
     return delayPiece(piece, getMeterTicks(meter) - tick, [{ tick: 0, meter }, ...meters.slice(2)]);
   }
-  if (meters.length > 1 || piece.notes.length === 0) return { ...piece, meters };
+  const openingNotes = piece.notes.filter((note) => note.startTick < (meters[1]?.tick ?? Infinity));
+  if (openingNotes.length === 0) return { ...piece, meters };
 
-  const pulseOnsets = getPulseOnsets(piece);
+  const pulseOnsets = yield* getPulseOnsets(openingNotes);
   if (piece.meters.length === 0) meters[0] = { tick: 0, meter: inferMeter(pulseOnsets) };
   const [{ meter }] = meters;
   const pickupTicks = pulseOnsets[0].pulse === 0 ? findPickupTicks(pulseOnsets, meter) : 0;

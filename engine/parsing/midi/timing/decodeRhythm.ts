@@ -7,23 +7,24 @@ export const POSITIONS_PER_BEAT = 12;
 const BEAM_WIDTH = 16;
 const BEAM_MARGIN = 9;
 const ONSETS_PER_SLICE = 32;
-/** The timing error of an interval has a part in proportion to it and a fixed part. */
-const RELATIVE_DEVIATION = 0.11;
+/** The timing error of an interval has a part in proportion to it and a fixed part. Players hesitate more than they rush. */
+const RELATIVE_DEVIATIONS = { early: 0.13, late: 0.2 };
 const FIXED_DEVIATION_MS = 22;
 /** The deviation of the logarithm of the local tempo from that of the whole section. */
 const TEMPO_DEVIATION = 0.25;
 const TEMPO_GAIN_PER_BEAT = 0.25;
+const MAX_TEMPO_ERROR = 0.3;
 const MAX_STRETCH = 2;
-const COSTS = { ornament: 2.5, tiedOverBeat: 1, mixedDivision: 3, accent: 0.9 };
+const COSTS = { ornament: 2.5, tiedOverBeat: 1.3, mixedDivision: 3, pickup: 1 };
 /** An onset this near to another may be an ornament, which has no position of its own. */
 const ORNAMENT_INTERVAL_MS = 110;
+const MAX_ORNAMENT_INTERVAL_MS = 2 * ORNAMENT_INTERVAL_MS;
 
 export interface RhythmModel {
   beatMs: number;
-  /** The metrical strength of each beat of a bar, where the first is 1. */
-  beatStrengths: number[];
-  /** The cost of an onset at each position within a beat; `Infinity` where none is written. */
-  positionCosts: number[];
+  beatCount: number;
+  /** The cost of an onset at `phase`, its position within the bar. `Infinity` where none is written. */
+  getOnsetCost(onsetIndex: number, phase: number): number;
 }
 
 /** An onset with a known position. */
@@ -41,15 +42,9 @@ interface Path extends Anchor {
 
 /** The negative log-likelihood of Student's t-distribution, whose tails allow a fermata. */
 function getTimingCost(logRatio: number, intervalMs: number): number {
-  const variance = RELATIVE_DEVIATION ** 2 + (FIXED_DEVIATION_MS / intervalMs) ** 2;
+  const relativeDeviation = logRatio < 0 ? RELATIVE_DEVIATIONS.early : RELATIVE_DEVIATIONS.late;
+  const variance = relativeDeviation ** 2 + (FIXED_DEVIATION_MS / intervalMs) ** 2;
   return 2.5 * Math.log(1 + logRatio ** 2 / (4 * variance));
-}
-
-function getPositionCost(model: RhythmModel, position: number, accent: number): number {
-  const phase = position % POSITIONS_PER_BEAT;
-  const strength =
-    phase === 0 ? model.beatStrengths[(position / POSITIONS_PER_BEAT) % model.beatStrengths.length] : 0;
-  return model.positionCosts[phase] - COSTS.accent * accent * strength;
 }
 
 function getStepCost(startPosition: number, endPosition: number): number {
@@ -63,21 +58,11 @@ function getStepCost(startPosition: number, endPosition: number): number {
   return isDuple || isTriple ? 0 : COSTS.mixedDivision;
 }
 
-/** Keeps the cheapest path to each position in the bar. */
-function offerPath(pathsByPhase: Path[], model: RhythmModel, path: Path): void {
-  const phase = path.position % (POSITIONS_PER_BEAT * model.beatStrengths.length);
-  if (path.cost < (pathsByPhase[phase]?.cost ?? Infinity)) pathsByPhase[phase] = path;
-}
-
-function extendPaths(
-  paths: Path[],
-  model: RhythmModel,
-  onsetIndex: number,
-  timeMs: number,
-  accent: number,
-): Path[] {
-  const barLength = POSITIONS_PER_BEAT * model.beatStrengths.length;
+/** Keeps only the cheapest path to each position in the bar. */
+function extendPaths(paths: Path[], model: RhythmModel, onsetIndex: number, timeMs: number): Path[] {
+  const barLength = POSITIONS_PER_BEAT * model.beatCount;
   const pathsByPhase: Path[] = [];
+  const onsetCosts: number[] = [];
   let lowestCost = Infinity;
   for (const path of paths) {
     const intervalMs = timeMs - path.timeMs;
@@ -88,28 +73,28 @@ function extendPaths(
     const beatShare = Math.min(1, playedStep / POSITIONS_PER_BEAT);
     for (let step = minStep; step <= maxStep; step++) {
       const position = path.position + step;
-      const priorCost = path.cost + tempoCost * beatShare + getPositionCost(model, position, accent);
-      if (priorCost >= lowestCost + BEAM_MARGIN) continue;
+      const phase = position % barLength;
+      const priorCost =
+        path.cost + tempoCost * beatShare + (onsetCosts[phase] ??= model.getOnsetCost(onsetIndex, phase));
+      const costLimit = Math.min(lowestCost + BEAM_MARGIN, pathsByPhase[phase]?.cost ?? Infinity);
+      if (priorCost >= costLimit) continue;
       const logRatio = Math.log(playedStep / step);
       const cost = priorCost + getStepCost(path.position, position) + getTimingCost(logRatio, intervalMs);
-      if (cost >= lowestCost + BEAM_MARGIN) continue;
+      if (cost >= costLimit) continue;
       lowestCost = Math.min(lowestCost, cost);
       const beatMs =
-        path.beatMs * Math.exp(TEMPO_GAIN_PER_BEAT * beatShare * clampValue(logRatio, -0.3, 0.3));
-      offerPath(pathsByPhase, model, { onsetIndex, timeMs, position, cost, beatMs, previous: path });
+        path.beatMs *
+        Math.exp(TEMPO_GAIN_PER_BEAT * beatShare * clampValue(logRatio, -MAX_TEMPO_ERROR, MAX_TEMPO_ERROR));
+      pathsByPhase[phase] = { onsetIndex, timeMs, position, cost, beatMs, previous: path };
     }
   }
   return pathsByPhase.filter(Boolean);
 }
 
 /** Finds the most likely written position of each onset, following the player's tempo, by a beam search. */
-export function* decodeRhythm(
-  timesMs: number[],
-  accents: number[],
-  model: RhythmModel,
-): ImportTask<Anchor[]> {
-  let paths = Array.from({ length: POSITIONS_PER_BEAT * model.beatStrengths.length }, (_, position): Path => {
-    const cost = getPositionCost(model, position, accents[0]) + Math.sign(position);
+export function* decodeRhythm(timesMs: number[], model: RhythmModel): ImportTask<Anchor[]> {
+  let paths = Array.from({ length: POSITIONS_PER_BEAT * model.beatCount }, (_, position): Path => {
+    const cost = model.getOnsetCost(0, position) + COSTS.pickup * Math.sign(position);
     return { onsetIndex: 0, timeMs: timesMs[0], position, cost, beatMs: model.beatMs };
   }).filter((path) => path.cost < Infinity);
 
@@ -117,8 +102,11 @@ export function* decodeRhythm(
     const timeMs = timesMs[index];
     const nearestMs = Math.min(timeMs - timesMs[index - 1], (timesMs[index + 1] ?? Infinity) - timeMs);
     const skipCost = COSTS.ornament * Math.max(1, nearestMs / ORNAMENT_INTERVAL_MS) ** 2;
-    const skippingPaths = paths.map((path) => ({ ...path, cost: path.cost + skipCost }));
-    const candidates = extendPaths(paths, model, index, timeMs, accents[index])
+    const skippingPaths = (nearestMs < MAX_ORNAMENT_INTERVAL_MS ? paths : paths.slice(0, 1)).map((path) => ({
+      ...path,
+      cost: path.cost + skipCost,
+    }));
+    const candidates = extendPaths(paths, model, index, timeMs)
       .concat(skippingPaths)
       .sort((first, second) => first.cost - second.cost);
     paths = candidates.slice(0, BEAM_WIDTH).filter((path) => path.cost <= candidates[0].cost + BEAM_MARGIN);

@@ -4,6 +4,7 @@ import type { Meter } from '@/types/score';
 import type { HandNote, Onset } from '../types';
 import { decodeRhythm, POSITIONS_PER_BEAT, type RhythmModel } from './decodeRhythm';
 import { createPeriodicityMeasure, type MeasurePeriodicity } from './periodicity';
+import { createAccentModel } from './rhythmModels';
 
 const MIN_PULSE_MS = 90;
 const MAX_PULSE_MS = 1500;
@@ -11,20 +12,13 @@ const PULSE_SEARCH_RATIO = 1.02;
 const PULSE_TOLERANCE = 0.12;
 const MAX_ANALYSED_ONSET_COUNT = 600;
 const TYPICAL_BEAT_MS = 560;
-const BEAT_PRIOR_WEIGHT = 0.06;
+const BEAT_PRIOR_WEIGHT = 0.025;
 /** With four notes to a beat slower than this, two beats make a bar. */
 const SLOW_BEAT_MS = 600;
 
-const X = Infinity;
-/** Position costs by the number of pulses in a beat. Divisions finer than the pulse are less likely. */
-const POSITION_COSTS: Record<number, number[]> = {
-  1: [0, X, 4, 2.8, 2.4, X, 1.2, X, 2.4, 2.4, 4, X],
-  2: [0, X, 3.2, 1.8, 2.2, X, 0.3, X, 2.2, 1.5, 3.2, X],
-  3: [0, X, 2, 4, 0.3, X, 1.8, X, 0.3, 3, 1.8, X],
-  4: [0, X, 2.6, 0.4, 2.4, X, 0.2, X, 2.4, 0.4, 2.6, X],
-  6: [0, X, 0.4, X, 0.2, X, 0.4, X, 0.2, X, 0.4, X],
-};
-const BEAT_STRENGTHS: Record<number, number[]> = { 2: [1, 0.55], 3: [1, 0.35, 0.35], 4: [1, 0.4, 0.7, 0.4] };
+const MIN_BEAT_MS = 290;
+const MAX_BEAT_MS = 1000;
+const PULSES_PER_BEAT = [1, 2, 3, 4, 6];
 
 interface Grouping {
   pulsesPerBeat: number;
@@ -62,9 +56,9 @@ function scoreGrouping(
 }
 
 function chooseGrouping(measurePeriodicity: MeasurePeriodicity, pulseMs: number): Grouping {
-  const candidates = Object.keys(POSITION_COSTS).flatMap((key) =>
+  const candidates = PULSES_PER_BEAT.flatMap((pulsesPerBeat) =>
     [false, true].map((isTriple) => {
-      const grouping = { pulsesPerBeat: Number(key), isTriple };
+      const grouping = { pulsesPerBeat, isTriple };
       const tempoPenalty =
         BEAT_PRIOR_WEIGHT * Math.log2((grouping.pulsesPerBeat * pulseMs) / TYPICAL_BEAT_MS) ** 2;
       return { grouping, score: scoreGrouping(measurePeriodicity, grouping) - tempoPenalty };
@@ -73,12 +67,23 @@ function chooseGrouping(measurePeriodicity: MeasurePeriodicity, pulseMs: number)
   return candidates.sort((first, second) => second.score - first.score)[0].grouping;
 }
 
+/** Moves the beat one metrical level up or down when it is too fast or too slow to count. */
+function chooseCountableBeat(grouping: Grouping, pulseMs: number): Grouping {
+  const { pulsesPerBeat, isTriple } = grouping;
+  const beatMs = pulsesPerBeat * pulseMs;
+  if (beatMs < MIN_BEAT_MS && pulsesPerBeat <= 2)
+    return { pulsesPerBeat: pulsesPerBeat * (isTriple ? 3 : 2), isTriple: false };
+  if (beatMs <= MAX_BEAT_MS || isTriple || pulsesPerBeat === 1) return grouping;
+  const isCompound = pulsesPerBeat % 3 === 0;
+  return { pulsesPerBeat: pulsesPerBeat / (isCompound ? 3 : 2), isTriple: isCompound };
+}
+
 /** Finds the meter and the tempo of a free recording: it counts pulses, then groups them as the music repeats. */
 export function* estimateMeter(onsets: Onset<HandNote>[], accents: number[]): ImportTask<MeterEstimate> {
   const timesMs = onsets.slice(0, MAX_ANALYSED_ONSET_COUNT).map((onset) => onset.timeMs);
   const pulseMs = estimatePulseMs(timesMs);
-  const pulseModel = { beatMs: pulseMs, beatStrengths: [0], positionCosts: POSITION_COSTS[1] };
-  const anchors = yield* decodeRhythm(timesMs, accents, pulseModel);
+  const pulseModel = createAccentModel({ beatMs: pulseMs, beatCount: 1, pulsesPerBeat: 1 }, accents);
+  const anchors = yield* decodeRhythm(timesMs, pulseModel);
   const measurePeriodicity = createPeriodicityMeasure(
     anchors.map(({ onsetIndex, position }) => ({
       pulse: position / POSITIONS_PER_BEAT,
@@ -87,13 +92,16 @@ export function* estimateMeter(onsets: Onset<HandNote>[], accents: number[]): Im
     })),
   );
 
-  const { pulsesPerBeat, isTriple } = chooseGrouping(measurePeriodicity, pulseMs);
+  const { pulsesPerBeat, isTriple } = chooseCountableBeat(
+    chooseGrouping(measurePeriodicity, pulseMs),
+    pulseMs,
+  );
   const beatMs = pulsesPerBeat * pulseMs;
   const isCompound = pulsesPerBeat % 3 === 0;
   const dupleBeatCount = isCompound || (pulsesPerBeat === 4 && beatMs > SLOW_BEAT_MS) ? 2 : 4;
   const beatCount = isTriple ? 3 : dupleBeatCount;
   return {
     meter: isCompound ? { beatCount: 3 * beatCount, beatValue: 8 } : { beatCount, beatValue: 4 },
-    model: { beatMs, beatStrengths: BEAT_STRENGTHS[beatCount], positionCosts: POSITION_COSTS[pulsesPerBeat] },
+    model: createAccentModel({ beatMs, beatCount, pulsesPerBeat }, accents),
   };
 }

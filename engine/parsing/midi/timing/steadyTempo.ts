@@ -1,23 +1,26 @@
 import { clampValue, computeMedian } from '@/engine/math/statistics';
-import { convertTicksToMs } from '@/engine/score/ticks';
+import { convertTicksToMs, TICKS_PER_WHOLE } from '@/engine/score/ticks';
+import type { TempoSource } from '@/types/score';
 
-import type { BarFrame, TempoEvent } from '../types';
+import type { BarFrame, MetricalPiece } from '../types';
 import { createTickToMs } from './tempoMap';
 
 const MIN_QUARTER_BPM = 20;
 const MAX_QUARTER_BPM = 400;
-const MIN_BARS_PER_MARKING = 2;
+const MIN_TICKS_PER_MARKING = 2 * TICKS_PER_WHOLE;
 
 /** A new tempo must last `barCount` bars and differ by `ratio`, or it is expression and not a marking. */
 const MARKED_CHANGE = { barCount: 3, ratio: 1.02 };
 const RUBATO_CHANGE = { barCount: 12, ratio: 1.3 };
 
-/** True when the tempo map changes so often that it records a performance and not the markings. */
-export function isRubato(tempos: TempoEvent[], barCount: number): boolean {
+/** `estimated` when the tempo changes so often that the map records a performance and not the markings. */
+export function getTempoSource({ tempos, notes }: MetricalPiece): TempoSource {
+  if (tempos.length === 0) return 'default';
   const changes = tempos.filter(
-    (tempo, index) => index > 0 && tempo.quarterBpm !== tempos[index - 1].quarterBpm,
+    (tempo, index) => tempo.tick > 0 && tempo.quarterBpm !== tempos[index - 1]?.quarterBpm,
   );
-  return changes.length * MIN_BARS_PER_MARKING > barCount;
+  const lastTick = notes[notes.length - 1]?.endTick ?? Infinity;
+  return changes.length * MIN_TICKS_PER_MARKING > lastTick ? 'estimated' : 'marked';
 }
 
 function getRatio(first: number, second: number): number {
@@ -25,13 +28,13 @@ function getRatio(first: number, second: number): number {
 }
 
 /** The tempo of each bar in quarter notes per minute, constant within each section of the piece. */
-export function computeSteadyTempos(tempos: TempoEvent[], frames: BarFrame[]): number[] {
-  const tickToMs = createTickToMs(tempos);
+export function computeSteadyTempos(piece: MetricalPiece, frames: BarFrame[]): number[] {
+  const tickToMs = createTickToMs(piece.tempos);
   const barTempos = frames.map(
     ({ startTick, endTick }) =>
       convertTicksToMs(endTick - startTick, 1) / (tickToMs(endTick) - tickToMs(startTick)),
   );
-  const { barCount, ratio } = isRubato(tempos, frames.length) ? RUBATO_CHANGE : MARKED_CHANGE;
+  const { barCount, ratio } = getTempoSource(piece) === 'estimated' ? RUBATO_CHANGE : MARKED_CHANGE;
 
   const sectionStarts = [0];
   for (let barIndex = barCount; barIndex + barCount <= frames.length; barIndex++) {

@@ -5,14 +5,15 @@ import { convertTicksToMs, getMeterTicks } from '@/engine/score/ticks';
 import type { ImportTask } from '@/types/importing';
 
 import { scaleProgress } from '../../importTask';
-import { groupOnsets } from '../onsets';
+import { groupOnsets, mergeSpreadChords } from '../onsets';
 import type { HandNote, MetricalPiece, Onset } from '../types';
-import { computeAccents } from './accents';
+import { computeAccents, computeCues } from './accents';
 import { type Anchor, decodeRhythm, POSITIONS_PER_BEAT } from './decodeRhythm';
 import { estimateMeter } from './estimateMeter';
+import { adaptModel } from './rhythmModels';
 
 /** A silence this long may separate two movements, each with its own meter and tempo. */
-const MOVEMENT_SILENCE_MS = 2000;
+const MOVEMENT_SILENCE_MS = 2800;
 const MIN_MOVEMENT_ONSET_COUNT = 48;
 
 type Movement = Onset<HandNote>[];
@@ -44,10 +45,11 @@ function getPosition(anchors: Anchor[], beatMs: number, timeMs: number): number 
 
 /** Appends `movement` to `piece` at `startTick`, and returns the bar line after it. */
 function* appendMovement(piece: MetricalPiece, movement: Movement, startTick: number): ImportTask<number> {
-  const accents = computeAccents(movement);
-  const { meter, model } = yield* scaleProgress(estimateMeter(movement, accents), 0, 0.2);
+  const cues = yield* scaleProgress(computeCues(movement), 0, 0.1);
+  const { meter, model } = yield* scaleProgress(estimateMeter(movement, computeAccents(cues)), 0.1, 0.2);
   const timesMs = movement.map((onset) => onset.timeMs);
-  const anchors = yield* scaleProgress(decodeRhythm(timesMs, accents, model), 0.2, 1);
+  const draftAnchors = yield* scaleProgress(decodeRhythm(timesMs, model), 0.2, 0.6);
+  const anchors = yield* scaleProgress(decodeRhythm(timesMs, adaptModel(model, draftAnchors, cues)), 0.6, 1);
   const ticksPerPosition = getBeatDurations(meter)[0] / POSITIONS_PER_BEAT;
   const getTick = (timeMs: number): number =>
     startTick + ticksPerPosition * getPosition(anchors, model.beatMs, timeMs);
@@ -77,7 +79,7 @@ function* appendMovement(piece: MetricalPiece, movement: Movement, startTick: nu
 /** Gives a freely played recording new ticks, meters and tempos, so that bar lines fall with the music. */
 export function* trackBeats(notes: HandNote[]): ImportTask<MetricalPiece> {
   const piece: MetricalPiece = { notes: [], tempos: [], meters: [], keys: [], isPerformed: true };
-  const movements = splitMovements(groupOnsets(notes));
+  const movements = splitMovements(mergeSpreadChords(groupOnsets(notes)));
   let startTick = 0;
   for (const [index, movement] of movements.entries()) {
     const task = appendMovement(piece, movement, startTick);
