@@ -5,7 +5,7 @@ import { type Size, useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { STAFF_SPACE } from '@/engine/engraving/units';
 import { engravePreview } from '@/engine/engraving/wrappedLayout';
 import type { EngravedSystem } from '@/types/engraving';
-import type { ScoreExcerpt } from '@/types/score';
+import type { Bar, ScoreExcerpt } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import { PlacedBars } from './PlacedBars';
@@ -20,6 +20,8 @@ interface ScorePreviewProps extends Pick<ScoreViewProps, 'score' | 'marks' | 'is
   accessibilityLabel?: string;
 }
 
+const MAX_BAR_COUNT = 12;
+
 /** A preview of one bar is no wider than this many staff spaces, plus some for each chord. */
 const SINGLE_BAR_BASE_WIDTH = 13;
 const SINGLE_BAR_CHORD_WIDTH = 4;
@@ -29,6 +31,18 @@ function getMaxWidth({ bars }: ScoreExcerpt, staffSpace: number): number {
   const chordCount = Math.max(1, ...bars[0].voices.map((voice) => voice.chords.length));
   const signatureWidth = Math.abs(bars[0].key.fifths);
   return (SINGLE_BAR_BASE_WIDTH + signatureWidth + chordCount * SINGLE_BAR_CHORD_WIDTH) * staffSpace;
+}
+
+/** Hidden fingering would still take up height, so it is removed before engraving. */
+function removeFingering(bar: Bar): Bar {
+  const voices = bar.voices.map((voice) => ({
+    ...voice,
+    chords: voice.chords.map((chord) => ({
+      ...chord,
+      notes: chord.notes.map((note) => ({ ...note, finger: undefined })),
+    })),
+  }));
+  return { ...bar, voices };
 }
 
 function placePreview(
@@ -62,10 +76,15 @@ export function ScorePreview({
   accessibilityLabel = 'Music preview',
 }: ScorePreviewProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
-  const placedBars = useMemo(
-    () => (size && score.bars.length > 0 ? placePreview(score, size, maxStaffSpace, isMeterHidden) : []),
-    [score, size, maxStaffSpace, isMeterHidden],
-  );
+  const placedBars = useMemo(() => {
+    if (!size || score.bars.length === 0) return [];
+    const bars = score.bars.slice(0, MAX_BAR_COUNT);
+    const excerpt = {
+      staffCount: score.staffCount,
+      bars: isFingeringVisible ? bars : bars.map(removeFingering),
+    };
+    return placePreview(excerpt, size, maxStaffSpace, isMeterHidden);
+  }, [score, size, maxStaffSpace, isMeterHidden, isFingeringVisible]);
   return (
     <View {...measurementProps} accessible role="img" aria-label={accessibilityLabel} style={styles.preview}>
       <View aria-hidden style={StyleSheet.absoluteFill}>

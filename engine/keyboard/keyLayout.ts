@@ -29,8 +29,10 @@ export function layoutKeys(range: PitchRange, width: number, height: number): Ke
   });
   return pitches.map((pitch) => {
     if (!isBlackKey(pitch)) {
-      const x = whitePitches.indexOf(pitch) * whiteWidth;
-      return { pitch, isBlack: false, x, width: whiteWidth, height };
+      // Whole points, so that the background never shows between two keys.
+      const whiteIndex = whitePitches.indexOf(pitch);
+      const x = Math.round(whiteIndex * whiteWidth);
+      return { pitch, isBlack: false, x, width: Math.round((whiteIndex + 1) * whiteWidth) - x, height };
     }
     const centerX = (whitePitches.indexOf(pitch + 1) + BLACK_KEY_OFFSETS[pitch % 12]) * whiteWidth;
     const x = centerX - blackWidth / 2;
