@@ -1,7 +1,9 @@
 import type { Bar, BarRange, ScoreExcerpt } from '@/types/score';
 
+import { getOrCreate } from './getOrCreate';
 import { measureBar } from './measure/measureBar';
 import type { MeasuredBar } from './measure/model';
+import { createShapeCache } from './vexflow/shapeCache';
 
 /** The bars of an excerpt by `bar.index`. Each is measured once, on first use. */
 export interface BarSource {
@@ -12,23 +14,11 @@ export interface BarSource {
   getMeasuredBar(barIndex: number): MeasuredBar;
 }
 
-export function getOrCreate<Key, Value>(
-  cache: Map<Key, Value>,
-  key: Key,
-  create: (key: Key) => Value,
-): Value {
-  let value = cache.get(key);
-  if (value === undefined) {
-    value = create(key);
-    cache.set(key, value);
-  }
-  return value;
-}
-
 export function createBarSource({ bars, staffCount }: ScoreExcerpt): BarSource {
   if (bars.length === 0) throw new RangeError('excerpt.bars is empty');
   const firstBarIndex = bars[0].index;
   const lastBarIndex = firstBarIndex + bars.length - 1;
+  const shapes = createShapeCache();
   const measuredBars = new Map<number, MeasuredBar>();
 
   function findBar(barIndex: number): Bar | undefined {
@@ -46,6 +36,7 @@ export function createBarSource({ bars, staffCount }: ScoreExcerpt): BarSource {
     range: { firstBarIndex, lastBarIndex },
     findBar,
     getBar,
-    getMeasuredBar: (barIndex) => getOrCreate(measuredBars, barIndex, () => measureBar(getBar(barIndex))),
+    getMeasuredBar: (barIndex) =>
+      getOrCreate(measuredBars, barIndex, () => measureBar(getBar(barIndex), shapes)),
   };
 }

@@ -1,7 +1,7 @@
 import type { EngravedBar } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
 
-import { type BarSource, getOrCreate } from './barSource';
+import type { BarSource } from './barSource';
 import { drawBeams } from './draw/beams';
 import { type BarCanvas, createCanvas } from './draw/canvas';
 import { drawNoteheads } from './draw/noteheads';
@@ -11,6 +11,7 @@ import { drawStaves } from './draw/staves';
 import { drawFreeStems } from './draw/stems';
 import { drawTremolos } from './draw/tremolos';
 import { createEngravedBar } from './engravedBar';
+import { getOrCreate } from './getOrCreate';
 import { drawArticulations } from './marks/articulations';
 import { drawDynamics, drawHairpins } from './marks/dynamics';
 import { drawBarNumber, drawJumpMarks, drawVoltas } from './marks/navigationMarks';
@@ -87,7 +88,7 @@ function drawNotesOrFallback(specification: SystemSpecification, barIndex: numbe
   try {
     return drawNotes(specification, measured);
   } catch {
-    return drawNotes(specification, measureFallbackBar(measured.bar));
+    return drawNotes(specification, measureFallbackBar(measured.bar, measured.shapes));
   }
 }
 

@@ -8,7 +8,7 @@ export const MIDDLE_POSITION = 4;
 export const BOTTOM_POSITION = 8;
 
 /** The size of grace and cue notes. */
-export const SMALL_NOTE_SCALE = 0.66;
+export const SMALL_NOTE_SCALE = 2 / 3;
 
 export const STEM_THICKNESS = 12;
 export const LINE_THICKNESS = 13;

@@ -2,7 +2,8 @@ import { findLowerBound } from '@/engine/math/search';
 import type { EngravedSystem, EngravingOptions, WrappedLayout } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
 
-import { createBarSource, getOrCreate } from './barSource';
+import { createBarSource } from './barSource';
+import { getOrCreate } from './getOrCreate';
 import { engraveSystem } from './justifiedSystem';
 import { fillSystem, findSystemRanges } from './systemBreaks';
 import { STAFF_SPACE } from './units';

@@ -1,7 +1,6 @@
 /** Extracts the outlines that the engraver draws from Bravura and Edwin (SIL Open Font License). */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { type Font, parse, type PathCommand } from 'opentype.js';
 
 import { SMALL_NOTE_SCALE, STAFF_HEIGHT } from '@/engine/engraving/units';
@@ -148,6 +147,7 @@ const textAccidentals = extractGlyphs(bravura, TEXT_ACCIDENTAL_CODE_POINTS, 220)
 
 // SMuFL defines the em as the height of a staff.
 writeModule('noteGlyphs.ts', {
+  NOTE_CODE_POINTS,
   NOTE_GLYPHS: extractGlyphs(bravura, NOTE_CODE_POINTS, STAFF_HEIGHT),
   SMALL_NOTE_GLYPHS: extractGlyphs(bravura, NOTE_CODE_POINTS, STAFF_HEIGHT * SMALL_NOTE_SCALE),
   CLEF_GLYPHS: extractGlyphs(bravura, CLEF_CODE_POINTS, STAFF_HEIGHT),

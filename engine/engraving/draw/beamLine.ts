@@ -1,8 +1,7 @@
 /** Chooses the slope and height of a beam. */
-import { clampValue } from '@/engine/math/statistics';
 
 import { getBeamCount } from '../noteGlyphs';
-import { type Direction, MIDDLE_POSITION, STAFF_SPACE, STEM_THICKNESS, UP } from '../units';
+import { type Direction, MIDDLE_POSITION, POSITION_HEIGHT, STAFF_SPACE, STEM_THICKNESS, UP } from '../units';
 import {
   type BarCanvas,
   getHeadY,
@@ -13,6 +12,7 @@ import {
   type Segment,
 } from './canvas';
 import { getNoteScale, getTremoloExtension } from './stems';
+import type { BeamStem } from '../vexflow/beamShapes';
 
 export const BEAM_THICKNESS = 48;
 export const BEAM_DISTANCE = 75;
@@ -20,6 +20,7 @@ export const BEAM_DISTANCE = 75;
 const PREFERRED_FREE_STEM = 290;
 const SHORT_FREE_STEM = 235;
 const SHORTEST_FREE_STEM = 160;
+const NOMINAL_STEM_DISTANCE = 220;
 const MAXIMUM_SLOPE = 0.22;
 const MAXIMUM_KNEE_SLOPE = 0.3;
 const MAXIMUM_RISE = 1.5 * STAFF_SPACE;
@@ -37,14 +38,30 @@ function getStackDepth(placed: PlacedChord): number {
   return (getBeamCount(placed.layout.chord.value) - 1) * BEAM_DISTANCE * getNoteScale(placed);
 }
 
-/** Follows the outer notes, and is level when an inner note is nearer the beam than both. */
-function getRise(headYs: number[], length: number, direction: Direction): number {
-  const firstY = headYs[0];
-  const lastY = headYs[headYs.length - 1];
-  const nearestEnd = Math.max(direction * firstY, direction * lastY);
-  if (headYs.some((y) => direction * y > nearestEnd)) return 0;
-  const limit = Math.min(MAXIMUM_RISE, length * MAXIMUM_SLOPE);
-  return Math.round(clampValue((lastY - firstY) / 2, -limit, limit) / BEAM_GRID) * BEAM_GRID;
+/** A beam is level when an inner note is nearer to it than both outer notes. Otherwise it rises by half their interval. */
+function getMaximumSlope(stems: BeamStem[], direction: Direction): number {
+  const [first, last] = [stems[0], stems[stems.length - 1]];
+  const nearestEnd = Math.max(direction * first.position, direction * last.position);
+  if (last.x <= 0 || stems.some(({ position }) => direction * position > nearestEnd)) return 0;
+  const rise = Math.min(MAXIMUM_RISE, (Math.abs(last.position - first.position) * POSITION_HEIGHT) / 2);
+  return Math.min(MAXIMUM_SLOPE, rise / last.x);
+}
+
+/** Stems with positions from `referenceY`, and distances rounded so that similar groups share one shape. */
+function describeStems(canvas: BarCanvas, group: PlacedChord[], referenceY: number): BeamStem[] {
+  const { direction } = group[0].layout;
+  const isSharingStaff = group.some(({ layout }) => layout.side);
+  const isPointingOutward = group.some(
+    ({ layout }) => direction * (getOuterHead(layout, direction).position - MIDDLE_POSITION) > 0,
+  );
+  const isShort = isSharingStaff || isPointingOutward || group.some((placed) => getStackDepth(placed) > 0);
+  const freeStem = isShort ? SHORT_FREE_STEM : PREFERRED_FREE_STEM;
+  const meanDistance = (group[group.length - 1].stemX - group[0].stemX) / (group.length - 1);
+  return group.map((placed) => ({
+    x: Math.round((placed.stemX - group[0].stemX) / meanDistance) * NOMINAL_STEM_DISTANCE,
+    position: (getNearHeadY(canvas, placed) - referenceY) / POSITION_HEIGHT,
+    length: freeStem * getNoteScale(placed) + getStackDepth(placed) + getTremoloExtension(placed),
+  }));
 }
 
 /** How far the beam must move outwards to clear accidentals and the heads of other voices. */
@@ -71,34 +88,28 @@ function getObstacleShift(canvas: BarCanvas, line: Segment, direction: Direction
   return shift > MAXIMUM_OBSTACLE_SHIFT + depth ? 0 : shift;
 }
 
+/** VexFlow's beam, moved outwards to reach the middle line, clear other voices and meet the staff lines cleanly. */
 function createOuterLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
   const { direction, isSmall } = group[0].layout;
-  const headYs = group.map((placed) => getNearHeadY(canvas, placed));
-  const rise = getRise(headYs, endX - startX, direction);
-  const isSharingStaff = group.some(({ layout }) => layout.side);
+  const referenceY = direction * Math.max(...group.map((placed) => direction * getNearHeadY(canvas, placed)));
+  const stems = describeStems(canvas, group, referenceY);
+  const slant = canvas.measured.shapes.getBeamSlant(stems, direction, getMaximumSlope(stems, direction));
+  const rise = Math.round(slant.rise / BEAM_GRID) * BEAM_GRID;
 
-  // Distances are measured along `direction`, so the greatest is the one that satisfies every stem.
-  let distance = -Infinity;
-  let depth = 0;
-  group.forEach((placed, index) => {
-    const head = getOuterHead(placed.layout, direction);
-    const stackDepth = getStackDepth(placed);
-    const isPointingOutward = direction * (head.position - MIDDLE_POSITION) > 0;
-    const freeStem =
-      stackDepth > 0 || isPointingOutward || isSharingStaff ? SHORT_FREE_STEM : PREFERRED_FREE_STEM;
-    let stemEnd =
-      direction * headYs[index] + freeStem * getNoteScale(placed) + stackDepth + getTremoloExtension(placed);
-    if (!isSmall && !isSharingStaff) {
-      stemEnd = Math.max(stemEnd, direction * getPositionY(canvas.staffTops, head.staff, MIDDLE_POSITION));
-    }
-    distance = Math.max(distance, stemEnd - (direction * rise * (placed.stemX - startX)) / (endX - startX));
-    depth = Math.max(depth, stackDepth);
-  });
-
+  // Distances are measured along `direction`.
+  let distance = direction * (referenceY + slant.startY);
+  if (!isSmall && !group.some(({ layout }) => layout.side)) {
+    const middleY = getPositionY(
+      canvas.staffTops,
+      getOuterHead(group[0].layout, direction).staff,
+      MIDDLE_POSITION,
+    );
+    distance = Math.max(distance, direction * middleY + Math.max(0, -direction * rise));
+  }
   const line = { startX, startY: direction * distance, endX, endY: direction * distance + rise };
-  distance += getObstacleShift(canvas, line, direction, depth);
+  distance += getObstacleShift(canvas, line, direction, Math.max(...group.map(getStackDepth)));
   let gridIndex = Math.ceil(distance / BEAM_GRID);
-  // A level beam in the middle of a space would leave slivers of white on both sides.
+  // A beam in the middle of a space would leave slivers of white on both sides.
   if (Math.abs(gridIndex % 4) === 2) gridIndex++;
   const startY = direction * gridIndex * BEAM_GRID;
   return { startX, startY, endX, endY: startY + rise };
@@ -123,7 +134,10 @@ function getKneeRange(
   return { minimum, maximum };
 }
 
-/** A beam between notes above and below it: level when there is room, and otherwise as steep as it must be. */
+/**
+ * A beam between notes above and below it, which VexFlow can run through the noteheads. It is level when there
+ * is room, and otherwise as steep as it must be.
+ */
 function createKneeLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
   const slopeSign = Math.sign(getNearHeadY(canvas, group[group.length - 1]) - getNearHeadY(canvas, group[0]));
   let slope = 0;

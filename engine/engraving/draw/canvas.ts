@@ -2,7 +2,7 @@ import type { EngravedNotehead, Glyph, InkBox, InkKind, InkSource, TickPoint } f
 import type { Hand, StaffIndex } from '@/types/score';
 
 import type { BarFrame } from '../measure/barFrame';
-import { getBottomHead, getStemOffset, getTopHead } from '../measure/chordLayouts';
+import { getBottomHead, getTopHead } from '../measure/chordLayouts';
 import type { ChordLayout, HeadLayout, MeasuredBar } from '../measure/model';
 import { getSpringLength } from '../measure/springs';
 import { type Direction, POSITION_HEIGHT, STAFF_HEIGHT, UP } from '../units';
@@ -106,7 +106,7 @@ export function createCanvas(
       staff: layout.heads[0]?.staff ?? layout.chord.staff,
       voiceId: layout.voiceId,
       x,
-      stemX: x + getStemOffset(layout),
+      stemX: x + layout.shape.stemX,
       stemTipY: 0,
       top: Infinity,
       bottom: -Infinity,

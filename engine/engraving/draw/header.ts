@@ -3,10 +3,10 @@ import type { Bounds, EngravedHeader } from '@/types/engraving';
 import type { Clef } from '@/types/score';
 
 import { shapeText } from '../glyphRuns';
-import { appendClefs, appendKey, createSignatureRun, type SignatureRun } from '../measure/signatures';
 import { createGlyphBox, getPositionY } from './canvas';
 import { formatGlyph } from './shapes';
 import { formatBarline, formatStaffLines, getSystemBottom } from './staves';
+import { appendClefs, appendKey, createSignatureRun, type SignatureRun } from '../measure/signatures';
 
 const BRACE_WIDTH = 115;
 const BRACE_GAP = 25;

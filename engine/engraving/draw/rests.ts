@@ -3,15 +3,7 @@ import type { Glyph } from '@/types/engraving';
 import { DOT_GAP } from '../measure/dots';
 import type { ChordLayout } from '../measure/model';
 import { getRestGlyph } from '../noteGlyphs';
-import {
-  BOTTOM_POSITION,
-  type Direction,
-  DOWN,
-  MIDDLE_POSITION,
-  POSITION_HEIGHT,
-  STAFF_SPACE,
-  UP,
-} from '../units';
+import { BOTTOM_POSITION, type Direction, DOWN, POSITION_HEIGHT, STAFF_SPACE, UP } from '../units';
 import {
   type BarCanvas,
   drawGlyph,
@@ -68,7 +60,7 @@ function drawRest(canvas: BarCanvas, placed: PlacedChord): void {
   const glyph = getRestGlyph(value, isSmall);
   if (chord.isBarRest) placed.x = (canvas.frame.leadingWidth + canvas.notesRight - glyph.right) / 2;
 
-  const normalPosition = value === 1 ? MIDDLE_POSITION - 2 : MIDDLE_POSITION;
+  const { position: normalPosition, dotOffsetY } = canvas.measured.shapes.getRestShape(value);
   const position = side ? getVoicePosition(canvas, placed, normalPosition, side) : normalPosition;
   const preferredY = getPositionY(canvas.staffTops, placed.staff, position);
   const [upperY, lowerY] = ([UP, DOWN] as const).map((direction) =>
@@ -84,14 +76,7 @@ function drawRest(canvas: BarCanvas, placed: PlacedChord): void {
   const finalPosition = (y - canvas.staffTops[placed.staff]) / POSITION_HEIGHT;
   if (value <= 2 && (finalPosition < 0 || finalPosition > BOTTOM_POSITION))
     drawLedgerLine(canvas, placed, placed, placed.x, y);
-  if (!chord.isBarRest)
-    drawDots(
-      canvas,
-      placed,
-      placed,
-      placed.x + glyph.right + DOT_GAP,
-      y + (value === 1 ? 1 : -1) * POSITION_HEIGHT,
-    );
+  if (!chord.isBarRest) drawDots(canvas, placed, placed, placed.x + glyph.right + DOT_GAP, y + dotOffsetY);
 }
 
 /** Draws the rests clear of the notes, stems and beams, which must be drawn first. */

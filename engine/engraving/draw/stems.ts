@@ -1,5 +1,5 @@
 import { hasFlag } from '../measure/chordLayouts';
-import { getBeamCount, getFlagGlyph } from '../noteGlyphs';
+import { getFlagGlyph } from '../noteGlyphs';
 import { MIDDLE_POSITION, reverseDirection, SMALL_NOTE_SCALE, STEM_THICKNESS, UP } from '../units';
 import {
   type BarCanvas,
@@ -14,8 +14,7 @@ import {
   type PlacedChord,
 } from './canvas';
 
-export const STEM_LENGTH = 350;
-const SHORTEST_STEM_LENGTH = 270;
+const MAXIMUM_SHORTENING = 80;
 const STEM_SHORTENING_PER_POSITION = 16;
 /** From the centre of a notehead to where the stem meets its edge. */
 const STEM_ATTACHMENT = 17;
@@ -51,13 +50,15 @@ export function drawStem(canvas: BarCanvas, placed: PlacedChord, tipY: number, p
   extendChord(placed, tipY);
 }
 
+/** VexFlow's stem, shortened where it points away from the staff and lengthened to reach the middle line. */
 function getFreeTipY(canvas: BarCanvas, placed: PlacedChord): number {
   const { layout } = placed;
   const head = getOuterHead(layout, layout.direction);
   const outwardPositions = Math.max(0, layout.direction * (head.position - MIDDLE_POSITION));
   const shortening = hasFlag(layout) ? 0 : outwardPositions * STEM_SHORTENING_PER_POSITION;
   const length =
-    Math.max(SHORTEST_STEM_LENGTH, STEM_LENGTH - shortening) * getNoteScale(placed) +
+    layout.shape.stemLength -
+    Math.min(MAXIMUM_SHORTENING, shortening) * getNoteScale(placed) +
     getTremoloExtension(placed);
   const tipY = getHeadY(canvas, head) + layout.direction * length;
   if (layout.isSmall || layout.side) return tipY;
@@ -74,20 +75,14 @@ export function drawGraceSlash(canvas: BarCanvas, placed: PlacedChord): void {
 
 function drawFreeStem(canvas: BarCanvas, placed: PlacedChord): void {
   const { layout } = placed;
-  const { chord, direction, heads } = layout;
+  const { chord, direction, heads, shape } = layout;
   const isCrossStaff = heads[0].staff !== heads[heads.length - 1].staff;
   const pen: Pen = isCrossStaff ? { layer: placed.layer, voiceId: placed.voiceId } : placed;
   const tipY = getFreeTipY(canvas, placed);
-  if (!hasFlag(layout)) {
-    drawStem(canvas, placed, tipY, pen);
-    return;
-  }
-  // The third and later flags extend beyond the glyph's origin, and the stem follows them.
+  drawStem(canvas, placed, tipY, pen);
+  if (!hasFlag(layout)) return;
   const flag = getFlagGlyph(chord.value, direction, layout.isSmall);
-  const extension =
-    getBeamCount(chord.value) > 2 ? (direction === UP ? flag.top : flag.bottom) - direction * 15 : 0;
-  drawStem(canvas, placed, tipY + extension, pen);
-  drawGlyph(canvas, pen, 'flag', flag, placed.stemX, tipY);
+  drawGlyph(canvas, pen, 'flag', flag, placed.stemX, tipY + shape.flagOffsetY - flag.top);
   if (chord.grace === 'slashed') drawGraceSlash(canvas, placed);
 }
 

@@ -10,8 +10,9 @@ import {
   getOuterHead,
   type PlacedChord,
 } from './canvas';
-import { STEM_LENGTH } from './stems';
 
+/** From a whole note to its outermost stroke. */
+const STEMLESS_REACH = 350;
 const STROKE_HALF_WIDTH = 60;
 const STROKE_HALF_RISE = 18;
 const STROKE_THICKNESS = 40;
@@ -22,7 +23,7 @@ const STEM_GAP = 55;
 function getOuterStrokeY(canvas: BarCanvas, placed: PlacedChord): number {
   const { chord, direction, hasStem } = placed.layout;
   const headY = getHeadY(canvas, getOuterHead(placed.layout, direction));
-  const tipY = hasStem ? placed.stemTipY : headY + direction * STEM_LENGTH;
+  const tipY = hasStem ? placed.stemTipY : headY + direction * STEMLESS_REACH;
   return tipY - direction * (getBeamCount(chord.value) * BEAM_DISTANCE + BEAM_THICKNESS / 2);
 }
 

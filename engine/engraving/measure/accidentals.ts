@@ -1,16 +1,16 @@
 import { getDiatonicIndex, getKeyAlter } from '@/engine/theory/pitch';
-import type { Bounds, Glyph } from '@/types/engraving';
+import type { Glyph } from '@/types/engraving';
 import type { Bar } from '@/types/score';
 
 import { joinGlyphs } from '../glyphRuns';
 import { getAccidentalGlyph, getNoteGlyph } from '../noteGlyphs';
 import { getOctaveShift, needsLedgerLines } from '../staffPositions';
-import { DOWN, LEDGER_EXTENSION, POSITION_HEIGHT } from '../units';
-import { getBottomHead, getTopHead } from './chordLayouts';
+import { LEDGER_EXTENSION } from '../units';
 import type { ChordLayout, HeadLayout } from './model';
+import type { ShapeCache } from '../vexflow/shapeCache';
 
-const ACCIDENTAL_GAP = 20;
-const STEM_REACH = 350;
+/** The staff positions above and below its note that an accidental, or a head's stem, can reach. */
+const ACCIDENTAL_REACH = 4;
 
 /** The alteration in force for each written note of each staff, where the bar has changed it. */
 export type AccidentalState = Map<number, number>;
@@ -42,53 +42,50 @@ export function assignAccidentals(bar: Bar, layouts: ChordLayout[], state: Accid
   }
 }
 
-function listObstacles(layouts: ChordLayout[]): Bounds[] {
-  const obstacles: Bounds[] = [];
-  for (const layout of layouts) {
-    for (const head of layout.heads) {
-      const y = head.rank * POSITION_HEIGHT;
-      const x = layout.offsetX + head.offsetX;
-      const left = needsLedgerLines(head.position) ? x - LEDGER_EXTENSION / 2 : x;
-      obstacles.push({ left, right: Infinity, top: y - POSITION_HEIGHT, bottom: y + POSITION_HEIGHT });
+/** The left edge of the heads, ledger lines and stems that are level with an accidental at `rank`. */
+function findNotesLeft(layouts: ChordLayout[], rank: number): number {
+  let left = 0;
+  for (const { heads, offsetX } of layouts) {
+    for (const head of heads) {
+      if (Math.abs(head.rank - rank) > ACCIDENTAL_REACH) continue;
+      left = Math.min(
+        left,
+        offsetX + head.offsetX - (needsLedgerLines(head.position) ? LEDGER_EXTENSION / 2 : 0),
+      );
     }
-    const top = getTopHead(layout).rank * POSITION_HEIGHT;
-    const bottom =
-      getBottomHead(layout).rank * POSITION_HEIGHT + (layout.direction === DOWN ? STEM_REACH : 0);
-    obstacles.push({ left: layout.offsetX, right: Infinity, top, bottom });
   }
-  return obstacles;
+  return left;
 }
 
-/** Sets `accidentalX`: the highest accidental goes nearest, then the lowest, and so on inwards. */
-export function stackAccidentals(layouts: ChordLayout[]): void {
-  const pending: { layout: ChordLayout; head: HeadLayout; glyph: Glyph }[] = [];
+/** Sets `accidentalX` on chords that start together. VexFlow arranges each staff's accidentals in columns. */
+export function stackAccidentals(layouts: ChordLayout[], shapes: ShapeCache): void {
+  const entries: { layout: ChordLayout; head: HeadLayout; glyph: Glyph }[] = [];
   for (const layout of layouts) {
     for (const head of layout.heads) {
       if (!head.accidental) continue;
-      const isDuplicate = pending.some(
+      const isDuplicate = entries.some(
         (other) => other.head.rank === head.rank && other.head.note.pitch === head.note.pitch,
       );
       if (isDuplicate) head.accidental = undefined;
-      else pending.push({ layout, head, glyph: head.accidental });
+      else entries.push({ layout, head, glyph: head.accidental });
     }
   }
-  if (pending.length === 0) return;
-  pending.sort((first, second) => first.head.rank - second.head.rank);
+  if (entries.length === 0) return;
+  entries.sort((first, second) => first.head.rank - second.head.rank);
 
-  const obstacles = listObstacles(layouts);
-  for (let count = 0; pending.length > 0; count++) {
-    const [{ layout, head, glyph }] = pending.splice(count % 2 === 0 ? 0 : -1, 1);
-    const top = head.rank * POSITION_HEIGHT + glyph.top;
-    const bottom = head.rank * POSITION_HEIGHT + glyph.bottom;
-    const levelObstacles = obstacles
-      .filter((obstacle) => obstacle.top < bottom && obstacle.bottom > top)
-      .sort((first, second) => second.left - first.left);
-    let left = -glyph.right - ACCIDENTAL_GAP;
-    for (const obstacle of levelObstacles) {
-      if (obstacle.right > left - ACCIDENTAL_GAP)
-        left = Math.min(left, obstacle.left - ACCIDENTAL_GAP - glyph.right);
-    }
-    head.accidentalX = left - layout.offsetX;
-    obstacles.push({ left, right: left + glyph.right, top, bottom });
+  for (const staff of [0, 1]) {
+    const staffEntries = entries.filter(({ head }) => head.staff === staff);
+    if (staffEntries.length === 0) continue;
+    const notesLeft = Math.min(...staffEntries.map(({ head }) => findNotesLeft(layouts, head.rank)));
+    const xs = shapes.getAccidentalXs(
+      staffEntries.map(({ head, glyph }) => ({
+        position: head.position,
+        alter: head.note.spelling.alter,
+        width: glyph.right,
+      })),
+    );
+    staffEntries.forEach(({ layout, head }, index) => {
+      head.accidentalX = notesLeft + xs[index] - layout.offsetX;
+    });
   }
 }

@@ -2,10 +2,13 @@ import type { Bar, Chord, Voice } from '@/types/score';
 
 import { getHeadGlyph, getRestGlyph } from '../noteGlyphs';
 import { getStaffPosition } from '../staffPositions';
-import { STEM_THICKNESS, UP } from '../units';
+import { UP } from '../units';
 import type { ChordLayout, HeadLayout } from './model';
+import type { ChordShape } from '../vexflow/chordShapes';
+import type { ShapeCache } from '../vexflow/shapeCache';
 
 const STAFF_RANK_DISTANCE = 200;
+const EMPTY_SHAPE: ChordShape = { headOffsets: [], stemX: 0, stemLength: 0, flagOffsetY: 0 };
 
 export function getTopHead(layout: ChordLayout): HeadLayout {
   return layout.heads[0];
@@ -19,9 +22,19 @@ export function hasFlag(layout: ChordLayout): boolean {
   return layout.hasStem && !layout.isBeamed && layout.chord.value >= 8;
 }
 
-/** The left edge of the stem, from the chord's x. */
-export function getStemOffset(layout: ChordLayout): number {
-  return layout.direction === UP ? layout.headWidth - STEM_THICKNESS : 0;
+/** Has VexFlow place the heads and the stem. `direction` and `isBeamed` must be final. */
+export function assignChordShape(layout: ChordLayout, shapes: ShapeCache): void {
+  const { chord, heads, direction, isSmall } = layout;
+  if (heads.length === 0) return;
+  // Without a flag, every value shorter than a half note has the same shape.
+  const value = chord.value <= 4 || hasFlag(layout) ? chord.value : 4;
+  layout.shape = shapes.getChordShape({
+    positions: heads.map(({ rank }) => rank),
+    value,
+    direction,
+    isSmall,
+  });
+  for (let index = 0; index < heads.length; index++) heads[index].offsetX = layout.shape.headOffsets[index];
 }
 
 function createHeads(bar: Bar, chord: Chord, isSmall: boolean): HeadLayout[] {
@@ -71,6 +84,7 @@ export function createChordLayouts(bar: Bar, voice: Voice): ChordLayout[] {
       side: undefined,
       hasStem: !isRest && chord.value >= 2 && chord.stem !== 'none',
       isBeamed: false,
+      shape: EMPTY_SHAPE,
       columnIndex: 0,
       offsetX: 0,
       dotX: 0,

@@ -5,10 +5,11 @@ import { getFlagGlyph } from '../noteGlyphs';
 import { needsLedgerLines } from '../staffPositions';
 import { LEDGER_EXTENSION } from '../units';
 import { type AccidentalState, assignAccidentals, stackAccidentals } from './accidentals';
-import { getStemOffset, hasFlag } from './chordLayouts';
+import { hasFlag } from './chordLayouts';
 import { assignDots, DOT_ADVANCE, DOT_GAP } from './dots';
 import type { ChordLayout, Column } from './model';
-import { assignNoteheadOffsets } from './noteheadOffsets';
+import { assignVoiceOffsets } from './voiceOffsets';
+import type { ShapeCache } from '../vexflow/shapeCache';
 
 const GRACE_GAP = 42;
 const CLEF_GAP = 55;
@@ -29,7 +30,7 @@ function extendByChord({ leftExtents, rightExtents }: Extents, layout: ChordLayo
   if (hasFlag(layout)) {
     right = Math.max(
       right,
-      getStemOffset(layout) + getFlagGlyph(chord.value, layout.direction, layout.isSmall).right,
+      layout.shape.stemX + getFlagGlyph(chord.value, layout.direction, layout.isSmall).right,
     );
   }
   if (heads.length === 0) {
@@ -46,11 +47,11 @@ function extendByChord({ leftExtents, rightExtents }: Extents, layout: ChordLayo
 }
 
 /** Arranges chords that are drawn at one x, and adds their ink to `extents`. */
-function arrangeChords(layouts: ChordLayout[], extents: Extents): void {
+function arrangeChords(layouts: ChordLayout[], extents: Extents, shapes: ShapeCache): void {
   const noteLayouts = layouts.filter((layout) => layout.heads.length > 0);
-  assignNoteheadOffsets(noteLayouts);
-  stackAccidentals(noteLayouts);
-  assignDots(noteLayouts);
+  assignVoiceOffsets(noteLayouts);
+  stackAccidentals(noteLayouts, shapes);
+  assignDots(noteLayouts, shapes);
   for (const layout of layouts) extendByChord(extents, layout);
 }
 
@@ -65,9 +66,9 @@ function groupGraceSlots(graces: ChordLayout[]): ChordLayout[][] {
   return slots;
 }
 
-function prependGraceSlot(column: Column, slot: ChordLayout[]): void {
+function prependGraceSlot(column: Column, slot: ChordLayout[], shapes: ShapeCache): void {
   const extents = createExtents();
-  arrangeChords(slot, extents);
+  arrangeChords(slot, extents, shapes);
   const staves = [0, 1].filter((staff) => extents.rightExtents[staff] > -Infinity);
   const earlierLeft = column.chords.reduce(
     (left, { chord, offsetX, voiceId }) =>
@@ -100,7 +101,7 @@ function prependArpeggios(column: Column, layouts: ChordLayout[]): void {
   }
 }
 
-function arrangeColumn(bar: Bar, column: Column, accidentalState: AccidentalState): void {
+function arrangeColumn(bar: Bar, column: Column, accidentalState: AccidentalState, shapes: ShapeCache): void {
   const principals = column.chords.filter(({ chord }) => !chord.grace);
   const hasGraces = principals.length < column.chords.length;
   const graceSlots = hasGraces ? groupGraceSlots(column.chords.filter(({ chord }) => chord.grace)) : [];
@@ -109,10 +110,10 @@ function arrangeColumn(bar: Bar, column: Column, accidentalState: AccidentalStat
   }
   assignAccidentals(bar, principals, accidentalState);
 
-  arrangeChords(principals, column);
+  arrangeChords(principals, column, shapes);
   const arpeggiated = principals.filter(({ chord }) => chord.isArpeggiated);
   if (arpeggiated.length > 0) prependArpeggios(column, arpeggiated);
-  for (const slot of graceSlots) prependGraceSlot(column, slot);
+  for (const slot of graceSlots) prependGraceSlot(column, slot, shapes);
   for (const clef of column.clefs) {
     const { staff } = clef.change;
     column.leftExtents[staff] =
@@ -123,7 +124,7 @@ function arrangeColumn(bar: Bar, column: Column, accidentalState: AccidentalStat
 }
 
 /** The columns of a bar in ascending tick. There is always one at tick 0. */
-export function createColumns(bar: Bar, layouts: ChordLayout[]): Column[] {
+export function createColumns(bar: Bar, layouts: ChordLayout[], shapes: ShapeCache): Column[] {
   const columnsByTick = new Map<number, Column>();
   function getColumn(tick: number): Column {
     let column = columnsByTick.get(tick);
@@ -143,7 +144,7 @@ export function createColumns(bar: Bar, layouts: ChordLayout[]): Column[] {
   const accidentalState: AccidentalState = new Map();
   columns.forEach((column, columnIndex) => {
     for (const layout of column.chords) layout.columnIndex = columnIndex;
-    arrangeColumn(bar, column, accidentalState);
+    arrangeColumn(bar, column, accidentalState, shapes);
   });
   return columns;
 }

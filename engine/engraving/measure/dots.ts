@@ -1,6 +1,7 @@
 import { DOWN, UP } from '../units';
 import { getTopHead, hasFlag } from './chordLayouts';
-import type { ChordLayout, HeadLayout } from './model';
+import type { ChordLayout } from './model';
+import type { ShapeCache } from '../vexflow/shapeCache';
 
 export const DOT_GAP = 38;
 export const DOT_ADVANCE = 62;
@@ -24,26 +25,25 @@ function getDotLeft(layout: ChordLayout, layouts: ChordLayout[]): number {
   return Math.max(right, layout.offsetX + layout.headWidth + (isUnderFlag ? FLAG_WIDTH : 0)) + DOT_GAP;
 }
 
-/** Offsets from the head to the spaces in which its dot may go, in order of preference. */
-function getDotSteps(head: HeadLayout, layout: ChordLayout): number[] {
-  if (head.position % 2 !== 0) return [0, 2, -2];
-  return layout.side === DOWN ? [1, -1] : [-1, 1];
+/** VexFlow puts the dot of a note on a line in the space above. A lower voice's dots are the mirror image. */
+function getDotSteps({ heads, side }: ChordLayout, shapes: ShapeCache): number[] {
+  if (side !== DOWN) return shapes.getDotSteps(heads.map(({ rank }) => rank));
+  const mirroredSteps = shapes.getDotSteps(heads.map(({ rank }) => -rank).reverse());
+  return mirroredSteps.map((step) => -step).reverse();
 }
 
-/** Sets `dotX` and `dotPosition` on chords that start together. Dots go in spaces, one to a space. */
-export function assignDots(layouts: ChordLayout[]): void {
-  const dottedHeads: { rank: number; dotRank: number }[] = [];
+/** Sets `dotX` and `dotPosition` on chords that start together. A space holds one dot. */
+export function assignDots(layouts: ChordLayout[], shapes: ShapeCache): void {
+  const dotRanks: number[] = [];
   for (const layout of layouts) {
     if (!layout.chord.dotCount) continue;
     layout.dotX = getDotLeft(layout, layouts) - layout.offsetX;
-    for (const head of layout.heads) {
-      if (head.position % 2 !== 0 && dottedHeads.some(({ rank }) => rank === head.rank)) continue;
-      const step = getDotSteps(head, layout).find((candidate) =>
-        dottedHeads.every(({ dotRank }) => dotRank !== head.rank + candidate),
-      );
-      if (step === undefined) continue;
+    getDotSteps(layout, shapes).forEach((preferredStep, index) => {
+      const head = layout.heads[index];
+      const step = dotRanks.includes(head.rank + preferredStep) ? -preferredStep : preferredStep;
+      if (dotRanks.includes(head.rank + step)) return;
       head.dotPosition = head.position + step;
-      dottedHeads.push({ rank: head.rank, dotRank: head.rank + step });
-    }
+      dotRanks.push(head.rank + step);
+    });
   }
 }

@@ -2,22 +2,24 @@ import { spellPitch } from '@/engine/theory/pitch';
 import type { Bar, Chord } from '@/types/score';
 
 import { createBeamGroups } from './beamGroups';
-import { createChordLayouts } from './chordLayouts';
+import { assignChordShape, createChordLayouts } from './chordLayouts';
 import { createColumns } from './columns';
 import type { MeasuredBar } from './model';
 import { createSprings, getTotalLength } from './springs';
 import { assignStemDirections } from './stemDirections';
+import type { ShapeCache } from '../vexflow/shapeCache';
 
-function measureAsWritten(bar: Bar, isFallback: boolean): MeasuredBar {
+function measureAsWritten(bar: Bar, shapes: ShapeCache, isFallback: boolean): MeasuredBar {
   const voices = bar.voices.map((voice) => createChordLayouts(bar, voice));
   const beamGroups = createBeamGroups(bar, voices);
   assignStemDirections(voices, beamGroups);
   const chords = voices.flat();
-  const columns = createColumns(bar, chords);
+  for (const layout of chords) assignChordShape(layout, shapes);
+  const columns = createColumns(bar, chords, shapes);
   const springs = createSprings(bar, columns);
   const width = getTotalLength(springs, 1);
   if (!Number.isFinite(width)) throw new RangeError(`width ${width} of bar ${bar.index} is not finite`);
-  return { bar, chords, beamGroups, columns, springs, isFallback };
+  return { bar, chords, beamGroups, columns, springs, shapes, isFallback };
 }
 
 function simplifyChord(bar: Bar, { tick, staff, notes }: Chord): Chord {
@@ -34,7 +36,7 @@ function simplifyChord(bar: Bar, { tick, staff, notes }: Chord): Chord {
 }
 
 /** Measures the bar as stemless noteheads at their onsets, which needs only each note's tick and pitch. */
-export function measureFallbackBar(bar: Bar): MeasuredBar {
+export function measureFallbackBar(bar: Bar, shapes: ShapeCache): MeasuredBar {
   const voices = bar.voices.map((voice) => ({
     ...voice,
     chords: voice.chords
@@ -42,13 +44,13 @@ export function measureFallbackBar(bar: Bar): MeasuredBar {
       .map((chord) => simplifyChord(bar, chord))
       .filter(({ notes }) => notes.length > 0),
   }));
-  return measureAsWritten({ ...bar, voices, marks: [], spans: [] }, true);
+  return measureAsWritten({ ...bar, voices, marks: [], spans: [] }, shapes, true);
 }
 
-export function measureBar(bar: Bar): MeasuredBar {
+export function measureBar(bar: Bar, shapes: ShapeCache): MeasuredBar {
   try {
-    return measureAsWritten(bar, false);
+    return measureAsWritten(bar, shapes, false);
   } catch {
-    return measureFallbackBar(bar);
+    return measureFallbackBar(bar, shapes);
   }
 }

@@ -3,6 +3,8 @@ import type { Glyph } from '@/types/engraving';
 import type { Bar, Chord, ClefChange, Hand, ScoreNote, StaffIndex } from '@/types/score';
 
 import type { Direction } from '../units';
+import type { ChordShape } from '../vexflow/chordShapes';
+import type { ShapeCache } from '../vexflow/shapeCache';
 
 export interface HeadLayout {
   note: ScoreNote;
@@ -36,6 +38,8 @@ export interface ChordLayout {
   side: Direction | undefined;
   hasStem: boolean;
   isBeamed: boolean;
+  /** VexFlow's layout of the heads, stem and flag. */
+  shape: ChordShape;
   columnIndex: number;
   /** From the column's x. */
   offsetX: number;
@@ -68,5 +72,6 @@ export interface MeasuredBar {
   columns: Column[];
   /** One before each column and one after the last. */
   springs: Spring[];
+  shapes: ShapeCache;
   isFallback: boolean;
 }

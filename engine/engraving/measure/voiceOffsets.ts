@@ -1,23 +1,14 @@
-/** Moves noteheads apart that start together: seconds within a chord, and voices that meet. */
-import { DOWN, STEM_THICKNESS, UP } from '../units';
+/**
+ * Moves apart the chords of different voices that start together. VexFlow's own rule overrides written stem
+ * directions, and shifts a voice by a whole notehead wherever two voices cross.
+ */
+import { DOWN, STEM_THICKNESS } from '../units';
 import { getBottomHead, getTopHead, hasFlag } from './chordLayouts';
 import type { ChordLayout, HeadLayout } from './model';
 
 /** Lets a stem pass the heads of another voice. */
 const STEM_CLEARANCE = 36;
 const FLAG_CLEARANCE = 100;
-
-function displaceSeconds(layout: ChordLayout): void {
-  const { heads, direction } = layout;
-  const displacement = -direction * (layout.headWidth - STEM_THICKNESS);
-  const headsFromStemBase = direction === UP ? [...heads].reverse() : heads;
-  headsFromStemBase.forEach((head, index) => {
-    const previous = headsFromStemBase[index - 1];
-    if (index > 0 && previous.offsetX === 0 && Math.abs(head.rank - previous.rank) <= 1) {
-      head.offsetX = displacement;
-    }
-  });
-}
 
 /** As in printed arpeggios, a beamed note may share the head of a half note or a dotted note. */
 function canShareHead(upper: ChordLayout, lower: ChordLayout): boolean {
@@ -98,11 +89,8 @@ function isOverlapping(left: ChordLayout, right: ChordLayout, rightOffset: numbe
   );
 }
 
-/** Sets `offsetX` of the chords and of their heads. */
-export function assignNoteheadOffsets(layouts: ChordLayout[]): void {
-  for (const layout of layouts) {
-    if (layout.heads.length > 1) displaceSeconds(layout);
-  }
+/** Sets `offsetX` of the chords. */
+export function assignVoiceOffsets(layouts: ChordLayout[]): void {
   if (layouts.length < 2) return;
   const ordered = [...layouts].sort(
     (first, second) => first.direction - second.direction || getTopHead(first).rank - getTopHead(second).rank,
