@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill, ScorePill } from '@/components/ui/Pill';
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Radius, Spacing } from '@/constants/layout';
 import { getBestGrade } from '@/engine/progress/gradeSeries';
@@ -62,7 +63,11 @@ function getRowLabel({ piece, summary }: LibraryEntry): string {
 export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactElement {
   const { entry, isCompact, isSelected, isSwiped, onSwipe, onOpen, onRename, onDelete } = props;
   const { piece } = entry;
+  const wasSwipedRef = useRef(false);
   const isEditable = piece.source === 'imported';
+  const { isNarrow, isLargeText } = useLayout();
+  // A narrow row that is swiped open has room only for its title.
+  const isStatusHidden = isSwiped && (isCompact || isNarrow) && !isLargeText;
   const status = <PieceStatus entry={entry} isCompact={isCompact} />;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -71,6 +76,8 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
   }
 
   function handlePress(): void {
+    // The release that ends a swipe is not a tap.
+    if (isSwiped !== wasSwipedRef.current) return;
     onSwipe(undefined);
     if (!isSwiped) onOpen(piece.id);
   }
@@ -81,6 +88,7 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
       aria-label={getRowLabel(entry)}
       accessibilityActions={isEditable ? EDIT_ACTIONS : undefined}
       onAccessibilityAction={handleAccessibilityAction}
+      onPressIn={() => (wasSwipedRef.current = isSwiped)}
       onPress={handlePress}
       onLongPress={isEditable ? () => onSwipe(piece.id) : undefined}
     >
@@ -90,11 +98,11 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
             title={piece.title}
             subtitle={describePiece(piece)}
             leading={<IconWell icon="note" tone={isSelected ? 'solid' : 'primary'} />}
-            trailing={!isCompact && status}
+            trailing={!isCompact && !isStatusHidden && status}
             hasChevron={!isCompact}
             isSingleLine
           />
-          {isCompact && status}
+          {isCompact && <View style={isStatusHidden && styles.hidden}>{status}</View>}
         </Card>
       )}
     </Pressable>
@@ -115,6 +123,7 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2, paddingLeft: 10, borderRadius: Radius.row },
+  hidden: { opacity: 0 },
   pressed: { backgroundColor: Colors.primaryTint },
   status: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
   compactStatus: {

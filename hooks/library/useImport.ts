@@ -4,7 +4,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { IMPORT_ERROR_TITLE, ImportError } from '@/engine/parsing/importError';
 import { describeStorageError } from '@/engine/store/StorageError';
-import type { ImportState, ScoreSource } from '@/types/importing';
+import type { ImportState, ScorePart, ScoreSource } from '@/types/importing';
 import type { ImportedPiece } from '@/types/pieces';
 
 import { importFile } from './importFile';
@@ -36,7 +36,9 @@ export function useImport({ onImported, onDuplicate }: ImportCallbacks): Import 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function requestPartIds({ parts, preselectedPartIds }: ScoreSource): Promise<string[] | undefined> {
-    setImportState({ status: 'choosing_parts', parts, preselectedPartIds });
+    const getRank = ({ id }: ScorePart): number => (preselectedPartIds.includes(id) ? 0 : 1);
+    const rankedParts = [...parts].sort((first, second) => getRank(first) - getRank(second));
+    setImportState({ status: 'choosing_parts', parts: rankedParts, preselectedPartIds });
     return new Promise((resolve) => (resolvePartIdsRef.current = resolve));
   }
 

@@ -49,7 +49,7 @@ function addImpliedFine(bars: Bar[], jumpIndex: number): void {
   if (bars[jumpIndex]?.jump?.to !== 'start' || bars.some(({ hasFine, hasToCoda }) => hasFine || hasToCoda))
     return;
   const trioBar = bars
-    .slice(1, jumpIndex)
+    .slice(1, jumpIndex + 1)
     .find(({ marks }) => marks?.some(({ text }) => TRIO_HEADING.test(text)));
   if (trioBar) bars[trioBar.index - 1].hasFine = true;
 }

@@ -14,8 +14,8 @@ function addBarline(bars: Bar[], barIndex: number, barline: BarlineEvent): void 
   else if (barline.style && !barline.isRepeatStart) barBefore.endBarline ??= barline.style;
 }
 
-function hasEnding(endings: Ending[] | undefined, isStart: boolean): boolean {
-  return endings?.some(({ type }) => (type === 'start') === isStart) ?? false;
+function isStopOf(ending: Ending, passes: number[]): boolean {
+  return ending.type !== 'start' && (ending.passes.length === 0 || ending.passes[0] === passes[0]);
 }
 
 /** A first ending runs to its repeat sign, even where its bracket is drawn shorter or never closed. */
@@ -23,15 +23,17 @@ function findVoltaEndIndex(
   bars: Bar[],
   endingsByBar: Ending[][],
   startIndex: number,
-  isFirst: boolean,
+  passes: number[],
 ): number {
+  const isFirst = passes.includes(1);
   let stopIndex: number | undefined;
   let repeatIndex: number | undefined;
   for (let barIndex = startIndex; barIndex < bars.length; barIndex++) {
-    if (hasEnding(endingsByBar[barIndex], false)) stopIndex ??= barIndex;
+    if (endingsByBar[barIndex].some((ending) => isStopOf(ending, passes))) stopIndex ??= barIndex;
     if (bars[barIndex].repeatCount) repeatIndex ??= barIndex;
-    if (!hasEnding(endingsByBar[barIndex + 1], true)) continue;
-    if (isFirst && repeatIndex === barIndex) return barIndex;
+    const nextStart = endingsByBar[barIndex + 1]?.find(({ type }) => type === 'start');
+    if (!nextStart) continue;
+    if (repeatIndex === barIndex && !nextStart.passes.includes(1)) return barIndex;
     break;
   }
   return stopIndex ?? (isFirst ? repeatIndex : undefined) ?? startIndex;
@@ -43,7 +45,7 @@ function addVoltas(bars: Bar[], endingsByBar: Ending[][]): void {
     if (!start) return;
     const previousPasses = bars[startIndex - 1]?.volta?.passes ?? [];
     const passes = start.passes.length > 0 ? start.passes : [Math.max(0, ...previousPasses) + 1];
-    const endIndex = findVoltaEndIndex(bars, endingsByBar, startIndex, passes.includes(1));
+    const endIndex = findVoltaEndIndex(bars, endingsByBar, startIndex, passes);
     const isClosed = bars[endIndex].repeatCount || endingsByBar[endIndex].some(({ type }) => type === 'stop');
     for (let barIndex = startIndex; barIndex <= endIndex; barIndex++) {
       bars[barIndex].volta = {

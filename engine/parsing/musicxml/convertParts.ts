@@ -12,6 +12,7 @@ import { addRepeats } from './addRepeats';
 import { addSpans } from './addSpans';
 import { addTempo } from './addTempo';
 import { addVoices, type PartVoices } from './addVoices';
+import { alignStaves } from './alignStaves';
 import { assignHands } from './assignHands';
 import { createBars } from './createBars';
 import { createEventReader } from './eventReader';
@@ -42,6 +43,7 @@ function* readParts(
       );
       yield (timedParts.length + barIndex / barCount) / allParts.length;
     }
+    alignStaves(timedPart);
     timedParts.push(timedPart);
   }
   return timedParts;

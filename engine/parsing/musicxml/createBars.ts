@@ -109,5 +109,9 @@ export function createBars(parts: PlacedPart[], outlineBars: OutlineBar[], staff
     if (isPickup(bar, bars[index - 1])) bar.isPickup = true;
     bars.push(bar);
   });
+  // Music without bar lines may have every bar uncounted, which would leave nothing to tell them apart by.
+  if (bars.length > 2 && bars.every(({ number }) => number === bars[0].number)) {
+    for (const bar of bars) bar.number = bar.index + 1;
+  }
   return bars;
 }

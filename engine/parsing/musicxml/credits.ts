@@ -5,6 +5,7 @@ import { findChild, findChildren, getChildText, parseNumber, type XmlElement } f
 /** What notation programs write when the author has entered nothing. */
 const PLACEHOLDER_TEXT = /^(untitled( score)?|title|score|music21( fragment)?|composer( \/ arranger)?)$/i;
 
+const NOT_A_COMPOSER = /[\d©:]|^(arr|ed|transcr|finger|typeset)\w*(\.| by)|.{40}/i;
 const MIN_HEADING_FONT_SIZE = 18;
 
 function selectText(candidates: string[]): string | undefined {
@@ -25,19 +26,50 @@ function getCreditTexts(root: XmlElement, creditType: string): string[] {
     .map(getCreditText);
 }
 
+function getStyle(credit: XmlElement): XmlElement['attributes'] {
+  return findChild(credit, 'credit-words')?.attributes ?? {};
+}
+
+function getAlignment(credit: XmlElement): string | undefined {
+  return getStyle(credit).halign ?? getStyle(credit).justify;
+}
+
+function getFontSize(credit: XmlElement): number {
+  return parseNumber(getStyle(credit)['font-size']) ?? 0;
+}
+
+function listUntypedCredits(root: XmlElement): XmlElement[] {
+  return findChildren(root, 'credit').filter(
+    (credit) => (credit.attributes.page ?? '1') === '1' && !findChild(credit, 'credit-type'),
+  );
+}
+
 /** Without a credit type, the title is the largest heading on the first page. */
 function getHeadingTexts(root: XmlElement): string[] {
-  const getStyle = (credit: XmlElement): XmlElement['attributes'] =>
-    findChild(credit, 'credit-words')?.attributes ?? {};
-  const isCentered = (credit: XmlElement): boolean =>
-    (getStyle(credit).halign ?? getStyle(credit).justify) === 'center';
-  const getFontSize = (credit: XmlElement): number => parseNumber(getStyle(credit)['font-size']) ?? 0;
-  return findChildren(root, 'credit')
-    .filter((credit) => (credit.attributes.page ?? '1') === '1' && !findChild(credit, 'credit-type'))
-    .filter((credit) => isCentered(credit) || getFontSize(credit) >= MIN_HEADING_FONT_SIZE)
+  return listUntypedCredits(root)
+    .filter((credit) => getAlignment(credit) === 'center' || getFontSize(credit) >= MIN_HEADING_FONT_SIZE)
     .filter((credit) => getStyle(credit).valign !== 'bottom')
     .sort((first, second) => getFontSize(second) - getFontSize(first))
     .map(getCreditText);
+}
+
+/** Keeps the name of "Erik Satie (1866–1925)". */
+function extractName(text: string): string {
+  return text.trim().split(/\n|\(\s*\d/)[0];
+}
+
+/** Without a credit type, the composer is a name at the right of the first page. */
+function readComposer(root: XmlElement): string | undefined {
+  const creators = findChildren(findChild(root, 'identification'), 'creator')
+    .filter(({ attributes }) => attributes.type === 'composer')
+    .map(({ text }) => text);
+  const rightAlignedNames = listUntypedCredits(root)
+    .filter((credit) => getAlignment(credit) === 'right')
+    .map((credit) => extractName(getChildText(credit, 'credit-words')))
+    .filter((text) => !NOT_A_COMPOSER.test(text));
+  return selectText(
+    [...creators, ...getCreditTexts(root, 'composer'), ...rightAlignedNames].map(extractName),
+  );
 }
 
 function readTitle(root: XmlElement): string | undefined {
@@ -53,10 +85,6 @@ function readTitle(root: XmlElement): string | undefined {
 
 /** The title is empty when the document has none. */
 export function readCredits(root: XmlElement): Pick<Score, 'title' | 'composer'> {
-  const creators = findChildren(findChild(root, 'identification'), 'creator');
-  const composers = creators
-    .filter(({ attributes }) => attributes.type === 'composer')
-    .map(({ text }) => text);
-  const composer = selectText([...composers, ...getCreditTexts(root, 'composer')]);
+  const composer = readComposer(root);
   return { title: readTitle(root) ?? '', ...(composer && { composer }) };
 }

@@ -16,37 +16,69 @@ const EVENT_READERS = new Map<string, (element: XmlElement) => BarEvent>([
   ['barline', readBarline],
 ]);
 
-const CHILD_ELEMENT = /[^<]*(<([\w:.-]+)(?:\s[^<>]*?)?(?:\/>|>[^]*?<\/\2\s*>))/y;
+/** Captures an element's text, its name, its attributes and, unless it is empty, its content. */
+const NEXT_ELEMENT = /[^<]*(<([\w:.-]+)(\s[^<>]*?)?(?:\/>|>([^]*?)<\/\2\s*>))/y;
 const LAYOUT_ATTRIBUTE = /(?:default-[xy]|relative-[xy]|bezier-\w+|dynamics)="[^"]*"/g;
 
-/** The source text of each child element that holds music. */
-function splitChildren(content: string): string[] {
-  const childTexts: string[] = [];
-  let endIndex = (CHILD_ELEMENT.lastIndex = 0);
-  for (let match = CHILD_ELEMENT.exec(content); match; match = CHILD_ELEMENT.exec(content)) {
-    if (EVENT_READERS.has(match[2])) childTexts.push(match[1]);
-    endIndex = CHILD_ELEMENT.lastIndex;
+interface ElementSource {
+  text: string;
+  name: string;
+  attributesText: string;
+  content: string;
+}
+
+function splitElements(content: string): ElementSource[] {
+  const sources: ElementSource[] = [];
+  let endIndex = (NEXT_ELEMENT.lastIndex = 0);
+  for (let match = NEXT_ELEMENT.exec(content); match; match = NEXT_ELEMENT.exec(content)) {
+    sources.push({ text: match[1], name: match[2], attributesText: match[3] ?? '', content: match[4] ?? '' });
+    endIndex = NEXT_ELEMENT.lastIndex;
   }
   if (content.includes('<', endIndex)) {
-    throw new ImportError('damaged', `measure content has an unclosed element after index ${endIndex}`);
+    throw new ImportError('damaged', `content has an unclosed element after index ${endIndex}`);
   }
-  return childTexts;
+  return sources;
+}
+
+/** Returns a function that parses each distinct text once. */
+function createCachingParser(): (text: string) => XmlElement {
+  const elementsByText = new Map<string, XmlElement>();
+  return (text) => {
+    const element = elementsByText.get(text) ?? parseXml(text);
+    elementsByText.set(text, element);
+    return element;
+  };
 }
 
 /**
- * Returns a function from the content of a `<measure>` to its events. Without their page positions most
- * elements of a score occur many times, so each distinct one is validated and parsed once and its event shared.
+ * Returns a function from the content of a `<measure>` to its events.
+ *
+ * Validating and parsing XML is most of the cost of an import. Without their page positions, most elements of
+ * a score occur many times, and a new note is usually made of known children. Both are therefore cached by text.
  */
 export function createEventReader(): (content: string) => BarEvent[] {
-  const eventsByText = new Map<string, BarEvent | undefined>();
+  const parseElement = createCachingParser();
+  const eventsByText = new Map<string, BarEvent>();
+
+  function assembleElement({ name, attributesText, content }: ElementSource): XmlElement {
+    const { attributes } = parseElement(`<${name}${attributesText}/>`);
+    return {
+      name,
+      attributes,
+      children: splitElements(content).map(({ text }) => parseElement(text)),
+      text: '',
+    };
+  }
+
   return (content) => {
-    const childTexts = splitChildren(content.replace(LAYOUT_ATTRIBUTE, ''));
-    const newTexts = [...new Set(childTexts.filter((text) => !eventsByText.has(text)))];
-    if (newTexts.length > 0) {
-      parseXml(`<measure>${newTexts.join('')}</measure>`).children.forEach((element, index) => {
-        eventsByText.set(newTexts[index], EVENT_READERS.get(element.name)?.(element));
-      });
+    const events: BarEvent[] = [];
+    for (const source of splitElements(content.replace(LAYOUT_ATTRIBUTE, ''))) {
+      const readEvent = EVENT_READERS.get(source.name);
+      if (!readEvent) continue;
+      const event = eventsByText.get(source.text) ?? readEvent(assembleElement(source));
+      eventsByText.set(source.text, event);
+      events.push(event);
     }
-    return childTexts.map((text) => eventsByText.get(text)).filter((event) => event !== undefined);
+    return events;
   };
 }

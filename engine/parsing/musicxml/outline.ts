@@ -23,6 +23,7 @@ export interface Outline {
 }
 
 const COMMENT_INSTRUCTION_OR_CDATA = /<(?:!--[^]*?(?:-->|$)|\?[^]*?(?:\?>|$)|!\[CDATA\[([^]*?)(?:\]\]>|$))/g;
+const PAGE_LAYOUT = / (?:width|default-[xy])="[\d.-]*"|<defaults>[^]*?(?:<\/defaults>|$)/g;
 const ROOT_TAG = /<(score-partwise|score-timewise|museScore)[\s>]/;
 /** More than any score within the bar limit has, with an orchestra's parts. */
 const MAX_PART_BAR_COUNT = 100_000;
@@ -98,7 +99,9 @@ export function* readOutline(documentText: string): ImportTask<Outline> {
   yield 0.3;
   const barTagName = rootName === 'score-timewise' ? 'part' : 'measure';
   const { skeleton, contents } = extractContents(text.slice(text.indexOf('<'), documentLength), barTagName);
+  const partCount = Math.max(1, skeleton.split(/<score-part[\s>]/).length - 1);
+  checkLimit('barCount', Math.floor(contents.length / partCount));
   yield 0.5;
-  const root = parseXml(skeleton);
+  const root = parseXml(skeleton.replace(PAGE_LAYOUT, ''));
   return { root, parts: listParts(root, contents) };
 }

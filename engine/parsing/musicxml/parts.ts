@@ -26,7 +26,8 @@ function countStaves({ bars }: OutlinePart): number {
   const staffCounts = bars
     .filter(({ content }) => content.includes('staves'))
     .map(({ content }) => Number(/<staves\s*>\s*(\d+)/.exec(content)?.[1] ?? 1));
-  return Math.min(MAX_STAFF_COUNT, Math.max(1, ...staffCounts));
+  const hasSecondStaff = bars.some(({ content }) => content.includes('<staff>2'));
+  return Math.min(MAX_STAFF_COUNT, Math.max(hasSecondStaff ? 2 : 1, ...staffCounts));
 }
 
 export function describePart(part: OutlinePart, partIndex: number): DescribedPart {
