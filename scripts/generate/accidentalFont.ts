@@ -1,4 +1,4 @@
-/** Builds a three-glyph font from Bravura's accidentals, since Poppins has no ♯, ♭ or ♮. */
+/** Builds a three-glyph font from Bravura's chord-symbol accidentals, since Poppins has no ♯, ♭ or ♮. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Font, Glyph, parse, Path } from 'opentype.js';
@@ -9,7 +9,7 @@ const GLYPH_BOTTOM = -60;
 const SIDE_BEARING = 45;
 
 /** The Unicode character, and the SMuFL code point that draws it. */
-const SMUFL_SOURCES = { '♭': '\uE260', '♮': '\uE261', '♯': '\uE262' };
+const SMUFL_SOURCES = { '♭': '\uED60', '♮': '\uED61', '♯': '\uED62' };
 
 const bravuraBytes = readFileSync(require.resolve('@vexflow-fonts/bravura/bravura.otf'));
 const bravura = parse(new Uint8Array(bravuraBytes).buffer);
