@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: Colors.switchTrack,
     outlineWidth: 0,
+    outlineStyle: 'solid',
     backgroundColor: Colors.card,
     color: Colors.text,
     fontFamily: Fonts.regular,
