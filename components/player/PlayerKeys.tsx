@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { getKeyRange } from '@/engine/playback/keyRange';
+import { DEFAULT_TOOLS } from '@/engine/playback/tools';
 import type { KeyLabels, KeyListener } from '@/types/scoreView';
 
 import type { SessionModel } from './sessionModel';
@@ -38,9 +39,12 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { hands, loop } = usePlayerState(player, (state) => state.tools);
   const isPlaying = usePlayerState(player, (state) => state.status === 'playing');
-  const range = useMemo(() => getKeyRange(score.bars, loop ?? passage, hands), [score, loop, passage, hands]);
-
   const hasKeyboard = inputKind === 'midi';
+  // As the input, the keys zoom to what is to be played. Beside a keyboard they stay the same throughout.
+  const shownBars = hasKeyboard ? passage : (loop ?? passage);
+  const shownHands = hasKeyboard ? DEFAULT_TOOLS.hands : hands;
+  const range = useMemo(() => getKeyRange(score.bars, shownBars, shownHands), [score, shownBars, shownHands]);
+
   const isCollapsed = hasKeyboard && props.isCollapsed;
   // A scored attempt comes from one input only.
   const isPlayable = mode === 'play' || (mode === 'coach' && !hasKeyboard);

@@ -16,7 +16,7 @@ interface PositionLabelProps {
 }
 
 export function PositionLabel({
-  session: { player, score, passage },
+  session: { player, score, passage, mode },
   title,
   modeLabel,
 }: PositionLabelProps): ReactElement {
@@ -25,10 +25,12 @@ export function PositionLabel({
   const tempoPct = usePlayerState(player, (state) => state.tools.tempoPct);
   const tempoText = `${Math.round((convertToBeatBpm(bar.quarterBpm, bar.meter) * tempoPct) / 100)} bpm`;
   const isShort = !isTablet && (isNarrow || isLargeText);
-  const totalText =
-    isShort || passage.firstBarIndex > 0 ? '' : ` of ${score.bars[passage.lastBarIndex].number}`;
+  const lastNumber = score.bars[passage.lastBarIndex].number;
+  const hasRoomForTotal = !isShort || (!isLargeText && lastNumber < 100);
+  const totalText = hasRoomForTotal && passage.firstBarIndex === 0 ? ` of ${lastNumber}` : '';
   const barText = bar.number === 0 ? 'Pickup' : `Bar ${bar.number}${totalText}`;
   const detailParts = isTablet ? [modeLabel, barText.toLowerCase(), tempoText] : [modeLabel, tempoText];
+  const shortDetail = mode === 'play' ? tempoText : modeLabel;
   return (
     <View
       accessible
@@ -44,7 +46,7 @@ export function PositionLabel({
         {isTablet ? title : barText}
       </AppText>
       <AppText variant="caption" color={Colors.mutedText} numberOfLines={1} maxScale={isTablet ? 1.5 : 1.2}>
-        {isShort ? tempoText : detailParts.join(' · ')}
+        {isShort ? shortDetail : detailParts.join(' · ')}
       </AppText>
     </View>
   );
