@@ -8,9 +8,9 @@ import { IconWell } from '@/components/ui/IconWell';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
-import type { CalibrationResult } from '@/engine/calibration/calibration';
+import { type CalibrationResult, MEASURED_BEAT_COUNT } from '@/engine/calibration/calibration';
 
-import { describeResult, READY_TEXT, RUNNING_TEXT } from './calibrationText';
+import { describeResult, formatLatency, READY_TEXT, RUNNING_TEXT } from './calibrationText';
 import { PlayedBeats } from './PlayedBeats';
 
 export interface AttemptProps {
@@ -52,12 +52,16 @@ function AttemptActions({ isRunning, result, onStart, onStop, onBack }: AttemptP
   );
 }
 
-export function AttemptCard({
-  style,
-  ...attempt
-}: AttemptProps & { style: StyleProp<ViewStyle> }): ReactElement {
+interface AttemptCardProps extends AttemptProps {
+  /** Whether there is room for the count of clicks played, or the measured delay, in large type. */
+  hasFigure: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps): ReactElement {
   const { isTablet } = useLayout();
   const { isRunning, playedBeatIndexes, result } = attempt;
+  const playedBeats = new Set(isRunning || result ? playedBeatIndexes : []);
   const promptText = isRunning ? RUNNING_TEXT : READY_TEXT;
   const { title, message } = result ? describeResult(result) : promptText;
   return (
@@ -71,7 +75,21 @@ export function AttemptCard({
           <AppText color={Colors.heroSecondaryText}>{message}</AppText>
         </View>
       </View>
-      <PlayedBeats playedBeatIndexes={isRunning || result ? playedBeatIndexes : []} />
+      <View style={styles.progress}>
+        {hasFigure && (
+          <AppText
+            aria-hidden
+            variant={isTablet ? 'display' : 'figure'}
+            color={Colors.inverseText}
+            isCentered
+          >
+            {result?.kind === 'measured'
+              ? formatLatency(result.latencyMs)
+              : `${playedBeats.size} of ${MEASURED_BEAT_COUNT}`}
+          </AppText>
+        )}
+        <PlayedBeats playedBeats={playedBeats} />
+      </View>
       <View style={styles.actions}>
         <AttemptActions {...attempt} />
       </View>
@@ -84,6 +102,7 @@ const styles = StyleSheet.create({
   tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
   heading: { flexDirection: 'row', gap: Spacing.md },
   text: { flex: 1, gap: 2 },
+  progress: { gap: Spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   mainAction: { flexGrow: 1 },
 });

@@ -10,6 +10,7 @@ import { MIDDLE_C_PITCH } from '@/engine/theory/pitch';
 import type { InputProfile } from '@/types/settings';
 
 import { AttemptCard, type AttemptProps } from './AttemptCard';
+import { CalibrationGuideCard } from './CalibrationGuideCard';
 import { InputProfileCard } from './InputProfileCard';
 
 const KEY_RANGE = { lowestPitch: MIDDLE_C_PITCH, highestPitch: MIDDLE_C_PITCH + 12 };
@@ -34,8 +35,10 @@ export function CalibrationView({
   ...attempt
 }: CalibrationViewProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
-  const isStacked = isPortrait || (isLargeText && !isTablet);
+  const isStacked = isPortrait || isLargeText;
   const isKeyboard = deviceName !== undefined;
+  // With large text on a phone the keys would cover Start, so they appear with the attempt.
+  const areKeysVisible = !isKeyboard && (attempt.isRunning || isTablet || !isLargeText);
   const keyboardHeight = isTablet ? TABLET_KEYBOARD_HEIGHT : PHONE_KEYBOARD_HEIGHT;
   return (
     <Screen
@@ -48,19 +51,26 @@ export function CalibrationView({
         />
       }
       footer={
-        !isKeyboard && (
+        areKeysVisible && (
           <PianoKeyboard range={KEY_RANGE} height={keyboardHeight} onKeyDown={onKeyDown} onKeyUp={onKeyUp} />
         )
       }
     >
       <View style={[styles.content, !isStacked && styles.columns, { gap: isTablet ? Spacing.lg : 10 }]}>
-        <AttemptCard {...attempt} style={isStacked ? styles.content : { flex: isKeyboard ? 1 : 1.6 }} />
-        <InputProfileCard
-          isKeyboard={isKeyboard}
-          profile={profile}
-          onChange={onChangeProfile}
-          style={!isStacked && styles.profileColumn}
+        <AttemptCard
+          {...attempt}
+          hasFigure={isKeyboard || isTablet}
+          style={isStacked ? styles.content : { flex: isKeyboard ? 1 : 1.6 }}
         />
+        <View style={[styles.details, !isStacked && styles.detailsColumn]}>
+          <InputProfileCard
+            isKeyboard={isKeyboard}
+            profile={profile}
+            onChange={onChangeProfile}
+            style={!isTablet && styles.content}
+          />
+          {isTablet && <CalibrationGuideCard />}
+        </View>
       </View>
     </Screen>
   );
@@ -69,5 +79,6 @@ export function CalibrationView({
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   columns: { flexDirection: 'row' },
-  profileColumn: { flex: 1 },
+  details: { gap: Spacing.lg },
+  detailsColumn: { flex: 1 },
 });

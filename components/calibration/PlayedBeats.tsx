@@ -6,8 +6,7 @@ import { Radius, Spacing } from '@/constants/layout';
 import { BEATS_PER_BAR, MEASURED_BEAT_COUNT } from '@/engine/calibration/calibration';
 
 /** A dot fills when its click is played. Nothing moves with the click itself, which would be followed by eye. */
-export function PlayedBeats({ playedBeatIndexes }: { playedBeatIndexes: number[] }): ReactElement {
-  const playedBeats = new Set(playedBeatIndexes);
+export function PlayedBeats({ playedBeats }: { playedBeats: ReadonlySet<number> }): ReactElement {
   return (
     <View
       accessible

@@ -160,6 +160,6 @@ function PracticeAid({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
-  inlineFigures: { gap: Spacing.xs, paddingLeft: Spacing.lg, paddingBottom: Spacing.lg },
+  inlineFigures: { paddingLeft: Spacing.lg, paddingBottom: Spacing.sm },
   dialogFigures: { gap: Spacing.xs },
 });

@@ -18,6 +18,8 @@ export function RhythmRows({ settings, onChange }: RhythmRowsProps): ReactElemen
   const meterIndex = findMeterIndex(meter);
   const { groupings } = METER_OPTIONS[meterIndex];
   const swingIndex = Math.max(0, SWING_OPTIONS_PCT.indexOf(swingPct));
+  const subdivisions = getSubdivisions(beatGroups);
+  const swingSubdivisions = subdivisions.filter((value) => canSwing({ ...settings, subdivision: value }));
   const isSwingAvailable = canSwing(settings);
 
   function selectMeter(index: number): void {
@@ -52,7 +54,7 @@ export function RhythmRows({ settings, onChange }: RhythmRowsProps): ReactElemen
         trailing={
           <SegmentedControl
             label="Subdivision"
-            options={getSubdivisions(beatGroups).map((value) => ({ value, label: String(value) }))}
+            options={subdivisions.map((value) => ({ value, label: String(value) }))}
             value={subdivision}
             onChange={(value) => onChange({ ...settings, subdivision: value })}
           />
@@ -60,7 +62,7 @@ export function RhythmRows({ settings, onChange }: RhythmRowsProps): ReactElemen
       />
       <StepperRow
         title="Swing"
-        subtitle={isSwingAvailable ? undefined : 'Needs clicks in pairs'}
+        subtitle={isSwingAvailable ? undefined : `Needs subdivision ${swingSubdivisions.join(' or ')}`}
         isDisabled={!isSwingAvailable}
         value={swingIndex}
         valueText={isSwingAvailable && swingIndex > 0 ? `${swingPct}%` : 'Off'}

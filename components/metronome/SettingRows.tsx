@@ -3,10 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
+import { useLayout } from '@/components/ui/useLayout';
 
 /** A row that shares its card's height with the others. */
 export function SettingRow(props: ComponentProps<typeof ListRow>): ReactElement {
-  return <ListRow hasDivider {...props} style={styles.row} />;
+  const { isTablet, isLargeText } = useLayout();
+  return (
+    <ListRow hasDivider {...props} style={[styles.row, !isTablet && !isLargeText && styles.compactRow]} />
+  );
 }
 
 interface StepperRowProps {
@@ -50,5 +54,7 @@ export function StepperRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, minHeight: 48, paddingVertical: 2 },
+  row: { flexGrow: 1 },
+  // Six of these fit a phone without scrolling.
+  compactRow: { minHeight: 48, paddingVertical: 2 },
 });

@@ -8,8 +8,8 @@ import { streamChunks } from '@/services/audio/streamChunks';
 import type { AudioOutput, SoundPlayback, SoundProgram } from '@/types/audio';
 import type { Clock } from '@/types/clock';
 
-/** Time to load the first samples and mix the first chunk. */
-const START_DELAY_MS = 250;
+/** Time to start the audio context, load the first samples and mix the first chunk. */
+const START_DELAY_MS = 400;
 
 async function readAsset(assetId: number): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(assetId).uri);
