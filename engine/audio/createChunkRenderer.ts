@@ -15,7 +15,7 @@ export interface Chunk {
   renderSlices(): Generator<void>;
 }
 
-export interface ChunkRenderer {
+interface ChunkRenderer {
   /** `undefined` once the program has ended and fallen silent. The previous chunk must be rendered first. */
   readChunk(): Chunk | undefined;
 }

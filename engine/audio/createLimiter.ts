@@ -1,7 +1,7 @@
 import { convertToFrames, FULL_SCALE, GAIN_BITS } from './pcm';
 
 /** A peak limiter, which turns a loud chord down rather than clipping it. */
-export interface Limiter {
+interface Limiter {
   /** Converts the fixed-point `mix` to PCM in `output`. */
   limitFrames(mix: Int32Array, output: Int16Array): void;
   skipFrames(frameCount: number): void;

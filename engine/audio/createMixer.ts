@@ -6,7 +6,7 @@ import { convertToFrames } from './pcm';
 import { getVelocityGain } from './piano';
 import { createVoice, mixVoices, stealVoice, type Voice } from './voices';
 
-export interface Mixer {
+interface Mixer {
   /** `events` must not start before the frames rendered so far. A pitch without a sample is silent. */
   addEvents(events: readonly SoundEvent[]): void;
   /** Writes the next `output.length` frames into the zero-filled `output`. */

@@ -1,6 +1,6 @@
 import type { Meter } from '@/types/score';
 
-export interface MeterOption {
+interface MeterOption {
   meter: Meter;
   /** The first is the default. */
   groupings: number[][];

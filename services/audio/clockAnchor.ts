@@ -9,7 +9,7 @@ const PLAYING_SLEW_RATE = 0.05;
 /** Positions are reported coarsely, so corrections follow the median of this many. */
 const MEDIAN_WINDOW_SIZE = 5;
 
-export interface ClockAnchor {
+interface ClockAnchor {
   /** Steers the clock towards the audio position, and returns how far the audio is ahead of it. */
   followPosition(positionMs: number): number;
   /** Waits for audio that has not started, until the next position or `timeoutMs`. */

@@ -5,7 +5,7 @@ import { getVelocityGain, NOTE_RELEASE_MS } from '@/engine/audio/piano';
 
 import { waitForTimeout } from './waitForTimeout';
 
-export interface NotePool {
+interface NotePool {
   preloadPitches(pitches: number[]): void;
   startNote(pitch: number, velocity: number): Promise<void>;
   stopNote(pitch: number): void;

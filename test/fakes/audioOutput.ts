@@ -2,14 +2,14 @@ import { createEmitter } from '@/engine/store/createEmitter';
 import type { AudioOutput, SoundEvent, SoundProgram } from '@/types/audio';
 import type { Clock } from '@/types/clock';
 
-export interface RecordedPlayback {
+interface RecordedPlayback {
   program: SoundProgram;
   startTimeMs: number;
   /** Set once the playback was stopped, replaced or interrupted. */
   stopTimeMs?: number;
 }
 
-export interface FakeAudioOutput extends AudioOutput {
+interface FakeAudioOutput extends AudioOutput {
   playbacks: RecordedPlayback[];
   startedNotes: { pitch: number; velocity: number }[];
   stoppedPitches: number[];
