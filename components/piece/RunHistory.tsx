@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScorePill } from '@/components/ui/Pill';
 import { useScreenPadding } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { isCountedRun } from '@/engine/progress/gradeSeries';
@@ -19,7 +20,7 @@ import { describeConditions, formatDay } from '@/engine/progress/progressText';
 import type { RunConditions } from '@/types/grading';
 import type { Run } from '@/types/runs';
 
-const CARD_RUN_COUNT = 4;
+const CARD_RUN_COUNTS = { landscape: 5, portrait: 10 };
 
 export interface HistoryProps {
   /** Newest first; `undefined` while loading or after a failure. */
@@ -99,18 +100,19 @@ export function HistorySheet({ onClose, ...history }: HistoryProps & { onClose()
 /** The latest runs, for a tablet. */
 export function HistoryCard({ onShowAll, ...history }: HistoryProps & { onShowAll(): void }): ReactElement {
   const runs = history.runs ?? [];
+  const rowCount = CARD_RUN_COUNTS[useLayout().isPortrait ? 'portrait' : 'landscape'];
   return (
     <Card style={styles.card}>
       <View style={styles.cardHeader}>
         <AppText role="heading" variant="section">
           History
         </AppText>
-        {runs.length > CARD_RUN_COUNT && (
+        {runs.length > rowCount && (
           <Button label={`See all ${runs.length} runs`} variant="text" onPress={onShowAll} />
         )}
       </View>
       {runs.length === 0 && <HistoryStatus {...history} />}
-      {runs.slice(0, CARD_RUN_COUNT).map((run, index) => (
+      {runs.slice(0, rowCount).map((run, index) => (
         <RunRow key={run.id} run={run} index={index} history={history} />
       ))}
     </Card>
@@ -127,7 +129,7 @@ const styles = StyleSheet.create({
     gap: Spacing.xs,
     paddingBottom: Spacing.xl,
   },
-  card: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
+  card: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingVertical: 2 },
   cardHeader: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

@@ -5,8 +5,11 @@ const TIME_DIGIT_COUNT = 9;
 export function computePieceId(bytes: Uint8Array): string {
   let low = 0x811c9dc5;
   let high = 0x9e3779b9;
-  for (let index = 0; index < bytes.length; index++) {
-    low = Math.imul(low ^ bytes[index], 0x01000193);
+  // Whole words, padded with zeros, take a quarter of the time of single bytes. Every phone is little-endian.
+  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(bytes);
+  for (let index = 0; index < words.length; index++) {
+    low = Math.imul(low ^ (low >>> 16) ^ words[index], 0xcc9e2d51);
     high = Math.imul(high ^ (high >>> 15) ^ low, 0x85ebca6b);
   }
   return IMPORTED_ID_PREFIX + [bytes.length, high, low].map((word) => (word >>> 0).toString(36)).join('-');

@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 import { RECORD_VALIDATORS } from '@/assets/generated/validators';
 import { createFakeReportSink } from '@/test/fakes/reportSink';
 import { createMemoryStores } from '@/test/fakes/stores';
@@ -13,7 +15,7 @@ async function openSnapshot() {
   const downstreamSink = createFakeReportSink();
   const { storage } = await launchStorage(stores, downstreamSink);
   const [piece] = await storage.listImportedPieces();
-  return { storage, stores, downstreamSink, piece };
+  return { storage, downstreamSink, piece };
 }
 
 describe('the version 1 snapshot', () => {
@@ -30,6 +32,12 @@ describe('the version 1 snapshot', () => {
 
     expect(piece).toMatchObject({ title: 'Étude', barCount: 4, tempoRatio: 0.5 });
     expect((await storage.getScore(piece.id)).bars).toHaveLength(4);
+  });
+
+  it('recognises its score file when it is imported again', async () => {
+    const { storage, piece } = await openSnapshot();
+
+    expect(await storage.findPieceByContent(strToU8(snapshot.files[piece.filePath]))).toEqual(piece);
   });
 
   it('opens every run, including the one that was still in the journal', async () => {
