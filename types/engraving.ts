@@ -18,6 +18,8 @@ export interface EngravingOptions {
   staffSpace: number;
   isMeterHidden?: boolean;
   areBarNumbersHidden?: boolean;
+  /** In points. A taller wrapped system or preview is engraved smaller, over the same width. */
+  maxSystemHeight?: number;
 }
 
 export interface EngravedNotehead {
@@ -99,6 +101,8 @@ export interface EngravedBar {
   bounds: Bounds;
   /** Staff lines, bar lines, signatures, text and every other mark that belongs to neither hand. */
   staffPath: string;
+  /** To be drawn muted, so that it is not read as a finger. Empty in a wrapped system, whose header has it. */
+  barNumberPath: string;
   /** Stems, beams, rests, accidentals, ties, slurs and articulations. Noteheads are separate. */
   handPaths: Record<Hand, string>;
   fingeringPaths: Record<Hand, string>;
@@ -146,7 +150,7 @@ export interface EngravedSystem {
   staffTops: number[];
   header: EngravedHeader;
   bars: PositionedBar[];
-  /** Points per engraving unit. Smaller than the layout's when one bar is too wide for the line. */
+  /** Points per engraving unit. Smaller than the layout's when the system is too dense or too tall. */
   scale: number;
 }
 

@@ -44,6 +44,7 @@ export function createEngravedBar(canvas: BarCanvas): EngravedBar {
     width,
     bounds: computeBounds(boxes, { left, top: -EDGE_MARGIN, right: width, bottom }),
     staffPath: paths.staff,
+    barNumberPath: paths.barNumber,
     handPaths: { L: paths.L, R: paths.R },
     fingeringPaths: { L: paths.fingeringL, R: paths.fingeringR },
     noteheads: canvas.noteheads,

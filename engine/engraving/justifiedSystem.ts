@@ -14,6 +14,7 @@ import { STAFF_HEIGHT, STAFF_SPACE } from './units';
 
 const MAXIMUM_STAFF_GAP = 20 * STAFF_SPACE;
 const MAXIMUM_ATTEMPT_COUNT = 3;
+const MINIMUM_FILL = 0.995;
 /** A gap that is short by less than this only narrows the clearance, so the system is not drawn again. */
 const GAP_TOLERANCE = 20;
 
@@ -99,7 +100,7 @@ function drawBars(
   }
 }
 
-export function engraveSystem(request: SystemRequest): EngravedSystem {
+function engraveAtStaffSpace(request: SystemRequest): EngravedSystem {
   const { source, range, options } = request;
   const barIndexes = Array.from(
     { length: range.lastBarIndex - range.firstBarIndex + 1 },
@@ -127,6 +128,18 @@ export function engraveSystem(request: SystemRequest): EngravedSystem {
     right: bounds.right + x,
   }));
   const bounds = computeBounds(barBounds, header.bounds);
-  const scale = (options.staffSpace / STAFF_SPACE) * Math.min(1, request.width / bounds.right);
+  const heightPt = ((bounds.bottom - bounds.top) * options.staffSpace) / STAFF_SPACE;
+  const scale =
+    (options.staffSpace / STAFF_SPACE) *
+    Math.min(1, request.width / bounds.right, (options.maxSystemHeight ?? Infinity) / heightPt);
   return { width, bounds, staffTops, header, bars, scale };
+}
+
+/** A system that must be scaled down is engraved again at that size, so that it still fills the width. */
+export function engraveSystem(request: SystemRequest): EngravedSystem {
+  const system = engraveAtStaffSpace(request);
+  const reduction = (system.scale * STAFF_SPACE) / request.options.staffSpace;
+  if (system.width * reduction > request.width * MINIMUM_FILL || reduction > MINIMUM_FILL) return system;
+  const options = { ...request.options, staffSpace: request.options.staffSpace * reduction };
+  return engraveAtStaffSpace({ ...request, options, width: Math.floor(request.width / reduction) });
 }

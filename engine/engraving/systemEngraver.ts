@@ -7,7 +7,7 @@ import { type BarCanvas, createCanvas } from './draw/canvas';
 import { drawNoteheads } from './draw/noteheads';
 import { createRegion, type Region, type StageContext } from './draw/region';
 import { drawRests } from './draw/rests';
-import { drawStaves } from './draw/staves';
+import { drawEndBarline, drawStaves } from './draw/staves';
 import { drawFreeStems } from './draw/stems';
 import { drawTremolos } from './draw/tremolos';
 import { createEngravedBar } from './engravedBar';
@@ -34,12 +34,13 @@ const MARK_STAGES: ((context: StageContext) => void)[] = [
   drawBarNumber,
   drawOttavas,
   drawDynamics,
-  drawHairpins,
   drawExpressionTexts,
+  drawHairpins,
   drawPedals,
   drawJumpMarks,
   drawVoltas,
   drawTempoTexts,
+  ({ canvas }) => drawEndBarline(canvas),
 ];
 
 export interface BarSpacing {

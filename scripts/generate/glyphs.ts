@@ -165,7 +165,7 @@ writeModule('markGlyphs.ts', {
     tuplet: extractGlyphs(bravura, listCodePoints(0xe880, DIGITS), 300),
     dynamic: extractGlyphs(bravura, listCodePoints(0xe520, 'p m f r s z n'), 370),
     fingering: extractGlyphs(bold, digitCodePoints, 170),
-    barNumber: extractGlyphs(italic, digitCodePoints, 160),
+    barNumber: extractGlyphs(italic, digitCodePoints, 140),
     italic: { ...extractGlyphs(italic, TEXT_CODE_POINTS, 200), ...textAccidentals },
     bold: { ...extractGlyphs(bold, TEXT_CODE_POINTS, 205), ...textAccidentals },
   },

@@ -12,7 +12,7 @@ import { formatBand, formatGlyph, formatRectangle } from './shapes';
 export const SLICE_WIDTH = 110;
 const NOTEHEAD_CENTER = 59;
 
-export type Layer = 'staff' | Hand | `fingering${Hand}`;
+export type Layer = 'staff' | 'barNumber' | Hand | `fingering${Hand}`;
 
 /** Says which path receives a shape, and whom its boxes belong to. */
 export interface Pen extends InkSource {
@@ -122,7 +122,7 @@ export function createCanvas(
     notesRight: width - frame.trailingWidth,
     tickPoints,
     chords,
-    paths: { staff: '', L: '', R: '', fingeringL: '', fingeringR: '' },
+    paths: { staff: '', barNumber: '', L: '', R: '', fingeringL: '', fingeringR: '' },
     noteheads: [],
     boxes: [],
     missingGap: 0,

@@ -1,4 +1,4 @@
-import type { InkKind } from '@/types/engraving';
+import type { InkBox, InkKind } from '@/types/engraving';
 
 import { type BarCanvas, type Pen, SLICE_WIDTH } from './canvas';
 import { forEachRegionPart, type Region } from './region';
@@ -7,6 +7,22 @@ const { round } = Math;
 const END_HALF_THICKNESS = 4;
 const CONTROL_HALF_THICKNESS = 13;
 const MAXIMUM_SLICE_COUNT = 48;
+/** The gap on each side of a symbol that interrupts a curve, and the shortest piece that is still drawn. */
+const INTERRUPTION_GAP = 14;
+const SHORTEST_PIECE = 30;
+
+const SYMBOL_KINDS = new Set<InkKind>([
+  'notehead',
+  'accidental',
+  'dot',
+  'rest',
+  'clef',
+  'key',
+  'meter',
+  'repeatDot',
+  'articulation',
+  'tuplet',
+]);
 
 /** The four control values of a cubic Bézier curve along one axis. */
 export type Cubic = [number, number, number, number];
@@ -56,16 +72,18 @@ export function createCurveXs(startX: number, endX: number, shoulder: number): C
   return [startX, startX + shoulder, endX - shoulder, endX];
 }
 
-function offsetEdge([start, first, second, end]: Cubic, sign: number): Cubic {
-  const endOffset = sign * END_HALF_THICKNESS;
-  const controlOffset = sign * CONTROL_HALF_THICKNESS;
-  return [start + endOffset, first + controlOffset, second + controlOffset, end + endOffset];
+/** The edges are offset vertically, so a steep curve needs more offset for the same thickness. */
+function offsetEdge({ xs, ys }: Curve, sign: number): Cubic {
+  const steepness = Math.min(2, Math.hypot(1, (ys[3] - ys[0]) / (xs[3] - xs[0])));
+  const endOffset = sign * steepness * END_HALF_THICKNESS;
+  const controlOffset = sign * steepness * CONTROL_HALF_THICKNESS;
+  return [ys[0] + endOffset, ys[1] + controlOffset, ys[2] + controlOffset, ys[3] + endOffset];
 }
 
-function formatCurve({ xs, ys }: Curve, from: number, to: number, offsetX: number): string {
-  const [x0, x1, x2, x3] = sliceCubic(xs, from, to, offsetX);
-  const lower = sliceCubic(offsetEdge(ys, 1), from, to, 0);
-  const upper = sliceCubic(offsetEdge(ys, -1), from, to, 0);
+function formatCurve(curve: Curve, from: number, to: number, offsetX: number): string {
+  const [x0, x1, x2, x3] = sliceCubic(curve.xs, from, to, offsetX);
+  const lower = sliceCubic(offsetEdge(curve, 1), from, to, 0);
+  const upper = sliceCubic(offsetEdge(curve, -1), from, to, 0);
   return (
     `M${x0} ${lower[0]}C${x1} ${lower[1]} ${x2} ${lower[2]} ${x3} ${lower[3]}` +
     `V${upper[3]}C${x2} ${upper[2]} ${x1} ${upper[1]} ${x0} ${upper[0]}z`
@@ -81,8 +99,8 @@ function addCurveBoxes(
   to: number,
   offsetX: number,
 ): void {
-  const length = (xs[3] - xs[0] + Math.abs(ys[3] - ys[0])) * (to - from);
-  const sliceCount = Math.min(MAXIMUM_SLICE_COUNT, 2 + Math.ceil(length / SLICE_WIDTH));
+  const length = (xs[3] - xs[0] + 2 * Math.abs(ys[3] - ys[0])) * (to - from);
+  const sliceCount = Math.min(MAXIMUM_SLICE_COUNT, 2 + Math.ceil((1.5 * length) / SLICE_WIDTH));
   let left = evaluateCubic(xs, from) + offsetX;
   let leftY = evaluateCubic(ys, from);
   for (let index = 1; index <= sliceCount; index++) {
@@ -97,12 +115,47 @@ function addCurveBoxes(
   }
 }
 
-/** Draws a tapered curve, cut at the bar lines. */
-export function drawCurve(region: Region, pen: Pen, kind: InkKind, curve: Curve): void {
-  forEachRegionPart(region, curve.xs[0], curve.xs[3], (canvas, barX, left, right) => {
-    const from = findParameter(curve.xs, left);
-    const to = findParameter(curve.xs, right);
-    canvas.paths[pen.layer] += formatCurve(curve, from, to, -barX);
-    addCurveBoxes(canvas, pen, kind, curve, from, to, -barX);
-  });
+function isCrossingBox({ xs, ys }: Curve, box: InkBox): boolean {
+  if (box.right <= xs[0] || box.left >= xs[3]) return false;
+  const leftY = evaluateCubic(ys, findParameter(xs, box.left));
+  const rightY = evaluateCubic(ys, findParameter(xs, box.right));
+  return Math.max(leftY, rightY) > box.top && Math.min(leftY, rightY) < box.bottom;
+}
+
+/** The noteheads, accidentals and other symbols among `boxes` that the curve runs through, from left to right. */
+export function findCrossedSymbols(curve: Curve, boxes: readonly InkBox[]): InkBox[] {
+  const top = Math.min(...curve.ys);
+  const bottom = Math.max(...curve.ys);
+  return boxes
+    .filter(
+      (box) =>
+        box.bottom > top && box.top < bottom && SYMBOL_KINDS.has(box.kind) && isCrossingBox(curve, box),
+    )
+    .sort((first, second) => first.left - second.left);
+}
+
+/** Draws a tapered curve, cut at the bar lines. It is interrupted at each of `crossedSymbols`, as in print. */
+export function drawCurve(
+  region: Region,
+  pen: Pen,
+  kind: InkKind,
+  curve: Curve,
+  crossedSymbols: readonly InkBox[],
+): void {
+  function drawPiece(pieceLeft: number, pieceRight: number): void {
+    if (pieceRight - pieceLeft < SHORTEST_PIECE) return;
+    forEachRegionPart(region, pieceLeft, pieceRight, (canvas, barX, left, right) => {
+      const from = findParameter(curve.xs, left);
+      const to = findParameter(curve.xs, right);
+      canvas.paths[pen.layer] += formatCurve(curve, from, to, -barX);
+      addCurveBoxes(canvas, pen, kind, curve, from, to, -barX);
+    });
+  }
+
+  let x = curve.xs[0];
+  for (const symbol of crossedSymbols) {
+    drawPiece(x, symbol.left - INTERRUPTION_GAP);
+    x = Math.max(x, symbol.right + INTERRUPTION_GAP);
+  }
+  drawPiece(x, curve.xs[3]);
 }

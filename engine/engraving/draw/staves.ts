@@ -94,12 +94,11 @@ function drawSignatureRun(canvas: BarCanvas, run: SignatureRun, left: number): v
   }
 }
 
-/** Draws the staff lines, bar lines, signatures and clef changes. */
+/** Draws the staff lines, repeat signs, signatures and clef changes. */
 export function drawStaves(canvas: BarCanvas, isAfterBar: boolean): void {
   const { frame, measured, staffTops, width } = canvas;
   const barlineRight = width - frame.courtesy.width;
-  canvas.paths.staff +=
-    formatStaffLines(staffTops, 0, width) + formatEndBarline(frame.barline, staffTops, barlineRight);
+  canvas.paths.staff += formatStaffLines(staffTops, 0, width);
   if (frame.barline === 'repeat') drawRepeatDots(canvas, barlineRight - BARLINE_WIDTHS.repeat);
   if (measured.bar.isRepeatStart) drawRepeatStart(canvas, isAfterBar);
 
@@ -113,4 +112,22 @@ export function drawStaves(canvas: BarCanvas, isAfterBar: boolean): void {
       drawGlyph(canvas, createStaffPen(change.staff), 'clef', SMALL_CLEF_GLYPHS[change.clef], x, y);
     }
   });
+}
+
+/** A single bar line leaves a gap for words that cross it between the staves, so it is drawn after them. */
+export function drawEndBarline({ frame, staffTops, width, boxes, paths }: BarCanvas): void {
+  const right = width - frame.courtesy.width;
+  const isCrossed =
+    frame.barline === 'single' &&
+    boxes.some(
+      (box) =>
+        box.kind === 'text' &&
+        box.left < right &&
+        box.right > right - THIN_BARLINE &&
+        box.top > STAFF_HEIGHT &&
+        box.bottom < staffTops[1],
+    );
+  paths.staff += isCrossed
+    ? staffTops.map((top) => formatRectangle(right - THIN_BARLINE, top, THIN_BARLINE, STAFF_HEIGHT)).join('')
+    : formatEndBarline(frame.barline, staffTops, right);
 }

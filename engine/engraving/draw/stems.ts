@@ -15,6 +15,8 @@ import {
 } from './canvas';
 
 const MAXIMUM_SHORTENING = 80;
+/** Keeps the end of a down stem's flag off the notehead. */
+const DOWN_FLAG_EXTENSION = 28;
 const STEM_SHORTENING_PER_POSITION = 16;
 /** From the centre of a notehead to where the stem meets its edge. */
 const STEM_ATTACHMENT = 17;
@@ -55,7 +57,8 @@ function getFreeTipY(canvas: BarCanvas, placed: PlacedChord): number {
   const { layout } = placed;
   const head = getOuterHead(layout, layout.direction);
   const outwardPositions = Math.max(0, layout.direction * (head.position - MIDDLE_POSITION));
-  const shortening = hasFlag(layout) ? 0 : outwardPositions * STEM_SHORTENING_PER_POSITION;
+  const flagExtension = layout.direction === UP ? 0 : DOWN_FLAG_EXTENSION;
+  const shortening = hasFlag(layout) ? -flagExtension : outwardPositions * STEM_SHORTENING_PER_POSITION;
   const length =
     layout.shape.stemLength -
     Math.min(MAXIMUM_SHORTENING, shortening) * getNoteScale(placed) +

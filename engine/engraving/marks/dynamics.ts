@@ -61,8 +61,8 @@ export function isInSameRow(
 
 /** The openings at the two ends. A hairpin that continues on another system is part open at the break. */
 function getOpenings(region: Region, span: HairpinSpan): [number, number] {
-  const startFraction = span.start.barIndex < region.firstBarIndex ? 0.4 : 0;
-  const endFraction = isEndInRegion(region, span) ? 1 : 0.6;
+  const startFraction = span.start.barIndex < region.firstBarIndex ? 0.3 : 0;
+  const endFraction = isEndInRegion(region, span) ? 1 : 0.7;
   const isCrescendo = span.kind === 'crescendo';
   return [
     (isCrescendo ? startFraction : 1 - startFraction) * HAIRPIN_OPENING,
@@ -70,22 +70,42 @@ function getOpenings(region: Region, span: HairpinSpan): [number, number] {
   ];
 }
 
-function drawHairpin(canvas: BarCanvas, region: Region, span: HairpinSpan): void {
+/** The hairpin's ends, moved inwards past the dynamics and words that stand there, and the one to align with. */
+function findHairpinExtent(
+  region: Region,
+  span: HairpinSpan,
+): { left: number; right: number; neighbour?: InkBox } {
   const fullLeft = (findPositionX(region, span.start) ?? region.notesLeft + 2 * HAIRPIN_GAP) - HAIRPIN_GAP;
-  const fullRight = (findPositionX(region, span.end) ?? region.notesRight) - HAIRPIN_GAP;
-  const dynamics = getRegionBoxes(region, fullLeft - HAIRPIN_GAP, fullRight + HAIRPIN_REACH).filter(
-    (box) => box.kind === 'dynamic' && isInSameRow(box, region.staffTops, span),
-  );
-  const before = dynamics.filter((box) => box.left < fullLeft + HAIRPIN_REACH).at(-1);
-  const after = dynamics.find((box) => box !== before && box.right > fullRight - HAIRPIN_REACH);
-  let left = before ? before.right + HAIRPIN_GAP : fullLeft;
-  let right = after ? Math.min(fullRight, after.left - HAIRPIN_GAP) : fullRight;
-  if (right - left < SHORTEST_HAIRPIN) {
-    right = Math.min(region.notesRight, Math.max(fullRight, left + SHORTEST_HAIRPIN));
-    left = Math.min(left, right - SHORTEST_HAIRPIN);
-  }
+  const endX = findPositionX(region, span.end);
+  const fullRight =
+    endX === undefined || endX >= region.notesRight
+      ? region.notesRight - HAIRPIN_GAP
+      : endX - 2 * HAIRPIN_GAP;
+  const rowBoxes = getRegionBoxes(region, fullLeft - HAIRPIN_GAP, fullRight + HAIRPIN_REACH)
+    .filter(
+      (box) => (box.kind === 'dynamic' || box.kind === 'text') && isInSameRow(box, region.staffTops, span),
+    )
+    .sort((first, second) => first.left - second.left);
 
-  const neighbour = before ?? after;
+  let [left, right] = [fullLeft, fullRight];
+  let neighbour: InkBox | undefined;
+  for (const box of rowBoxes) {
+    if (box.left < left + HAIRPIN_REACH && box.right + HAIRPIN_GAP + SHORTEST_HAIRPIN / 2 <= right) {
+      left = Math.max(left, box.right + HAIRPIN_GAP);
+    } else if (box.right > right - HAIRPIN_REACH && box.left - HAIRPIN_GAP - SHORTEST_HAIRPIN / 2 >= left) {
+      right = Math.min(right, box.left - HAIRPIN_GAP);
+    } else {
+      continue;
+    }
+    neighbour ??= box;
+  }
+  return { left, right: neighbour ? right : Math.max(right, left + SHORTEST_HAIRPIN), neighbour };
+}
+
+function drawHairpin(canvas: BarCanvas, region: Region, span: HairpinSpan): void {
+  const { left, right, neighbour } = findHairpinExtent(region, span);
+  const isStubAfterBreak = span.start.barIndex < region.firstBarIndex && right - left <= SHORTEST_HAIRPIN;
+  if (isStubAfterBreak) return;
   const { pen, top } = placeExpression(
     canvas,
     getRegionBoxes(region, left - MARK_PADDING / 2, right + MARK_PADDING / 2),

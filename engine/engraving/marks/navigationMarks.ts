@@ -27,7 +27,7 @@ export function drawBarNumber({ canvas, areBarNumbersShown }: StageContext): voi
   const height = glyph.bottom - glyph.top;
   const boxes = selectBoxes(canvas.boxes, glyph.left, glyph.right + VOLTA_INSET);
   const top = findFreeTop(boxes, -BAR_NUMBER_DISTANCE - height, height, UP, VOLTA_INSET);
-  drawGlyph(canvas, createUpperPen(), 'barNumber', glyph, 0, top - glyph.top);
+  drawGlyph(canvas, { layer: 'barNumber', staff: 0 }, 'barNumber', glyph, 0, top - glyph.top);
 }
 
 function drawStartSign(canvas: BarCanvas, glyph: Glyph): void {

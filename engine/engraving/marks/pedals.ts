@@ -14,7 +14,7 @@ import {
 import { DOWN, LINE_THICKNESS } from '../units';
 import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
 
-const STAFF_DISTANCE = 150;
+const STAFF_DISTANCE = 110;
 const HOOK_HEIGHT = 95;
 const HEAD_HALF_WIDTH = 59;
 const RELEASE_GAP = 45;

@@ -10,6 +10,8 @@ const CLEARANCE = 42;
 /** The reluctance of the ends to leave their notes: the share of a correction that they take beside the arch. */
 const END_WEIGHT = 0.07;
 const MAXIMUM_CORRECTION_COUNT = 12;
+const MAXIMUM_SLOPE = 1;
+const MAXIMUM_SLOPE_LIFT = 250;
 /** Ink this far outside the slur is left there. */
 const NEAR_DISTANCE = 25;
 
@@ -21,6 +23,10 @@ interface Constraint {
   fraction: number;
   innerDistance: number;
   outerDistance: number;
+}
+
+interface Obstacle {
+  corners: Constraint[];
   isRequired: boolean;
 }
 
@@ -42,7 +48,6 @@ function createConstraint(
   direction: Direction,
   box: InkBox,
   x: number,
-  isRequired: boolean,
 ): Constraint {
   const t = findParameter(xs, x);
   const fraction = (x - baseline.startX) / (baseline.endX - baseline.startX);
@@ -55,7 +60,6 @@ function createConstraint(
     innerDistance: outerDistance - (box.bottom - box.top),
     // The clearance tapers, so that the ends stay close to their own notes.
     outerDistance: outerDistance + CLEARANCE * Math.min(1, 0.3 + 5 * Math.min(fraction, 1 - fraction)),
-    isRequired,
   };
 }
 
@@ -75,48 +79,63 @@ function correctShape(shape: Shape, constraint: Constraint, maximumHeight: numbe
   shape.endLift += liftStep * fraction;
 }
 
-function findWorstConstraint(shape: Shape, constraints: Constraint[]): Constraint | undefined {
+function findWorstConstraint(shape: Shape, obstacles: Obstacle[]): Constraint | undefined {
   let worst: Constraint | undefined;
   let worstDeficit = 1;
-  for (const constraint of constraints) {
-    const distance = getDistance(shape, constraint);
-    if (!constraint.isRequired && distance < constraint.innerDistance - NEAR_DISTANCE) continue;
-    if (constraint.outerDistance - distance > worstDeficit) {
-      worst = constraint;
-      worstDeficit = constraint.outerDistance - distance;
+  for (const { corners, isRequired } of obstacles) {
+    if (
+      !isRequired &&
+      corners.every((corner) => getDistance(shape, corner) < corner.innerDistance - NEAR_DISTANCE)
+    )
+      continue;
+    for (const corner of corners) {
+      const deficit = corner.outerDistance - getDistance(shape, corner);
+      if (deficit > worstDeficit) [worst, worstDeficit] = [corner, deficit];
     }
   }
   return worst;
 }
 
+/** Moves the inner end of a steep slur outwards, as far as a stem's length. */
+function limitSlope({ startX, startY, endX, endY }: Segment, direction: Direction): Segment {
+  const rise = direction * (endY - startY);
+  const lift =
+    direction * clampValue(Math.abs(rise) - (endX - startX) * MAXIMUM_SLOPE, 0, MAXIMUM_SLOPE_LIFT);
+  return { startX, endX, startY: startY + (rise > 0 ? lift : 0), endY: endY + (rise < 0 ? lift : 0) };
+}
+
 /** Passes beyond every box that `isRequired`, and beyond any other box that it would otherwise touch. */
 export function fitSlur(
-  baseline: Segment,
+  ends: Segment,
   direction: Direction,
   boxes: InkBox[],
   isRequired: (box: InkBox) => boolean,
 ): Curve {
+  const baseline = limitSlope(ends, direction);
   const { startX, startY, endX, endY } = baseline;
   const length = endX - startX;
   const shoulder = length * clampValue(0.3 - length / 25_000, 0.17, 0.3);
   const xs = createCurveXs(startX, endX, shoulder);
 
-  const constraints: Constraint[] = [];
+  const obstacles: Obstacle[] = [];
   for (const box of boxes) {
-    const isBoxRequired = isRequired(box);
-    // The arch is convex, so a box is tightest at one of its corners. A notehead's corners are rounded.
-    const inset = box.kind === 'notehead' ? (box.right - box.left) / 6 : 0;
-    for (const x of box.kind === 'stem' ? [box.left] : [box.left + inset, box.right - inset]) {
-      if (x > startX && x < endX)
-        constraints.push(createConstraint(baseline, xs, direction, box, x, isBoxRequired));
-    }
+    const isInsideEnds =
+      direction === UP
+        ? box.top > Math.max(startY, endY) + CLEARANCE
+        : box.bottom < Math.min(startY, endY) - CLEARANCE;
+    if (isInsideEnds) continue;
+    // The arch is convex, so a box is tightest at one of its corners.
+    const cornerXs =
+      box.kind === 'stem' ? [box.left] : [Math.max(startX, box.left), Math.min(endX, box.right)];
+    const corners = cornerXs.map((x) => createConstraint(baseline, xs, direction, box, x));
+    obstacles.push({ corners, isRequired: isRequired(box) });
   }
 
   const height = clampValue(38 + 0.11 * Math.hypot(length, endY - startY), 50, 230);
   const maximumHeight = Math.max(height, Math.min(620, 60 + length * 0.3));
   const shape: Shape = { startLift: 0, firstHeight: height, secondHeight: height, endLift: 0 };
   for (let count = 0; count < MAXIMUM_CORRECTION_COUNT; count++) {
-    const worst = findWorstConstraint(shape, constraints);
+    const worst = findWorstConstraint(shape, obstacles);
     if (!worst) break;
     correctShape(shape, worst, maximumHeight);
   }

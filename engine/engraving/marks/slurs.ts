@@ -3,7 +3,7 @@ import type { ChordPosition, ChordSpan, Span } from '@/types/score';
 
 import type { BarSource } from '../barSource';
 import { getCenterX, getHeadY, getOuterY, getStaffEdgeY, type Pen, type PlacedChord } from '../draw/canvas';
-import { drawCurve } from '../draw/curves';
+import { drawCurve, findCrossedSymbols } from '../draw/curves';
 import {
   drawRegionSegment,
   findRegionBar,
@@ -65,7 +65,8 @@ function getSlurDirection(span: ChordSpan, chords: ChordLayout[]): Direction {
   const isGraceSlur = chords[0]?.chord.grace !== undefined && chords.length === 2;
   if (isGraceSlur) return chords[0].direction === UP ? DOWN : UP;
   if (span.placement) return span.placement === 'above' ? UP : DOWN;
-  const side = chords.find((layout) => layout.side)?.side;
+  const sharingChords = chords.filter((layout) => layout.side);
+  const side = 2 * sharingChords.length >= chords.length ? sharingChords[0]?.side : undefined;
   return side ?? (chords.length > 0 && chords.every((layout) => layout.direction === UP) ? DOWN : UP);
 }
 
@@ -147,9 +148,10 @@ function drawSlur(source: BarSource, region: Region, span: ChordSpan): void {
   const isCrossStaff =
     first.staff !== last.staff ||
     chords.some(({ heads }) => heads.some(({ staff }) => staff !== first.staff));
-  const boxes = getRegionBoxes(region, baseline.startX, baseline.endX).filter(({ kind, source: owner }) => {
+  const regionBoxes = getRegionBoxes(region, baseline.startX, baseline.endX);
+  const boxes = regionBoxes.filter(({ kind, source: owner }) => {
     if (kind === 'ledgerLine' || (isGraceSlur && kind !== 'notehead' && kind !== 'accidental')) return false;
-    if (owner === first || owner === last) return kind === 'accidental' || kind === 'dot' || kind === 'flag';
+    if (owner === first || owner === last) return kind !== 'stem' && kind !== 'beam';
     if (owner.voiceId === first.voiceId) return true;
     // A slur may cross the stem of another voice.
     return kind !== 'stem' && (isCrossStaff || owner.staff === first.staff);
@@ -165,7 +167,8 @@ function drawSlur(source: BarSource, region: Region, span: ChordSpan): void {
     staff: isCrossStaff ? undefined : first.staff,
     voiceId: first.voiceId,
   };
-  drawCurve(region, pen, 'slur', fitSlur(baseline, direction, boxes, isRequired));
+  const curve = fitSlur(baseline, direction, boxes, isRequired);
+  drawCurve(region, pen, 'slur', curve, findCrossedSymbols(curve, regionBoxes));
 }
 
 function drawGlissando(region: Region, span: ChordSpan): void {

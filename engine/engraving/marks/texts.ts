@@ -99,18 +99,33 @@ function drawTextMark(context: StageContext, mark: TextMark): void {
 }
 
 /** Words that the file gives for both staves are drawn once. */
-function drawTextMarks(context: StageContext, kind: TextMark['kind']): void {
-  const { index, marks = [] } = context.canvas.measured.bar;
+function drawTextMarks(context: StageContext, marks: TextMark[]): void {
+  const { index } = context.canvas.measured.bar;
   for (const mark of marks) {
-    if (mark.kind === kind && context.claimMark(`text ${index} ${mark.tick} ${mark.text}`))
-      drawTextMark(context, mark);
+    if (context.claimMark(`text ${index} ${mark.tick} ${mark.text}`)) drawTextMark(context, mark);
   }
 }
 
+function listTextMarks({ canvas }: StageContext, kind: TextMark['kind']): TextMark[] {
+  return (canvas.measured.bar.marks ?? []).filter((mark): mark is TextMark => mark.kind === kind);
+}
+
+/** Sets a lone metronome value on the same line as the tempo words at its tick. */
+function mergeMetronomeMarks(marks: TextMark[]): TextMark[] {
+  return marks.flatMap((mark) => {
+    const simultaneous = marks.filter(({ tick }) => tick === mark.tick);
+    const words = simultaneous.find(({ text, metronome }) => text && !metronome);
+    const value = simultaneous.find(({ text }) => !text);
+    if (!words || !value) return [mark];
+    return mark === value ? [] : [mark === words ? { ...mark, metronome: value.metronome } : mark];
+  });
+}
+
 export function drawExpressionTexts(context: StageContext): void {
-  drawTextMarks(context, 'expression');
+  drawTextMarks(context, listTextMarks(context, 'expression'));
 }
 
 export function drawTempoTexts(context: StageContext): void {
-  drawTextMarks(context, 'tempo');
+  if (context.canvas.measured.bar.marks)
+    drawTextMarks(context, mergeMetronomeMarks(listTextMarks(context, 'tempo')));
 }

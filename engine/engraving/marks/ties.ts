@@ -1,28 +1,6 @@
-import { clampValue } from '@/engine/math/statistics';
-import type { InkBox } from '@/types/engraving';
-
-import { type BarCanvas, getHeadY, type Pen, type PlacedChord } from '../draw/canvas';
-import { createCurveXs, drawCurve } from '../draw/curves';
-import { createRegion, getRegionBoxes, type Region, type StageContext } from '../draw/region';
-import { hasFlag } from '../measure/chordLayouts';
-import { DOT_ADVANCE } from '../measure/dots';
-import type { HeadLayout } from '../measure/model';
-import { type Direction, DOWN, reverseDirection, UP } from '../units';
-
-const HEAD_GAP = 16;
-const OUTER_OFFSET = 64;
-const INNER_OFFSET = 26;
-const SHORTEST_TIE = 70;
-/** The length of a tie whose other note is not on this system, at its start, or anywhere. */
-const INCOMING_TIE_LENGTH = 170;
-const LOOSE_TIE_LENGTH = 220;
-
-interface TieEnd {
-  placed: PlacedChord;
-  head: HeadLayout;
-  /** The x of the note's bar in the region. */
-  barX: number;
-}
+import type { BarCanvas } from '../draw/canvas';
+import { createRegion, type StageContext } from '../draw/region';
+import { drawTie, getEndX, type TieEnd } from './tieShapes';
 
 function listTieEnds(canvas: BarCanvas, barX: number, property: 'isTieStart' | 'isTieStop'): TieEnd[] {
   const ends: TieEnd[] = [];
@@ -32,10 +10,6 @@ function listTieEnds(canvas: BarCanvas, barX: number, property: 'isTieStart' | '
     }
   });
   return ends;
-}
-
-function getEndX({ placed, barX }: TieEnd): number {
-  return barX + placed.x;
 }
 
 /** The nearest later note of the same pitch, preferring the same voice. */
@@ -49,98 +23,6 @@ function findTieStop(start: TieEnd, stops: TieEnd[]): TieEnd | undefined {
     ({ placed }) => placed.layout.columnIndex === candidates[0].placed.layout.columnIndex,
   );
   return nearest.find(({ placed }) => placed.voiceId === start.placed.voiceId) ?? candidates[0];
-}
-
-function getTieDirection({ placed: { layout }, head }: TieEnd): Direction {
-  if (layout.side) return layout.side;
-  const offsetFromMiddle = layout.heads.indexOf(head) - (layout.heads.length - 1) / 2;
-  if (offsetFromMiddle === 0) return reverseDirection(layout.direction);
-  return offsetFromMiddle < 0 ? UP : DOWN;
-}
-
-/** Whether the tie can start over the notehead, because no stem, dot or other head is on that side. */
-function isOuterEnd({ placed: { layout }, head }: TieEnd, direction: Direction): boolean {
-  const isOuterHead = head === layout.heads[direction === UP ? 0 : layout.heads.length - 1];
-  return isOuterHead && !(layout.hasStem && layout.direction === direction) && !layout.chord.articulations;
-}
-
-function getStartX(end: TieEnd, isOuter: boolean, direction: Direction): number {
-  const { layout } = end.placed;
-  const { dotPosition, position, offsetX } = end.head;
-  const isTowardsDot = dotPosition !== undefined && direction * (dotPosition - position) >= (isOuter ? 1 : 0);
-  if (isTowardsDot) return getEndX(end) + layout.dotX + (layout.chord.dotCount ?? 0) * DOT_ADVANCE;
-  if (isOuter) return getEndX(end) + offsetX + layout.headWidth * 0.7;
-  const flagWidth =
-    hasFlag(layout) && layout.direction === UP && direction === UP ? layout.headWidth * 0.6 : 0;
-  const rightmostOffset = Math.max(
-    ...layout.heads.map((head) => (Math.abs(head.rank - end.head.rank) <= 1 ? head.offsetX : 0)),
-  );
-  return getEndX(end) + rightmostOffset + layout.headWidth + flagWidth + HEAD_GAP;
-}
-
-function getStopX(end: TieEnd, isOuter: boolean): number {
-  const { head, placed } = end;
-  if (head.accidental) return getEndX(end) + head.accidentalX - HEAD_GAP;
-  return getEndX(end) + head.offsetX + (isOuter ? placed.layout.headWidth * 0.3 : -HEAD_GAP);
-}
-
-function isObstacle({ kind }: InkBox): boolean {
-  return kind === 'notehead' || kind === 'accidental' || kind === 'dot';
-}
-
-/** Shortens the tie to pass the heads, dots and accidentals that stand just beside its notes. */
-function trimTie(region: Region, left: number, right: number, top: number, bottom: number): [number, number] {
-  const reach = Math.min(3 * SHORTEST_TIE, (right - left) / 2);
-  const obstacles = getRegionBoxes(region, left, right).filter(
-    (box) => isObstacle(box) && box.top < bottom && box.bottom > top,
-  );
-  const trimmedLeft = Math.max(
-    left,
-    ...obstacles.filter((box) => box.left < left + reach / 2).map((box) => box.right + HEAD_GAP),
-  );
-  const trimmedRight = Math.min(
-    right,
-    ...obstacles.filter((box) => box.right > right - reach).map((box) => box.left - HEAD_GAP),
-  );
-  return trimmedRight - trimmedLeft >= SHORTEST_TIE ? [trimmedLeft, trimmedRight] : [left, right];
-}
-
-/** `start` or `stop` is absent when that note is not in the region. */
-function drawTie(
-  region: Region,
-  start: TieEnd | undefined,
-  stop: TieEnd | undefined,
-  looseEndX?: number,
-): void {
-  const anchor = start ?? stop;
-  if (!anchor) return;
-  const direction = getTieDirection(anchor);
-  const isOuter = (!start || isOuterEnd(start, direction)) && (!stop || isOuterEnd(stop, direction));
-  const offset = direction * (isOuter ? OUTER_OFFSET : INNER_OFFSET);
-  const { canvas } = region.bars[0];
-  const startY = getHeadY(canvas, anchor.head) + offset;
-  const endY = getHeadY(canvas, (stop ?? anchor).head) + offset;
-
-  const fullLeft = start
-    ? getStartX(start, isOuter, direction)
-    : getStopX(anchor, isOuter) - INCOMING_TIE_LENGTH;
-  const fullRight = stop ? getStopX(stop, isOuter) : (looseEndX ?? fullLeft + LOOSE_TIE_LENGTH);
-  const bandYs = [startY, startY + direction * INNER_OFFSET];
-  const [left, right] = trimTie(
-    region,
-    fullLeft,
-    Math.max(fullRight, fullLeft + SHORTEST_TIE),
-    Math.min(...bandYs),
-    Math.max(...bandYs),
-  );
-
-  const length = right - left;
-  const height = direction * clampValue(30 + length * 0.09, 35, isOuter ? 105 : 75);
-  const pen: Pen = { layer: anchor.placed.layer, staff: anchor.head.staff, voiceId: anchor.placed.voiceId };
-  drawCurve(region, pen, 'tie', {
-    xs: createCurveXs(left, right, length * 0.22),
-    ys: [startY, startY + height, endY + height, endY],
-  });
 }
 
 /** The ties of a bar that it cannot complete alone. */
@@ -172,7 +54,7 @@ function drawTiesAcrossBarline(context: StageContext, barIndex: number): void {
   for (const start of before ? splitTies(before.canvas, before.x).outgoing : []) {
     const stop = findTieStop(start, incoming);
     incoming = incoming.filter((end) => end !== stop);
-    drawTie(region, start, stop, after ? undefined : region.notesRight - HEAD_GAP);
+    drawTie(region, start, stop, after ? undefined : region.notesRight);
   }
   for (const stop of incoming) drawTie(region, undefined, stop);
 }

@@ -2,13 +2,15 @@
  * Moves apart the chords of different voices that start together. VexFlow's own rule overrides written stem
  * directions, and shifts a voice by a whole notehead wherever two voices cross.
  */
-import { DOWN, STEM_THICKNESS } from '../units';
+import { DOWN, STEM_THICKNESS, UP } from '../units';
 import { getBottomHead, getTopHead, hasFlag } from './chordLayouts';
 import type { ChordLayout, HeadLayout } from './model';
 
 /** Lets a stem pass the heads of another voice. */
 const STEM_CLEARANCE = 36;
-const FLAG_CLEARANCE = 100;
+const FLAG_CLEARANCE = 122;
+/** The staff positions that a stem reaches beyond its chord. */
+const STEM_REACH = 7;
 
 /** As in printed arpeggios, a beamed note may share the head of a half note or a dotted note. */
 function canShareHead(upper: ChordLayout, lower: ChordLayout): boolean {
@@ -62,7 +64,7 @@ function getVoiceOffset(first: ChordLayout, second: ChordLayout): number {
   if (first.direction === second.direction) {
     const clearance = getHeadClearance(first, second);
     if (clearance > 0) return clearance + STEM_CLEARANCE / 2;
-    if (rankGap > 8 || !first.hasStem || !second.hasStem) return 0;
+    if (rankGap > STEM_REACH + 1 || !first.hasStem || !second.hasStem) return 0;
     const isFlagInside = first.direction === DOWN && hasFlag(first);
     const displacement = getRightmostOffset(first.heads) - getLeftmostOffset(second.heads);
     return displacement + STEM_CLEARANCE + (isFlagInside ? FLAG_CLEARANCE : 0);
@@ -74,18 +76,34 @@ function getVoiceOffset(first: ChordLayout, second: ChordLayout): number {
   }
   if (rankGap === 1) return getHeadClearance(first, second) - (first.hasStem ? STEM_THICKNESS : 0);
   if (rankGap === 0 && !first.chord.dotCount) return getHeadClearance(first, second) + STEM_CLEARANCE / 2;
+  if (getTopHead(first).staff > getBottomHead(second).staff) return 0;
   // The voices cross, so the stems go on the outside.
-  if (getTopHead(first).rank - getBottomHead(second).rank > 50) return 0;
   return -Math.max(getHeadClearance(second, first), hasFlag(second) ? FLAG_CLEARANCE : STEM_CLEARANCE);
 }
 
-function isOverlapping(left: ChordLayout, right: ChordLayout, rightOffset: number): boolean {
-  const distance = right.offsetX - left.offsetX;
-  if (rightOffset === 0 && distance === 0) return false;
+function isStemThroughHeads(layout: ChordLayout, other: ChordLayout): boolean {
+  if (!layout.hasStem) return false;
+  const topRank = getTopHead(layout).rank - (layout.direction === UP ? STEM_REACH : 0);
+  const bottomRank = getBottomHead(layout).rank + (layout.direction === DOWN ? STEM_REACH : 0);
+  const stemX = layout.offsetX + layout.shape.stemX - other.offsetX;
+  return other.heads.some(
+    ({ rank, offsetX }) =>
+      rank >= topRank &&
+      rank <= bottomRank &&
+      stemX > offsetX &&
+      stemX + STEM_THICKNESS < offsetX + other.headWidth,
+  );
+}
+
+/** `requiredOffset` is 0 for chords that may stand at the same x. */
+function isOverlapping(first: ChordLayout, second: ChordLayout, requiredOffset: number): boolean {
+  const distance = second.offsetX - first.offsetX;
+  if (requiredOffset === 0 && distance === 0) return false;
+  if (isStemThroughHeads(first, second) || isStemThroughHeads(second, first)) return true;
   const tolerance = STEM_THICKNESS + 1;
   return (
-    distance < getHeadClearance(left, right) - tolerance &&
-    -distance < getHeadClearance(right, left) - tolerance
+    distance < getHeadClearance(first, second) - tolerance &&
+    -distance < getHeadClearance(second, first) - tolerance
   );
 }
 
@@ -105,7 +123,7 @@ export function assignVoiceOffsets(layouts: ChordLayout[]): void {
       if (offset < 0) layout.offsetX = Math.min(layout.offsetX, other.offsetX + offset);
     }
     // With three or more voices, clearing one neighbour can move the chord onto another.
-    while (neighbours.some(({ other, offset }) => isOverlapping(other, layout, offset))) {
+    while (index > 1 && neighbours.some(({ other, offset }) => isOverlapping(other, layout, offset))) {
       layout.offsetX += STEM_CLEARANCE;
     }
   }

@@ -1,0 +1,175 @@
+/** Shapes one tie. VexFlow's ties run through dots and accidentals, and cannot be cut at a bar line. */
+import { clampValue } from '@/engine/math/statistics';
+import type { InkBox } from '@/types/engraving';
+
+import { getHeadY, type Pen, type PlacedChord } from '../draw/canvas';
+import { createCurveXs, type Curve, drawCurve, findCrossedSymbols } from '../draw/curves';
+import { getRegionBoxes, type Region } from '../draw/region';
+import { hasFlag } from '../measure/chordLayouts';
+import { DOT_ADVANCE } from '../measure/dots';
+import type { HeadLayout } from '../measure/model';
+import { type Direction, DOWN, reverseDirection, UP } from '../units';
+
+const HEAD_GAP = 16;
+const OUTER_OFFSET = 64;
+const INNER_OFFSET = 26;
+const SHORTEST_TIE = 70;
+/** Multiples of the normal height, in order of preference. */
+const HEIGHT_FACTORS = [1, 0.5, 1.6];
+/** The length of a tie whose other note is not on this system, at its start, or anywhere. */
+const INCOMING_TIE_LENGTH = 170;
+const LOOSE_TIE_LENGTH = 220;
+
+export interface TieEnd {
+  placed: PlacedChord;
+  head: HeadLayout;
+  /** The x of the note's bar in the region. */
+  barX: number;
+}
+
+export function getEndX({ placed, barX }: TieEnd): number {
+  return barX + placed.x;
+}
+
+function getTieDirection({ placed: { layout }, head }: TieEnd): Direction {
+  if (layout.side) return layout.side;
+  const offsetFromMiddle = layout.heads.indexOf(head) - (layout.heads.length - 1) / 2;
+  if (offsetFromMiddle === 0) return reverseDirection(layout.direction);
+  return offsetFromMiddle < 0 ? UP : DOWN;
+}
+
+/** Whether the tie can start over the notehead, because no stem, dot or other head is on that side. */
+function isOuterEnd({ placed: { layout }, head }: TieEnd, direction: Direction): boolean {
+  const isOuterHead = head === layout.heads[direction === UP ? 0 : layout.heads.length - 1];
+  return isOuterHead && !(layout.hasStem && layout.direction === direction) && !layout.chord.articulations;
+}
+
+function getStartX(end: TieEnd, isOuter: boolean, direction: Direction): number {
+  const { layout } = end.placed;
+  const { dotPosition, position, offsetX } = end.head;
+  const isTowardsDot = dotPosition !== undefined && direction * (dotPosition - position) >= (isOuter ? 1 : 0);
+  if (isTowardsDot) return getEndX(end) + layout.dotX + (layout.chord.dotCount ?? 0) * DOT_ADVANCE;
+  if (isOuter) return getEndX(end) + offsetX + layout.headWidth * 0.7;
+  const flagWidth =
+    hasFlag(layout) && layout.direction === UP && direction === UP ? layout.headWidth * 0.6 : 0;
+  const rightmostOffset = Math.max(
+    ...layout.heads.map((head) => (Math.abs(head.rank - end.head.rank) <= 1 ? head.offsetX : 0)),
+  );
+  return getEndX(end) + rightmostOffset + layout.headWidth + flagWidth + HEAD_GAP;
+}
+
+function getStopX(end: TieEnd, isOuter: boolean): number {
+  const { head, placed } = end;
+  if (head.accidental) return getEndX(end) + head.accidentalX - HEAD_GAP;
+  return getEndX(end) + head.offsetX + (isOuter ? placed.layout.headWidth * 0.3 : -HEAD_GAP);
+}
+
+function isObstacle({ kind }: InkBox): boolean {
+  return kind === 'notehead' || kind === 'accidental' || kind === 'dot';
+}
+
+/** Shortens the tie to pass the heads, dots and accidentals that stand just beside its notes. */
+function trimTie(
+  boxes: InkBox[],
+  left: number,
+  right: number,
+  top: number,
+  bottom: number,
+): [number, number] {
+  const reach = Math.min(3 * SHORTEST_TIE, (right - left) / 2);
+  const obstacles = boxes.filter(
+    (box) => isObstacle(box) && box.right > left && box.left < right && box.top < bottom && box.bottom > top,
+  );
+  const trimmedLeft = Math.max(
+    left,
+    ...obstacles.filter((box) => box.left < left + reach / 2).map((box) => box.right + HEAD_GAP),
+  );
+  const trimmedRight = Math.min(
+    right,
+    ...obstacles.filter((box) => box.right > right - reach).map((box) => box.left - HEAD_GAP),
+  );
+  return trimmedRight - trimmedLeft >= SHORTEST_TIE ? [trimmedLeft, trimmedRight] : [left, right];
+}
+
+interface TieRequest {
+  region: Region;
+  /** `start` or `stop`, whichever is present. */
+  anchor: TieEnd;
+  start: TieEnd | undefined;
+  stop: TieEnd | undefined;
+  systemEndX: number | undefined;
+  boxes: InkBox[];
+}
+
+function createTieCurve(
+  { region, anchor, start, stop, systemEndX, boxes }: TieRequest,
+  direction: Direction,
+  heightFactor: number,
+): Curve {
+  const isOuter = (!start || isOuterEnd(start, direction)) && (!stop || isOuterEnd(stop, direction));
+  const offset = direction * (isOuter ? OUTER_OFFSET : INNER_OFFSET);
+  const { canvas } = region.bars[0];
+  const startY = getHeadY(canvas, anchor.head) + offset;
+  const endY = getHeadY(canvas, (stop ?? anchor).head) + offset;
+
+  const fullLeft = start
+    ? getStartX(start, isOuter, direction)
+    : getStopX(anchor, isOuter) - INCOMING_TIE_LENGTH;
+  const fullRight = stop
+    ? getStopX(stop, isOuter)
+    : systemEndX
+      ? systemEndX - HEAD_GAP
+      : fullLeft + LOOSE_TIE_LENGTH;
+  const bandTop = Math.min(startY, startY + direction * INNER_OFFSET);
+  const [left, right] = trimTie(
+    boxes,
+    fullLeft,
+    Math.max(fullRight, fullLeft + SHORTEST_TIE),
+    bandTop,
+    bandTop + INNER_OFFSET,
+  );
+
+  const length = right - left;
+  const height = direction * heightFactor * clampValue(30 + length * 0.09, 35, isOuter ? 105 : 75);
+  return {
+    xs: createCurveXs(left, right, length * 0.22),
+    ys: [startY, startY + height, endY + height, endY],
+  };
+}
+
+/** The usual shape, or else the height and side that cross the fewest symbols. A chord's ties keep their sides. */
+function chooseTieCurve(request: TieRequest): { curve: Curve; crossedSymbols: InkBox[] } {
+  const direction = getTieDirection(request.anchor);
+  const curve = createTieCurve(request, direction, 1);
+  let best = { curve, crossedSymbols: findCrossedSymbols(curve, request.boxes) };
+  const directions =
+    request.anchor.placed.layout.heads.length === 1 ? [direction, reverseDirection(direction)] : [direction];
+  for (const candidateDirection of directions) {
+    for (const heightFactor of HEIGHT_FACTORS) {
+      if (best.crossedSymbols.length === 0) return best;
+      const candidate = createTieCurve(request, candidateDirection, heightFactor);
+      const crossedSymbols = findCrossedSymbols(candidate, request.boxes);
+      if (crossedSymbols.length < best.crossedSymbols.length) best = { curve: candidate, crossedSymbols };
+    }
+  }
+  return best;
+}
+
+/** `start` or `stop` is absent when that note is not in the region. `systemEndX` is set at a system's end. */
+export function drawTie(
+  region: Region,
+  start: TieEnd | undefined,
+  stop: TieEnd | undefined,
+  systemEndX?: number,
+): void {
+  const anchor = start ?? stop;
+  if (!anchor) return;
+  const boxes = getRegionBoxes(
+    region,
+    start ? getEndX(start) : -Infinity,
+    stop ? getEndX(stop) + stop.placed.layout.headWidth : Infinity,
+  );
+  const { curve, crossedSymbols } = chooseTieCurve({ region, anchor, start, stop, systemEndX, boxes });
+  const pen: Pen = { layer: anchor.placed.layer, staff: anchor.head.staff, voiceId: anchor.placed.voiceId };
+  drawCurve(region, pen, 'tie', curve, crossedSymbols);
+}
