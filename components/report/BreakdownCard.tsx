@@ -14,6 +14,8 @@ import type { ComponentName, RunGrade } from '@/types/grading';
 
 import { COMPONENT_TEXT, getExclusionLabel } from './componentText';
 
+const LABEL_WIDTH = 92;
+
 interface BreakdownCardProps {
   grade: RunGrade;
   selectedComponent?: ComponentName;
@@ -58,7 +60,7 @@ interface ComponentRowProps {
 }
 
 function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): ReactElement {
-  const { isLargeText, isTablet } = useLayout();
+  const { isLargeText, isTablet, fontScale } = useLayout();
   const { label } = COMPONENT_TEXT[name];
   const score = grade.components[name];
   const exclusionLabel = getExclusionLabel(name, grade.exclusions[name]);
@@ -69,22 +71,24 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
       role="radio"
       aria-checked={isSelected}
       aria-label={`${label}, ${score ?? exclusionLabel}`}
+      hitSlop={2}
       onPress={onPress}
       style={({ pressed }) => [
         styles.row,
         isTablet && styles.tabletRow,
+        isLargeText && styles.stackedRow,
         (pressed || isSelected) && styles.selectedRow,
       ]}
     >
       <AppText
         variant="captionStrong"
         color={color}
-        style={isLargeText ? styles.fullWidthLabel : styles.label}
+        style={!isLargeText && { width: LABEL_WIDTH * fontScale }}
       >
         {label}
       </AppText>
       {score === null ? (
-        <AppText variant="caption" color={Colors.mutedText} style={styles.value}>
+        <AppText variant="caption" color={Colors.mutedText} style={styles.exclusion}>
           {exclusionLabel}
         </AppText>
       ) : (
@@ -104,26 +108,24 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, padding: Spacing.xs },
   heading: { paddingHorizontal: Spacing.md, paddingTop: 10, paddingBottom: Spacing.xs },
-  // Seven rows share the height of a phone, so each is a little under 44 pt and the full width of the card.
+  // Seven rows share the height of a phone, so each reaches 44 pt only with its hit slop.
   row: {
     flexGrow: 1,
     minHeight: 40,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: Spacing.xs,
     borderRadius: Radius.control,
   },
   tabletRow: { minHeight: 44, paddingHorizontal: Spacing.md },
   selectedRow: { backgroundColor: Colors.primaryTint },
-  label: { width: 92 },
-  fullWidthLabel: { width: '100%' },
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
+  value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
+  exclusion: { flexShrink: 1 },
   bar: { flex: 1 },
   score: { minWidth: 26, textAlign: 'right' },
 });

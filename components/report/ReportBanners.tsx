@@ -23,7 +23,7 @@ export function SteadyOffsetBanner({
   onCalibrate,
   onDismiss,
 }: SteadyOffsetBannerProps): ReactElement {
-  const message = `Your notes were a steady ${Math.abs(offsetMs)} ms ${offsetMs < 0 ? 'early' : 'late'}. That may be the device, not you.`;
+  const message = `A steady ${Math.abs(offsetMs)} ms ${offsetMs < 0 ? 'early' : 'late'} may be the device, not you.`;
   return (
     <Banner icon="clock" message={message}>
       <Button label="Calibrate" variant="text" onPress={onCalibrate} />

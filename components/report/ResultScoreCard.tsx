@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ResultLegend } from '@/components/score/ResultLegend';
+import { ScrollingScore } from '@/components/score/ScrollingScore';
 import { WrappedScore } from '@/components/score/WrappedScore';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -44,7 +45,9 @@ export function ResultScoreCard({
   replay,
   onBarPress,
 }: ResultScoreCardProps): ReactElement {
-  const { fontScale, isNarrow, isLargeText } = useLayout();
+  const { fontScale, isNarrow, isLargeText, isTablet } = useLayout();
+  // A phone has room for one system, and a line break could hide half of the bars to practise.
+  const ScoreView = isTablet ? WrappedScore : ScrollingScore;
   const excerpt = useMemo(
     () => ({
       staffCount: score.staffCount,
@@ -64,7 +67,8 @@ export function ResultScoreCard({
       const { practiceRange, barScores } = grade;
       const isInRange =
         practiceRange && barIndex >= practiceRange.firstBarIndex && barIndex <= practiceRange.lastBarIndex;
-      return isInRange ? getScoreBand(barScores[barIndex] ?? 0) : undefined;
+      if (!isInRange) return undefined;
+      return getScoreBand(barScores[barIndex] ?? 0) === 'weak' ? 'weak' : 'fair';
     },
     [grade, component, reachedBarIndexes],
   );
@@ -77,9 +81,10 @@ export function ResultScoreCard({
 
   return (
     <Card variant="score" style={styles.card}>
-      <WrappedScore
+      <ScoreView
         score={excerpt}
         notationSize={notationSize}
+        isFingeringVisible={false}
         marks={component ? undefined : marks}
         getBarTint={getBarTint}
         focusBarIndex={focusBarIndex}
@@ -113,7 +118,7 @@ export function ResultScoreCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0 },
+  card: { flex: 1, padding: 0, paddingTop: Spacing.xs },
   footer: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

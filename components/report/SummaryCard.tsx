@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
-import { useLayout } from '@/components/ui/useLayout';
+import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import type { Advice } from '@/engine/grading/advice';
@@ -16,6 +16,8 @@ import { ScoreRing } from './ScoreRing';
 
 export type ReportAction = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
 
+/** The status and the button grow less than the advice, so that the advice starts on screen. */
+const MAX_FIXED_FONT_SCALE = 1.3;
 const LOOP_LABEL = 'Loop worst bars';
 
 interface SummaryCardProps {
@@ -38,18 +40,21 @@ export function SummaryCard({
   onDone,
   style,
 }: SummaryCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, fontScale } = useLayout();
+  const limitedFontScale = Math.min(fontScale, MAX_FIXED_FONT_SCALE);
   const defaultAction: ReportAction = onLoop
     ? { label: LOOP_LABEL, icon: 'loop', onPress: onLoop }
     : { label: 'Done', icon: 'check', onPress: onDone };
   return (
     <HeroCard style={[styles.card, style]}>
       <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
-        <View style={[styles.scoreRow, isLargeText && styles.stackedScoreRow]}>
+        <View style={styles.scoreRow}>
           <ScoreRing score={score} size={isTablet ? 110 : 78} />
           <View style={styles.status}>
-            {status.badge && <Pill label={status.badge} tone="hero" />}
-            <AppText variant="caption" color={Colors.heroSecondaryText}>
+            <FontScaleContext value={limitedFontScale}>
+              {status.badge && <Pill label={status.badge} tone="hero" />}
+            </FontScaleContext>
+            <AppText variant="caption" maxScale={MAX_FIXED_FONT_SCALE} color={Colors.heroSecondaryText}>
               {status.detail}
             </AppText>
           </View>
@@ -61,12 +66,14 @@ export function SummaryCard({
           <AppText color={Colors.heroSecondaryText}>{advice.message}</AppText>
         </View>
       </ScrollView>
-      <View style={styles.actions}>
-        <Button {...(primaryAction ?? defaultAction)} variant="hero" style={styles.mainButton} />
-        {primaryAction && onLoop && (
-          <IconButton icon="loop" label={LOOP_LABEL} variant="hero" onPress={onLoop} />
-        )}
-      </View>
+      <FontScaleContext value={limitedFontScale}>
+        <View style={styles.actions}>
+          <Button {...(primaryAction ?? defaultAction)} variant="hero" style={styles.mainButton} />
+          {primaryAction && onLoop && (
+            <IconButton icon="loop" label={LOOP_LABEL} variant="hero" onPress={onLoop} />
+          )}
+        </View>
+      </FontScaleContext>
     </HeroCard>
   );
 }
@@ -75,7 +82,6 @@ const styles = StyleSheet.create({
   card: { padding: 14, gap: Spacing.md },
   content: { flexGrow: 1, gap: Spacing.md },
   scoreRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
-  stackedScoreRow: { flexDirection: 'column', alignItems: 'flex-start' },
   status: { flexShrink: 1, maxWidth: '100%', alignItems: 'flex-start', gap: Spacing.xs },
   advice: { flexGrow: 1, justifyContent: 'center', gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },

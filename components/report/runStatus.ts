@@ -12,13 +12,19 @@ export interface RunStatus {
 }
 
 function describeChange(change: number): string {
-  if (change === 0) return 'Same as your last run';
-  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on your last run`;
+  if (change === 0) return 'Same as last run';
+  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on last run`;
+}
+
+function describeBest(overall: number, previousBest: number): string {
+  if (overall === previousBest) return 'Equal best';
+  return overall > previousBest ? 'New best' : `Best ${previousBest}`;
 }
 
 function describeRightNotes({ passes }: RunGrade): string {
   const results = passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result !== 'wrong');
-  return `${results.filter(({ result }) => result === 'right').length} of ${results.length} notes right`;
+  const rightCount = results.filter(({ result }) => result === 'right').length;
+  return `${rightCount.toLocaleString('en-GB')} of ${results.length.toLocaleString('en-GB')} notes right`;
 }
 
 /** The text beside the score. `storedRun` is absent until the run is saved, and for a run that never is. */
@@ -36,7 +42,7 @@ export function getRunStatus(grade: RunGrade, bars: Bar[], storedRun: Run | unde
   const { comparison } = storedRun;
   if (!comparison) return { badge: flawlessBadge ?? 'First score', detail: describeRightNotes(grade) };
   return {
-    badge: flawlessBadge ?? (grade.overall > comparison.previousBest ? 'New best' : undefined),
+    badge: flawlessBadge ?? describeBest(grade.overall, comparison.previousBest),
     detail: describeChange(grade.overall - comparison.previousOverall),
   };
 }

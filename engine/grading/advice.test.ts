@@ -44,7 +44,7 @@ const FAULTS = [
   {
     name: 'one wrong key',
     edit: editBar(1, 'R', ({ pitch }) => pitch === 69 && { pitch: 71 }),
-    sentence: 'One wrong key slips in.',
+    sentence: 'You hit one wrong key.',
   },
   {
     name: 'a missed note',
@@ -62,14 +62,14 @@ const FAULTS = [
     sentence: 'The right hand lets go of notes too soon.',
   },
   {
-    name: 'long notes',
+    name: 'long notes in a bar that is still good',
     edit: editBar(1, 'L', () => ({ durationMs: 1900 })),
-    sentence: 'The left hand holds notes too long.',
+    sentence: 'Every bar you played scored 85 or more. The left hand holds notes too long.',
   },
   {
     name: 'an ignored dynamic',
     edit: editBar(3, undefined, () => ({ velocity: 51 })),
-    sentence: 'The forte is too soft.',
+    sentence: 'The passage marked forte is too soft.',
   },
   {
     name: 'a late pedal',
@@ -102,7 +102,7 @@ it('names the weak bars by their printed numbers', () => {
   const edit = ({ note }) => note.barIndex <= 1 && note.hand === 'L' && [];
   expect(getAdviceFor({ edit })).toEqual({
     title: 'Practise bars 1–2',
-    message: 'The left hand misses 6 notes.',
+    message: 'The left hand misses six notes.',
   });
 });
 

@@ -2,10 +2,14 @@ import { formatPitch, formatSpelling } from '@/engine/theory/pitch';
 import type { Diagnosis, RunGrade } from '@/types/grading';
 import type { Bar, BarRange, DynamicLevel, Hand } from '@/types/score';
 
+import { GOOD_SCORE } from './scoreBands';
+
 export interface Advice {
   title: string;
   message: string;
 }
+
+const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 
 const DYNAMIC_WORDS: Record<DynamicLevel, string> = {
   ppp: 'ppp',
@@ -36,6 +40,10 @@ export function formatBarRange({ firstBarIndex, lastBarIndex }: BarRange, bars: 
   return `bars ${firstNumber}–${lastNumber}`;
 }
 
+function formatCount(count: number): string {
+  return COUNT_WORDS[count - 1] ?? String(count);
+}
+
 function getHandName(hand: Hand): string {
   return hand === 'L' ? 'left hand' : 'right hand';
 }
@@ -46,7 +54,7 @@ function describeAction(hand: Hand | undefined, handAction: string, playerAction
 }
 
 /** One sentence. `bars` are the bars that the diagnosis describes. */
-export function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
+function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
   switch (diagnosis.kind) {
     case 'repeated_wrong_key': {
       const played = formatPitch(diagnosis.playedPitch, bars[0].key.fifths);
@@ -55,11 +63,12 @@ export function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
     }
     case 'missed_notes': {
       const { hand, pitch, count } = diagnosis;
-      const notes = pitch === undefined ? `${count} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
+      const notes =
+        pitch === undefined ? `${formatCount(count)} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
       return describeAction(hand, `misses ${notes}`, `miss ${notes}`);
     }
     case 'wrong_keys':
-      return diagnosis.count === 1 ? 'One wrong key slips in.' : `${diagnosis.count} wrong keys slip in.`;
+      return `You hit ${formatCount(diagnosis.count)} wrong ${diagnosis.count === 1 ? 'key' : 'keys'}.`;
     case 'rushing':
       return describeAction(diagnosis.hand, 'rushes ahead of the beat', 'rush ahead of the beat');
     case 'dragging':
@@ -73,7 +82,7 @@ export function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
     case 'long_notes':
       return describeAction(diagnosis.hand, 'holds notes too long', 'hold notes too long');
     case 'ignored_dynamic':
-      return `The ${DYNAMIC_WORDS[diagnosis.level]} is too ${diagnosis.isTooLoud ? 'loud' : 'soft'}.`;
+      return `The passage marked ${DYNAMIC_WORDS[diagnosis.level]} is too ${diagnosis.isTooLoud ? 'loud' : 'soft'}.`;
     case 'late_pedal':
       return 'The pedal changes late.';
     case 'missed_pedal':
@@ -94,11 +103,15 @@ export function getAdvice(grade: RunGrade, bars: Bar[]): Advice {
   const { practiceRange, barRange, diagnoses } = grade;
   const { firstBarIndex, lastBarIndex } = practiceRange ?? barRange;
   const describedBars = bars.slice(firstBarIndex, lastBarIndex + 1);
-  const sentences = diagnoses.map((diagnosis) => describeDiagnosis(diagnosis, describedBars)).join(' ');
-  if (!practiceRange)
-    return { title: 'No weak bars', message: sentences || 'Every bar you played scored 85 or more.' };
+  const sentences = diagnoses.map((diagnosis) => describeDiagnosis(diagnosis, describedBars));
+  if (!practiceRange) {
+    const message = [`Every bar you played scored ${GOOD_SCORE} or more.`, ...sentences.slice(0, 1)].join(
+      ' ',
+    );
+    return { title: 'No weak bars', message };
+  }
   return {
     title: `Practise ${formatBarRange(practiceRange, bars)}`,
-    message: sentences || 'Small slips add up here, with no one fault standing out.',
+    message: sentences.join(' ') || 'Small slips add up here, with no one fault standing out.',
   };
 }

@@ -1,4 +1,4 @@
-import { computeMean } from '@/engine/math/statistics';
+import { computeMean, computeSum } from '@/engine/math/statistics';
 import type { Diagnosis, KeyMatch } from '@/types/grading';
 import type { Hand } from '@/types/score';
 import type { ExpectedNote } from '@/types/timeline';
@@ -97,49 +97,52 @@ function diagnoseTiming(mistimedNotes: NoteFaults['mistimedNotes']): Diagnosis {
   return { kind: 'unsteady', ...getSharedHand(mistimedNotes) };
 }
 
-/** The faults of pitch and timing in `bars`, which are some of `allBars`. */
-export function diagnoseNotes(bars: PerformedBar[], allBars: PerformedBar[]): RankedDiagnosis[] {
-  const { missedNotes, mistimedNotes, substitutions, extraKeyCount } = collectNoteFaults(bars);
-  const noteCount = bars.reduce((count, bar) => count + bar.notes.length, 0);
-  const diagnoses: RankedDiagnosis[] = [];
-  function addDiagnosis(diagnosis: Diagnosis, occurrenceCount: number, unitCost: number): void {
-    diagnoses.push({
-      diagnosis,
-      occurrenceCount,
-      cost: (occurrenceCount * unitCost) / Math.max(1, noteCount),
-    });
-  }
-
-  let wrongKeyCount = substitutions.length + extraKeyCount;
+/** A substitution is both a missed note and a wrong key, so it costs twice what an extra key does. */
+function diagnoseWrongKeys(
+  { substitutions, extraKeyCount }: NoteFaults,
+  allBars: PerformedBar[],
+): RankedDiagnosis[] {
   const repeated = findRepeatedSubstitution(substitutions, allBars);
+  const repeatedKey = repeated && getSubstitutionKey(repeated);
+  const repeatedCount = substitutions.filter((other) => getSubstitutionKey(other) === repeatedKey).length;
+  const otherCount = substitutions.length - repeatedCount;
+  const count = otherCount + extraKeyCount;
+  const cost = (2 * otherCount + extraKeyCount) * PITCH_FAULT_COST;
+  const diagnoses: RankedDiagnosis[] = [
+    { diagnosis: { kind: 'wrong_keys', count }, occurrenceCount: count, cost },
+  ];
   if (repeated) {
     const { note, playedPitch } = repeated;
-    const count = substitutions.filter(
-      (other) => getSubstitutionKey(other) === getSubstitutionKey(repeated),
-    ).length;
-    wrongKeyCount -= count;
-    const diagnosis = {
-      kind: 'repeated_wrong_key',
-      hand: note.hand,
-      playedPitch,
-      expectedPitch: note.pitch,
-    } as const;
-    // Each occurrence is both a missed note and a wrong key.
-    addDiagnosis(diagnosis, count, 2 * PITCH_FAULT_COST);
+    diagnoses.unshift({
+      diagnosis: { kind: 'repeated_wrong_key', hand: note.hand, playedPitch, expectedPitch: note.pitch },
+      occurrenceCount: repeatedCount,
+      cost: 2 * repeatedCount * PITCH_FAULT_COST,
+    });
   }
-  if (wrongKeyCount > 0)
-    addDiagnosis({ kind: 'wrong_keys', count: wrongKeyCount }, wrongKeyCount, PITCH_FAULT_COST);
+  return diagnoses.filter(({ occurrenceCount }) => occurrenceCount > 0);
+}
+
+function diagnoseMissedNotes(notes: ExpectedNote[]): Diagnosis {
+  const { pitch } = notes[0];
+  const sharedPitch = notes.every((note) => note.pitch === pitch) ? { pitch } : {};
+  return { kind: 'missed_notes', count: notes.length, ...getSharedHand(notes), ...sharedPitch };
+}
+
+/** The faults of pitch and timing in `bars`, which are some of `allBars`. */
+export function diagnoseNotes(bars: PerformedBar[], allBars: PerformedBar[]): RankedDiagnosis[] {
+  const faults = collectNoteFaults(bars);
+  const diagnoses = diagnoseWrongKeys(faults, allBars);
+  function addDiagnosis(diagnosis: Diagnosis, occurrenceCount: number, unitCost: number): void {
+    diagnoses.push({ diagnosis, occurrenceCount, cost: occurrenceCount * unitCost });
+  }
+
+  const { missedNotes, mistimedNotes } = faults;
   if (missedNotes.length > 0) {
-    const { pitch } = missedNotes[0];
-    const sharedPitch = missedNotes.every((note) => note.pitch === pitch) ? { pitch } : {};
-    const count = missedNotes.length;
-    addDiagnosis(
-      { kind: 'missed_notes', ...getSharedHand(missedNotes), count, ...sharedPitch },
-      count,
-      PITCH_FAULT_COST,
-    );
+    addDiagnosis(diagnoseMissedNotes(missedNotes), missedNotes.length, PITCH_FAULT_COST);
   }
-  if (mistimedNotes.length > 0)
+  if (mistimedNotes.length > 0) {
     addDiagnosis(diagnoseTiming(mistimedNotes), mistimedNotes.length, TIMING_FAULT_COST);
-  return diagnoses;
+  }
+  const noteCount = Math.max(1, computeSum(bars.map(({ notes }) => notes.length)));
+  return diagnoses.map((ranked) => ({ ...ranked, cost: ranked.cost / noteCount }));
 }

@@ -1,16 +1,27 @@
-import { clampValue } from '@/engine/math/statistics';
+import { clampValue, computeMean } from '@/engine/math/statistics';
 import type { BarScores } from '@/types/grading';
 import type { BarRange } from '@/types/score';
 
-/** Consecutive bars drawn as one column, which has the lowest of their scores. */
+/** Consecutive bars drawn as one column. Both scores are `null` when none of the bars has one. */
 export interface HeatColumn extends BarRange {
-  score: number | null;
-  /** The bar that has `score`, or the first bar when none has one. */
+  meanScore: number | null;
+  lowestScore: number | null;
+  /** The bar that has `lowestScore`, or else the first bar. */
   weakestBarIndex: number;
 }
 
 export function countBars({ firstBarIndex, lastBarIndex }: BarRange): number {
   return lastBarIndex - firstBarIndex + 1;
+}
+
+function createColumn(barScores: BarScores, firstBarIndex: number, lastBarIndex: number): HeatColumn {
+  const range = { firstBarIndex, lastBarIndex };
+  const scores = barScores.slice(firstBarIndex, lastBarIndex + 1).filter((score) => score !== null);
+  if (scores.length === 0)
+    return { ...range, meanScore: null, lowestScore: null, weakestBarIndex: firstBarIndex };
+  const lowestScore = Math.min(...scores);
+  const weakestBarIndex = barScores.indexOf(lowestScore, firstBarIndex);
+  return { ...range, meanScore: Math.round(computeMean(scores)), lowestScore, weakestBarIndex };
 }
 
 /** Covers every bar of `range` with at most `maxColumnCount` columns. */
@@ -27,12 +38,7 @@ export function buildHeatColumns(
     firstBarIndex += barsPerColumn
   ) {
     const lastBarIndex = Math.min(firstBarIndex + barsPerColumn - 1, range.lastBarIndex);
-    let weakestBarIndex = firstBarIndex;
-    for (let barIndex = firstBarIndex; barIndex <= lastBarIndex; barIndex++) {
-      if ((barScores[barIndex] ?? Infinity) < (barScores[weakestBarIndex] ?? Infinity))
-        weakestBarIndex = barIndex;
-    }
-    columns.push({ firstBarIndex, lastBarIndex, weakestBarIndex, score: barScores[weakestBarIndex] ?? null });
+    columns.push(createColumn(barScores, firstBarIndex, lastBarIndex));
   }
   return columns;
 }

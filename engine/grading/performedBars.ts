@@ -6,7 +6,7 @@ import type { ExpectedNote } from '@/types/timeline';
 import { getLatestDueMs, isEmbellished, MATCH_WINDOW_MS } from './noteTiming';
 import { isScoredNote } from './scoredNotes';
 
-export interface PerformedNote {
+interface PerformedNote {
   note: ExpectedNote;
   noteIndex: number;
   /** Absent for a missed note. */
@@ -15,7 +15,7 @@ export interface PerformedNote {
 }
 
 /** The notes of one hand that start together, without embellished notes. */
-export interface Onset {
+interface Onset {
   hand: Hand;
   onsetMs: number;
   noteCount: number;

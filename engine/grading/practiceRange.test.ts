@@ -7,13 +7,14 @@ it.each([
   ['the longest of equally low regions', [40, 95, 95, 40, 40, 95, 95], 3, 4],
   ['the earliest of equally long regions', [95, 40, 95, 40, 95], 1, 1],
   ['the first four of many equally low bars', [0, 0, 0, 0, 0, 0], 0, 3],
+  ['a good bar that is 10 below the median', [100, 90, 100], 1, 1],
   ['no bar beyond a bar of rests', [95, 95, 95, 40, null, 45], 3, 3],
 ])('chooses %s', (_, barScores, firstBarIndex, lastBarIndex) => {
   expect(findPracticeRange(barScores)).toEqual({ firstBarIndex, lastBarIndex });
 });
 
-it('chooses no bars when every bar scores 85 or more', () => {
-  expect(findPracticeRange([85, null, 100])).toBeUndefined();
+it('chooses no bars when every bar scores 85 or more and is near the median', () => {
+  expect(findPracticeRange([85, null, 94, 100])).toBeUndefined();
 });
 
 it.each([

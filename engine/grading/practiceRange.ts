@@ -6,6 +6,8 @@ import type { BarRange } from '@/types/score';
 import { GOOD_SCORE } from './scoreBands';
 
 const MAX_BAR_COUNT = 4;
+/** A good bar is still worth practising when it is this far below the median. */
+const MIN_SCORE_DROP = 10;
 const PRACTICE_TEMPO_RATIO = 0.7;
 
 /** No region has a lower mean than the lowest bar, so this is the first longest sequence of lowest bars. */
@@ -21,12 +23,13 @@ function findWeakestRegion(barScores: BarScores, minimum: number): BarRange {
   return best;
 }
 
-/** The weakest region, extended over its weak neighbours. `undefined` when every bar is good. */
+/** The weakest region, extended over its weak neighbours. `undefined` when no bar needs practice. */
 export function findPracticeRange(barScores: BarScores): BarRange | undefined {
   const scores = barScores.filter((score) => score !== null);
   const minimum = scores.reduce((lowest, score) => Math.min(lowest, score), Infinity);
-  if (minimum >= GOOD_SCORE) return undefined;
-  const threshold = (minimum + computeMedian(scores)) / 2;
+  const median = computeMedian(scores);
+  if (scores.length === 0 || (minimum >= GOOD_SCORE && median - minimum < MIN_SCORE_DROP)) return undefined;
+  const threshold = (minimum + median) / 2;
   const range = findWeakestRegion(barScores, minimum);
   while (range.lastBarIndex - range.firstBarIndex + 1 < MAX_BAR_COUNT) {
     const previousScore = barScores[range.firstBarIndex - 1] ?? Infinity;

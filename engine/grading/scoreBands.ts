@@ -1,5 +1,5 @@
 export const GOOD_SCORE = 85;
-export const FAIR_SCORE = 70;
+const FAIR_SCORE = 70;
 
 export type ScoreBand = 'good' | 'fair' | 'weak';
 

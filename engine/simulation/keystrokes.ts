@@ -3,7 +3,7 @@ import type { InputEvent } from '@/types/input';
 import type { Hand } from '@/types/score';
 import type { ExpectedNote, ExpectedPedal, Timeline } from '@/types/timeline';
 
-export const BOTH_HANDS: Hand[] = ['L', 'R'];
+const BOTH_HANDS: Hand[] = ['L', 'R'];
 
 const LEGATO_RATIO = 0.95;
 const STACCATO_RATIO = 0.5;
