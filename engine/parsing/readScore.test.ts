@@ -133,6 +133,11 @@ describe('refusals', () => {
     ],
     ['half a document', () => STUDY_BYTES.slice(0, STUDY_BYTES.length / 2), 'truncated'],
     ['half an archive', () => STUDY_MXL.slice(0, STUDY_MXL.length / 2), 'truncated'],
+    [
+      'a megabyte of header',
+      () => strToU8(writeMusicXml([{ bars: [NOTE] }], '<a/>'.repeat(250_000))),
+      'damaged',
+    ],
     ['mismatched tags', () => strToU8(STUDY_XML.replace('</step>', '</octave>')), 'damaged'],
     ['a note without a step', () => strToU8(STUDY_XML.replace('<step>C', '<step>')), 'damaged'],
     ['an endless note', () => encodeBars([writeNote('C4', 1e12)]), 'damaged'],

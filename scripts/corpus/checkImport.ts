@@ -10,9 +10,9 @@ import { ImportError } from '@/engine/parsing/importError';
 import { drainTask } from '@/engine/parsing/importTask';
 import { readScoreSource } from '@/engine/parsing/readScore';
 
-import { listWrittenNotes } from '../inspect/describeScore';
 import { EXPLAINED_DIFFERENCES, EXPLAINED_REFUSALS } from './importDifferences';
 import { measureMidi } from './measureMidi';
+import { listWrittenNotes } from '../inspect/describeScore';
 
 type Values = Record<string, unknown>;
 

@@ -106,13 +106,14 @@ function listStaffSpans(ends: DirectionEnd[]): Span[] {
   });
 }
 
-/** A press lasts until the next pedal mark of any kind, or without one near, to the end of its bar. */
+/** A press lasts until its release. Without one, it lasts until a press that soon follows, else to the end of its bar. */
 function listPedalSpans(bars: Bar[], ends: DirectionEnd[]): Span[] {
   return ends.flatMap<Span>(({ spanEnd, position: start }, index) => {
     if (!spanEnd.isStart) return [];
-    const next = ends.at(index + 1)?.position;
-    const isNextNear = next && next.barIndex - start.barIndex <= MAX_SPAN_BAR_COUNT;
-    const end = isNextNear ? next : { barIndex: start.barIndex, tick: bars[start.barIndex].durationTicks };
+    const next = ends.at(index + 1);
+    const maxBarCount = next?.spanEnd.isStart && !next.spanEnd.isChange ? 1 : MAX_SPAN_BAR_COUNT;
+    const barEnd = { barIndex: start.barIndex, tick: bars[start.barIndex].durationTicks };
+    const end = next && next.position.barIndex - start.barIndex <= maxBarCount ? next.position : barEnd;
     if (comparePositions(start, end) === 0) return [];
     return [{ kind: 'pedal', start, end, style: spanEnd.isLine ? 'line' : 'sign' }];
   });

@@ -55,7 +55,10 @@ function getHeadingTexts(root: XmlElement): string[] {
 
 /** Keeps the name of "Erik Satie (1866–1925)". */
 function extractName(text: string): string {
-  return text.trim().split(/\n|\(\s*\d/)[0];
+  return text
+    .trim()
+    .replace(/^by /i, '')
+    .split(/\n|\(\s*\d/)[0];
 }
 
 /** Without a credit type, the composer is a name at the right of the first page. */

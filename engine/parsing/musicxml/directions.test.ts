@@ -24,6 +24,7 @@ describe('tempo', () => {
       'marked',
     ],
     ['a metronome mark typed as text', writeWords('Allegro (♪ = 140)'), 70, 'marked'],
+    ['a metronome mark in musical symbols', writeWords('𝅗𝅥𝅭 = 40'), 120, 'marked'],
     ['a tempo word', writeWords('Andante cantabile'), 80, 'word'],
     ['the default when the tempo is 0', '<sound tempo="0"/>', 100, 'default'],
   ])('comes from %s', (_, direction, quarterBpm, tempoSource) => {
@@ -55,6 +56,16 @@ describe('marks', () => {
   ])('gives the dynamic %s the level %s', (text, level) => {
     const { bars } = readBars([writeDirection(`<dynamics><${text}/></dynamics>`) + WHOLE_NOTE]);
     expect(bars[0].marks).toEqual([{ kind: 'dynamic', tick: 0, staff: 0, text, level }]);
+  });
+
+  it.each([
+    ['più \uE522', ['più f']],
+    ['Allegro (♩ = 120)', ['Allegro']],
+    ['&lt;b&gt;dolce', ['dolce']],
+    ['164', []],
+  ])('shows the words %s as %j', (words, texts) => {
+    const { marks = [] } = readBars([writeWords(words) + WHOLE_NOTE]).bars[0];
+    expect(marks.map(({ text }) => text)).toEqual(texts);
   });
 
   it('moves text by its offset', () => {
@@ -102,6 +113,12 @@ describe('spans', () => {
         writeDirection('<octave-shift type="stop"/>'),
     ]);
     expect([listNotes(score), score.bars[0].spans[0].octaveShift]).toEqual([['R 96@0'], 1]);
+  });
+
+  it('releases a pedal without a release mark at the end of its bar', () => {
+    const pedalledBar = writeDirection('<pedal type="start"/>') + WHOLE_NOTE;
+    const { bars } = readBars([pedalledBar, WHOLE_NOTE, WHOLE_NOTE, pedalledBar]);
+    expect(bars[0].spans[0].end).toEqual({ barIndex: 0, tick: 2 * HALF_TICKS });
   });
 
   it('splits the pedal at a change', () => {

@@ -23,6 +23,8 @@ export interface SpanEnd {
   isDiminuendo?: boolean;
   octaveShift?: number;
   isLine?: boolean;
+  /** A pedal change, which ends one press and starts the next. */
+  isChange?: boolean;
 }
 
 export type ChordDetails = Omit<Chord, 'tick' | 'durationTicks' | 'value' | 'staff' | 'notes'>;

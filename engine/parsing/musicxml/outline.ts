@@ -27,6 +27,8 @@ const PAGE_LAYOUT = / (?:width|default-[xy])="[\d.-]*"|<defaults>[^]*?(?:<\/defa
 const ROOT_TAG = /<(score-partwise|score-timewise|museScore)[\s>]/;
 /** More than any score within the bar limit has, with an orchestra's parts. */
 const MAX_PART_BAR_COUNT = 100_000;
+const MAX_HEADER_LENGTH = 500_000;
+const MAX_BAR_TAG_LENGTH = 200;
 
 /** After this, every "<" starts a tag, so that elements can be found by searching the text. */
 function removeNonElementMarkup(text: string): string {
@@ -87,6 +89,16 @@ function listParts(root: XmlElement, contents: string[]): OutlinePart[] {
   return [...partsById.values()];
 }
 
+/** The skeleton is parsed in one step, so its size is limited before that. */
+function checkSkeletonSize(skeleton: string, partBarCount: number): void {
+  const partCount = Math.max(1, skeleton.split(/<score-part[\s>]/).length - 1);
+  checkLimit('barCount', Math.floor(partBarCount / partCount));
+  const maxLength = MAX_HEADER_LENGTH + partBarCount * MAX_BAR_TAG_LENGTH;
+  if (skeleton.length > maxLength) {
+    throw new ImportError('damaged', `skeleton length ${skeleton.length} exceeds maxLength ${maxLength}`);
+  }
+}
+
 /** Parses everything but the contents of the bars, for partwise and timewise documents. */
 export function* readOutline(documentText: string): ImportTask<Outline> {
   const text = removeNonElementMarkup(documentText);
@@ -99,8 +111,7 @@ export function* readOutline(documentText: string): ImportTask<Outline> {
   yield 0.3;
   const barTagName = rootName === 'score-timewise' ? 'part' : 'measure';
   const { skeleton, contents } = extractContents(text.slice(text.indexOf('<'), documentLength), barTagName);
-  const partCount = Math.max(1, skeleton.split(/<score-part[\s>]/).length - 1);
-  checkLimit('barCount', Math.floor(contents.length / partCount));
+  checkSkeletonSize(skeleton, contents.length);
   yield 0.5;
   const root = parseXml(skeleton.replace(PAGE_LAYOUT, ''));
   return { root, parts: listParts(root, contents) };

@@ -1,6 +1,7 @@
 import { getValueTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
-import type { NoteValue, Placement, TextMark } from '@/types/score';
+import type { Placement } from '@/types/score';
 
+import { cleanDirectionText, type Metronome, parseMetronomeText } from './directionText';
 import type { DirectionEvent, SpanEnd, UnplacedMark } from './events';
 import { parseNoteValue } from './noteValues';
 import { createDynamicOrText, readDynamics } from './readDynamics';
@@ -18,41 +19,13 @@ import {
   type XmlElement,
 } from './xmlElement';
 
-type Metronome = NonNullable<TextMark['metronome']>;
-
 const MIN_QUARTER_BPM = 5;
 const MAX_QUARTER_BPM = 1_000;
-/** Formatting tags that MuseScore leaks into text, and characters that need a music font. */
-const UNPRINTABLE_TEXT = /<sym>\w*<\/sym>|<\/?(?:b|i|u|font)\b[^<>]*>|[\uE000-\uF8FF]/g;
-/** A metronome mark typed as text, with the note as a Unicode, SMuFL or legacy music font character. */
-const METRONOME_TEXT =
-  /\(?(?:^|[\s(]|(?=[^\w]))([♩♪qeh\uECA3\uECA5\uECA7\uE1D3\uE1D5\uE1D7])\s?([.\uECB7\uE1E7])?\s?=\s?(?:ca?\.?\s?)?(\d+)(?:\s?[-–]\s?\d+)?\s?\)?/;
-const HALF_NOTE_CHARACTERS = 'h\uECA3\uE1D3';
-const EIGHTH_NOTE_CHARACTERS = '♪e\uECA7\uE1D7';
 
 function readMetronome(metronome: XmlElement | undefined): Metronome | undefined {
   const value = parseNoteValue(getChildText(metronome, 'beat-unit'));
   const bpm = parseNumber(/\d+(\.\d+)?/.exec(getChildText(metronome, 'per-minute'))?.[0]);
   return value && bpm ? { value, dotCount: findChildren(metronome, 'beat-unit-dot').length, bpm } : undefined;
-}
-
-function parseMetronomeText(text: string): Metronome | undefined {
-  const match = METRONOME_TEXT.exec(text);
-  if (!match) return undefined;
-  const [, character, dot, bpm] = match;
-  let value: NoteValue = 4;
-  if (HALF_NOTE_CHARACTERS.includes(character)) value = 2;
-  if (EIGHTH_NOTE_CHARACTERS.includes(character)) value = 8;
-  return { value, dotCount: dot ? 1 : 0, bpm: Number(bpm) };
-}
-
-function cleanText(text: string): string {
-  return text
-    .replace(METRONOME_TEXT, ' ')
-    .replace(UNPRINTABLE_TEXT, '')
-    .replace(/\s+/g, ' ')
-    .replace(/\( ?\)/, '')
-    .trim();
 }
 
 function selectQuarterBpm(
@@ -79,7 +52,13 @@ function readSpanEnds(element: XmlElement, placement: Placement | undefined): Sp
   }
   if (element.name === 'pedal' && (type === 'start' || type === 'change' || type === 'stop')) {
     return [
-      { group: 'pedal', number: 1, isStart: type !== 'stop', isLine: line === 'yes' || type === 'change' },
+      {
+        group: 'pedal',
+        number: 1,
+        isStart: type !== 'stop',
+        isLine: line === 'yes' || type === 'change',
+        isChange: type === 'change',
+      },
     ];
   }
   return [];
@@ -91,7 +70,7 @@ export function readDirection(direction: XmlElement): DirectionEvent {
   const placement = readPlacement(direction);
   const words = elements.filter(({ name }) => name === 'words');
   const rawText = words.map(({ text }) => text).join(' ');
-  const text = cleanText(rawText);
+  const text = cleanDirectionText(rawText);
   const metronomeElement = elements.find(({ name }) => name === 'metronome');
   const metronome = readMetronome(metronomeElement) ?? parseMetronomeText(rawText);
   const quarterBpm = selectQuarterBpm(parseNumber(sound.tempo), metronome);

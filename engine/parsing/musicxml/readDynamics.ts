@@ -1,5 +1,6 @@
 import type { DynamicLevel, Placement } from '@/types/score';
 
+import { cleanDirectionText } from './directionText';
 import type { UnplacedMark } from './events';
 import { isPrinted, type XmlElement } from './xmlElement';
 
@@ -24,7 +25,7 @@ export function createDynamicOrText(text: string, placement: Placement | undefin
 export function readDynamics(dynamics: XmlElement, placement: Placement | undefined): UnplacedMark[] {
   if (!isPrinted(dynamics)) return [];
   return dynamics.children
-    .map(({ name, text }) => (name === 'other-dynamics' ? text : name))
+    .map(({ name, text }) => (name === 'other-dynamics' ? cleanDirectionText(text) : name))
     .filter((text) => text !== '')
     .map((text) => createDynamicOrText(text, placement));
 }
