@@ -39,6 +39,14 @@ it('enables Grade as soon as a keyboard is plugged in', async () => {
   expect(await screen.findByRole('button', { name: 'Start graded run' })).toBeEnabled();
 });
 
+it.each(['Play freely', 'Start graded run'])('opens the Player from "%s"', async (label) => {
+  const app = await openMinuet({ hasKeyboard: true });
+
+  await pressControl(label);
+
+  expect(app.getRouteName()).toBe('Player');
+});
+
 it("states the piece's key, meter, length and tempo", async () => {
   await openMinuet();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/test/harness/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
 
 async function forceStorageError(app) {
   app.stores.values.set('v1:pieceSummary:minuet-in-g', '{');
@@ -10,7 +10,9 @@ async function forceStorageError(app) {
 }
 
 it('acceptance check 11: with reports off, an error sends no event to the monitoring stand-in', async () => {
-  const app = await renderApp({ settings: { reportsEnabled: false } });
+  const app = await renderApp();
+  await app.navigateTo('Settings');
+  await pressControl('Anonymous reports', 'switch');
 
   await forceStorageError(app);
   await app.relaunchApp();
