@@ -100,7 +100,12 @@ export function placeBetweenStaves(
   );
   const maximumTop =
     Math.min(staffTops[1] - GAP_MARGIN, findSkylineY(boxes, staffTops, 1, UP) - MARK_PADDING) - height;
-  if (minimumTop > maximumTop) return { missingGap: minimumTop - maximumTop };
+  if (minimumTop - maximumTop > MARK_PADDING) return { missingGap: minimumTop - maximumTop };
+  // A mark that almost fits gives up half of its padding on each side.
+  if (minimumTop > maximumTop) {
+    const top = (minimumTop + maximumTop) / 2;
+    return findFreeTop(boxes, top, height, UP, 0) === top ? { top } : { missingGap: height };
+  }
 
   const startTop = clampValue(preferredTop, minimumTop, maximumTop);
   const higherTop = findFreeTop(boxes, startTop, height, UP);
@@ -113,5 +118,5 @@ export function placeBetweenStaves(
   if (boxes.some(({ kind, source }) => source.staff === undefined && (kind === 'stem' || kind === 'beam'))) {
     return { missingGap: 0 };
   }
-  return { missingGap: 2 * Math.min(minimumTop - higherTop, lowerTop - maximumTop) };
+  return { missingGap: MARK_PADDING + 2 * Math.min(minimumTop - higherTop, lowerTop - maximumTop) };
 }

@@ -54,7 +54,7 @@ function estimateBarGap(bar: Bar): number {
       const note = staff === 0 ? notes[0] : notes[notes.length - 1];
       if (!note || isHidden || note.staff !== undefined) continue;
       const position = getStaffPosition(bar, staff, tick, note.spelling);
-      const hasInwardStem = stem === (staff === 0 ? 'down' : 'up');
+      const hasInwardStem = stem ? stem === (staff === 0 ? 'down' : 'up') : bar.voices.length > 2;
       const overhang =
         (staff === 0 ? position - BOTTOM_POSITION : -position) + (hasInwardStem ? STEM_POSITIONS : 1);
       if (overhang > overhangs[staff]) overhangs[staff] = overhang;

@@ -1,5 +1,5 @@
 /** Builds VexFlow notes without a DOM. */
-import { Element, GraceNote, ModifierContext, Stave, StaveNote, TickContext, VexFlow } from 'vexflow/core';
+import VexFlow, { Element, GraceNote, ModifierContext, Stave, StaveNote, TickContext } from 'vexflow/core';
 
 import { NOTE_CODE_POINTS, NOTE_GLYPHS, SMALL_NOTE_GLYPHS } from '@/assets/generated/noteGlyphs';
 import { STEPS } from '@/engine/theory/pitch';
