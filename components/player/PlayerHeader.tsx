@@ -93,8 +93,8 @@ function PieceProgress({ session: { player, passage } }: { session: SessionModel
 const styles = StyleSheet.create({
   header: { backgroundColor: Colors.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
-  column: { alignItems: 'center', gap: Spacing.sm },
-  transport: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+  column: { gap: Spacing.sm },
+  transport: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   flexible: { flex: 1 },
   stop: { gap: 6, paddingLeft: 10, paddingRight: 14 },
   narrowStop: { gap: Spacing.xs, paddingLeft: Spacing.sm, paddingRight: Spacing.md },

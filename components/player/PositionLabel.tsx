@@ -15,38 +15,41 @@ interface PositionLabelProps {
   modeLabel: string;
 }
 
-export function PositionLabel({
-  session: { player, score, passage, mode },
-  title,
-  modeLabel,
-}: PositionLabelProps): ReactElement {
+/** A small phone has room for the total only when it has two digits. */
+const MAX_NARROW_TOTAL = 99;
+
+export function PositionLabel({ session, title, modeLabel }: PositionLabelProps): ReactElement {
+  const { player, score, passage, mode } = session;
   const { isTablet, isNarrow, isLargeText } = useLayout();
   const bar = score.bars[usePlayerState(player, getBarIndex)];
   const tempoPct = usePlayerState(player, (state) => state.tools.tempoPct);
   const tempoText = `${Math.round((convertToBeatBpm(bar.quarterBpm, bar.meter) * tempoPct) / 100)} bpm`;
-  const isShort = !isTablet && (isNarrow || isLargeText);
   const lastNumber = score.bars[passage.lastBarIndex].number;
-  const hasRoomForTotal = !isShort || (!isLargeText && lastNumber < 100);
-  const totalText = hasRoomForTotal && passage.firstBarIndex === 0 ? ` of ${lastNumber}` : '';
-  const barText = bar.number === 0 ? 'Pickup' : `Bar ${bar.number}${totalText}`;
-  const detailParts = isTablet ? [modeLabel, barText.toLowerCase(), tempoText] : [modeLabel, tempoText];
-  const shortDetail = mode === 'play' ? tempoText : modeLabel;
+  const barText = bar.number === 0 ? 'Pickup' : `Bar ${bar.number}`;
+  const positionText =
+    bar.number > 0 && passage.firstBarIndex === 0 ? `${barText} of ${lastNumber}` : barText;
+
+  function getLines(): [string, string] {
+    if (isTablet) return [title, `${modeLabel} · ${positionText.toLowerCase()} · ${tempoText}`];
+    if (!isNarrow && !isLargeText) return [positionText, `${modeLabel} · ${tempoText}`];
+    const isTotalTooWide = isNarrow && (isLargeText || lastNumber > MAX_NARROW_TOTAL);
+    return [isTotalTooWide ? barText : positionText, mode === 'play' ? tempoText : modeLabel];
+  }
+
+  const [firstLine, secondLine] = getLines();
+  const maxScale = isTablet ? 1.5 : 1.2;
   return (
     <View
       accessible
       role="heading"
-      aria-label={[title, modeLabel, barText, tempoText].join(', ')}
+      aria-label={[title, modeLabel, positionText, tempoText].join(', ')}
       style={styles.label}
     >
-      <AppText
-        variant={isTablet ? 'section' : 'bodyStrong'}
-        numberOfLines={1}
-        maxScale={isTablet ? 1.5 : 1.2}
-      >
-        {isTablet ? title : barText}
+      <AppText variant={isTablet ? 'section' : 'bodyStrong'} numberOfLines={1} maxScale={maxScale}>
+        {firstLine}
       </AppText>
-      <AppText variant="caption" color={Colors.mutedText} numberOfLines={1} maxScale={isTablet ? 1.5 : 1.2}>
-        {isShort ? shortDetail : detailParts.join(' · ')}
+      <AppText variant="caption" color={Colors.mutedText} numberOfLines={1} maxScale={maxScale}>
+        {secondLine}
       </AppText>
     </View>
   );

@@ -37,9 +37,13 @@ export function ToolStrip({ session, isFingeringOn, onToggleFingering }: ToolStr
   const { changeTools } = controls;
   const { loop, isAdaptive, hands, isClickOn } = usePlayerState(player, (state) => state.tools);
   const usedHands = useMemo(() => listUsedHands(score.bars, passage), [score, passage]);
-  const { isNarrow } = useLayout();
+  const { isNarrow, isPortrait } = useLayout();
   return (
-    <View role="toolbar" aria-label="Practice tools" style={[styles.strip, isNarrow && styles.narrowStrip]}>
+    <View
+      role="toolbar"
+      aria-label="Practice tools"
+      style={[styles.strip, isNarrow && styles.narrowStrip, isPortrait && styles.ownRow]}
+    >
       <PacingTool session={session} />
       <ToolButton
         icon="loop"
@@ -124,6 +128,7 @@ function TempoTool({ session: { player, controls, lockedTools } }: { session: Se
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  ownRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   narrowStrip: { gap: 1 },
   tempo: { marginLeft: Spacing.xs },
   lockedTempo: {
