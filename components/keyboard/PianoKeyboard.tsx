@@ -48,6 +48,7 @@ export function PianoKeyboard({
   return (
     <View style={[styles.surround, { height, paddingLeft: insets.left }]}>
       <View role="group" aria-label="Piano keys" style={[styles.surface, { width }]} {...responderHandlers}>
+        <View style={styles.gapFill} />
         {keys.map((frame) => (
           <PianoKey
             key={frame.pitch}
@@ -67,4 +68,6 @@ export function PianoKeyboard({
 const styles = StyleSheet.create({
   surround: { paddingTop: TOP_EDGE_HEIGHT, backgroundColor: Colors.hero },
   surface: { flex: 1, pointerEvents: 'box-only' },
+  // Shows between two keys at fractional pixel densities. It stops short of their rounded corners.
+  gapFill: { flex: 1, marginBottom: 5, backgroundColor: Colors.whiteKeyBorder },
 });

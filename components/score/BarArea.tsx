@@ -9,6 +9,8 @@ import type { Frame } from './scoreGeometry';
 interface BarAreaProps extends Frame {
   barNumber: number;
   tint?: BarTint;
+  /** Draws a line where the music resumes after a repeat, a jump or the end of a loop. */
+  isAfterJump?: boolean;
   /** For a screen reader. Taps are hit-tested by the view that holds the bars. */
   onPress?: () => void;
 }
@@ -24,7 +26,7 @@ const TINTS: Record<BarTint, { color: string; description: string }> = {
 };
 
 /** The tint behind a bar, which is also the bar's accessibility element. */
-export function BarArea({ barNumber, tint, onPress, ...frame }: BarAreaProps): ReactElement {
+export function BarArea({ barNumber, tint, isAfterJump, onPress, ...frame }: BarAreaProps): ReactElement {
   return (
     <View
       accessible
@@ -32,11 +34,17 @@ export function BarArea({ barNumber, tint, onPress, ...frame }: BarAreaProps): R
       aria-label={tint ? `Bar ${barNumber}, ${TINTS[tint].description}` : `Bar ${barNumber}`}
       accessibilityActions={onPress && ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onPress}
-      style={[styles.area, frame, tint && { backgroundColor: TINTS[tint].color }]}
+      style={[
+        styles.area,
+        frame,
+        tint && { backgroundColor: TINTS[tint].color },
+        isAfterJump && styles.afterJump,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   area: { position: 'absolute' },
+  afterJump: { borderLeftWidth: 3, borderColor: Colors.primaryBorder },
 });

@@ -1,11 +1,9 @@
-import { Fragment, type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import type { BarTint, ScoreViewProps } from '@/types/scoreView';
 
-import { BarArea } from './BarArea';
-import { BarNotation } from './BarNotation';
-import { getBarFrame, type PlacedBar } from './scoreGeometry';
-import { SystemHeader } from './SystemHeader';
+import { MountedBar } from './MountedBar';
+import type { PlacedBar } from './scoreGeometry';
 
 interface PlacedBarsProps extends ScoreViewProps {
   placedBars: readonly PlacedBar[];
@@ -38,28 +36,18 @@ export function PlacedBars({
   }
 
   function renderBar(placedBar: PlacedBar): ReactElement {
-    const { key, x, y, scale, bar, header, areMarksHidden } = placedBar;
-    const tint = getTint(bar.barIndex);
+    const { barIndex } = placedBar.bar;
     return (
-      <Fragment key={key}>
-        <BarArea
-          {...getBarFrame(placedBar)}
-          barNumber={score.bars[bar.barIndex - score.bars[0].index].number}
-          tint={tint}
-          onPress={onBarPress && (() => onBarPress(bar.barIndex))}
-        />
-        {header && <SystemHeader header={header} x={x - header.width * scale} y={y} scale={scale} />}
-        <BarNotation
-          bar={bar}
-          x={x}
-          y={y}
-          scale={scale}
-          marks={areMarksHidden ? undefined : marks}
-          dimmedHand={dimmedHand}
-          isFingeringVisible={isFingeringVisible}
-          isFaded={tint === 'unreached'}
-        />
-      </Fragment>
+      <MountedBar
+        key={placedBar.id}
+        {...placedBar}
+        barNumber={score.bars[barIndex - score.bars[0].index].number}
+        tint={getTint(barIndex)}
+        marks={marks}
+        dimmedHand={dimmedHand}
+        isFingeringVisible={isFingeringVisible}
+        onBarPress={onBarPress}
+      />
     );
   }
 

@@ -6,12 +6,17 @@ import type { ScoreViewProps } from '@/types/scoreView';
 
 import { PageView } from './wrapped/PageView';
 
+interface WrappedScoreProps extends ScoreViewProps {
+  /** Smaller staves and more systems, for reviewing rather than for playing from. */
+  isCompact?: boolean;
+}
+
 /** Justified systems that scroll vertically. A whole number of systems fills the height. */
-export function WrappedScore(viewProps: ScoreViewProps): ReactElement {
+export function WrappedScore({ isCompact = false, ...viewProps }: WrappedScoreProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
   return (
     <View {...measurementProps} role="group" aria-label="Score" style={styles.viewport}>
-      {size && <PageView viewProps={viewProps} size={size} />}
+      {size && <PageView viewProps={viewProps} size={size} isCompact={isCompact} />}
     </View>
   );
 }

@@ -1,18 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
+import { useStoreValue } from '@/components/ui/useStoreValue';
 import { Colors } from '@/constants/colors';
 import type { EngravedBar } from '@/types/engraving';
-import type { WrongKeyMark } from '@/types/scoreView';
+import type { ScoreViewProps, WrongKeyMark } from '@/types/scoreView';
 
 import { MarkPath } from './MarkPath';
 import { getMarkShape, MARK_PADDING } from './markShapes';
 import { NotationCanvas } from './NotationCanvas';
 
-interface WrongKeyCrossesProps {
+interface BarPlacement {
   bar: EngravedBar;
-  /** At least one. */
-  wrongKeys: readonly WrongKeyMark[];
   x: number;
   y: number;
   scale: number;
@@ -22,7 +21,11 @@ const LEDGER_LINE_LENGTH = 170;
 const LEDGER_LINE_THICKNESS = 12;
 
 /** Has its own canvas, because a wrong key can lie outside the bounds of the bar. */
-export function WrongKeyCrosses({ bar, wrongKeys, ...placement }: WrongKeyCrossesProps): ReactElement {
+const CrossCanvas = memo(function CrossCanvas({
+  bar,
+  wrongKeys,
+  ...placement
+}: BarPlacement & { wrongKeys: readonly WrongKeyMark[] }): ReactElement {
   const positions = wrongKeys.map(({ tick, pitch }) => bar.getPitchPosition(tick, pitch));
   const xs = positions.map(({ x }) => x);
   const ys = positions.flatMap(({ y, ledgerLineYs }) => [y, ...ledgerLineYs]);
@@ -45,4 +48,12 @@ export function WrongKeyCrosses({ bar, wrongKeys, ...placement }: WrongKeyCrosse
       <MarkPath kind="wrong" shapes={positions.map(({ x, y }) => getMarkShape('wrong', x, y)).join('')} />
     </NotationCanvas>
   );
+});
+
+export function WrongKeyCrosses({
+  marks,
+  ...placement
+}: BarPlacement & Pick<ScoreViewProps, 'marks'>): ReactElement | null {
+  const wrongKeys = useStoreValue(marks, placement.bar.barIndex)?.wrongKeys;
+  return wrongKeys?.length ? <CrossCanvas {...placement} wrongKeys={wrongKeys} /> : null;
 }

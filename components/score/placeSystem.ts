@@ -2,12 +2,12 @@ import type { EngravedSystem } from '@/types/engraving';
 
 import { fitSystem, type Frame, type PlacedBar } from './scoreGeometry';
 
-/** Fits a system into `frame`, centred. `keyPrefix` distinguishes it from the other mounted systems. */
-export function placeSystem(system: EngravedSystem, frame: Frame, keyPrefix: string): PlacedBar[] {
+/** Fits a system into `frame`, centred. `idPrefix` distinguishes it from the other mounted systems. */
+export function placeSystem(system: EngravedSystem, frame: Frame, idPrefix: string): PlacedBar[] {
   const { y, scale, staffTops } = fitSystem(system.bounds, system.staffTops, system.scale, frame.height);
   const left = frame.left + (system.width * (system.scale - scale)) / 2;
   return system.bars.map(({ x, bar }, index) => ({
-    key: `${keyPrefix}:${bar.barIndex}`,
+    id: `${idPrefix}:${bar.barIndex}`,
     x: left + x * scale,
     y: frame.top + y,
     scale,

@@ -14,11 +14,13 @@ export interface SystemPlacement {
 /** A bar whose left bar line is at `x` points. */
 export interface PlacedBar extends SystemPlacement {
   /** Unique among the mounted bars, in which a repeated bar can occur twice. */
-  key: string;
+  id: string;
   x: number;
   bar: EngravedBar;
   /** The brace, clefs and key signature, drawn to the left of `x`. */
   header?: EngravedHeader;
+  /** Set on a bar that does not follow its written predecessor. */
+  isAfterJump?: boolean;
   /** Set on a bar that belongs to another pass than the marks do. */
   areMarksHidden?: boolean;
 }
@@ -89,6 +91,11 @@ export function mergeExtents(extents: readonly VerticalExtent[]): VerticalExtent
   };
 }
 
+/** The height that ink may take up in a view or row of `height` points. */
+export function getMaxInkHeight(height: number): number {
+  return Math.max(1, height - 2 * EDGE_MARGIN);
+}
+
 /** Centres the staves in `height` points, then shifts and shrinks them only as far as `extent` requires. */
 export function fitSystem(
   extent: VerticalExtent,
@@ -96,10 +103,7 @@ export function fitSystem(
   preferredScale: number,
   height: number,
 ): SystemPlacement {
-  const scale = Math.min(
-    preferredScale,
-    Math.max(1, height - 2 * EDGE_MARGIN) / (extent.bottom - extent.top),
-  );
+  const scale = Math.min(preferredScale, getMaxInkHeight(height) / (extent.bottom - extent.top));
   const centeredY = (height - getStaffBottom(staffTops) * scale) / 2;
   const minY = EDGE_MARGIN - extent.top * scale;
   const maxY = height - EDGE_MARGIN - extent.bottom * scale;

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import type { Size } from '@/components/ui/useMeasuredSize';
-import { MOTION_DURATION_MS } from '@/constants/layout';
+import { MOTION_DURATION_MS, Spacing } from '@/constants/layout';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import type { CursorPosition } from '../cursorPosition';
@@ -14,17 +14,22 @@ import { ScoreLayers } from '../ScoreLayers';
 import { useBarGestures } from '../useBarGestures';
 import { useCursorPosition } from '../useCursorPosition';
 import { useTargetBarIndex } from '../useTargetBarIndex';
+import { REST_FRACTION } from './followingScroll';
 import { PinnedHeader } from './PinnedHeader';
-import { getHeaderAt, type StripBar } from './stripBars';
+import type { StripBar } from './stripBars';
+import { useScrollSteps } from './useScrollSteps';
 import { useStrip } from './useStrip';
-import { REST_FRACTION, useStripBars } from './useStripBars';
-import { SCROLL_STEP, useStripScroll } from './useStripScroll';
+import { useStripBars } from './useStripBars';
+import { useStripScroll } from './useStripScroll';
 
 interface StripViewProps {
   viewProps: ScoreViewProps;
   size: Size;
   leftInset: number;
 }
+
+/** The mounted bars are updated this many times while one width of the view scrolls by. */
+const SCROLL_STEPS_PER_VIEW = 3;
 
 /** Marks belong to the current pass, so a bar that is yet to be played again shows none. */
 function hideMarksAhead(bars: readonly StripBar[], position: CursorPosition): StripBar[] {
@@ -45,8 +50,16 @@ export function StripView({ viewProps, size, leftInset }: StripViewProps): React
 
   const strip = useStrip(score, getStaffSpace(notationSize, size.height), followedPosition?.cursor);
   const { layout } = strip;
-  const [scrollLeft, setScrollLeft] = useState(-viewWidth * REST_FRACTION);
-  const { bars, extent } = useStripBars(strip, targetOrdinal, { left: scrollLeft, width: viewWidth });
+  // Without a cursor the target opens beside the clefs, so that the bars after it are in view too.
+  const targetOffset = position
+    ? viewWidth * REST_FRACTION
+    : layout.getHeader(targetBarIndex).width * layout.scale + Spacing.lg;
+  const [scrollLeft, setScrollLeft] = useState(-targetOffset);
+  const { bars, extent } = useStripBars(strip, targetOrdinal, {
+    left: scrollLeft,
+    width: viewWidth,
+    targetOffset,
+  });
 
   // A tall passage is fitted by a transform, so that the bars are not drawn again.
   const { y, scale } = fitSystem(extent, layout.staffTops, layout.scale, size.height);
@@ -65,12 +78,13 @@ export function StripView({ viewProps, size, leftInset }: StripViewProps): React
     strip,
     bars,
     targetOrdinal,
+    targetOffset,
     followedTrack: followedPosition && track,
     timeMs,
     viewWidth,
     zoom,
-    onScroll: setScrollLeft,
   });
+  useScrollSteps(scrollX, viewWidth / SCROLL_STEPS_PER_VIEW, setScrollLeft);
   const { tapGesture, selectionGesture, loopDraft } = useBarGestures(viewProps, bars, {
     convertToContent: ({ x }) => ({ x: scrollX.get() + (x - leftInset) / targetZoom, y: 0 }),
     trackDrag: (point) => scrollAlongDrag(point?.x),
@@ -80,9 +94,6 @@ export function StripView({ viewProps, size, leftInset }: StripViewProps): React
     transform: [{ translateX: leftInset }, { translateY: originY.get() }, { scale: zoom.get() }],
   }));
   const stripStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
-
-  const headerWidth = layout.getHeader(bars[0].bar.barIndex).width * layout.scale;
-  const header = getHeaderAt(layout, bars, scrollLeft + headerWidth + SCROLL_STEP / 2);
 
   return (
     <GestureDetector gesture={Gesture.Race(selectionGesture, panGesture, tapGesture)}>
@@ -98,7 +109,7 @@ export function StripView({ viewProps, size, leftInset }: StripViewProps): React
               zoom={targetZoom}
             />
           </Animated.View>
-          <PinnedHeader header={header} scale={layout.scale} />
+          <PinnedHeader layout={layout} bars={bars} scrollX={scrollX} initialScrollLeft={scrollLeft} />
         </Animated.View>
       </View>
     </GestureDetector>

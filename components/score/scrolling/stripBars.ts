@@ -29,14 +29,12 @@ function getBarLeft({ x, header, scale }: PlacedBar): number {
   return x - (header?.width ?? 0) * scale;
 }
 
-/** A bar reached by a jump restates its clefs and key when they differ from those before the jump. */
+/** The clefs and key to restate after a jump, when they differ from those before it. */
 function getJumpHeader(
-  { score, layout, getBarIndex }: Strip,
-  ordinal: number,
+  { score, layout }: Strip,
+  previousBarIndex: number,
   barIndex: number,
 ): EngravedHeader | undefined {
-  const previousBarIndex = getBarIndex(ordinal - 1);
-  if (previousBarIndex === undefined || previousBarIndex === barIndex - 1) return undefined;
   const { durationTicks } = score.bars[previousBarIndex - score.bars[0].index];
   const header = layout.getHeader(barIndex);
   return header.path === layout.getHeader(previousBarIndex, durationTicks).path ? undefined : header;
@@ -51,18 +49,21 @@ export function createStripBar(
   const barIndex = strip.getBarIndex(ordinal);
   if (barIndex === undefined) return undefined;
   const { layout } = strip;
+  const previousBarIndex = strip.getBarIndex(ordinal - 1);
+  const isAfterJump = previousBarIndex !== undefined && previousBarIndex !== barIndex - 1;
   const unplacedBar: PlacedBar = {
-    key: '',
+    id: '',
     x: 0,
     y: 0,
     scale: layout.scale,
     staffTops: layout.staffTops,
     bar: layout.getBar(barIndex),
-    header: getJumpHeader(strip, ordinal, barIndex),
+    isAfterJump,
+    header: isAfterJump ? getJumpHeader(strip, previousBarIndex, barIndex) : undefined,
   };
   const x = getX(unplacedBar);
-  // Keyed by position, so that a bar stays mounted when the order of the strip changes around it.
-  return { ...unplacedBar, key: `${barIndex}@${Math.round(x)}`, x, ordinal };
+  // Identified by position, so that a bar stays mounted when the order of the strip changes around it.
+  return { ...unplacedBar, id: `${barIndex}@${Math.round(x)}`, x, ordinal };
 }
 
 /** Adds at most one bar towards covering `range`. Returns `bars` itself when there is none to add. */

@@ -16,17 +16,16 @@ interface StripWindow {
 }
 
 interface StripViewport {
-  /** The scroll position, to within a few points. */
+  /** The scroll position, rounded down by up to a third of `width`. */
   left: number;
   width: number;
+  /** The distance from the left of the view at which a target bar is shown. */
+  targetOffset: number;
 }
 
-/** The fraction of the view's width at which the cursor rests. */
-export const REST_FRACTION = 1 / 3;
-
 /** Both are in widths of the view, which shows more than its width when it is zoomed out. */
-const MOUNTED_WIDTH_BEHIND = 0.3;
-const MOUNTED_WIDTH_AHEAD = 1.8;
+const MOUNTED_WIDTH_BEHIND = 0.2;
+const MOUNTED_WIDTH_AHEAD = 2.1;
 const EXTENT_RETENTION_BAR_COUNT = 16;
 
 function updateExtent(
@@ -64,8 +63,7 @@ function createWindow(
   viewport: StripViewport,
   previous?: StripWindow,
 ): StripWindow {
-  const restOffset = viewport.width * REST_FRACTION;
-  const x = findMountedTarget(strip, targetOrdinal, previous)?.x ?? viewport.left + restOffset;
+  const x = findMountedTarget(strip, targetOrdinal, previous)?.x ?? viewport.left + viewport.targetOffset;
   const target = createStripBar(strip, targetOrdinal, () => x);
   if (!target) throw new RangeError(`targetOrdinal ${targetOrdinal} is outside the strip`);
   const barsBehind = coverRange(strip, [target], { left: viewport.left, right: x });

@@ -5,32 +5,30 @@ import {
   Easing,
   ReduceMotion,
   type SharedValue,
-  useAnimatedReaction,
   useDerivedValue,
   useReducedMotion,
   useSharedValue,
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_DURATION_MS } from '@/constants/layout';
 
 import { sampleTrack, type TrackPoint } from '../cursorTrack';
+import { getFollowingScroll } from './followingScroll';
 import { getBarRight, type Strip, type StripBar } from './stripBars';
-import { REST_FRACTION } from './useStripBars';
 
 interface StripScrollOptions {
   strip: Strip;
   bars: readonly StripBar[];
   targetOrdinal: number;
+  /** The distance from the left of the view at which a target bar is shown. */
+  targetOffset: number;
   /** The track to follow. The user can pan while it is `undefined`. */
   followedTrack?: readonly TrackPoint[];
   timeMs: SharedValue<number>;
   viewWidth: number;
   zoom: DerivedValue<number>;
-  /** Called each time the position has changed by `SCROLL_STEP`. */
-  onScroll: (left: number) => void;
 }
 
 interface StripScroll {
@@ -41,24 +39,11 @@ interface StripScroll {
   scrollAlongDrag: (dragX?: number) => void;
 }
 
-export const SCROLL_STEP = 40;
-
 const END_MARGIN = 56;
 const PAN_THRESHOLD = 10;
 const DRAG_EDGE_FRACTION = 0.12;
 /** The distance is only an upper bound: the scroll stops with the drag or at the end of the strip. */
 const DRAG_SCROLL = { distance: 20_000, durationMs: 60_000 };
-
-/** With reduced motion the cursor crosses the view between these fractions, and then the view turns a page. */
-const PAGE_START_FRACTION = 0.22;
-const PAGE_END_FRACTION = 0.82;
-
-function getFollowingScroll(point: TrackPoint, visibleWidth: number, isPaged: boolean): number {
-  'worklet';
-  if (!isPaged) return point.followX - visibleWidth * REST_FRACTION;
-  const pageWidth = visibleWidth * (PAGE_END_FRACTION - PAGE_START_FRACTION);
-  return Math.floor(point.x / pageWidth) * pageWidth - visibleWidth * PAGE_START_FRACTION;
-}
 
 /** The ends of the strip, header and margin included. An end that is not mounted is infinitely far. */
 function getStripEnds({ layout, getBarIndex }: Strip, bars: readonly StripBar[]): [number, number] {
@@ -76,16 +61,16 @@ export function useStripScroll({
   strip,
   bars,
   targetOrdinal,
+  targetOffset,
   followedTrack,
   timeMs,
   viewWidth,
   zoom,
-  onScroll,
 }: StripScrollOptions): StripScroll {
   const isMotionReduced = useReducedMotion();
   const isFollowing = followedTrack !== undefined;
   const [startX, endX] = getStripEnds(strip, bars);
-  const pannedX = useSharedValue(-viewWidth * REST_FRACTION);
+  const pannedX = useSharedValue(-targetOffset);
   const dragScrollDirection = useRef(0);
 
   const scrollX = useDerivedValue(() => {
@@ -100,13 +85,6 @@ export function useStripScroll({
     return Math.max(startX, Math.min(endX - visibleWidth, x));
   });
 
-  useAnimatedReaction(
-    () => Math.floor(scrollX.get() / SCROLL_STEP) * SCROLL_STEP,
-    (left, previousLeft) => {
-      if (left !== previousLeft) scheduleOnRN(onScroll, left);
-    },
-  );
-
   // Panning continues from where following stopped.
   useEffect(() => () => pannedX.set(scrollX.get()), [isFollowing, pannedX, scrollX]);
 
@@ -116,10 +94,10 @@ export function useStripScroll({
     const visibleWidth = viewWidth / zoom.get();
     const left = scrollX.get();
     const isVisible =
-      getBarRight(target) > left + visibleWidth * REST_FRACTION && target.x < left + visibleWidth;
+      getBarRight(target) > left + targetOffset && target.x < left + visibleWidth - END_MARGIN;
     pannedX.set(left);
     if (isVisible) return;
-    pannedX.set(withTiming(target.x - visibleWidth * REST_FRACTION, { duration: MOTION_DURATION_MS }));
+    pannedX.set(withTiming(target.x - targetOffset, { duration: MOTION_DURATION_MS }));
   });
   useEffect(() => revealTarget(), [targetOrdinal]);
 

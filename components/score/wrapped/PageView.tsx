@@ -12,11 +12,15 @@ import { ScrollablePage } from './ScrollablePage';
 interface PageViewProps {
   viewProps: ScoreViewProps;
   size: Size;
+  isCompact: boolean;
 }
 
-export function PageView({ viewProps, size }: PageViewProps): ReactElement {
+export function PageView({ viewProps, size, isCompact }: PageViewProps): ReactElement {
   const { score, cursor, isPlaying, notationSize } = viewProps;
-  const page = useMemo(() => createPage(score, size, notationSize), [score, size, notationSize]);
+  const page = useMemo(
+    () => createPage(score, size, notationSize, isCompact),
+    [score, size, notationSize, isCompact],
+  );
   const { position, timeMs } = useCursorPosition(cursor);
   const targetBarIndex = useTargetBarIndex(viewProps, position);
 

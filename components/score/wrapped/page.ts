@@ -1,12 +1,13 @@
 import type { Size } from '@/components/ui/useMeasuredSize';
 import { Spacing } from '@/constants/layout';
 import { createWrappedLayout } from '@/engine/engraving/wrappedLayout';
+import { clampValue } from '@/engine/math/statistics';
 import type { WrappedLayout } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
 import type { NotationSize } from '@/types/settings';
 
 import { placeSystem } from '../placeSystem';
-import { getStaffSpace, type PlacedBar, TYPICAL_SYSTEM_HEIGHT } from '../scoreGeometry';
+import { getMaxInkHeight, getStaffSpace, type PlacedBar, TYPICAL_SYSTEM_HEIGHT } from '../scoreGeometry';
 
 /** Rows of equal height, each of which holds one system, so that any row has a position without a layout. */
 export interface Page {
@@ -17,16 +18,28 @@ export interface Page {
 }
 
 const SIDE_MARGIN = Spacing.md;
-/** In staff spaces. */
-const SYSTEM_GAP = 3;
+/** In staff spaces, with the gap between two systems. */
+const ROW_HEIGHT = TYPICAL_SYSTEM_HEIGHT + 3;
+const COMPACT_SCALE = 0.82;
+/** How far the staves grow into the height that a whole number of rows leaves over. */
+const MAX_ENLARGEMENT = 1.1;
 
-export function createPage(score: ScoreExcerpt, size: Size, notationSize?: NotationSize): Page {
-  const staffSpace = getStaffSpace(notationSize, size.height);
-  const minRowHeight = (TYPICAL_SYSTEM_HEIGHT + SYSTEM_GAP) * staffSpace;
-  const visibleRowCount = Math.max(1, Math.floor(size.height / minRowHeight));
+export function createPage(
+  score: ScoreExcerpt,
+  size: Size,
+  notationSize: NotationSize | undefined,
+  isCompact: boolean,
+): Page {
+  const minStaffSpace = getStaffSpace(notationSize, size.height) * (isCompact ? COMPACT_SCALE : 1);
+  const visibleRowCount = Math.max(1, Math.floor(size.height / (ROW_HEIGHT * minStaffSpace)));
+  const rowHeight = size.height / visibleRowCount;
+  const staffSpace = clampValue(rowHeight / ROW_HEIGHT, minStaffSpace, minStaffSpace * MAX_ENLARGEMENT);
   const width = size.width - 2 * SIDE_MARGIN;
-  const layout = createWrappedLayout(score, width, { staffSpace });
-  return { layout, width, rowHeight: size.height / visibleRowCount, visibleRowCount };
+  const layout = createWrappedLayout(score, width, {
+    staffSpace,
+    maxSystemHeight: getMaxInkHeight(rowHeight),
+  });
+  return { layout, width, rowHeight, visibleRowCount };
 }
 
 export function placeRow(
