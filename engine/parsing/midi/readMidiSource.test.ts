@@ -56,6 +56,16 @@ describe('hands', () => {
     expect(listStruckPitches(score, 'L')).toEqual([36, 41]);
   });
 
+  it('gives an unaccompanied melody with wide leaps to one hand', () => {
+    const notes = createMelody([55, 76, 57, 77, 55, 79, 60, 72], 0.5);
+    expect(listStruckPitches(convertMidiFixture({ tracks: [{ notes }] }), 'L')).toEqual([]);
+  });
+
+  it('gives an unaccompanied bass line to the left hand', () => {
+    const notes = createMelody([36, 48, 43, 60, 41, 53, 43, 36]);
+    expect(listStruckPitches(convertMidiFixture({ tracks: [{ notes }] }), 'R')).toEqual([]);
+  });
+
   it('keeps an accompaniment above middle C in the left hand', () => {
     const accompaniment = createMelody([60, 67, 64, 67, 60, 67, 64, 67], 0.5);
     const score = convertMidiFixture({
@@ -69,6 +79,13 @@ describe('hands', () => {
       tracks: [{ notes: [48, 55, 64, 67, 72].map((pitch) => [pitch, 0, 4]) }],
     });
     expect(listStruckPitches(score, 'L')).toEqual([48, 55]);
+  });
+
+  it('splits a track that holds both hands, whatever its name', () => {
+    const score = convertMidiFixture({
+      tracks: [{ name: 'All Right', notes: [...SCALE, ...createMelody([36, 41], 4)] }],
+    });
+    expect(listStruckPitches(score, 'L')).toEqual([36, 41]);
   });
 
   it('writes a track that another track doubles once', () => {

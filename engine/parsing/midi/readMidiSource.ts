@@ -18,6 +18,11 @@ import type { HandNote, KeyEvent, MetricalPiece, MidiPart, MidiSequence } from '
 const GENERIC_TITLE_PATTERN =
   /^(untitled|(control|tempo|conductor)( track)?|(track|seq(uence)?|staff|midi)[ -]?\d*|(\S+ ){0,2}piano( right| left)?)$/i;
 
+/** Empty when the name is generic or was not UTF-8, so that the file name is used. */
+function getTitle({ title }: MidiSequence): string {
+  return GENERIC_TITLE_PATTERN.test(title) || title.includes('\uFFFD') ? '' : title;
+}
+
 function countNotes(parts: MidiPart[]): number {
   return computeSum(parts.map((part) => part.notes.length));
 }
@@ -60,7 +65,7 @@ function* convertParts(sequence: MidiSequence, partIds: Set<string>): ImportTask
   const bars = yield* scaleProgress(writeBars(piece), 0.7, 1);
   return {
     score: {
-      title: GENERIC_TITLE_PATTERN.test(sequence.title) ? '' : sequence.title,
+      title: getTitle(sequence),
       staffCount: 2,
       tempoSource: getTempoSource(piece),
       bars,

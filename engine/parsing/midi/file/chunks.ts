@@ -4,7 +4,7 @@ const CHUNK_HEADER_LENGTH = 8;
 const RIFF_HEADER_LENGTH = 12;
 const HEADER_DATA_LENGTH = 6;
 
-export interface MidiChunks {
+interface MidiChunks {
   /** The format, track count and division fields. */
   headerData: Uint8Array;
   trackData: Uint8Array[];

@@ -15,7 +15,7 @@ const META_DATA_LENGTHS = new Map([
   [META_TYPE.key, 2],
 ]);
 
-export interface EventBatch {
+interface EventBatch {
   /** Well-formed events, each with a zero delta time and its own status byte. */
   eventBytes: number[];
   /** The time of each event, in the file's ticks from the start of the track. */

@@ -10,6 +10,7 @@ import {
   getSeparationCost,
   type HandState,
 } from './handCost';
+import { findSoloHand } from './soloHand';
 
 const BEAM_WIDTH = 8;
 /** A path that costs this much more than the best is abandoned. */
@@ -67,6 +68,9 @@ function extendPaths(paths: Path[], { notes, timeMs }: Onset): Path[] {
 /** Gives each note a hand, by a beam search for the assignment that is easiest to play. */
 export function* splitHands(notes: TimedNote[]): ImportTask<HandNote[]> {
   const onsets = groupOnsets(notes);
+  const soloHand = findSoloHand(onsets);
+  if (soloHand) return onsets.flatMap((onset) => onset.notes.map((note) => ({ ...note, hand: soloHand })));
+
   let paths: Path[] = [{ cost: 0, left: createHandState('L'), right: createHandState('R') }];
   for (const [onsetIndex, onset] of onsets.entries()) {
     paths = extendPaths(paths, onset);

@@ -4,14 +4,14 @@
  */
 export function findCheapestPath(
   stepCosts: number[][],
-  getChangeCost: (previousState: number, state: number) => number,
+  getChangeCost: (previousState: number, state: number, step: number) => number,
 ): number[] {
   let totals = stepCosts[0];
-  const previousStates = stepCosts.slice(1).map((costs) => {
+  const previousStates = stepCosts.slice(1).map((costs, previousStep) => {
     const previousTotals = totals;
     const cheapestState = previousTotals.indexOf(Math.min(...previousTotals));
     const changeTotals = costs.map(
-      (_, state) => previousTotals[cheapestState] + getChangeCost(cheapestState, state),
+      (_, state) => previousTotals[cheapestState] + getChangeCost(cheapestState, state, previousStep + 1),
     );
     totals = costs.map((cost, state) => cost + Math.min(previousTotals[state], changeTotals[state]));
     return costs.map((_, state) => (changeTotals[state] < previousTotals[state] ? cheapestState : state));

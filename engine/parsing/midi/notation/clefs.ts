@@ -1,10 +1,11 @@
+import { getBeatDurations } from '@/engine/score/meter';
 import { addSpan } from '@/engine/score/spans';
 import { getDiatonicIndex } from '@/engine/theory/pitch';
-import type { Bar, Clef, StaffIndex } from '@/types/score';
+import type { Bar, BarPosition, Chord, Clef, StaffIndex } from '@/types/score';
 
 import { findCheapestPath } from './cheapestPath';
 
-/** A way to write a bar of one staff. `middleIndex` is the diatonic index of the note on the middle line. */
+/** A way to write one staff. `middleIndex` is the diatonic index of the note on the middle line. */
 interface Register {
   clef: Clef;
   octaveShift: number;
@@ -24,42 +25,75 @@ const REGISTERS: Register[][] = [
     { clef: 'treble', octaveShift: 0, middleIndex: 34, barCost: 0.8 },
   ],
 ];
-const CHANGE_COST = 3;
+const CHANGE_COSTS = { atBarLine: 3, withinBar: 5 };
 /** The staff steps from the middle line that are read without effort: up to the first ledger line. */
 const EASY_STEP_COUNT = 6;
 
-/** The mean squared number of further ledger lines, over the chords of one staff. */
-function getLedgerCost(diatonicRanges: number[][], { middleIndex }: Register): number {
-  let cost = 0;
-  for (const [lowestIndex, highestIndex] of diatonicRanges) {
-    const stepCount = Math.max(highestIndex - middleIndex, middleIndex - lowestIndex);
-    cost += (Math.max(0, stepCount - EASY_STEP_COUNT) / 2) ** 2;
-  }
-  return (2 * cost) / Math.max(1, diatonicRanges.length);
+/** The chords of one staff from a point at which its register may change to the next such point. */
+interface Segment {
+  start: BarPosition;
+  end: BarPosition;
+  /** The share of its bar's length. */
+  barShare: number;
+  chords: Chord[];
 }
 
-function getRegisterCosts(bar: Bar, staff: StaffIndex): number[] {
-  const diatonicRanges = bar.voices
+/** Divides a bar at each beat on which the staff has a new chord. */
+function listSegments(bar: Bar, staff: StaffIndex): Segment[] {
+  const chords = bar.voices
     .flatMap((voice) => voice.chords)
-    .filter((chord) => chord.staff === staff && chord.notes.length > 0)
-    .map(({ notes }) => [notes[0], notes[notes.length - 1]].map((note) => getDiatonicIndex(note.spelling)));
-  return REGISTERS[staff].map((register) => register.barCost + getLedgerCost(diatonicRanges, register));
+    .filter((chord) => chord.staff === staff && chord.notes.length > 0);
+  const [beatTicks] = getBeatDurations(bar.meter);
+  const strikeTicks = chords.filter((chord) => !chord.notes[0].isTieStop).map((chord) => chord.tick);
+  const startTicks = [...new Set([0, ...strikeTicks.filter((tick) => tick % beatTicks === 0)])].sort(
+    (first, second) => first - second,
+  );
+  return startTicks.map((startTick, index) => {
+    const endTick = startTicks[index + 1] ?? bar.durationTicks;
+    return {
+      start: { barIndex: bar.index, tick: startTick },
+      end: { barIndex: bar.index, tick: endTick },
+      barShare: (endTick - startTick) / bar.durationTicks,
+      chords: chords.filter(({ tick }) => tick >= startTick && tick < endTick),
+    };
+  });
+}
+
+/** Grows with the mean squared number of further ledger lines. */
+function getRegisterCost({ chords, barShare }: Segment, { middleIndex, barCost }: Register): number {
+  let ledgerCost = 0;
+  for (const { notes } of chords) {
+    const stepsAbove = getDiatonicIndex(notes[notes.length - 1].spelling) - middleIndex;
+    const stepsBelow = middleIndex - getDiatonicIndex(notes[0].spelling);
+    ledgerCost +=
+      Math.max(0, stepsAbove - EASY_STEP_COUNT, stepsBelow - EASY_STEP_COUNT) ** 2 / 2 / chords.length;
+  }
+  return barShare * (barCost + ledgerCost);
 }
 
 /** Chooses the clefs and 8va lines of `bars`, trading ledger lines against changes. */
 export function assignClefs(bars: Bar[]): void {
   for (const staff of [0, 1] as const) {
-    const costs = bars.map((bar) => getRegisterCosts(bar, staff));
-    const registers = findCheapestPath(costs, () => CHANGE_COST).map((state) => REGISTERS[staff][state]);
-    let startIndex = 0;
-    registers.forEach((register, barIndex) => {
-      const { clef, octaveShift } = register;
-      bars[barIndex].clefs[staff] = clef;
-      if (register === registers[barIndex + 1]) return;
-      const end = { barIndex, tick: bars[barIndex].durationTicks };
-      if (octaveShift !== 0)
-        addSpan(bars, { kind: 'ottava', start: { barIndex: startIndex, tick: 0 }, end, staff, octaveShift });
-      startIndex = barIndex + 1;
+    const segments = bars.flatMap((bar) => listSegments(bar, staff));
+    const costs = segments.map((segment) =>
+      REGISTERS[staff].map((register) => getRegisterCost(segment, register)),
+    );
+    const states = findCheapestPath(costs, (_previous, _next, index) =>
+      segments[index].start.tick === 0 ? CHANGE_COSTS.atBarLine : CHANGE_COSTS.withinBar,
+    );
+    let runStart = segments[0].start;
+    segments.forEach(({ start, end }, index) => {
+      const { clef, octaveShift } = REGISTERS[staff][states[index]];
+      const bar = bars[start.barIndex];
+      if (start.tick === 0) bar.clefs[staff] = clef;
+      else if (clef !== REGISTERS[staff][states[index - 1]].clef) {
+        bar.clefChanges = [...(bar.clefChanges ?? []), { tick: start.tick, staff, clef }].sort(
+          (first, second) => first.tick - second.tick,
+        );
+      }
+      if (states[index] !== states[index - 1]) runStart = start;
+      if (octaveShift !== 0 && states[index] !== states[index + 1])
+        addSpan(bars, { kind: 'ottava', start: runStart, end, staff, octaveShift });
     });
   }
 }

@@ -13,7 +13,7 @@ const TUPLETS = [
 /** Two dotted notes in a compound beat are rarer than three plain ones. */
 const DUPLET_COST = 1.2;
 
-export interface BeatDivision {
+interface BeatDivision {
   cost: number;
   /** The written tick of each onset. */
   ticks: number[];

@@ -1,8 +1,11 @@
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 
+import { isOnGrid } from '../timing/fileGrid';
 import type { Onset } from '../types';
 
 const MAX_GRACE_INTERVAL_MS = 75;
+/** In an exact file, a short note off the grid is a grace note even at a slow tempo. */
+const MAX_UNMEASURED_INTERVAL_MS = 160;
 const MAX_GRACE_COUNT = 3;
 /** A grace note is released within this time of the next note. */
 const MAX_GRACE_OVERLAP_MS = 60;
@@ -31,29 +34,41 @@ function getDistanceToEighth(tick: number): number {
   return Math.abs(tick - EIGHTH_TICKS * Math.round(tick / EIGHTH_TICKS));
 }
 
-/** `run` is a series of onsets in quick succession, of which the last may be a principal note. */
-function readRun(run: Onset[], nextTimeMs: number): OrnamentedOnset[] {
-  const graces = run.slice(0, -1);
-  const principal = run[run.length - 1];
-  const isOrnament =
-    graces.length <= MAX_GRACE_COUNT &&
-    nextTimeMs - principal.timeMs >= MIN_PRINCIPAL_INTERVAL_MS &&
-    graces.every((grace) => isReleasedBy(grace, principal.timeMs));
-  if (!isOrnament) return run.map((onset) => ({ ...onset, tick: getOnsetTick(onset), gracePitches: [] }));
+function isHeldThrough({ notes }: Onset, timeMs: number): boolean {
+  return notes.every((note) => note.endMs >= timeMs + MIN_PRINCIPAL_INTERVAL_MS);
+}
 
-  // Grace notes are played either before the beat or on it, delaying the principal note.
+/** `run` is a series of onsets in quick succession: grace notes and their principal, a rolled chord or a scale. */
+function readRun(run: Onset[], nextTimeMs: number): OrnamentedOnset[] {
+  const leaders = run.slice(0, -1);
+  const principal = run[run.length - 1];
+  // An ornament is played either before the beat or on it, delaying its last note.
   const [firstTick, principalTick] = [run[0], principal].map(getOnsetTick);
   const tick =
     getDistanceToEighth(firstTick) < getDistanceToEighth(principalTick) ? firstTick : principalTick;
-  return [{ ...principal, tick, gracePitches: graces.map(getPitches) }];
+
+  if (nextTimeMs - principal.timeMs >= MIN_PRINCIPAL_INTERVAL_MS) {
+    if (
+      leaders.length <= MAX_GRACE_COUNT &&
+      leaders.every((onset) => isReleasedBy(onset, principal.timeMs))
+    ) {
+      return [{ ...principal, tick, gracePitches: leaders.map(getPitches) }];
+    }
+    if (run.every((onset) => isHeldThrough(onset, principal.timeMs))) {
+      return [{ ...principal, tick, notes: run.flatMap((onset) => onset.notes), gracePitches: [] }];
+    }
+  }
+  return run.map((onset) => ({ ...onset, tick: getOnsetTick(onset), gracePitches: [] }));
 }
 
-/** Turns a few very short notes before a longer one into its grace notes. `onsets` are those of one hand. */
-export function attachGraceNotes(onsets: Onset[]): OrnamentedOnset[] {
+/** Finds the grace notes and rolled chords among the onsets of one hand. */
+export function attachGraceNotes(onsets: Onset[], isPerformed: boolean): OrnamentedOnset[] {
   let runStartIndex = 0;
   return onsets.flatMap((onset, index) => {
     const nextTimeMs = onsets[index + 1]?.timeMs ?? Infinity;
-    if (nextTimeMs - onset.timeMs <= MAX_GRACE_INTERVAL_MS) return [];
+    const isUnmeasured = !isPerformed && !isOnGrid(onset.notes[0].startTick);
+    if (nextTimeMs - onset.timeMs <= (isUnmeasured ? MAX_UNMEASURED_INTERVAL_MS : MAX_GRACE_INTERVAL_MS))
+      return [];
     const run = onsets.slice(runStartIndex, index + 1);
     runStartIndex = index + 1;
     return readRun(run, nextTimeMs);

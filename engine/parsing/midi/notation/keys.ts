@@ -18,8 +18,8 @@ const PROFILES = {
   minor: [5, 0, 3, 4, 0, 3, 0, 4.6, 2.8, 0.8, 1.4, 2.2],
 };
 /** The score of a tonic in the bass of the last bar, and of the first, relative to the profile's mean. */
-const FINAL_BASS_BONUS = 0.3;
-const OPENING_BASS_BONUS = 0.12;
+const FINAL_BASS_BONUS = 0.1;
+const OPENING_BASS_BONUS = 0.15;
 /** Sequencers write C major by default, so it is believed only up to this ratio of accidentals. */
 const MAX_DEFAULT_KEY_COST_RATIO = 1.5;
 
@@ -80,11 +80,12 @@ function detectSignatures(bars: BarPitches[]): number[] {
   return findCheapestPath(costs, getChangeCost).map((state) => SIGNATURES[state]);
 }
 
-/** An event in the first half of a bar applies to that bar. */
+/** An event in the first half of a bar applies to that bar. Before the first event the key is C major. */
 function getDeclaredSignatures(events: KeyEvent[], frames: BarFrame[]): number[] {
+  const openingFifths = events[0].tick < frames[0].endTick ? events[0].fifths : 0;
   return frames.map(({ startTick, endTick }) => {
     const nextIndex = findLowerBound(events, (startTick + endTick) / 2, (event) => event.tick);
-    return events[Math.max(0, nextIndex - 1)].fifths;
+    return events[nextIndex - 1]?.fifths ?? openingFifths;
   });
 }
 

@@ -48,9 +48,13 @@ export function createEndTickFinder(
   const beatEndTicks = listEndTicks(quantised, frames, TICKS_PER_QUARTER);
   const eighthEndTicks = new Set(isPerformed ? [] : listEndTicks(quantised, frames, EIGHTH_TICKS));
 
+  const getBarEndTick = (tick: number): number =>
+    frames[findLowerBound(frames, tick, (frame) => frame.endTick)].endTick;
+
   return (note, onsetIndex) => {
     const startTick = quantised.onsets[onsetIndex].tick;
-    const nextTick = quantised.onsets[onsetIndex + 1]?.tick ?? Infinity;
+    const nextTick =
+      quantised.onsets[onsetIndex + 1]?.tick ?? getBarEndTick(Math.max(note.endTick, startTick + 1));
     const gapTicks = nextTick - note.endTick;
     const isLegato =
       gapTicks >= 0

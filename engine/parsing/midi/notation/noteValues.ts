@@ -4,7 +4,7 @@ import type { Chord, NoteValue } from '@/types/score';
 
 import type { BarFrame, TickSpan, TupletSpan } from '../types';
 
-export type WrittenValue = Pick<Chord, 'tick' | 'durationTicks' | 'value' | 'dotCount' | 'tuplet'>;
+type WrittenValue = Pick<Chord, 'tick' | 'durationTicks' | 'value' | 'dotCount' | 'tuplet'>;
 
 interface Candidate {
   value: NoteValue;

@@ -32,7 +32,9 @@ export function* quantiseOnsets(
   quarterBpms: number[],
   isPerformed: boolean,
 ): ImportTask<QuantisedOnsets> {
-  const playedOnsets = attachGraceNotes(groupOnsets(notes)).sort((first, second) => first.tick - second.tick);
+  const playedOnsets = attachGraceNotes(groupOnsets(notes), isPerformed).sort(
+    (first, second) => first.tick - second.tick,
+  );
   const toleranceMs = isPerformed ? PERFORMED_TOLERANCE_MS : EXACT_TOLERANCE_MS;
   const result: QuantisedOnsets = { onsets: [], tuplets: [] };
   let onsetIndex = 0;

@@ -10,14 +10,22 @@ import type { SpellNote } from './writeStaff';
 const CHORDS_PER_SLICE = 128;
 /** The number of chords on each side that make up a note's harmonic context. */
 const CONTEXT_CHORD_COUNT = 10;
+const NEARBY_CHORD_COUNT = 2;
 const RESOLUTION_CHORD_COUNT = 3;
 /** Preferences between two names, in steps on the line of fifths. */
-const RESOLUTION_WEIGHT = 3;
-const CHORD_WEIGHT = 0.5;
+const RESOLUTION_WEIGHT = 4;
+const NEIGHBOUR_NOTE_WEIGHT = 14;
+const LEADING_NOTE_WEIGHT = 3;
+const CHORD_WEIGHT = 0.4;
+const NEARBY_WEIGHT = 0.12;
 const DOUBLE_ACCIDENTAL_COST = 2;
 /** The mean position of a key's notes lies this far above its signature. */
 const KEY_CENTRES = { major: 2, minor: 2.8 };
-const KEY_CENTRE_WEIGHT = 0.35;
+/** Notes further apart on the line of fifths make an interval rarer than a tritone. */
+const TRITONE_FIFTHS = 6;
+/** The position of a minor key's leading note above its signature. */
+const LEADING_NOTE_FIFTHS = 8;
+const KEY_CENTRE_WEIGHT = 0.5;
 
 /** A chord with each pitch's name as a position on the line of fifths, where C is 0 and G is 1. */
 interface NamedChord {
@@ -57,13 +65,24 @@ function getContextCentre(chords: NamedChord[], index: number): number {
   return KEY_CENTRE_WEIGHT * getKeyCentre(key) + ((1 - KEY_CENTRE_WEIGHT) * sum) / count;
 }
 
-/** 1 when the note next moves up by a semitone, -1 when down, and otherwise 0. */
-function getResolution(chords: NamedChord[], index: number, pitch: number): number {
-  for (const chord of chords.slice(index + 1, index + 1 + RESOLUTION_CHORD_COUNT)) {
-    const direction = Number(chord.pitches.includes(pitch + 1)) - Number(chord.pitches.includes(pitch - 1));
+/** 1 when the nearest of `chords` to have a semitone neighbour of `pitch` has the upper one, -1 when the lower. */
+function findSemitoneDirection(chords: NamedChord[], pitch: number): number {
+  for (const { pitches } of chords) {
+    const direction = Number(pitches.includes(pitch + 1)) - Number(pitches.includes(pitch - 1));
     if (direction !== 0) return direction;
   }
   return 0;
+}
+
+function getClashCost(chords: NamedChord[], pitch: number, position: number): number {
+  let cost = 0;
+  for (const { pitches, positions } of chords) {
+    positions.forEach((otherPosition, index) => {
+      if ((pitches[index] - pitch) % 12 !== 0)
+        cost += Math.max(0, Math.abs(position - otherPosition) - TRITONE_FIFTHS);
+    });
+  }
+  return cost;
 }
 
 /** A rising note takes the sharper name and a falling note the flatter, unless the harmony says otherwise. */
@@ -74,21 +93,26 @@ function choosePosition(chords: NamedChord[], index: number, noteIndex: number):
   if (alter === getKeyAlter(step, key.fifths)) return positions[noteIndex];
 
   const centre = getContextCentre(chords, index);
-  const resolution = getResolution(chords, index, pitch);
+  const resolution = findSemitoneDirection(
+    chords.slice(index + 1, index + 1 + RESOLUTION_CHORD_COUNT),
+    pitch,
+  );
+  // A neighbour note, which returns to the note that it came from, never shares that note's letter.
+  const approach = findSemitoneDirection(chords.slice(Math.max(0, index - 2), index).reverse(), pitch);
+  const resolutionWeight = approach === resolution ? NEIGHBOUR_NOTE_WEIGHT : RESOLUTION_WEIGHT;
+  const leadingNotePosition = key.mode === 'minor' ? key.fifths + LEADING_NOTE_FIFTHS : undefined;
+  const nearbyChords = chords.slice(Math.max(0, index - NEARBY_CHORD_COUNT), index + NEARBY_CHORD_COUNT + 1);
   const flatPosition = getNearestPosition(pitch, key.fifths - 4);
   const getCost = (position: number, direction: number): number => {
-    const otherPositions = positions.filter((_, otherIndex) => (pitches[otherIndex] - pitch) % 12 !== 0);
-    const chordCost = otherPositions.reduce(
-      (sum, other) => sum + Math.max(0, Math.abs(position - other) - 6),
-      0,
-    );
     const accidentalCount = Math.abs(getSpelling(pitch, position).alter);
     if (accidentalCount > 2) return Infinity;
     return (
       Math.abs(position - centre) +
-      CHORD_WEIGHT * chordCost +
+      CHORD_WEIGHT * getClashCost([chords[index]], pitch, position) +
+      NEARBY_WEIGHT * getClashCost(nearbyChords, pitch, position) +
       (accidentalCount === 2 ? DOUBLE_ACCIDENTAL_COST : 0) -
-      (direction === resolution ? RESOLUTION_WEIGHT : 0)
+      (direction === resolution ? resolutionWeight : 0) -
+      (position === leadingNotePosition ? LEADING_NOTE_WEIGHT : 0)
     );
   };
   return getCost(flatPosition, -1) <= getCost(flatPosition + 12, 1) ? flatPosition : flatPosition + 12;

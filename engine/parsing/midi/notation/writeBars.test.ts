@@ -77,6 +77,11 @@ describe('rhythm', () => {
     ).toEqual(['C4/2 (F4) E4/2']);
   });
 
+  it('writes a rolled chord as one chord', () => {
+    const notes = [60, 64, 67, 72].map((pitch, index) => [pitch, 0.125 * index, 4 - 0.125 * index]);
+    expect(formatFirstBar(notes)).toEqual(['C4+E4+G4+C5/1']);
+  });
+
   it('gives a silent hand a bar rest', () => {
     expect(writeRightHand([[60, 0, 4]])[0].voices[1].chords).toMatchObject([{ isBarRest: true }]);
   });
@@ -138,10 +143,21 @@ describe('keys and spelling', () => {
     expect(bars.map((bar) => bar.key.fifths)).toEqual([1, -1]);
   });
 
+  it('is in C major before a late first key event', () => {
+    const bars = writeRightHand(createMelody([60, 69], 4), { keys: [[4, 3]] });
+    expect(bars.map((bar) => bar.key.fifths)).toEqual([0, 3]);
+  });
+
   it('detects a lasting change of key', () => {
     const cMajor = repeatPitches([60, 62, 64, 65, 67, 69, 71, 60], 12);
     const bars = writeRightHand(createMelody([...cMajor, ...cMajor.map((pitch) => pitch + 4)], 0.5));
     expect([bars[11].key.fifths, bars[12].key.fifths]).toEqual([0, 4]);
+  });
+
+  it('spells a lower neighbour note with the letter below', () => {
+    expect(formatFirstBar(createMelody([72, 71, 72, 73]), { keys: [[0, -4]] })).toEqual([
+      'C5/4 B4/4 C5/4 D♭5/4',
+    ]);
   });
 
   it.each([
@@ -160,6 +176,12 @@ describe('clefs', () => {
       'treble',
       'treble',
     ]);
+  });
+
+  it('changes clef within a bar after a low bass note', () => {
+    const notes = [[29, 0, 1], ...createMelody(repeatPitches([72], 7), 1, 1)];
+    const [bar] = convertMidiFixture({ tracks: [{ name: 'Left', notes }] }).bars;
+    expect(bar.clefChanges).toEqual([{ tick: 20160, staff: 1, clef: 'treble' }]);
   });
 
   it('writes a very high passage under an 8va line', () => {

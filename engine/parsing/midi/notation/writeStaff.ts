@@ -22,7 +22,7 @@ export interface BarContext {
   spellNote: SpellNote;
 }
 
-export function getStaffIndex(hand: Hand): StaffIndex {
+function getStaffIndex(hand: Hand): StaffIndex {
   return hand === 'R' ? 0 : 1;
 }
 

@@ -25,7 +25,7 @@ interface Grouping {
   isTriple: boolean;
 }
 
-export interface MeterEstimate {
+interface MeterEstimate {
   meter: Meter;
   model: RhythmModel;
 }

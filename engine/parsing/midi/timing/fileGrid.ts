@@ -14,14 +14,14 @@ const MIN_TRACKED_NOTE_COUNT = 8;
  * How notes relate to the file's quarter notes: `exact` from a notation program or a quantised sequence,
  * `approximate` when played to the file's click, and `free` when played without it.
  */
-export interface FileGrid {
+interface FileGrid {
   kind: 'exact' | 'approximate' | 'free';
   /** How late the notes are on average. */
   delayTicks: number;
 }
 
-function isOnGrid(tick: number, gridTicks: number): boolean {
-  return Math.abs(tick - gridTicks * Math.round(tick / gridTicks)) < 1;
+export function isOnGrid(tick: number): boolean {
+  return Math.abs(tick - FINEST_GRID_TICKS * Math.round(tick / FINEST_GRID_TICKS)) < 1;
 }
 
 /** The circular mean of the onsets' phases: `concentration` is 0 when scattered and 1 when identical. */
@@ -40,7 +40,7 @@ function measurePhase(notes: MidiNote[], gridTicks: number): { concentration: nu
 }
 
 export function classifyFileGrid(notes: MidiNote[]): FileGrid {
-  const exactCount = notes.filter((note) => isOnGrid(note.startTick, FINEST_GRID_TICKS)).length;
+  const exactCount = notes.filter((note) => isOnGrid(note.startTick)).length;
   if (exactCount >= MIN_EXACT_SHARE * notes.length) return { kind: 'exact', delayTicks: 0 };
   if (notes.length < MIN_TRACKED_NOTE_COUNT) return { kind: 'approximate', delayTicks: 0 };
 

@@ -9,7 +9,7 @@ const PATTERN_WEIGHTS = { cueMatch: 0.3, frequency: 0.5 };
 /** Each position counts as if this many average onsets had also fallen on it. */
 const PRIOR_ONSET_COUNT = 4;
 
-export interface BeatStructure {
+interface BeatStructure {
   beatMs: number;
   beatCount: number;
   /** How many of the most common interval make one beat. */

@@ -1,4 +1,5 @@
 import { clampValue, computeMedian } from '@/engine/math/statistics';
+import { formatMeter } from '@/engine/score/meter';
 import { convertTicksToMs, TICKS_PER_WHOLE } from '@/engine/score/ticks';
 import type { TempoSource } from '@/types/score';
 
@@ -12,6 +13,8 @@ const MIN_TICKS_PER_MARKING = 2 * TICKS_PER_WHOLE;
 /** A new tempo must last `barCount` bars and differ by `ratio`, or it is expression and not a marking. */
 const MARKED_CHANGE = { barCount: 3, ratio: 1.02 };
 const RUBATO_CHANGE = { barCount: 12, ratio: 1.3 };
+/** A change of meter marks a new section, so a smaller difference counts there. */
+const NEW_METER_RATIO = 1.1;
 
 /** `estimated` when the tempo changes so often that the map records a performance and not the markings. */
 export function getTempoSource({ tempos, notes }: MetricalPiece): TempoSource {
@@ -45,10 +48,12 @@ export function computeSteadyTempos(piece: MetricalPiece, frames: BarFrame[]): n
     );
     const nextTempos = barTempos.slice(barIndex, barIndex + barCount);
     const nextTempo = computeMedian(nextTempos);
+    const isNewMeter = formatMeter(frames[barIndex].meter) !== formatMeter(frames[barIndex - 1].meter);
     const isChange =
       getRatio(previousTempo, nextTempo) >= ratio &&
       nextTempos.every((tempo) => getRatio(tempo, nextTempo) < getRatio(tempo, previousTempo));
-    if (isChange) sectionStarts.push(barIndex);
+    if (isChange || (isNewMeter && getRatio(previousTempo, nextTempo) >= NEW_METER_RATIO))
+      sectionStarts.push(barIndex);
   }
 
   return sectionStarts.flatMap((sectionStart, index) => {
