@@ -39,7 +39,7 @@ function ActionButton({ icon, label, title, tone, onPress }: ActionButtonProps):
       style={({ pressed }) => [styles.action, { backgroundColor: pressed ? pressedFill : fill }]}
     >
       <Icon name={icon} size={18} color={ink} />
-      <AppText variant="captionStrong" color={ink} maxScale={1.3}>
+      <AppText variant="captionStrong" color={ink} maxScale={1.2}>
         {label}
       </AppText>
     </Pressable>

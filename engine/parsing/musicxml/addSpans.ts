@@ -16,12 +16,13 @@ type DirectionEnd = PlacedEnd<BarPosition> & { staff: StaffIndex };
 
 /** A longer slur or hairpin comes from a stop that the exporter lost. */
 const MAX_SPAN_BAR_COUNT = 32;
+const MAX_UNSTOPPED_BAR_COUNT = 4;
 
 function comparePositions(first: BarPosition, second: BarPosition): number {
   return first.barIndex - second.barIndex || first.tick - second.tick;
 }
 
-/** `ends` is in time order. A start without a stop is dropped, and so is a stop without a start. */
+/** `ends` is in time order. An end without a partner is dropped, but a hairpin may be ended by the next one. */
 function pairEnds<End extends PlacedEnd<BarPosition>>(ends: End[]): [start: End, stop: End][] {
   const pairs: [End, End][] = [];
   const openStarts = new Map<string, Map<number, End>>();
@@ -29,15 +30,16 @@ function pairEnds<End extends PlacedEnd<BarPosition>>(ends: End[]): [start: End,
     const key = end.spanEnd.group + end.spanEnd.number;
     const startsByOwner = openStarts.get(key) ?? new Map<number, End>();
     openStarts.set(key, startsByOwner);
-    if (end.spanEnd.isStart) {
-      startsByOwner.set(end.ownerId, end);
+    const { isStart, group } = end.spanEnd;
+    const ownStart = startsByOwner.get(end.ownerId);
+    const start = isStart ? ownStart : (ownStart ?? [...startsByOwner.values()].pop());
+    if (start) startsByOwner.delete(start.ownerId);
+    if (isStart) startsByOwner.set(end.ownerId, end);
+    if (!start || (isStart && (group !== 'hairpin' || comparePositions(start.position, end.position) === 0)))
       continue;
-    }
-    const start = startsByOwner.get(end.ownerId) ?? [...startsByOwner.values()].pop();
-    if (!start) continue;
-    startsByOwner.delete(start.ownerId);
     const barCount = end.position.barIndex - start.position.barIndex;
-    if (barCount <= MAX_SPAN_BAR_COUNT || end.spanEnd.group === 'ottava') pairs.push([start, end]);
+    if (barCount <= (isStart ? MAX_UNSTOPPED_BAR_COUNT : MAX_SPAN_BAR_COUNT) || group === 'ottava')
+      pairs.push([start, end]);
   }
   return pairs;
 }

@@ -106,6 +106,14 @@ describe('spans', () => {
     expect(readBars([bar]).bars[0].spans).toMatchObject([{ kind: 'diminuendo', end: { tick: HALF_TICKS } }]);
   });
 
+  it('ends a hairpin where the next one starts', () => {
+    const [crescendo, diminuendo, stop] = ['crescendo', 'diminuendo', 'stop'].map((type) =>
+      writeDirection(`<wedge type="${type}"/>`),
+    );
+    const { bars } = readBars([crescendo + HALF_NOTE + diminuendo + HALF_NOTE + stop]);
+    expect(bars[0].spans.map(({ kind }) => kind)).toEqual(['crescendo', 'diminuendo']);
+  });
+
   it('keeps the sounding pitch under an ottava', () => {
     const score = readBars([
       writeDirection('<octave-shift type="down" size="8"/>') +

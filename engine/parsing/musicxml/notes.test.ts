@@ -134,6 +134,7 @@ describe('notation', () => {
       '<beam number="1">begin</beam><beam number="2">forward hook</beam>',
       { beams: ['begin', 'forward_hook'] },
     ],
+    ['<notehead>none</notehead>', { isHidden: true }],
     ['<cue/>', { isCue: true }],
     [
       '<notations><articulations><staccato/><strong-accent/></articulations></notations>',

@@ -68,7 +68,8 @@ function readNoteDetails(note: XmlElement): NoteEvent['noteDetails'] {
     details.accidental =
       accidental.parentheses === 'yes' || accidental.bracket === 'yes' ? 'parenthesized' : 'plain';
   }
-  if (!isPrinted(note) || findChild(note, 'unpitched')) details.isHidden = true;
+  if (!isPrinted(note) || findChild(note, 'unpitched') || getChildText(note, 'notehead') === 'none')
+    details.isHidden = true;
   return details;
 }
 
