@@ -23,6 +23,8 @@ function gradeWithSecondBarMissed() {
   return gradeNotation(NOTATION, (_, index) => index === 1 && []);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 it('names the hands and the tempo that were played', () => {
   renderReport(gradeNotation(NOTATION));
   expect(screen.getByText('Coach · right hand · 48 bpm')).toBeOnTheScreen();

@@ -16,7 +16,7 @@ import { getScoreBand } from '@/engine/grading/scoreBands';
 import type { ComponentName, RunGrade } from '@/types/grading';
 import type { ReplayControls } from '@/types/runReport';
 import type { Score } from '@/types/score';
-import type { BarTint } from '@/types/scoreView';
+import type { BarTint, ScoreViewProps } from '@/types/scoreView';
 import type { NotationSize } from '@/types/settings';
 
 import { COMPONENT_TEXT, describeComponent } from './componentText';
@@ -46,8 +46,6 @@ export function ResultScoreCard({
   onBarPress,
 }: ResultScoreCardProps): ReactElement {
   const { fontScale, isNarrow, isLargeText, isTablet } = useLayout();
-  // A phone has room for one system, and a line break could hide half of the bars to practise.
-  const ScoreView = isTablet ? WrappedScore : ScrollingScore;
   const excerpt = useMemo(
     () => ({
       staffCount: score.staffCount,
@@ -72,6 +70,17 @@ export function ResultScoreCard({
     },
     [grade, component, reachedBarIndexes],
   );
+  const viewProps: ScoreViewProps = {
+    score: excerpt,
+    notationSize,
+    isFingeringVisible: false,
+    marks: component ? undefined : marks,
+    getBarTint,
+    focusBarIndex,
+    cursor: replay?.state?.cursor,
+    isPlaying: replay?.state?.isPlaying,
+    onBarPress,
+  };
   const hearControl =
     isNarrow || isLargeText || component ? (
       <IconButton icon="speaker" label="Hear my run" variant="plain" onPress={() => replay?.open()} />
@@ -81,17 +90,8 @@ export function ResultScoreCard({
 
   return (
     <Card variant="score" style={styles.card}>
-      <ScoreView
-        score={excerpt}
-        notationSize={notationSize}
-        isFingeringVisible={false}
-        marks={component ? undefined : marks}
-        getBarTint={getBarTint}
-        focusBarIndex={focusBarIndex}
-        cursor={replay?.state?.cursor}
-        isPlaying={replay?.state?.isPlaying}
-        onBarPress={onBarPress}
-      />
+      {/* A phone has room for one system, and a line break could hide half of the bars to practise. */}
+      {isTablet ? <WrappedScore {...viewProps} isCompact /> : <ScrollingScore {...viewProps} />}
       <FontScaleContext value={Math.min(fontScale, MAX_FOOTER_FONT_SCALE)}>
         <View style={styles.footer}>
           {replay?.state ? (
