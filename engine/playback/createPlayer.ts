@@ -125,6 +125,7 @@ export function createPlayer(setup: PlayerSetup): Player {
     } else {
       // The colours stay on the score until the piece is played again.
       transport = loadPass(createPass(setup, tools, input, pass), 0);
+      transport.moveToEnd();
     }
     adaptation = passAdaptation;
   }

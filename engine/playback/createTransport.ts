@@ -40,6 +40,8 @@ export interface Transport {
   start(nowMs: number): void;
   /** Returns to the beginning of the current bar, and keeps what has been played. */
   halt(): void;
+  /** Rests the cursor after the last note. */
+  moveToEnd(): void;
   handleEvent(event: InputEvent, nowMs: number): NoteOutcome | undefined;
   /** Returns whether the pass has reached its end. */
   advance(nowMs: number): boolean;
@@ -101,6 +103,13 @@ export function createTransport(
       pacer = undefined;
       view = restAtBar(view.playedBarIndex);
       nextNotes.showFrom(timeline.bars[view.playedBarIndex].startMs);
+    },
+    moveToEnd() {
+      view = {
+        playedBarIndex: timeline.bars.length - 1,
+        motion: { kind: 'resting', timeMs: timeline.durationMs },
+      };
+      nextNotes.showFrom(Infinity);
     },
     handleEvent: (event, nowMs) => pacer?.handleEvent(event, nowMs),
     advance(nowMs) {

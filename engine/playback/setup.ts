@@ -47,13 +47,13 @@ export function applyToolChanges(
   return constrainTools({ ...tools, ...allowedChanges }, getPassage(setup));
 }
 
-/** Play carries on from the current bar. A scored attempt, and a new loop, start from their first bar. */
+/** Play carries on from the current bar. A scored attempt, a finished piece and a new loop start from their first bar. */
 export function findBarAfterChange(
   { mode }: PlayerSetup,
   state: PlayerState,
   pass: { timeline: Timeline; tools: PlayerTools },
 ): number {
-  if (mode !== 'play' || isNewLoop(pass.tools, state.tools)) return 0;
+  if (mode !== 'play' || state.status === 'ended' || isNewLoop(pass.tools, state.tools)) return 0;
   const { barIndex } = state.timeline.bars[state.playedBarIndex];
   return findNearestPass(pass.timeline, barIndex, state.playedBarIndex) ?? 0;
 }

@@ -158,6 +158,19 @@ describe('moving about', () => {
     playPass();
     expect([getState().status, getMark(2, 2, 69), attempts]).toEqual(['ended', 'right', []]);
   });
+
+  it('rests the cursor at the end of Play', () => {
+    const { playPass, getState } = startPlaying();
+    playPass();
+    expect(getState().motion).toEqual({ kind: 'resting', timeMs: 12_000 });
+  });
+
+  it('plays again from the first bar', () => {
+    const { playPass, start, getState } = startPlaying();
+    playPass();
+    start();
+    expect(getState()).toMatchObject({ status: 'playing', playedBarIndex: 0 });
+  });
 });
 
 describe('playing time', () => {
