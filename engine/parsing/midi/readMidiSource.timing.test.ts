@@ -123,6 +123,11 @@ describe('tempo', () => {
     ).toEqual([100, 112]);
   });
 
+  it('prints the tempo in the beat of the meter', () => {
+    const [bar] = convertNotes(composeBars(2, 3), { tempos: [[0, 90]], meters: [[0, 6, 8]] }).bars;
+    expect(bar.marks[0].metronome).toEqual({ value: 4, dotCount: 1, bpm: 60 });
+  });
+
   it('omits a final ritardando', () => {
     expect(
       listTempos(

@@ -1,5 +1,5 @@
 import { findLowerBound } from '@/engine/math/search';
-import { convertToBeatBpm, isCompoundMeter } from '@/engine/score/meter';
+import { convertToBeatBpm, getBeatGroups } from '@/engine/score/meter';
 import { getMeterTicks } from '@/engine/score/ticks';
 import type { ImportTask } from '@/types/importing';
 import type { Bar, Hand, NoteValue, TempoSource, TextMark } from '@/types/score';
@@ -63,14 +63,12 @@ function trimFrames(frames: BarFrame[], chords: GridChord[], firstTick: number):
 }
 
 function createTempoMark({ meter, quarterBpm }: Bar): TextMark {
-  const isCompound = isCompoundMeter(meter);
-  const metronome = isCompound
-    ? {
-        value: (meter.beatValue / 2) as NoteValue,
-        dotCount: 1,
-        bpm: Math.round(convertToBeatBpm(quarterBpm, meter)),
-      }
-    : { value: 4 as const, dotCount: 0, bpm: quarterBpm };
+  const [unitCount] = getBeatGroups(meter);
+  const metronome = {
+    value: (unitCount === 1 ? meter.beatValue : meter.beatValue / 2) as NoteValue,
+    dotCount: unitCount === 3 ? 1 : 0,
+    bpm: Math.round(convertToBeatBpm(quarterBpm, meter)),
+  };
   return { kind: 'tempo', tick: 0, staff: 0, placement: 'above', text: '', metronome };
 }
 
