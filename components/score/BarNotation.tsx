@@ -11,7 +11,7 @@ import { MARK_PADDING } from './markShapes';
 import { NotationCanvas } from './NotationCanvas';
 import { WrongKeyCrosses } from './WrongKeyCrosses';
 
-interface BarNotationProps extends Pick<ScoreViewProps, 'marks' | 'dimmedHand' | 'isFingeringVisible'> {
+interface BarNotationProps extends Pick<ScoreViewProps, 'marks' | 'dimmedHand'> {
   bar: EngravedBar;
   x: number;
   y: number;
@@ -26,12 +26,10 @@ export function BarNotation({
   bar,
   marks,
   dimmedHand,
-  isFingeringVisible = true,
   isFaded,
   ...placement
 }: BarNotationProps): ReactElement {
-  const getHandPath = (hand: Hand): string =>
-    bar.handPaths[hand] + (isFingeringVisible ? bar.fingeringPaths[hand] : '');
+  const getHandPath = (hand: Hand): string => bar.handPaths[hand] + bar.fingeringPaths[hand];
   const activeHands = HANDS.filter((hand) => hand !== dimmedHand);
   return (
     <>

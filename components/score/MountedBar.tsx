@@ -7,8 +7,7 @@ import { BarNotation } from './BarNotation';
 import { getBarFrame, type PlacedBar } from './scoreGeometry';
 import { SystemHeader } from './SystemHeader';
 
-interface MountedBarProps
-  extends PlacedBar, Pick<ScoreViewProps, 'marks' | 'dimmedHand' | 'isFingeringVisible' | 'onBarPress'> {
+interface MountedBarProps extends PlacedBar, Pick<ScoreViewProps, 'marks' | 'dimmedHand' | 'onBarPress'> {
   barNumber: number;
   tint?: BarTint;
 }
@@ -33,7 +32,6 @@ export const MountedBar = memo(function MountedBar(props: MountedBarProps): Reac
         scale={scale}
         marks={props.areMarksHidden ? undefined : props.marks}
         dimmedHand={props.dimmedHand}
-        isFingeringVisible={props.isFingeringVisible}
         isFaded={tint === 'unreached'}
       />
     </>

@@ -15,7 +15,6 @@ export function PlacedBars({
   score,
   marks,
   dimmedHand,
-  isFingeringVisible,
   loop,
   getBarTint,
   onBarPress,
@@ -45,7 +44,6 @@ export function PlacedBars({
         tint={getTint(barIndex)}
         marks={marks}
         dimmedHand={dimmedHand}
-        isFingeringVisible={isFingeringVisible}
         onBarPress={onBarPress}
       />
     );

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { type Size, useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { STAFF_SPACE } from '@/engine/engraving/units';
 import { engravePreview } from '@/engine/engraving/wrappedLayout';
-import type { EngravedSystem } from '@/types/engraving';
-import type { Bar, ScoreExcerpt } from '@/types/score';
+import type { EngravedSystem, EngravingOptions } from '@/types/engraving';
+import type { ScoreExcerpt } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import { PlacedBars } from './PlacedBars';
 import { placeSystem } from './placeSystem';
-import { BASE_STAFF_SPACE, fitSystem, type PlacedBar } from './scoreGeometry';
+import { BASE_STAFF_SPACE, fitSystem, getMaxInkHeight, type PlacedBar } from './scoreGeometry';
 
 interface ScorePreviewProps extends Pick<ScoreViewProps, 'score' | 'marks' | 'isFingeringVisible'> {
   /** Also hides the bar number, as for a flash card. */
@@ -20,10 +20,8 @@ interface ScorePreviewProps extends Pick<ScoreViewProps, 'score' | 'marks' | 'is
   accessibilityLabel?: string;
 }
 
-const MAX_BAR_COUNT = 12;
-
 /** A preview of one bar is no wider than this many staff spaces, plus some for each chord. */
-const SINGLE_BAR_BASE_WIDTH = 13;
+const SINGLE_BAR_BASE_WIDTH = 10;
 const SINGLE_BAR_CHORD_WIDTH = 4;
 
 function getMaxWidth({ bars }: ScoreExcerpt, staffSpace: number): number {
@@ -33,35 +31,19 @@ function getMaxWidth({ bars }: ScoreExcerpt, staffSpace: number): number {
   return (SINGLE_BAR_BASE_WIDTH + signatureWidth + chordCount * SINGLE_BAR_CHORD_WIDTH) * staffSpace;
 }
 
-/** Hidden fingering would still take up height, so it is removed before engraving. */
-function removeFingering(bar: Bar): Bar {
-  const voices = bar.voices.map((voice) => ({
-    ...voice,
-    chords: voice.chords.map((chord) => ({
-      ...chord,
-      notes: chord.notes.map((note) => ({ ...note, finger: undefined })),
-    })),
-  }));
-  return { ...bar, voices };
-}
-
-function placePreview(
-  score: ScoreExcerpt,
-  size: Size,
-  maxStaffSpace: number,
-  isMeterHidden?: boolean,
-): PlacedBar[] {
-  const engraveSystem = (staffSpace: number): EngravedSystem =>
-    engravePreview(score, Math.min(size.width, getMaxWidth(score, staffSpace)), {
-      staffSpace,
-      isMeterHidden,
-      areBarNumbersHidden: isMeterHidden,
-    });
+function placePreview(score: ScoreExcerpt, size: Size, options: EngravingOptions): PlacedBar[] {
+  const engraveSystem = (changes: Partial<EngravingOptions>): EngravedSystem => {
+    const width = Math.min(size.width, getMaxWidth(score, changes.staffSpace ?? options.staffSpace));
+    return engravePreview(score, width, { ...options, ...changes });
+  };
 
   // The height of the ink is known only after engraving. At the smaller size that fits, more bars may fit too.
-  const draft = engraveSystem(maxStaffSpace);
+  const draft = engraveSystem({});
   const { scale } = fitSystem(draft.bounds, draft.staffTops, draft.scale, size.height);
-  const system = scale < draft.scale ? engraveSystem(scale * STAFF_SPACE) : draft;
+  const system =
+    scale < draft.scale
+      ? engraveSystem({ staffSpace: scale * STAFF_SPACE, maxSystemHeight: getMaxInkHeight(size.height) })
+      : draft;
   const left = (size.width - system.width * system.scale) / 2;
   return placeSystem(system, { ...size, left, top: 0 }, 'preview');
 }
@@ -78,22 +60,17 @@ export function ScorePreview({
   const [size, measurementProps] = useMeasuredSize();
   const placedBars = useMemo(() => {
     if (!size || score.bars.length === 0) return [];
-    const bars = score.bars.slice(0, MAX_BAR_COUNT);
-    const excerpt = {
-      staffCount: score.staffCount,
-      bars: isFingeringVisible ? bars : bars.map(removeFingering),
-    };
-    return placePreview(excerpt, size, maxStaffSpace, isMeterHidden);
+    return placePreview(score, size, {
+      staffSpace: maxStaffSpace,
+      isMeterHidden,
+      areBarNumbersHidden: isMeterHidden,
+      isFingeringHidden: !isFingeringVisible,
+    });
   }, [score, size, maxStaffSpace, isMeterHidden, isFingeringVisible]);
   return (
     <View {...measurementProps} accessible role="img" aria-label={accessibilityLabel} style={styles.preview}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <PlacedBars
-          placedBars={placedBars}
-          score={score}
-          marks={marks}
-          isFingeringVisible={isFingeringVisible}
-        />
+        <PlacedBars placedBars={placedBars} score={score} marks={marks} />
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import type { ScoreViewProps } from '@/types/scoreView';
 
 import type { CursorPosition } from '../cursorPosition';
 import { buildCursorTrack } from '../cursorTrack';
-import { fitSystem, getStaffSpace } from '../scoreGeometry';
+import { fitSystem } from '../scoreGeometry';
 import { ScoreLayers } from '../ScoreLayers';
 import { useBarGestures } from '../useBarGestures';
 import { useCursorPosition } from '../useCursorPosition';
@@ -41,14 +41,14 @@ function hideMarksAhead(bars: readonly StripBar[], position: CursorPosition): St
 }
 
 export function StripView({ viewProps, size, leftInset }: StripViewProps): ReactElement {
-  const { score, cursor, isPlaying, notationSize } = viewProps;
+  const { cursor, isPlaying } = viewProps;
   const viewWidth = size.width - leftInset;
   const { position, timeMs } = useCursorPosition(cursor);
   const followedPosition = isPlaying ? position : undefined;
   const targetBarIndex = useTargetBarIndex(viewProps, position);
   const targetOrdinal = followedPosition?.ordinal ?? targetBarIndex;
 
-  const strip = useStrip(score, getStaffSpace(notationSize, size.height), followedPosition?.cursor);
+  const strip = useStrip(viewProps, size.height, followedPosition?.cursor);
   const { layout } = strip;
   // Without a cursor the target opens beside the clefs, so that the bars after it are in view too.
   const targetOffset = position

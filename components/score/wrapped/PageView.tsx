@@ -16,10 +16,10 @@ interface PageViewProps {
 }
 
 export function PageView({ viewProps, size, isCompact }: PageViewProps): ReactElement {
-  const { score, cursor, isPlaying, notationSize } = viewProps;
+  const { score, cursor, isPlaying, notationSize, isFingeringVisible } = viewProps;
   const page = useMemo(
-    () => createPage(score, size, notationSize, isCompact),
-    [score, size, notationSize, isCompact],
+    () => createPage(score, size, { notationSize, isFingeringVisible, isCompact }),
+    [score, size, notationSize, isFingeringVisible, isCompact],
   );
   const { position, timeMs } = useCursorPosition(cursor);
   const targetBarIndex = useTargetBarIndex(viewProps, position);

@@ -4,7 +4,7 @@ import { createWrappedLayout } from '@/engine/engraving/wrappedLayout';
 import { clampValue } from '@/engine/math/statistics';
 import type { WrappedLayout } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
-import type { NotationSize } from '@/types/settings';
+import type { ScoreViewProps } from '@/types/scoreView';
 
 import { placeSystem } from '../placeSystem';
 import { getMaxInkHeight, getStaffSpace, type PlacedBar, TYPICAL_SYSTEM_HEIGHT } from '../scoreGeometry';
@@ -17,6 +17,10 @@ export interface Page {
   visibleRowCount: number;
 }
 
+interface PageOptions extends Pick<ScoreViewProps, 'notationSize' | 'isFingeringVisible'> {
+  isCompact: boolean;
+}
+
 const SIDE_MARGIN = Spacing.md;
 /** In staff spaces, with the gap between two systems. */
 const ROW_HEIGHT = TYPICAL_SYSTEM_HEIGHT + 3;
@@ -27,8 +31,7 @@ const MAX_ENLARGEMENT = 1.1;
 export function createPage(
   score: ScoreExcerpt,
   size: Size,
-  notationSize: NotationSize | undefined,
-  isCompact: boolean,
+  { notationSize, isFingeringVisible = true, isCompact }: PageOptions,
 ): Page {
   const minStaffSpace = getStaffSpace(notationSize, size.height) * (isCompact ? COMPACT_SCALE : 1);
   const visibleRowCount = Math.max(1, Math.floor(size.height / (ROW_HEIGHT * minStaffSpace)));
@@ -37,6 +40,7 @@ export function createPage(
   const width = size.width - 2 * SIDE_MARGIN;
   const layout = createWrappedLayout(score, width, {
     staffSpace,
+    isFingeringHidden: !isFingeringVisible,
     maxSystemHeight: getMaxInkHeight(rowHeight),
   });
   return { layout, width, rowHeight, visibleRowCount };
