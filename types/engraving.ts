@@ -18,6 +18,8 @@ export interface EngravingOptions {
   staffSpace: number;
   isMeterHidden?: boolean;
   areBarNumbersHidden?: boolean;
+  /** Leaves `fingeringPaths` empty, so that fingering takes no room. */
+  isFingeringHidden?: boolean;
   /** In points. A taller wrapped system or preview is engraved smaller, over the same width. */
   maxSystemHeight?: number;
 }

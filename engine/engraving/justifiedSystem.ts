@@ -75,7 +75,7 @@ function spaceBars(
 
 /** Draws at an estimated staff distance, and again further apart if the ink between the staves does not fit. */
 function drawBars(
-  { source, range }: SystemRequest,
+  { source, range, options }: SystemRequest,
   barIndexes: number[],
   spacings: BarSpacing[],
 ): { engraver: SystemEngraver; staffTops: number[] } {
@@ -88,7 +88,7 @@ function drawBars(
       range,
       staffTops,
       isScrolling: false,
-      areBarNumbersShown: false,
+      options,
       getSpacing,
     });
     const canvases = barIndexes.map(engraver.getCanvas);

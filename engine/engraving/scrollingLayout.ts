@@ -54,7 +54,7 @@ export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingO
     range: source.range,
     staffTops,
     isScrolling: true,
-    areBarNumbersShown: !options.areBarNumbersHidden,
+    options,
     getSpacing,
   });
   return {

@@ -1,4 +1,4 @@
-import type { EngravedBar } from '@/types/engraving';
+import type { EngravedBar, EngravingOptions } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
 
 import type { BarSource } from './barSource';
@@ -54,7 +54,7 @@ export interface SystemSpecification {
   range: BarRange;
   staffTops: number[];
   isScrolling: boolean;
-  areBarNumbersShown: boolean;
+  options: EngravingOptions;
   getSpacing(barIndex: number): BarSpacing;
 }
 
@@ -95,7 +95,7 @@ function drawNotesOrFallback(specification: SystemSpecification, barIndex: numbe
 
 /** Draws the bars of one system on demand. A bar draws its neighbours only as far as the marks they share need. */
 export function createSystemEngraver(specification: SystemSpecification): SystemEngraver {
-  const { source, range, isScrolling, areBarNumbersShown } = specification;
+  const { source, range, isScrolling, options } = specification;
   const progressByBar = new Map<number, BarProgress>();
   const engravedBars = new Map<number, EngravedBar>();
   const claimedKeys = new Set<string>();
@@ -116,7 +116,7 @@ export function createSystemEngraver(specification: SystemSpecification): System
       return createRegion(canvases);
     }
     const canvas = drawNotesOrFallback(specification, barIndex);
-    const context = { canvas, source, range, isScrolling, areBarNumbersShown, getRegion, claimMark };
+    const context = { canvas, source, range, isScrolling, options, getRegion, claimMark };
     const progress: BarProgress = { context, completedStageCount: 0 };
     return progress;
   }

@@ -135,8 +135,8 @@ function getKneeRange(
 }
 
 /**
- * A beam between notes above and below it, which VexFlow can run through the noteheads. It is level when there
- * is room, and otherwise as steep as it must be.
+ * A beam between notes above and below it: level when there is room, and otherwise as steep as it must be.
+ * VexFlow fits a beam to the direction of its first stem only.
  */
 function createKneeLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
   const slopeSign = Math.sign(getNearHeadY(canvas, group[group.length - 1]) - getNearHeadY(canvas, group[0]));

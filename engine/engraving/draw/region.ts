@@ -1,4 +1,4 @@
-import type { Glyph, InkBox, InkKind } from '@/types/engraving';
+import type { EngravingOptions, Glyph, InkBox, InkKind } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
 
 import type { BarSource } from '../barSource';
@@ -29,7 +29,7 @@ export interface StageContext {
   /** The bars of the system. */
   range: BarRange;
   isScrolling: boolean;
-  areBarNumbersShown: boolean;
+  options: EngravingOptions;
   /** The bars of the system that lie within the indexes, with every earlier stage drawn. */
   getRegion(firstBarIndex: number, lastBarIndex: number): Region;
   /** True only the first time: the bar that first reaches a mark draws it in every bar that it touches. */

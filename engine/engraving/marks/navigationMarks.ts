@@ -20,9 +20,9 @@ function createUpperPen(): Pen {
 }
 
 /** Numbers every bar of a scrolling system, except a pickup and the second half of a split bar. */
-export function drawBarNumber({ canvas, areBarNumbersShown }: StageContext): void {
+export function drawBarNumber({ canvas, isScrolling, options }: StageContext): void {
   const { number, isPickup } = canvas.measured.bar;
-  if (!areBarNumbersShown || isPickup || number <= 1) return;
+  if (!isScrolling || options.areBarNumbersHidden || isPickup || number <= 1) return;
   const glyph = shapeText(String(number), 'barNumber');
   const height = glyph.bottom - glyph.top;
   const boxes = selectBoxes(canvas.boxes, glyph.left, glyph.right + VOLTA_INSET);

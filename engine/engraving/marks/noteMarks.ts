@@ -62,9 +62,9 @@ function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
   drawOverChord(canvas, placed, `fingering${hand}`, 'fingering', glyph, side ?? (hand === 'R' ? UP : DOWN));
 }
 
-export function drawNoteMarks({ canvas }: StageContext): void {
+export function drawNoteMarks({ canvas, options }: StageContext): void {
   const fermataKeys = new Set<number>();
-  canvas.chords.forEach((placed) => drawFingering(canvas, placed));
+  if (!options.isFingeringHidden) canvas.chords.forEach((placed) => drawFingering(canvas, placed));
   canvas.chords.forEach((placed) => {
     const { chord, side } = placed.layout;
     if (chord.ornament)

@@ -1,17 +1,12 @@
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
-import type { InkBox } from '@/types/engraving';
+
 import type { PedalSpan } from '@/types/score';
 
 import type { Pen } from '../draw/canvas';
-import { placeOutsideStaff } from '../draw/placement';
-import {
-  drawRegionGlyph,
-  drawRegionRectangle,
-  getRegionBoxes,
-  type Region,
-  type StageContext,
-} from '../draw/region';
-import { DOWN, LINE_THICKNESS } from '../units';
+import { MARK_PADDING } from '../draw/placement';
+import { drawRegionGlyph, drawRegionRectangle, type Region, type StageContext } from '../draw/region';
+import { getSystemBottom } from '../draw/staves';
+import { LINE_THICKNESS } from '../units';
 import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
 
 const STAFF_DISTANCE = 110;
@@ -20,8 +15,15 @@ const HEAD_HALF_WIDTH = 59;
 const RELEASE_GAP = 45;
 const { pedalDown, pedalUp } = SIGN_GLYPHS;
 
-function getPedalBoxes(region: Region): InkBox[] {
-  return getRegionBoxes(region, -Infinity, Infinity).filter(({ kind }) => kind !== 'pedal');
+/** The top of a row below everything else in the region. */
+function findRowTop({ bars, staffTops }: Region): number {
+  let bottom = getSystemBottom(staffTops) + STAFF_DISTANCE - MARK_PADDING;
+  for (const { canvas } of bars) {
+    for (const box of canvas.boxes) {
+      if (box.bottom > bottom && box.kind !== 'pedal') bottom = box.bottom;
+    }
+  }
+  return bottom + MARK_PADDING;
 }
 
 /** Where the next press starts, or the end of the region. */
@@ -51,14 +53,7 @@ function drawPedal(region: Region, rowRegion: Region, span: PedalSpan): void {
   );
   const right = hasRelease ? releaseX - RELEASE_GAP : region.notesRight;
   const height = -pedalDown.top;
-  const top = placeOutsideStaff(
-    getPedalBoxes(rowRegion),
-    region.staffTops,
-    staff,
-    DOWN,
-    height,
-    STAFF_DISTANCE,
-  );
+  const top = findRowTop(rowRegion);
 
   // A press too short for its sign is shown as a line.
   const signRoom = findNextPressX(region, span) - RELEASE_GAP / 2 - left;

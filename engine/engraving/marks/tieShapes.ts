@@ -1,4 +1,4 @@
-/** Shapes one tie. VexFlow's ties run through dots and accidentals, and cannot be cut at a bar line. */
+/** Shapes one tie. VexFlow draws a tie whole, and each bar here must hold its own part. */
 import { clampValue } from '@/engine/math/statistics';
 import type { InkBox } from '@/types/engraving';
 

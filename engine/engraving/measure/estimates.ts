@@ -8,7 +8,8 @@ import { BOTTOM_POSITION, POSITION_HEIGHT } from '../units';
 import { BAR_START_SPACE, getDurationSpace } from './springs';
 
 const HEAD_WIDTH = 160;
-const ACCIDENTAL_WIDTH = 105;
+const SYMBOL_WIDTH = 105;
+const MAXIMUM_ACCIDENTAL_COLUMNS = 2;
 const GRACE_WIDTH = 150;
 const CLEF_WIDTH = 200;
 
@@ -18,11 +19,21 @@ const STEM_POSITIONS = 6;
 const INK_CLEARANCE = 170;
 const DYNAMIC_HEIGHT = 200;
 
-function hasAccidental({ notes }: Chord, fifths: number): boolean {
-  for (const { spelling, accidental } of notes) {
-    if (accidental || spelling.alter !== getKeyAlter(spelling.step, fifths)) return true;
+/** The width that a chord adds to a plain notehead's. */
+function estimateExtraWidth({ notes, dotCount, isArpeggiated }: Chord, fifths: number): number {
+  let accidentalCount = 0;
+  let hasSecond = false;
+  for (let index = 0; index < notes.length; index++) {
+    const { spelling, accidental, pitch } = notes[index];
+    if (accidental || spelling.alter !== getKeyAlter(spelling.step, fifths)) accidentalCount++;
+    if (index > 0 && pitch - notes[index - 1].pitch <= 2) hasSecond = true;
   }
-  return false;
+  return (
+    (Math.min(MAXIMUM_ACCIDENTAL_COLUMNS, accidentalCount) +
+      Number(hasSecond) +
+      (dotCount || isArpeggiated ? 1 : 0)) *
+    SYMBOL_WIDTH
+  );
 }
 
 /** The width of the bar's notes at their natural spacing. */
@@ -33,8 +44,8 @@ export function estimateBarWidth(bar: Bar): number {
     for (const chord of voice.chords) {
       if (chord.isHidden) continue;
       if (chord.grace) width += GRACE_WIDTH;
-      if (extraWidthsByTick.get(chord.tick)) continue;
-      extraWidthsByTick.set(chord.tick, hasAccidental(chord, bar.key.fifths) ? ACCIDENTAL_WIDTH : 0);
+      const extraWidth = estimateExtraWidth(chord, bar.key.fifths);
+      extraWidthsByTick.set(chord.tick, Math.max(extraWidth, extraWidthsByTick.get(chord.tick) ?? 0));
     }
   }
   const ticks = Float64Array.from(extraWidthsByTick.keys()).sort();
@@ -46,18 +57,26 @@ export function estimateBarWidth(bar: Bar): number {
   return width;
 }
 
+/** The staff positions by which the chord reaches from its staff towards the other one. */
+function estimateOverhang(bar: Bar, { notes, staff, tick, stem }: Chord): number {
+  const topPosition = getStaffPosition(bar, staff, tick, notes[notes.length - 1].spelling);
+  const bottomPosition =
+    notes.length === 1 ? topPosition : getStaffPosition(bar, staff, tick, notes[0].spelling);
+  const isStemUp = stem ? stem === 'up' : topPosition + bottomPosition > BOTTOM_POSITION;
+  const hasInwardStem = isStemUp === (staff === 1) || (!stem && bar.voices.length > 2);
+  return (
+    (staff === 0 ? bottomPosition - BOTTOM_POSITION : -topPosition) + (hasInwardStem ? STEM_POSITIONS : 1)
+  );
+}
+
 function estimateBarGap(bar: Bar): number {
-  // The positions by which each staff's notes reach into the gap.
   const overhangs = [0, 0];
   for (const voice of bar.voices) {
-    for (const { notes, staff, tick, stem, isHidden } of voice.chords) {
-      const note = staff === 0 ? notes[0] : notes[notes.length - 1];
-      if (!note || isHidden || note.staff !== undefined) continue;
-      const position = getStaffPosition(bar, staff, tick, note.spelling);
-      const hasInwardStem = stem ? stem === (staff === 0 ? 'down' : 'up') : bar.voices.length > 2;
-      const overhang =
-        (staff === 0 ? position - BOTTOM_POSITION : -position) + (hasInwardStem ? STEM_POSITIONS : 1);
-      if (overhang > overhangs[staff]) overhangs[staff] = overhang;
+    for (const chord of voice.chords) {
+      if (chord.isHidden || chord.notes.length === 0 || chord.notes.some(({ staff }) => staff !== undefined))
+        continue;
+      const overhang = estimateOverhang(bar, chord);
+      if (overhang > overhangs[chord.staff]) overhangs[chord.staff] = overhang;
     }
   }
   const hasDynamics =

@@ -5,8 +5,8 @@ import { findLowerBound } from '@/engine/math/search';
 import type { NoteValue } from '@/types/score';
 
 import { getBeamCount } from '../noteGlyphs';
-import { type Direction, MIDDLE_POSITION, POSITION_HEIGHT } from '../units';
-import { convertFromPixels, createNote, UNITS_PER_PIXEL } from './notes';
+import { type Direction, DOWN, MIDDLE_POSITION, POSITION_HEIGHT } from '../units';
+import { convertFromPixels, createNote, createStave, UNITS_PER_PIXEL } from './notes';
 
 /** VexFlow tries this many slopes besides the first. Its default of 20 costs three times as much. */
 const SLOPE_STEP_COUNT = 6;
@@ -42,10 +42,18 @@ export interface BeamStroke {
   isHookForward: boolean;
 }
 
-function createBeamedNote(x: number, position: number, value: NoteValue, direction: Direction): StaveNote {
-  const note = createNote({ positions: [MIDDLE_POSITION + position], value, direction, isSmall: false });
+/** Notes to reuse from one beam to the next, by direction. Building a note costs more than laying out a beam. */
+export type NotePool = Record<Direction, StaveNote[]>;
+
+function createBeamedNote(value: NoteValue, direction: Direction): StaveNote {
+  return createNote({ positions: [MIDDLE_POSITION], value, direction, isSmall: false });
+}
+
+/** Each pooled note has a staff of its own, and is moved by moving that staff. */
+function moveNote(note: StaveNote, { x, position, length }: BeamStem): StaveNote {
+  const stave = note.checkStave().setY(((position - MIDDLE_POSITION) * POSITION_HEIGHT) / UNITS_PER_PIXEL);
   note.checkTickContext().setX(x / UNITS_PER_PIXEL);
-  return note;
+  return note.setStave(stave).setStemLength(length / UNITS_PER_PIXEL);
 }
 
 /** `maximumSlope` is a magnitude. */
@@ -53,9 +61,10 @@ export function layOutBeamSlant(
   stems: readonly BeamStem[],
   direction: Direction,
   maximumSlope: number,
+  pool: NotePool,
 ): BeamSlant {
-  const notes = stems.map(({ x, position, length }) =>
-    createBeamedNote(x, position, 8, direction).setStemLength(length / UNITS_PER_PIXEL),
+  const notes = stems.map((stem, index) =>
+    moveNote((pool[direction][index] ??= createBeamedNote(8, direction).setStave(createStave())), stem),
   );
   const beam = new Beam(notes);
   const limit = Math.sign(stems[stems.length - 1].position - stems[0].position) * maximumSlope;
@@ -64,22 +73,22 @@ export function layOutBeamSlant(
   beam.renderOptions.slopeIterations = limit === 0 ? 1 : SLOPE_STEP_COUNT;
   beam.postFormat();
   return {
-    startY: convertFromPixels(beam.getBeamYToDraw()) - MIDDLE_POSITION * POSITION_HEIGHT,
+    startY: convertFromPixels(beam.getBeamYToDraw()),
     rise: beam.slope * stems[stems.length - 1].x,
   };
 }
 
 export function layOutBeamStrokes(values: readonly BeamedValue[]): BeamStroke[] {
   // Stems this far apart cannot be confused with the end of a hook.
-  const stemDistance = 10 * POSITION_HEIGHT;
-  const notes = values.map(({ value }, index) => createBeamedNote(index * stemDistance, 0, value, 1));
+  const stemDistancePx = 50;
+  const notes = values.map(({ value }) => createBeamedNote(value, DOWN));
+  notes.forEach((note, index) => note.checkTickContext().setX(index * stemDistancePx));
   const beam = new Beam(notes);
   beam.breakSecondaryAt(values.flatMap(({ isBreakAfter }, index) => (isBreakAfter ? [index] : [])));
   values.forEach(({ isHookForward }, index) => beam.setPartialBeamSideAt(index, isHookForward ? 'R' : 'L'));
 
   const stemXs = notes.map((note) => note.getStemX() - Stem.WIDTH / 2);
-  const findStemIndex = (x: number): number =>
-    findLowerBound(stemXs, x - stemDistance / UNITS_PER_PIXEL / 2, Number);
+  const findStemIndex = (x: number): number => findLowerBound(stemXs, x - stemDistancePx / 2, Number);
   const levelCount = Math.max(...values.map(({ value }) => getBeamCount(value)));
   return Array.from({ length: levelCount }, (_, level) =>
     beam.getBeamLines(String(4 * 2 ** level)).map(({ start, end = start }) => ({

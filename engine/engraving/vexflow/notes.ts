@@ -39,7 +39,12 @@ const measurementContext = {
 Element.setTextMeasurementCanvas({ getContext: () => measurementContext } as unknown as HTMLCanvasElement);
 VexFlow.STEM_WIDTH = STEM_THICKNESS / UNITS_PER_PIXEL;
 
-const STAVE = new Stave(0, 0, 0, { spaceAboveStaffLn: 0 });
+/** A staff whose top line is at y = 0. */
+export function createStave(): Stave {
+  return new Stave(0, 0, 0, { spaceAboveStaffLn: 0 });
+}
+
+const SHARED_STAVE = createStave();
 
 export interface NoteRequest {
   /** Staff positions from top to bottom. Empty for a rest. */
@@ -58,7 +63,7 @@ function formatKey(position: number): string {
   return `${STEPS[TOP_LINE_INDEX - position - octave * STEPS.length]}/${octave}`;
 }
 
-/** A note on a staff whose top line is at y = 0. Its key indexes follow `positions`. */
+/** The note's key indexes follow `positions`. */
 export function createNote({ positions, value, direction, isSmall }: NoteRequest): StaveNote {
   const isRest = positions.length === 0;
   const note = new (isSmall ? GraceNote : StaveNote)({
@@ -68,7 +73,7 @@ export function createNote({ positions, value, direction, isSmall }: NoteRequest
     stemDirection: -direction,
   });
   note.setTickContext(new TickContext());
-  return note.setStave(STAVE);
+  return note.setStave(SHARED_STAVE);
 }
 
 /** Runs VexFlow's layout of the accidentals and dots that have been added to `note`. */

@@ -5,7 +5,7 @@
 import type { NoteValue } from '@/types/score';
 
 import { getOrCreate } from '../getOrCreate';
-import { type Direction, MIDDLE_POSITION, UP } from '../units';
+import { type Direction, DOWN, MIDDLE_POSITION, UP } from '../units';
 import {
   type BeamedValue,
   type BeamSlant,
@@ -13,6 +13,7 @@ import {
   type BeamStroke,
   layOutBeamSlant,
   layOutBeamStrokes,
+  type NotePool,
 } from './beamShapes';
 import {
   type AccidentalRequest,
@@ -66,6 +67,7 @@ function reduceAccidentalInterval(interval: number): number {
 }
 
 export function createShapeCache(): ShapeCache {
+  const notePool: NotePool = { [UP]: [], [DOWN]: [] };
   const chordShapes = new Map<string, ChordShape>();
   const restShapes = new Map<NoteValue, RestShape>();
   const dotSteps = new Map<string, number[]>();
@@ -105,7 +107,7 @@ export function createShapeCache(): ShapeCache {
     },
     getBeamSlant(stems, direction, maximumSlope) {
       const key = `${direction} ${maximumSlope} ${stems.map(({ x, position, length }) => `${x} ${position} ${length}`).join()}`;
-      return getOrCreate(beamSlants, key, () => layOutBeamSlant(stems, direction, maximumSlope));
+      return getOrCreate(beamSlants, key, () => layOutBeamSlant(stems, direction, maximumSlope, notePool));
     },
     getBeamStrokes(values) {
       const key = values
