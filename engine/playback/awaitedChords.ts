@@ -1,4 +1,6 @@
 import { isScoredNote } from '@/engine/grading/scoredNotes';
+import type { Expectation } from '@/types/expectation';
+import type { ExpectedNote } from '@/types/timeline';
 
 import type { Pass } from './pass';
 
@@ -34,4 +36,11 @@ export function listAwaitedChords({ timeline, scope }: Pass, startMs: number): A
     }
   }
   return chords;
+}
+
+export function createUntimedExpectation(chords: AwaitedChord[], notes: ExpectedNote[]): Expectation {
+  return {
+    kind: 'untimed',
+    chords: chords.map((chord) => chord.noteIndexes.map((noteIndex) => notes[noteIndex].pitch)),
+  };
 }

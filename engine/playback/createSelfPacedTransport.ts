@@ -9,8 +9,11 @@ import { TIME_EPSILON_MS } from './timeConversion';
 const MINIMUM_END_MS = 700;
 
 export interface SelfPacedTransport {
-  /** The player has reached `playedMs`. The music runs on in tempo up to `nextMs`, or to the end without it. */
-  moveTo(playedMs: number, nextMs: number | undefined, nowMs: number): void;
+  /**
+   * The player has reached `playedMs`. The music runs on up to `nextMs`, or to the end without it, at `tempoRatio`
+   * times the timeline's speed.
+   */
+  moveTo(playedMs: number, nextMs: number | undefined, nowMs: number, tempoRatio?: number): void;
   advance(nowMs: number): PacerProgress;
   stop(): void;
 }
@@ -27,24 +30,34 @@ export function createSelfPacedTransport({
   const click = tools.isClickOn
     ? audioOutput.play(createSteadyClickProgram(startBar, tools.tempoPct))
     : undefined;
-  let originMs = 0;
+  let anchor = { playedMs: 0, nowMs: 0, tempoRatio: 1 };
   let endMs = Infinity;
   let pendingFromMs = Infinity;
   let motion: CursorMotion = { kind: 'resting', timeMs: 0 };
 
   return {
-    moveTo(playedMs, nextMs, nowMs) {
-      originMs = nowMs - playedMs;
+    moveTo(playedMs, nextMs, nowMs, tempoRatio = 1) {
+      anchor = { playedMs, nowMs, tempoRatio };
       pendingFromMs = nextMs ?? Infinity;
-      endMs = nextMs === undefined ? Math.max(timeline.durationMs, playedMs + MINIMUM_END_MS) : Infinity;
-      motion =
-        nextMs === undefined || accompanist.hasNotesBetween(playedMs, nextMs)
-          ? { kind: 'moving', originMs, fromMs: playedMs, untilMs: nextMs ?? timeline.durationMs }
-          : { kind: 'resting', timeMs: nextMs };
+      endMs =
+        nextMs === undefined
+          ? Math.max(timeline.durationMs, playedMs + MINIMUM_END_MS * tempoRatio)
+          : Infinity;
+      // A moving cursor keeps the timeline's own speed, so at any other speed it steps from chord to chord.
+      const isMoving =
+        tempoRatio === 1 && (nextMs === undefined || accompanist.hasNotesBetween(playedMs, nextMs));
+      motion = isMoving
+        ? {
+            kind: 'moving',
+            originMs: nowMs - playedMs,
+            fromMs: playedMs,
+            untilMs: nextMs ?? timeline.durationMs,
+          }
+        : { kind: 'resting', timeMs: nextMs ?? playedMs };
       accompanist.seekTo(playedMs);
     },
     advance(nowMs) {
-      const timeMs = nowMs - originMs;
+      const timeMs = anchor.playedMs + (nowMs - anchor.nowMs) * anchor.tempoRatio;
       // The app's notes on the awaited onset sound only when the player's note arrives.
       accompanist.advanceTo(Math.min(timeMs, pendingFromMs - 3 * TIME_EPSILON_MS));
       const positionMs =

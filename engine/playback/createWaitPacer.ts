@@ -1,12 +1,9 @@
-import type { KeyMatch, NoteOutcome } from '@/types/grading';
-import type { InputEvent } from '@/types/input';
+import type { KeyPress, NoteOutcome } from '@/types/grading';
 
-import { listAwaitedChords } from './awaitedChords';
+import { createUntimedExpectation, listAwaitedChords } from './awaitedChords';
 import { createSelfPacedTransport } from './createSelfPacedTransport';
 import type { Pacer, PacerOptions } from './pacer';
-import type { Recording } from './recording';
-
-type NoteOn = Extract<InputEvent, { type: 'noteOn' }>;
+import { createUntimedEntry, type Recording } from './recording';
 
 /** Stops at each chord until every one of its keys has been pressed anew. */
 export function createWaitPacer(options: PacerOptions, startTimeMs: number): Pacer {
@@ -32,23 +29,18 @@ export function createWaitPacer(options: PacerOptions, startTimeMs: number): Pac
     );
   }
 
-  function recordKey({ pitch, velocity }: NoteOn, kind: KeyMatch['kind'], noteIndex: number): void {
-    const key = { pitch, velocity, timeMs: notes[noteIndex].onsetMs };
-    recording.push({ event: { type: 'noteOn', ...key }, match: { ...key, kind, noteIndex, offsetMs: 0 } });
-  }
-
-  function handleKey(event: NoteOn, nowMs: number): NoteOutcome | undefined {
+  function handleKey(event: KeyPress, nowMs: number): NoteOutcome | undefined {
     const chord = chords[chordIndex];
     if (!chord) return undefined;
     const noteIndex = findPendingIndex(event.pitch);
     if (noteIndex === undefined) {
       if (chord.noteIndexes.some((index) => notes[index].pitch === event.pitch)) return 'right';
       if (chord.allowedPitches.has(event.pitch)) return undefined;
-      recordKey(event, 'wrong', pendingIndexes[0]);
+      recording.push(createUntimedEntry(event, { kind: 'wrong', noteIndex: pendingIndexes[0] }, notes));
       marks.addWrongKey(notes[pendingIndexes[0]], event.pitch);
       return 'wrong';
     }
-    recordKey(event, 'matched', noteIndex);
+    recording.push(createUntimedEntry(event, { kind: 'matched', noteIndex }, notes));
     marks.setMark(notes[noteIndex], 'right');
     pendingIndexes = pendingIndexes.filter((index) => index !== noteIndex);
     if (pendingIndexes.length === 0) {
@@ -60,10 +52,7 @@ export function createWaitPacer(options: PacerOptions, startTimeMs: number): Pac
 
   awaitChord(startMs, startTimeMs);
   return {
-    expectation: {
-      kind: 'untimed',
-      chords: chords.map((chord) => chord.noteIndexes.map((noteIndex) => notes[noteIndex].pitch)),
-    },
+    expectation: createUntimedExpectation(chords, notes),
     isFirstKey: (pitch) => findPendingIndex(pitch) !== undefined,
     isExhausted: () => chordIndex === chords.length,
     handleEvent: (event, nowMs) => (event.type === 'noteOn' ? handleKey(event, nowMs) : undefined),

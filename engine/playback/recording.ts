@@ -1,9 +1,19 @@
-import type { KeyMatch } from '@/types/grading';
+import type { KeyMatch, KeyPress } from '@/types/grading';
 import type { InputEvent } from '@/types/input';
 import type { ExpectedNote } from '@/types/timeline';
 
 /** Events on the timeline's time. A `noteOn` carries what it was matched to. */
 export type Recording = { event: InputEvent; match?: KeyMatch }[];
+
+/** A key of self-paced playing, recorded at the onset of the note that it was taken for. */
+export function createUntimedEntry(
+  { pitch, velocity }: KeyPress,
+  { kind, noteIndex }: Pick<KeyMatch, 'kind' | 'noteIndex'>,
+  notes: ExpectedNote[],
+): Recording[number] {
+  const key = { pitch, velocity, timeMs: notes[noteIndex].onsetMs };
+  return { event: { type: 'noteOn', ...key }, match: { ...key, kind, noteIndex, offsetMs: 0 } };
+}
 
 /** Keeps what belongs to the notes before `endMs`, so that playing can resume there. */
 export function truncateRecording(recording: Recording, notes: ExpectedNote[], endMs: number): Recording {

@@ -32,9 +32,16 @@ export function getLockedTools({
   return lockedTools.includes('tempoPct') ? [...lockedTools, 'isAdaptive'] : lockedTools;
 }
 
+/** A change of pacing also sets the click, unless `changes` does: it suits only music that keeps its own time. */
+function mergeTools(tools: PlayerTools, changes: Partial<PlayerTools> = {}): PlayerTools {
+  const { pacing = tools.pacing } = changes;
+  const isClickOn = pacing === tools.pacing ? tools.isClickOn : pacing === 'timed';
+  return { ...tools, isClickOn, ...changes };
+}
+
 export function getInitialTools(setup: PlayerSetup): PlayerTools {
   if (setup.mode === 'grade') return DEFAULT_TOOLS;
-  return constrainTools({ ...DEFAULT_TOOLS, ...setup.initialTools }, getPassage(setup));
+  return constrainTools(mergeTools(DEFAULT_TOOLS, setup.initialTools), getPassage(setup));
 }
 
 export function applyToolChanges(
@@ -44,7 +51,7 @@ export function applyToolChanges(
 ): PlayerTools {
   const allowedChanges = omitTools(changes, getLockedTools(setup));
   if (Object.keys(allowedChanges).length === 0) return tools;
-  return constrainTools({ ...tools, ...allowedChanges }, getPassage(setup));
+  return constrainTools(mergeTools(tools, allowedChanges), getPassage(setup));
 }
 
 /** Play carries on from the current bar. A scored attempt, a finished piece and a new loop start from their first bar. */

@@ -105,8 +105,14 @@ describe('wait mode', () => {
     expect(getRestingMs()).toBe(2000);
   });
 
-  it('keeps a steady click while it waits', () => {
-    const { advanceBy, countHeardClicks } = startWaiting('R: C4/1 |');
+  it('turns the click off when it is chosen', () => {
+    const { changeTools, getState } = createPlayerFixture('R: C4/1 |');
+    changeTools({ pacing: 'wait' });
+    expect(getState().tools.isClickOn).toBe(false);
+  });
+
+  it('keeps a steady click on request', () => {
+    const { advanceBy, countHeardClicks } = startWaiting('R: C4/1 |', { isClickOn: true });
     advanceBy(9500);
     expect(countHeardClicks()).toBe(10);
   });
