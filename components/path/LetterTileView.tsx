@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FingerBadge } from '@/components/keyboard/FingerBadge';
+import { MARK_COLORS } from '@/components/score/markShapes';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useStoreValue } from '@/components/ui/useStoreValue';
+import { Colors } from '@/constants/colors';
+import { Radius, Shadows } from '@/constants/layout';
+import type { LetterTile } from '@/types/path';
+import type { NoteMark, ScoreViewProps } from '@/types/scoreView';
+
+interface LetterTileViewProps extends Pick<ScoreViewProps, 'marks'> {
+  tile: LetterTile;
+  isCurrent: boolean;
+  beatWidth: number;
+  height: number;
+}
+
+const TILE_GAP = 4;
+/** A lower tile has room for its letter only. */
+const MIN_DETAILED_HEIGHT = 56;
+
+const RESULT_ICONS: Record<Exclude<NoteMark, 'next'>, IconName> = {
+  right: 'check',
+  early: 'back',
+  late: 'chevronRight',
+  missed: 'close',
+};
+
+function describeTile({ letter, hand, finger, beatCount }: LetterTile, result: string | undefined): string {
+  const handText = hand === 'R' ? 'right hand' : 'left hand';
+  return [letter, `${handText} finger ${finger}`, beatCount > 1 && `${beatCount} beats`, result]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** One note as its letter. The result replaces the finger number, so that it does not rely on colour. */
+export const LetterTileView = memo(function LetterTileView(props: LetterTileViewProps): ReactElement {
+  const { tile, marks, isCurrent, beatWidth, height } = props;
+  const mark = useStoreValue(marks, tile.barIndex)?.notes.get(tile.noteKey);
+  const result = mark === 'next' ? undefined : mark;
+  const ink = result ? Colors.inverseText : isCurrent ? Colors.primary : Colors.text;
+  const isDetailed = height >= MIN_DETAILED_HEIGHT;
+  const fontSize = Math.min(beatWidth * 0.6, height * (isDetailed ? 0.38 : 0.55));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeTile(tile, result)}
+      style={[
+        styles.tile,
+        { width: tile.beatCount * beatWidth - TILE_GAP, height },
+        result && { backgroundColor: MARK_COLORS[result], borderColor: MARK_COLORS[result] },
+        isCurrent && styles.current,
+      ]}
+    >
+      <View style={styles.beat}>
+        <AppText variant="title" color={ink} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+          {tile.letter}
+        </AppText>
+        {isDetailed && result && <Icon name={RESULT_ICONS[result]} size={22} color={ink} />}
+        {isDetailed && !result && tile.finger && (
+          <FingerBadge finger={tile.finger} hand={tile.hand} keyWidth={beatWidth} />
+        )}
+      </View>
+      {Array.from({ length: tile.beatCount - 1 }, (_, index) => (
+        <View key={index} style={styles.beat}>
+          <View style={[styles.dot, { backgroundColor: result ? ink : Colors.primaryLight }]} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexDirection: 'row',
+    marginHorizontal: TILE_GAP / 2,
+    borderRadius: Radius.control,
+    borderWidth: 2,
+    borderColor: Colors.border,
+    backgroundColor: Colors.card,
+  },
+  current: { borderColor: Colors.primary, boxShadow: `0 0 0 2px ${Colors.primaryBorder}, ${Shadows.raised}` },
+  beat: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dot: { width: 8, height: 8, borderRadius: Radius.round },
+});

@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
+import { Spacing } from '@/constants/layout';
+import { computeSum } from '@/engine/math/statistics';
+import { createTileRows } from '@/engine/path/letterTiles';
+import type { Exercise } from '@/types/path';
+import type { ScoreViewProps } from '@/types/scoreView';
+
+import { LetterTileView } from './LetterTileView';
+
+interface LetterTilesProps extends Pick<ScoreViewProps, 'marks'> {
+  exercise: Exercise;
+  /** The position in the exercise at its full tempo. The tile that sounds then is outlined. */
+  timeMs?: number;
+}
+
+const MAX_BEAT_WIDTH = 120;
+const MAX_TILE_HEIGHT = 132;
+
+/** An exercise without notation: a tile for each note, as wide as the note is long. It fills its parent. */
+export function LetterTiles({ exercise, marks, timeMs = -Infinity }: LetterTilesProps): ReactElement {
+  const [size, measurementProps] = useMeasuredSize();
+  const rows = useMemo(() => createTileRows(exercise), [exercise]);
+  const currentTile = rows
+    .flat()
+    .filter(({ onsetMs }) => onsetMs <= timeMs)
+    .at(-1);
+  const rowBeatCount = computeSum(rows[0].map(({ beatCount }) => beatCount));
+  return (
+    <View {...measurementProps} style={styles.tiles}>
+      {size &&
+        rows.map((row, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {row.map((tile) => (
+              <LetterTileView
+                key={tile.onsetMs}
+                tile={tile}
+                marks={marks}
+                isCurrent={tile === currentTile}
+                beatWidth={Math.min(size.width / rowBeatCount, MAX_BEAT_WIDTH)}
+                height={Math.min((size.height - Spacing.sm) / rows.length, MAX_TILE_HEIGHT)}
+              />
+            ))}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: Spacing.sm },
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,29 @@
+import { buildTimeline } from '@/engine/playback/buildTimeline';
+import { createFingerLookup } from '@/engine/playback/writtenFingers';
+import { getNoteKey } from '@/engine/score/noteKey';
+import { convertTicksToMs, TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import { formatNoteName } from '@/engine/theory/pitch';
+import type { Exercise, LetterTile } from '@/types/path';
+
+/** The learner's notes in two rows of whole bars. The exercise has one note at a time and no rests. */
+export function createTileRows({ getScore, hands }: Pick<Exercise, 'getScore' | 'hands'>): LetterTile[][] {
+  const score = getScore();
+  const findFinger = createFingerLookup(score);
+  const beatMs = convertTicksToMs(TICKS_PER_QUARTER, score.bars[0].quarterBpm);
+  const tiles = buildTimeline(score)
+    .notes.filter((note) => hands.includes(note.hand))
+    .map((note) => ({
+      letter: formatNoteName(note.spelling),
+      hand: note.hand,
+      finger: findFinger(note),
+      barIndex: note.barIndex,
+      noteKey: getNoteKey(note.tick, note.pitch),
+      onsetMs: note.onsetMs,
+      beatCount: Math.round(note.durationMs / beatMs),
+    }));
+  const rowBarCount = score.bars.length / 2;
+  return [
+    tiles.filter(({ barIndex }) => barIndex < rowBarCount),
+    tiles.filter(({ barIndex }) => barIndex >= rowBarCount),
+  ];
+}
