@@ -1,5 +1,4 @@
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
-
 import type { PedalSpan } from '@/types/score';
 
 import type { Pen } from '../draw/canvas';

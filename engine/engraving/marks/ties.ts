@@ -1,6 +1,6 @@
+import { drawTie, getEndX, type TieEnd } from './tieShapes';
 import type { BarCanvas } from '../draw/canvas';
 import { createRegion, type StageContext } from '../draw/region';
-import { drawTie, getEndX, type TieEnd } from './tieShapes';
 
 function listTieEnds(canvas: BarCanvas, barX: number, property: 'isTieStart' | 'isTieStop'): TieEnd[] {
   const ends: TieEnd[] = [];
