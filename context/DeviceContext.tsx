@@ -33,7 +33,8 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
   const { settings, updateSettings } = useSettings();
   const [devices, setDevices] = useState<MidiDevice[]>([]);
   const [device, setDevice] = useState<MidiDevice>();
-  const isAutoConnectPausedRef = useRef(false);
+  const hasChosenScreenKeysRef = useRef(false);
+  const pendingConnectionCountRef = useRef(0);
 
   useEffect(() => {
     midiInput.list().then(setDevices, () => reportSink.send({ area: 'midi', code: 'list_failed' }));
@@ -46,32 +47,38 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
 
   const connectDevice = useCallback(
     async (deviceId: string) => {
-      isAutoConnectPausedRef.current = true;
+      hasChosenScreenKeysRef.current = false;
+      pendingConnectionCountRef.current++;
       try {
         setDevice(await midiInput.connect(deviceId));
         updateSettings({ deviceId });
       } finally {
-        isAutoConnectPausedRef.current = false;
+        pendingConnectionCountRef.current--;
       }
     },
     [midiInput, updateSettings],
   );
 
   const forgetDevice = useCallback(async () => {
-    isAutoConnectPausedRef.current = true;
+    hasChosenScreenKeysRef.current = true;
     setDevice(undefined);
     updateSettings({ deviceId: undefined });
     await midiInput.disconnect();
   }, [midiInput, updateSettings]);
 
   useEffect(() => {
-    if (device || isAutoConnectPausedRef.current) return;
+    if (device || hasChosenScreenKeysRef.current || pendingConnectionCountRef.current > 0) return;
     const candidate =
       devices.find(({ id }) => id === settings.deviceId) ??
       devices.find(({ transport }) => transport === 'usb');
     if (candidate)
       connectDevice(candidate.id).catch(() => reportSink.send({ area: 'midi', code: 'reconnect_failed' }));
   }, [device, devices, settings.deviceId, connectDevice, reportSink]);
+
+  useEffect(() => {
+    if (device || settings.deviceId === undefined) return undefined;
+    return midiInput.watchDevice(settings.deviceId);
+  }, [device, settings.deviceId, midiInput]);
 
   const api = useMemo(
     () => ({ devices, device, connectDevice, forgetDevice }),

@@ -16,6 +16,7 @@ export const FAKE_BLUETOOTH_DEVICE: MidiDevice = {
 
 const SUSTAIN_CONTROLLER = 64;
 const SCAN_DURATION_MS = 1200;
+const WATCH_DURATION_MS = 3000;
 
 /** How the next Bluetooth scan, and a connection to what it finds, turn out. */
 export type BluetoothScenario =
@@ -98,6 +99,11 @@ export function createFakeMidi(clock: Clock): FakeMidi {
       await new Promise((resolve) => setTimeout(resolve, SCAN_DURATION_MS));
       if (scenario !== 'none_found') plugIn(FAKE_BLUETOOTH_DEVICE);
       return 'finished';
+    },
+    watchDevice(id) {
+      if (id !== FAKE_BLUETOOTH_DEVICE.id || bluetoothScenario !== 'found') return () => undefined;
+      const timeout = setTimeout(() => plugIn(FAKE_BLUETOOTH_DEVICE), WATCH_DURATION_MS);
+      return () => clearTimeout(timeout);
     },
     async connect(id) {
       const device = devices.find((candidate) => candidate.id === id);

@@ -18,6 +18,11 @@ const PROBLEM_TEXTS: Record<InputProblem['kind'], { title: string; message: stri
     title: 'Bluetooth is off',
     message: "Turn Bluetooth on in your device's settings, then try again.",
   },
+  location_off: {
+    title: 'Location is off',
+    message:
+      'This version of Android finds Bluetooth keyboards only while Location is on. Clefstep never reads where you are.',
+  },
   unsupported: {
     title: 'Bluetooth is not available',
     message: 'This device cannot connect to Bluetooth keyboards. Use a USB cable, or the on-screen keys.',
