@@ -47,7 +47,7 @@ export interface NoteEvent {
 }
 
 /** `<forward>`, or `<backup>` with a negative duration. */
-export interface MoveEvent {
+interface MoveEvent {
   kind: 'move';
   duration: number;
 }
