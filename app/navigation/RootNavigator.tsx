@@ -22,7 +22,14 @@ export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const { isFirstSessionComplete } = useSettings().settings;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+    // iOS's back swipe would cancel slides on the keys and pans of the score. Every screen has a Back button.
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        gestureEnabled: false,
+      }}
+    >
       {isFirstSessionComplete ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (

@@ -59,6 +59,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, contentPadding]}

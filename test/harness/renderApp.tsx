@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+import { FontScaleContext } from '@/components/ui/useLayout';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { createFakeMidi, FAKE_USB_DEVICE } from '@/dev/fakeMidi';
 import { PREVIEW_DEVICES } from '@/dev/panel/previewDevices';
@@ -85,7 +86,9 @@ export async function renderApp(options = {}) {
   const { width, height, insets } = PREVIEW_DEVICES[deviceName];
   const view = render(
     <SafeAreaProvider initialMetrics={{ frame: { x: 0, y: 0, width, height }, insets }}>
-      <App services={services} navigationRef={navigation} />
+      <FontScaleContext value={options.fontScale ?? 1}>
+        <App services={services} navigationRef={navigation} />
+      </FontScaleContext>
     </SafeAreaProvider>,
   );
   await advanceTime();
