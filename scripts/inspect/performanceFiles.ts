@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+import { createFollower } from '@/engine/following/createFollower';
 import { getKeyMatches } from '@/engine/grading/gradeRun';
 import { mergeUnisons } from '@/engine/grading/mergeUnisons';
 import { findLowerBound } from '@/engine/math/search';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import { PIANO_RANGE, spellPitch } from '@/engine/theory/pitch';
-import type { GradingInput } from '@/types/grading';
+import type { GradingInput, KeyMatch } from '@/types/grading';
 import type { InputEvent } from '@/types/input';
 import type { DynamicLevel } from '@/types/score';
 import type { ExpectedNote, PlayedBar, Timeline } from '@/types/timeline';
@@ -130,10 +131,24 @@ export function createGradingInput(performance: Performance, timeline: Timeline)
   };
 }
 
-/** The score note of each `noteOn` event. The other keys of an ornament have none. */
+/** The other keys of an ornament have no score note. */
+function getNoteId(
+  { kind, noteIndex }: Pick<KeyMatch, 'kind' | 'noteIndex'>,
+  timeline: PerformanceTimeline,
+): string | null {
+  const note = timeline.notes[noteIndex];
+  return kind === 'matched' || (kind === 'optional' && note.role === 'grace') ? note.id : null;
+}
+
+/** The score note of each `noteOn` event. */
 export function getMatchedNoteIds(input: GradingInput, timeline: PerformanceTimeline): (string | null)[] {
-  return getKeyMatches(input).map(({ kind, noteIndex }) => {
-    const note = timeline.notes[noteIndex];
-    return kind === 'matched' || (kind === 'optional' && note.role === 'grace') ? note.id : null;
-  });
+  return getKeyMatches(input).map((match) => getNoteId(match, timeline));
+}
+
+/** The score note that the follower reports for each `noteOn` event as it arrives, on the recorded `timeMs`. */
+export function getFollowedNoteIds(events: InputEvent[], timeline: PerformanceTimeline): (string | null)[] {
+  const follower = createFollower({ timeline, hands: ['L', 'R'], pitchRange: PIANO_RANGE });
+  return events
+    .filter((event) => event.type === 'noteOn')
+    .map((event) => getNoteId(follower.addKey(event), timeline));
 }

@@ -4,10 +4,13 @@ import { IMPORT_ERROR_TITLE } from '@/engine/parsing/importError';
 import {
   buildPerformanceTimeline,
   createGradingInput,
+  getFollowedNoteIds,
   getMatchedNoteIds,
   type Performance,
   readPerformanceFile,
 } from '../performanceFiles';
+
+const FOLLOW_OPTION = '--follow';
 
 function gradePerformance(performance: Performance): object {
   const timeline = buildPerformanceTimeline(performance);
@@ -25,10 +28,15 @@ function gradePerformance(performance: Performance): object {
   };
 }
 
-export function runCommand(paths: string[]): void {
-  for (const file of paths) {
+function followPerformance(performance: Performance): object {
+  return { matchedNoteIds: getFollowedNoteIds(performance.events, buildPerformanceTimeline(performance)) };
+}
+
+export function runCommand(args: string[]): void {
+  const describePerformance = args.includes(FOLLOW_OPTION) ? followPerformance : gradePerformance;
+  for (const file of args.filter((arg) => arg !== FOLLOW_OPTION)) {
     try {
-      console.log(JSON.stringify({ file, ...gradePerformance(readPerformanceFile(file)) }));
+      console.log(JSON.stringify({ file, ...describePerformance(readPerformanceFile(file)) }));
     } catch (error) {
       const errorDetail = error instanceof Error ? error.message : String(error);
       console.log(JSON.stringify({ file, error: IMPORT_ERROR_TITLE, errorDetail }));

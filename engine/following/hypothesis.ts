@@ -1,0 +1,179 @@
+import { findAllowance } from '@/engine/grading/allowances';
+import { clampValue } from '@/engine/math/statistics';
+import type { KeyMatch, KeyPress } from '@/types/grading';
+
+import { computeIntervalCost, computeLateness, computeSpreadCost, COSTS } from './costs';
+import type { ScoreIndex } from './scoreIndex';
+
+const LOOKBEHIND_CHORD_COUNT = 3;
+const LOOKAHEAD_CHORD_COUNT = 5;
+/** More keys than the chords within reach can hold. */
+const REMEMBERED_NOTE_COUNT = 32;
+/** One interval moves the tempo as if it were off by at most this logarithm, so a hesitation is no tempo. */
+const MAXIMUM_LATENESS = 0.6;
+const MINIMUM_TEMPO_RATIO = 0.1;
+const MAXIMUM_TEMPO_RATIO = 4;
+
+export type TimedKey = Pick<KeyPress, 'timeMs' | 'pitch'>;
+
+interface PlayedNote {
+  noteIndex: number;
+  previous: PlayedNote | undefined;
+}
+
+/** One reading of the keys so far. */
+export interface Hypothesis {
+  cost: number;
+  /** The latest chord that has been started; before the first key, the one before the chord to start at. */
+  chordIndex: number;
+  /** When that chord was started, on the keys' clock. Undefined before the first chord. */
+  chordTimeMs: number | undefined;
+  /** The notes of that chord that have not been played. */
+  pendingCount: number;
+  tempoRatio: number;
+  /** Latest first. */
+  playedNotes: PlayedNote | undefined;
+  /** What the latest key was. `noteIndex` is -1 for a wrong key. */
+  kind: KeyMatch['kind'];
+  noteIndex: number;
+}
+
+/** A hypothesis that is about to play the chord at `chordIndex`, at any time. */
+export function createHypothesis(chordIndex: number, cost: number, tempoRatio: number): Hypothesis {
+  return {
+    cost,
+    chordIndex: chordIndex - 1,
+    chordTimeMs: undefined,
+    pendingCount: 0,
+    tempoRatio,
+    playedNotes: undefined,
+    kind: 'ignored',
+    noteIndex: -1,
+  };
+}
+
+function isPlayed({ playedNotes }: Hypothesis, noteIndex: number): boolean {
+  let note = playedNotes;
+  for (let count = 0; note && count < REMEMBERED_NOTE_COUNT; count++, note = note.previous) {
+    if (note.noteIndex === noteIndex) return true;
+  }
+  return false;
+}
+
+function addKey(source: Hypothesis, kind: KeyMatch['kind'], noteIndex: number, cost: number): Hypothesis {
+  const { chordIndex, chordTimeMs, pendingCount, tempoRatio, playedNotes } = source;
+  return {
+    cost: source.cost + cost,
+    chordIndex,
+    chordTimeMs,
+    pendingCount,
+    tempoRatio,
+    playedNotes,
+    kind,
+    noteIndex,
+  };
+}
+
+function addNote(source: Hypothesis, kind: KeyMatch['kind'], noteIndex: number, cost: number): Hypothesis {
+  const hypothesis = addKey(source, kind, noteIndex, cost);
+  hypothesis.playedNotes = { noteIndex, previous: source.playedNotes };
+  return hypothesis;
+}
+
+/** The key starts the later chord at `chordIndex`, and every note before that chord is missed. */
+export function startChord(
+  { chords }: ScoreIndex,
+  source: Hypothesis,
+  key: TimedKey,
+  chordIndex: number,
+): Hypothesis {
+  const { noteIndexes, pitches, earlierNoteCount, onsetMs } = chords[chordIndex];
+  const missedCount = source.pendingCount + earlierNoteCount - chords[source.chordIndex + 1].earlierNoteCount;
+  const hypothesis = addNote(
+    source,
+    'matched',
+    noteIndexes[pitches.indexOf(key.pitch)],
+    missedCount * COSTS.missedNote,
+  );
+  hypothesis.chordIndex = chordIndex;
+  hypothesis.chordTimeMs = key.timeMs;
+  hypothesis.pendingCount = pitches.length - 1;
+  if (source.chordTimeMs === undefined) return hypothesis;
+
+  const expectedMs = (onsetMs - chords[source.chordIndex].onsetMs) / source.tempoRatio;
+  const lateness = computeLateness(Math.max(0, key.timeMs - source.chordTimeMs), expectedMs);
+  const correction =
+    clampValue(lateness, -MAXIMUM_LATENESS, MAXIMUM_LATENESS) *
+    (expectedMs / (expectedMs + COSTS.TEMPO_MEMORY_MS));
+  hypothesis.cost += computeIntervalCost(lateness);
+  hypothesis.tempoRatio = clampValue(
+    source.tempoRatio * Math.exp(-correction),
+    MINIMUM_TEMPO_RATIO,
+    MAXIMUM_TEMPO_RATIO,
+  );
+  return hypothesis;
+}
+
+/** The key is a note of the chord at `chordIndex`, which has been started or passed. */
+function continueChord(
+  { chords }: ScoreIndex,
+  source: Hypothesis,
+  elapsedMs: number,
+  chordIndex: number,
+  noteIndex: number,
+): Hypothesis {
+  const passedCount = source.chordIndex - chordIndex;
+  const cost = computeSpreadCost(elapsedMs, chords[chordIndex].isEmbellished) + passedCount * COSTS.lateNote;
+  const hypothesis = addNote(source, 'matched', noteIndex, cost);
+  if (passedCount === 0) hypothesis.pendingCount--;
+  return hypothesis;
+}
+
+/** The time on the timeline that `source` has reached at `timeMs`. It waits at the next chord. */
+export function estimatePositionMs({ chords }: ScoreIndex, source: Hypothesis, timeMs: number): number {
+  const nextMs = chords[source.chordIndex + 1]?.onsetMs ?? Infinity;
+  if (source.chordTimeMs === undefined) return nextMs;
+  return Math.min(
+    nextMs,
+    chords[source.chordIndex].onsetMs + (timeMs - source.chordTimeMs) * source.tempoRatio,
+  );
+}
+
+/** The key is no scored note: a grace note, part of an ornament, a note of the app's hand, or wrong. */
+function insertKey(index: ScoreIndex, source: Hypothesis, { timeMs, pitch }: TimedKey): Hypothesis {
+  const allowance = findAllowance(index.allowances, {
+    pitch,
+    velocity: 0,
+    timeMs: estimatePositionMs(index, source, timeMs),
+  });
+  if (!allowance) return addKey(source, 'wrong', -1, COSTS.wrongKey);
+  const { noteIndex, remainingKeyCount } = allowance;
+  if (remainingKeyCount === Infinity) return addKey(source, 'optional', noteIndex, COSTS.ornamentKey);
+  return addNote(
+    source,
+    'optional',
+    noteIndex,
+    isPlayed(source, noteIndex) ? COSTS.repeatedUnscoredNote : COSTS.unscoredNote,
+  );
+}
+
+/** Every reading of `key` that continues `source` without a jump. */
+export function extendHypothesis(index: ScoreIndex, source: Hypothesis, key: TimedKey): Hypothesis[] {
+  const hypotheses = [insertKey(index, source, key)];
+  const lastIndex = Math.min(index.chords.length - 1, source.chordIndex + LOOKAHEAD_CHORD_COUNT);
+  for (
+    let chordIndex = Math.max(0, source.chordIndex - LOOKBEHIND_CHORD_COUNT);
+    chordIndex <= lastIndex;
+    chordIndex++
+  ) {
+    const { noteIndexes, pitches } = index.chords[chordIndex];
+    const noteIndex = noteIndexes[pitches.indexOf(key.pitch)];
+    if (noteIndex === undefined) continue;
+    if (chordIndex > source.chordIndex) {
+      hypotheses.push(startChord(index, source, key, chordIndex));
+    } else if (source.chordTimeMs !== undefined && !isPlayed(source, noteIndex)) {
+      hypotheses.push(continueChord(index, source, key.timeMs - source.chordTimeMs, chordIndex, noteIndex));
+    }
+  }
+  return hypotheses;
+}
