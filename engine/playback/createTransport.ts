@@ -4,6 +4,7 @@ import type { NoteOutcome } from '@/types/grading';
 import type { InputEvent } from '@/types/input';
 import type { Pacing, PlayerState } from '@/types/player';
 
+import { createFollowPacer } from './createFollowPacer';
 import type { NextNoteDisplay } from './createNextNoteDisplay';
 import type { ScoreMarks } from './createScoreMarks';
 import { createTimedPacer } from './createTimedPacer';
@@ -18,7 +19,7 @@ const PRELOADED_NOTE_COUNT = 120;
 const PACER_FACTORIES: Record<Pacing, (options: PacerOptions, nowMs: number) => Pacer> = {
   timed: createTimedPacer,
   wait: createWaitPacer,
-  follow: createWaitPacer,
+  follow: createFollowPacer,
 };
 
 export type TransportView = Pick<PlayerState, 'playedBarIndex' | 'motion' | 'countInBeat'>;

@@ -1,0 +1,72 @@
+import { createFollower, type FollowedKey } from '@/engine/following/createFollower';
+import { findLowerBound } from '@/engine/math/search';
+import type { KeyPress, NoteOutcome } from '@/types/grading';
+
+import { createUntimedExpectation, listAwaitedChords } from './awaitedChords';
+import { createSelfPacedTransport } from './createSelfPacedTransport';
+import type { Pacer, PacerOptions } from './pacer';
+import { createUntimedEntry, type Recording, truncateRecording } from './recording';
+import { findPlayedBarIndex } from './timeConversion';
+
+/** Moves to wherever the player is, at the player's own tempo. */
+export function createFollowPacer(options: PacerOptions, startTimeMs: number): Pacer {
+  const { pass, playedBarIndex, marks } = options;
+  const { timeline, scope, playerNotes } = pass;
+  const { notes } = timeline;
+  const { startMs } = timeline.bars[playedBarIndex];
+  const chords = listAwaitedChords(pass, startMs);
+  const follower = createFollower({ ...scope, timeline, startMs });
+  const transport = createSelfPacedTransport(options);
+  const findNoteIndex = (timeMs: number): number =>
+    findLowerBound(playerNotes, timeMs, (note) => note.onsetMs);
+  let recording: Recording = [];
+  let playedMs: number | undefined;
+
+  function markMissedNotes(fromMs: number, untilMs: number): void {
+    for (const note of playerNotes.slice(findNoteIndex(fromMs), findNoteIndex(untilMs))) {
+      if (marks.getMark(note) !== 'right') marks.setMark(note, 'missed');
+    }
+  }
+
+  function moveToKey(key: FollowedKey, nowMs: number): void {
+    if (key.isRestart) {
+      const restartBarIndex = findPlayedBarIndex(timeline, key.playedMs);
+      marks.clearFrom(restartBarIndex);
+      recording = truncateRecording(recording, notes, key.playedMs);
+    } else {
+      markMissedNotes(playedMs ?? startMs, key.playedMs);
+    }
+    playedMs = key.playedMs;
+    transport.moveTo(key.playedMs, key.nextMs, nowMs, key.tempoRatio);
+  }
+
+  function handleKey(event: KeyPress, nowMs: number): NoteOutcome | undefined {
+    const key = follower.addKey(event);
+    if (key.kind === 'ignored') return undefined;
+    // Until a note has been matched, the first chord is still to come.
+    if (key.playedMs !== playedMs && (playedMs !== undefined || key.kind === 'matched'))
+      moveToKey(key, nowMs);
+    if (key.kind === 'optional') return undefined;
+    recording.push(createUntimedEntry(event, key, notes));
+    if (key.kind === 'wrong') {
+      marks.addWrongKey(notes[key.noteIndex], event.pitch);
+      return 'wrong';
+    }
+    marks.setMark(notes[key.noteIndex], 'right');
+    return 'right';
+  }
+
+  transport.moveTo(startMs, chords[0]?.onsetMs, startTimeMs);
+  return {
+    expectation: createUntimedExpectation(chords, notes),
+    isFirstKey: follower.isFirstKey,
+    isExhausted: () =>
+      (chords.at(-1)?.noteIndexes ?? []).every((noteIndex) => marks.getMark(notes[noteIndex]) === 'right'),
+    handleEvent: (event, nowMs) => (event.type === 'noteOn' ? handleKey(event, nowMs) : undefined),
+    advance: transport.advance,
+    stop() {
+      transport.stop();
+      return recording;
+    },
+  };
+}
