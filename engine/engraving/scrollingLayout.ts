@@ -13,7 +13,7 @@ import { type BarSpacing, createSystemEngraver } from './systemEngraver';
 import { STAFF_SPACE } from './units';
 
 /** The staff distance is chosen from this many bars, so that opening does not slow down with length. */
-const SAMPLE_BAR_COUNT = 24;
+const SAMPLE_BAR_COUNT = 32;
 
 function sampleBars(bars: Bar[]): Bar[] {
   const count = Math.min(SAMPLE_BAR_COUNT, bars.length);

@@ -80,7 +80,9 @@ function getObstacleShift(canvas: BarCanvas, line: Segment, direction: Direction
       const y = getSegmentY(line, (box.left + box.right) / 2);
       const outerDistance = direction * ((direction === UP ? box.top : box.bottom) - y);
       const innerDistance = outerDistance - (box.bottom - box.top);
-      if (outerDistance + margin + depth <= shift || innerDistance - BEAM_THICKNESS / 2 >= shift) continue;
+      const isOverlapping =
+        outerDistance + margin + depth > shift && innerDistance - BEAM_THICKNESS / 2 < shift;
+      if (!isOverlapping) continue;
       shift = outerDistance + margin + depth;
       isMoved = true;
     }

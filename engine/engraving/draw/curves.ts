@@ -2,8 +2,8 @@ import type { InkBox, InkKind } from '@/types/engraving';
 
 import { type BarCanvas, type Pen, SLICE_WIDTH } from './canvas';
 import { forEachRegionPart, type Region } from './region';
+import { roundCoordinate } from './shapes';
 
-const { round } = Math;
 const END_HALF_THICKNESS = 4;
 const CONTROL_HALF_THICKNESS = 13;
 const MAXIMUM_SLICE_COUNT = 48;
@@ -48,10 +48,10 @@ function evaluateCubic(cubic: Cubic, t: number): number {
 
 function sliceCubic(cubic: Cubic, from: number, to: number, offset: number): Cubic {
   return [
-    round(evaluateBlossom(cubic, from, from, from) + offset),
-    round(evaluateBlossom(cubic, from, from, to) + offset),
-    round(evaluateBlossom(cubic, from, to, to) + offset),
-    round(evaluateBlossom(cubic, to, to, to) + offset),
+    roundCoordinate(evaluateBlossom(cubic, from, from, from) + offset),
+    roundCoordinate(evaluateBlossom(cubic, from, from, to) + offset),
+    roundCoordinate(evaluateBlossom(cubic, from, to, to) + offset),
+    roundCoordinate(evaluateBlossom(cubic, to, to, to) + offset),
   ];
 }
 

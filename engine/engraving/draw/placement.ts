@@ -23,7 +23,7 @@ export function isFacingOtherStaff(staffTops: number[], staff: StaffIndex, direc
 }
 
 /** The skyline: the outermost y of the staff and its ink. */
-export function findSkylineY(
+function findSkylineY(
   boxes: readonly InkBox[],
   staffTops: number[],
   staff: StaffIndex,
@@ -50,7 +50,8 @@ export function findFreeTop(
   for (let isMoved = true; isMoved;) {
     isMoved = false;
     for (const box of boxes) {
-      if (box.top - padding >= freeTop + height - 1 || box.bottom + padding <= freeTop + 1) continue;
+      const isOverlapping = box.top - padding < freeTop + height - 1 && box.bottom + padding > freeTop + 1;
+      if (!isOverlapping) continue;
       freeTop = direction === UP ? box.top - padding - height : box.bottom + padding;
       isMoved = true;
     }

@@ -49,7 +49,7 @@ function findFreeY(canvas: BarCanvas, glyph: Glyph, x: number, y: number, direct
     const distance = Math.abs(
       findFreeTop(boxes, top, glyph.bottom - glyph.top, direction, REST_PADDING) - top,
     );
-    if (distance === 0) return freeY;
+    if (!(distance > 0)) return freeY;
     freeY += direction * Math.ceil(distance / STAFF_SPACE) * STAFF_SPACE;
   }
 }

@@ -6,7 +6,7 @@ import { getTickX } from '../tickPoints';
 /** A longer span is drawn in pieces, so that showing one bar never lays out many others. */
 const MAXIMUM_SPAN_BAR_COUNT = 12;
 
-export function formatSpanKey(span: Span): string {
+function formatSpanKey(span: Span): string {
   const { start, end } = span;
   const owner =
     'staff' in span ? span.staff : 'voiceId' in start ? `${start.voiceId} ${start.chordIndex}` : '';

@@ -1,5 +1,6 @@
 /** Approximations that read a bar's notes once, for decisions that concern many bars. */
 import { clampValue } from '@/engine/math/statistics';
+import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import { getKeyAlter } from '@/engine/theory/pitch';
 import type { Bar, Chord } from '@/types/score';
 
@@ -15,8 +16,10 @@ const CLEF_WIDTH = 200;
 
 const MINIMUM_STAFF_GAP = 600;
 const MAXIMUM_ESTIMATED_GAP = 1200;
-const STEM_POSITIONS = 6;
-const INK_CLEARANCE = 170;
+/** How far a stem, or a head with its accidental, reaches from the head's centre. */
+const STEM_POSITIONS = 7;
+const HEAD_POSITIONS = 2;
+const INK_CLEARANCE = 100;
 const DYNAMIC_HEIGHT = 200;
 
 /** The width that a chord adds to a plain notehead's. */
@@ -58,31 +61,45 @@ export function estimateBarWidth(bar: Bar): number {
 }
 
 /** The staff positions by which the chord reaches from its staff towards the other one. */
-function estimateOverhang(bar: Bar, { notes, staff, tick, stem }: Chord): number {
+function estimateOverhang(bar: Bar, { notes, staff, tick, stem }: Chord, isSharingStaff: boolean): number {
   const topPosition = getStaffPosition(bar, staff, tick, notes[notes.length - 1].spelling);
   const bottomPosition =
     notes.length === 1 ? topPosition : getStaffPosition(bar, staff, tick, notes[0].spelling);
   const isStemUp = stem ? stem === 'up' : topPosition + bottomPosition > BOTTOM_POSITION;
-  const hasInwardStem = isStemUp === (staff === 1) || (!stem && bar.voices.length > 2);
+  const hasInwardStem = isStemUp === (staff === 1) || (!stem && isSharingStaff);
   return (
-    (staff === 0 ? bottomPosition - BOTTOM_POSITION : -topPosition) + (hasInwardStem ? STEM_POSITIONS : 1)
+    (staff === 0 ? bottomPosition - BOTTOM_POSITION : -topPosition) +
+    (hasInwardStem ? STEM_POSITIONS : HEAD_POSITIONS)
   );
 }
 
+function getQuarterIndex(tick: number): number {
+  return Math.floor(tick / TICKS_PER_QUARTER);
+}
+
+/** The room that the fullest quarter note of the bar needs. */
 function estimateBarGap(bar: Bar): number {
-  const overhangs = [0, 0];
+  const overhangsByStaff: number[][] = [[], []];
   for (const voice of bar.voices) {
+    const isSharingStaff = bar.voices.some((other) => other !== voice && other.hand === voice.hand);
     for (const chord of voice.chords) {
       if (chord.isHidden || chord.notes.length === 0 || chord.notes.some(({ staff }) => staff !== undefined))
         continue;
-      const overhang = estimateOverhang(bar, chord);
-      if (overhang > overhangs[chord.staff]) overhangs[chord.staff] = overhang;
+      const overhangs = overhangsByStaff[chord.staff];
+      const index = getQuarterIndex(chord.tick);
+      overhangs[index] = Math.max(overhangs[index] ?? 0, estimateOverhang(bar, chord, isSharingStaff) || 0);
     }
   }
-  const hasDynamics =
-    bar.marks?.some(({ kind }) => kind !== 'tempo') ||
-    bar.spans?.some(({ kind }) => kind === 'crescendo' || kind === 'diminuendo');
-  return (overhangs[0] + overhangs[1]) * POSITION_HEIGHT + INK_CLEARANCE + (hasDynamics ? DYNAMIC_HEIGHT : 0);
+  const hasHairpin = bar.spans?.some(({ kind }) => kind === 'crescendo' || kind === 'diminuendo');
+  const [upperOverhangs, lowerOverhangs] = overhangsByStaff;
+  let gap = 0;
+  for (let index = 0; index < Math.max(upperOverhangs.length, lowerOverhangs.length); index++) {
+    const hasDynamic =
+      hasHairpin || bar.marks?.some(({ kind, tick }) => kind !== 'tempo' && getQuarterIndex(tick) === index);
+    const overhang = (upperOverhangs[index] ?? 0) + (lowerOverhangs[index] ?? 0);
+    gap = Math.max(gap, overhang * POSITION_HEIGHT + INK_CLEARANCE + (hasDynamic ? DYNAMIC_HEIGHT : 0));
+  }
+  return gap;
 }
 
 /** The distance between the staves that leaves room for the notes and dynamics of `bars`. */

@@ -6,7 +6,7 @@ import type { Clef, Meter, StaffIndex } from '@/types/score';
 import { shapeText } from '../glyphRuns';
 import { MIDDLE_POSITION } from '../units';
 
-export interface SignatureGlyph {
+interface SignatureGlyph {
   kind: InkKind;
   glyph: Glyph;
   staff: StaffIndex;

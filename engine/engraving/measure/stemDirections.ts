@@ -81,8 +81,13 @@ function assignGroupDirections(group: ChordLayout[]): void {
     const inwardDirection = getTopHead(layout).staff === 0 ? DOWN : UP;
     layout.direction = getWrittenDirection(layout) ?? (isCrossStaff ? inwardDirection : defaultDirection);
   }
-  if (hasRoomForKnee(group)) return;
-  for (const layout of group) layout.direction = defaultDirection;
+  const isUniform = !hasRoomForKnee(group);
+  const isSharingStaff = group.some((layout) => layout.side);
+  for (const layout of group) {
+    if (isUniform) layout.direction = defaultDirection;
+    // The articulations of one beam stay on one side.
+    if (isSharingStaff && !isCrossStaff) layout.side ??= layout.direction;
+  }
 }
 
 /** Sets `side` and `direction`. */

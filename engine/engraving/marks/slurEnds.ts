@@ -1,0 +1,75 @@
+import type { ChordPosition } from '@/types/score';
+
+import { getCenterX, getHeadY, getOuterY, getStaffEdgeY, type PlacedChord } from '../draw/canvas';
+import { findRegionBar, type Region } from '../draw/region';
+import type { ChordLayout } from '../measure/model';
+import { type Direction, STEM_THICKNESS, UP } from '../units';
+
+export const NOTE_GAP = 42;
+/** How far beyond the staff a slur is when it leaves or enters a system. */
+const BREAK_DISTANCE = 90;
+
+export interface SlurEnd {
+  placed: PlacedChord;
+  barX: number;
+}
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+export function isAtPosition(layout: ChordLayout, { voiceId, chordIndex }: ChordPosition): boolean {
+  return layout.voiceId === voiceId && layout.chordIndex === chordIndex;
+}
+
+export function findSlurEnd(region: Region, position: ChordPosition): SlurEnd | undefined {
+  const bar = findRegionBar(region, position.barIndex);
+  const layout = bar?.canvas.measured.chords.find((candidate) => isAtPosition(candidate, position));
+  const placed = layout && bar?.canvas.chords.get(layout);
+  return bar && placed && { placed, barX: bar.x };
+}
+
+/** `inward` is 1 at the start of the slur and -1 at its end. */
+export function getAnchor(
+  region: Region,
+  { placed, barX }: SlurEnd,
+  other: SlurEnd | undefined,
+  direction: Direction,
+  inward: number,
+): Point {
+  const { layout } = placed;
+  const y = getOuterY(placed, direction) + direction * NOTE_GAP;
+  if (!layout.hasStem || layout.direction !== direction) {
+    const isTied = layout.heads.some(({ note }) => (inward > 0 ? note.isTieStart : note.isTieStop));
+    return {
+      x: barX + getCenterX(placed) + (isTied ? 0 : inward * 12),
+      y: y + (isTied ? direction * NOTE_GAP : 0),
+    };
+  }
+  const stemX = barX + placed.stemX + STEM_THICKNESS / 2;
+  const isStemFree =
+    !layout.isBeamed && !layout.chord.articulations && (inward < 0 || layout.chord.value < 8);
+  const isAfterGrace =
+    inward < 0 &&
+    other?.placed.layout.chord.grace !== undefined &&
+    other.placed.layout.columnIndex === layout.columnIndex;
+  if (!other || !(isStemFree || isAfterGrace)) return { x: stemX, y };
+
+  // Beside a free stem, the end slides towards the notehead to come level with the other end.
+  const outerHead = layout.heads[direction === UP ? 0 : layout.heads.length - 1];
+  const headDistance = direction * getHeadY(region.bars[0].canvas, outerHead) + 2 * NOTE_GAP;
+  const otherDistance = direction * getOuterY(other.placed, direction) + NOTE_GAP;
+  const distance = Math.max(headDistance, Math.min(direction * y, otherDistance));
+  return { x: stemX + (distance < direction * y ? inward * NOTE_GAP * 0.75 : 0), y: direction * distance };
+}
+
+/** Where a slur meets the edge of the system: just outside the staff, or level with the nearest note. */
+export function getBreakAnchor(region: Region, x: number, nearest: PlacedChord, direction: Direction): Point {
+  const staffDistance =
+    direction * getStaffEdgeY(region.staffTops, nearest.staff, direction) + BREAK_DISTANCE;
+  return {
+    x,
+    y: direction * Math.max(staffDistance, direction * getOuterY(nearest, direction) + BREAK_DISTANCE),
+  };
+}
