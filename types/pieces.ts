@@ -51,8 +51,10 @@ export interface PlanSummary {
   status: PlanStatus;
   passageCount: number;
   passedCount: number;
-  /** The first open passage. */
+  /** Absent when every passage is passed. */
   nextPassage?: Passage;
+  /** The `as_written` passage that was passed longest ago, which is the first to be offered for review. */
+  oldestPass?: Passage;
 }
 
 /** The whole Grade runs of a piece under one set of conditions. */

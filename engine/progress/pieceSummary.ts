@@ -1,3 +1,4 @@
+import { findNextPassage, findOldestPass } from '@/engine/planning/planProgress';
 import type { PieceSummary, PlanStatus, PlanSummary } from '@/types/pieces';
 import type { Plan } from '@/types/plan';
 import type { Run } from '@/types/runs';
@@ -16,7 +17,8 @@ export function summarizePlan(plan: Plan | undefined): PlanSummary {
     status: getPlanStatus(plan),
     passageCount: passages.length,
     passedCount: passages.filter(({ status }) => status === 'passed').length,
-    nextPassage: passages.find(({ status }) => status === 'open'),
+    nextPassage: plan && findNextPassage(plan),
+    oldestPass: plan && findOldestPass(plan),
   };
 }
 

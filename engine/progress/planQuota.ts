@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { WeeklyQuota } from '@/types/plan';
 
-import { getWeekStart } from './week';
+import { getNextWeekStart, getWeekStart } from './week';
 
 const PLANS_PER_WEEK = 1;
 
@@ -13,4 +14,15 @@ function isCurrentQuota({ weekStart }: WeeklyQuota, date: Date): boolean {
 
 export function isPlanAvailable(quota: WeeklyQuota | undefined, date: Date): boolean {
   return !quota || quota.plansUsed < PLANS_PER_WEEK || !isCurrentQuota(quota, date);
+}
+
+/** The quota after a new plan is made on `date`. */
+export function spendQuota(quota: WeeklyQuota | undefined, date: Date): WeeklyQuota {
+  const weekStart = getWeekStart(date);
+  return { weekStart, plansUsed: (quota?.weekStart === weekStart ? quota.plansUsed : 0) + 1 };
+}
+
+/** The local midnight at which a spent quota stops applying. */
+export function getRenewalDate({ weekStart }: WeeklyQuota): Date {
+  return getNextWeekStart(parseISO(weekStart));
 }

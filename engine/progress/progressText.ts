@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 import type { RunConditions } from '@/types/grading';
-import type { Passage } from '@/types/plan';
+import type { Exercise } from '@/types/plan';
 import type { Bar } from '@/types/score';
 
 /** "today", "yesterday", a weekday within the last week, and otherwise a date. */
@@ -39,17 +39,22 @@ export function describeConditions(other: RunConditions, current: RunConditions)
     .join(', ');
 }
 
-/** "bars 5–8", by the printed numbers. `bars` is the whole piece. */
-export function describePassageBars({ startBar, endBar }: Passage, bars: Bar[]): string {
-  const [firstNumber, lastNumber] = [startBar, endBar].map(
-    (position) => bars[position - 1]?.number ?? position,
-  );
+/** "bars 5–8", from printed numbers. */
+export function formatBarNumbers(firstNumber: number, lastNumber: number): string {
   // A pickup is numbered 0, and pianists count it with bar 1.
   const shownNumber = Math.max(firstNumber, 1);
-  return shownNumber >= lastNumber ? `bar ${shownNumber}` : `bars ${shownNumber}–${lastNumber}`;
+  return shownNumber === Math.max(lastNumber, 1) ? `bar ${shownNumber}` : `bars ${shownNumber}–${lastNumber}`;
 }
 
-export function describePassageJob({ job, hand }: Passage): string {
+/** `bars` is the whole piece. */
+export function describePassageBars(
+  { startBar, endBar }: Pick<Exercise, 'startBar' | 'endBar'>,
+  bars: Bar[],
+): string {
+  return formatBarNumbers(bars[startBar - 1]?.number ?? startBar, bars[endBar - 1]?.number ?? endBar);
+}
+
+export function describePassageJob({ job, hand }: Exercise): string {
   const hands = hand ? `${hand === 'L' ? 'left' : 'right'} hand` : 'hands together';
   switch (job) {
     case 'hands_separate':
@@ -57,7 +62,7 @@ export function describePassageJob({ job, hand }: Passage): string {
     case 'slow':
       return `${hands}, slowly`;
     case 'blocked_chords':
-      return 'as blocked chords';
+      return hand ? `${hands}, blocked chords` : 'as blocked chords';
     case 'as_written':
       return 'as written';
   }

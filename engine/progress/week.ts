@@ -3,9 +3,11 @@ import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
+import { computeSum } from '@/engine/math/statistics';
 import type { PlayingWeek } from '@/types/runs';
 
 const DAYS_PER_WEEK = 7;
+const MS_PER_MINUTE = 60_000;
 
 /** The local date of the week's Monday, as YYYY-MM-DD. */
 export function getWeekStart(date: Date): string {
@@ -30,4 +32,15 @@ export function addToWeek(week: PlayingWeek, date: Date, playingMs: number): Pla
   const dailyPlayingMs = [...week.dailyPlayingMs];
   dailyPlayingMs[getWeekdayIndex(date)] += Math.round(playingMs);
   return { ...week, dailyPlayingMs };
+}
+
+/** Monday first. Any playing at all counts as a minute. */
+export function getDailyMinutes({ dailyPlayingMs }: PlayingWeek): number[] {
+  return dailyPlayingMs.map((playingMs) =>
+    playingMs > 0 ? Math.max(1, Math.round(playingMs / MS_PER_MINUTE)) : 0,
+  );
+}
+
+export function getWeekMinutes(week: PlayingWeek): number {
+  return computeSum(getDailyMinutes(week));
 }

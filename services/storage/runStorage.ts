@@ -1,9 +1,10 @@
 import { validateRunDetail } from '@/assets/generated/validators';
+import { applyGradeRun } from '@/engine/planning/weakBars';
 import { compareWithSeries, isCountedRun } from '@/engine/progress/gradeSeries';
-import { addRunToSummary } from '@/engine/progress/pieceSummary';
+import { addRunToSummary, summarizePlan } from '@/engine/progress/pieceSummary';
 import { parseJson } from '@/engine/store/parseJson';
 import { StorageError } from '@/engine/store/StorageError';
-import type { PieceSummary } from '@/types/pieces';
+import type { PieceSummary, PlanSummary } from '@/types/pieces';
 import type { NewRun, Run, Session } from '@/types/runs';
 import type { AppStorage } from '@/types/storage';
 
@@ -56,6 +57,20 @@ function describeRun({ id, session, grade }: NewRun, summary: PieceSummary): Run
   };
 }
 
+/** Lets the piece's plan respond to a Grade run. Returns the plan's new summary if it has one. */
+async function updatePlan(
+  transaction: Transaction,
+  { session, grade }: NewRun,
+): Promise<PlanSummary | undefined> {
+  const key = { name: 'plan', id: session.pieceId } as const;
+  const plan = session.mode === 'grade' ? await transaction.getRecord(key) : undefined;
+  if (!plan || plan.failureReason) return undefined;
+  const updatedPlan = applyGradeRun(plan, grade);
+  transaction.setRecord(key, updatedPlan);
+  transaction.setRecord({ name: 'lastActivity' }, { kind: 'plan', pieceId: session.pieceId });
+  return summarizePlan(updatedPlan);
+}
+
 export function createRunStorage(context: StorageContext): RunStorage {
   const { recordStore, fileStore, pendingOperations, enqueueFileTask, getDate } = context;
   const createId = createIdSequence(getDate);
@@ -78,7 +93,11 @@ export function createRunStorage(context: StorageContext): RunStorage {
     const run = describeRun(newRun, summary);
     await addRecentScore(transaction, run);
     transaction.setRecord(getOwnedKey('run', run.pieceId, run.id), run);
-    transaction.setRecord({ name: 'pieceSummary', id: run.pieceId }, addRunToSummary(summary, run));
+    const plan = (await updatePlan(transaction, newRun)) ?? summary.plan;
+    transaction.setRecord(
+      { name: 'pieceSummary', id: run.pieceId },
+      { ...addRunToSummary(summary, run), plan },
+    );
     return run;
   }
 

@@ -82,7 +82,7 @@ export function createNewRun(
 /** Three passages, of which the first is passed and the second is open. */
 export function createPlan(pieceId: string): Plan {
   const id = `plan-${pieceId}`;
-  const common = { planId: id, chapter: 1, startBar: 1, endBar: 4 };
+  const common = { planId: id, chapter: 1, startBar: 1, endBar: 4, reason: 'The hands take turns in bar 2.' };
   return {
     id,
     pieceId,

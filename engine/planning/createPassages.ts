@@ -1,0 +1,26 @@
+import type { Exercise, Passage } from '@/types/plan';
+
+import { WEAK_BARS_CHAPTER } from './planProgress';
+
+function formatPassageId({ startBar, endBar, job, hand, scope }: Exercise, chapter: number): string {
+  const isWeakBars = chapter === WEAK_BARS_CHAPTER;
+  return [isWeakBars && 'weak', startBar, endBar, scope ?? job, hand].filter(Boolean).join('-');
+}
+
+/** Locked passages, with chapters numbered from `firstChapter` and `order` from 1. */
+export function createPassages(planId: string, chapters: Exercise[][], firstChapter: number): Passage[] {
+  let order = 0;
+  return chapters.flatMap((exercises, chapterIndex) => {
+    const chapter = firstChapter + chapterIndex;
+    return exercises.map((exercise): Passage => {
+      return {
+        ...exercise,
+        id: formatPassageId(exercise, chapter),
+        planId,
+        chapter,
+        order: ++order,
+        status: 'locked',
+      };
+    });
+  });
+}

@@ -1,0 +1,162 @@
+import { computeMean, computeSum } from '@/engine/math/statistics';
+import { getOtherHand, isBarInRange } from '@/engine/playback/tools';
+import type { Exercise } from '@/types/plan';
+import type { BarRange, Hand } from '@/types/score';
+
+import type { BarAnalysis } from './analyzeBars';
+import { countCoveredChords, findBrokenChords } from './brokenChords';
+import type { Challenge } from './challenges';
+import { createExercise, getExerciseRange } from './exercises';
+import { HANDS, listHandChords } from './onsets';
+import { getBarRange } from './phrases';
+import { chooseChallenge, describeChallenge, HAND_NAMES } from './reasons';
+
+const MIN_HAND_DIFFICULTY = 0.85;
+const MIN_SLOW_DIFFICULTY = 1.3;
+/** In a hard piece, bars below this share of its typical difficulty are easy for whoever can attempt it. */
+const EASY_RATIO = 0.5;
+/** A hand's bar below this difficulty is left off either end of its drill. */
+const TRIVIAL_BAR_DIFFICULTY = 0.45;
+const MIN_BROKEN_CHORD_RATIO = 0.7;
+const MIN_BROKEN_CHORD_COUNT = 3;
+const BLOCKED_TEMPO_PCT = 80;
+const SEPARATE_TEMPO_GAIN_PCT = 10;
+
+type Part = Hand | 'total';
+
+/** The hardest bar counts as much as all the bars together. */
+function measureDifficulty(bars: BarAnalysis[], part: Part): number {
+  const values = bars.map(({ difficulty }) => difficulty[part]);
+  return values.length === 0 ? 0 : (computeMean(values) + Math.max(...values)) / 2;
+}
+
+function chooseSlowTempo(difficulty: number): number {
+  if (difficulty >= 7) return 50;
+  return difficulty >= 3 ? 60 : 70;
+}
+
+/** The bars in which `part` plays something that no earlier phrase has. */
+export function listNewBars(phrase: BarAnalysis[], part: Hand | 'both'): BarAnalysis[] {
+  return phrase.filter(({ onsets, firstOccurrence }) => {
+    const hasOnsets = part === 'both' ? onsets.R.length + onsets.L.length > 0 : onsets[part].length > 0;
+    return hasOnsets && firstOccurrence[part] >= phrase[0].bar.index;
+  });
+}
+
+/** From the first to the last of `focusBars`. A single bar gets a neighbour, so that it is played in context. */
+function chooseDrillRange(phrase: BarAnalysis[], focusBars: BarAnalysis[]): BarRange {
+  const limits = getBarRange(phrase);
+  let { firstBarIndex, lastBarIndex } = getBarRange(focusBars);
+  if (firstBarIndex === lastBarIndex) {
+    if (firstBarIndex > limits.firstBarIndex) firstBarIndex--;
+    else lastBarIndex = Math.min(lastBarIndex + 1, limits.lastBarIndex);
+  }
+  // Leaving out one bar of a phrase saves little and loses its shape.
+  const omittedBarCount = phrase.length - (lastBarIndex - firstBarIndex + 1);
+  return omittedBarCount <= 1 ? limits : { firstBarIndex, lastBarIndex };
+}
+
+/** Leaves out what a hand has played before, and a leap from a bar outside `range`. */
+function listChallenges(phrase: BarAnalysis[], range: BarRange): Challenge[] {
+  return phrase
+    .filter(({ bar }) => isBarInRange(bar.index, range))
+    .flatMap(({ challenges, firstOccurrence }) =>
+      challenges.filter(({ hand }) => firstOccurrence[hand ?? 'both'] >= phrase[0].bar.index),
+    )
+    .filter(({ isEntry, barIndex }) => !(isEntry && barIndex === range.firstBarIndex));
+}
+
+function describeHardest(phrase: BarAnalysis[], challenges: Challenge[]): string {
+  const challenge = chooseChallenge(challenges);
+  return describeChallenge(challenge, phrase[challenge.barIndex - phrase[0].bar.index].bar);
+}
+
+function hasBrokenChords(phrase: BarAnalysis[], hand: Hand): boolean {
+  const brokenChords = phrase.flatMap(({ bar }) => findBrokenChords(bar, hand));
+  const chordCount = computeSum(
+    phrase.map(({ bar }) => listHandChords(bar, hand).filter(({ notes }) => notes.length > 0).length),
+  );
+  return (
+    brokenChords.length >= MIN_BROKEN_CHORD_COUNT &&
+    countCoveredChords(brokenChords) >= chordCount * MIN_BROKEN_CHORD_RATIO
+  );
+}
+
+function createBlockedDrill(phrase: BarAnalysis[], hands: Hand[]): Exercise {
+  const hand = hands.length === 1 ? hands[0] : undefined;
+  const subject = hand ? `The ${HAND_NAMES[hand]} has` : 'These are';
+  const reason = `${subject} broken chords. Play each as one block to learn its shape.`;
+  return createExercise(getBarRange(phrase), 'blocked_chords', reason, { hand, tempoPct: BLOCKED_TEMPO_PCT });
+}
+
+/** One drill for each of `hands` that has enough to learn, the harder hand first. */
+function createHandDrills(phrase: BarAnalysis[], hands: Hand[], tempoPct: number): Exercise[] {
+  const hardHands = hands
+    .map((hand) => ({ hand, newBars: listNewBars(phrase, hand) }))
+    .map((entry) => ({ ...entry, difficulty: measureDifficulty(entry.newBars, entry.hand) }))
+    .filter(({ difficulty }) => difficulty >= MIN_HAND_DIFFICULTY)
+    .sort((first, second) => second.difficulty - first.difficulty);
+  return hardHands.map(({ hand, newBars }, index) => {
+    const focusBars = newBars.filter(({ difficulty }) => difficulty[hand] >= TRIVIAL_BAR_DIFFICULTY);
+    const range = chooseDrillRange(phrase, focusBars);
+    const challenges = listChallenges(phrase, range).filter((challenge) => challenge.hand === hand);
+    const ending = index === 0 && hardHands.length > 1 ? ', so it goes first.' : '.';
+    return createExercise(range, 'hands_separate', describeHardest(phrase, challenges) + ending, {
+      hand,
+      tempoPct,
+    });
+  });
+}
+
+function explainSlowDrill(
+  phrase: BarAnalysis[],
+  range: BarRange,
+  earlierDrills: Exercise[],
+  soloHand?: Hand,
+): string {
+  if (earlierDrills.some(({ job, hand }) => job === 'blocked_chords' && hand === soloHand)) {
+    return 'Spread the chords out again, keeping every note even.';
+  }
+  const challenges = listChallenges(phrase, range).filter(
+    ({ hand, kind }) => earlierDrills.length === 0 || (!hand && kind !== 'alignment'),
+  );
+  if (challenges.length > 0) return `${describeHardest(phrase, challenges)}, so take it slowly.`;
+  const drilledHand = earlierDrills.length === 1 ? earlierDrills[0].hand : undefined;
+  const action = drilledHand ? `Add the ${HAND_NAMES[getOtherHand(drilledHand)]}` : 'Put the hands together';
+  return `${action}, with time to think ahead.`;
+}
+
+/** It covers every new bar and every bar of the drills before it. */
+function chooseSlowRange(phrase: BarAnalysis[], earlierDrills: Exercise[]): BarRange {
+  const newBars = listNewBars(phrase, 'both');
+  const drillRanges = earlierDrills.map(getExerciseRange);
+  const focusBars = phrase.filter(
+    (analysis) =>
+      newBars.includes(analysis) || drillRanges.some((range) => isBarInRange(analysis.bar.index, range)),
+  );
+  return chooseDrillRange(phrase, focusBars);
+}
+
+/** The drills that prepare a phrase, in order. `typicalDifficulty` is that of the piece's median bar. */
+export function chooseDrills(phrase: BarAnalysis[], typicalDifficulty: number): Exercise[] {
+  const difficulty = measureDifficulty(listNewBars(phrase, 'both'), 'total');
+  if (difficulty < Math.max(MIN_SLOW_DIFFICULTY, typicalDifficulty * EASY_RATIO)) return [];
+
+  const playingHands = HANDS.filter((hand) => phrase.some(({ onsets }) => onsets[hand].length > 0));
+  const blockedHands = playingHands.filter((hand) => hasBrokenChords(phrase, hand));
+  const hasNewChords = blockedHands.some((hand) => listNewBars(phrase, hand).length > 0);
+  const drills = hasNewChords ? [createBlockedDrill(phrase, blockedHands)] : [];
+  // When one figure fills the texture and its rhythm is known, only the chords are new.
+  const isRhythmKnown = phrase.every(
+    ({ firstRhythmOccurrence }) => firstRhythmOccurrence < phrase[0].bar.index,
+  );
+  if (blockedHands.length === playingHands.length && isRhythmKnown) return drills;
+
+  const tempoPct = chooseSlowTempo(difficulty);
+  const soloHand = playingHands.length === 1 ? playingHands[0] : undefined;
+  const separateHands = soloHand ? [] : playingHands.filter((hand) => !blockedHands.includes(hand));
+  drills.push(...createHandDrills(phrase, separateHands, tempoPct + SEPARATE_TEMPO_GAIN_PCT));
+  const range = chooseSlowRange(phrase, drills);
+  const reason = explainSlowDrill(phrase, range, drills, soloHand);
+  return [...drills, createExercise(range, 'slow', reason, { hand: soloHand, tempoPct })];
+}

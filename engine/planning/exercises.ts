@@ -1,0 +1,39 @@
+import type { Exercise, PassageJob } from '@/types/plan';
+import type { BarRange, Hand, ScoreExcerpt } from '@/types/score';
+
+import { blockChords } from './blockChords';
+import { HANDS } from './onsets';
+
+export function createExercise(
+  range: BarRange,
+  job: PassageJob,
+  reason: string,
+  options: Partial<Pick<Exercise, 'hand' | 'tempoPct' | 'scope'>> = {},
+): Exercise {
+  return {
+    startBar: range.firstBarIndex + 1,
+    endBar: range.lastBarIndex + 1,
+    job,
+    tempoPct: 100,
+    reason,
+    ...options,
+  };
+}
+
+export function getExerciseRange({ startBar, endBar }: Exercise): BarRange {
+  return { firstBarIndex: startBar - 1, lastBarIndex: endBar - 1 };
+}
+
+export function getExerciseHands({ hand }: Exercise): Hand[] {
+  return hand ? [hand] : [...HANDS];
+}
+
+/** The music that the Player shows and expects. */
+export function getExerciseMusic<Music extends ScoreExcerpt>(music: Music, exercise: Exercise): Music {
+  if (exercise.job !== 'blocked_chords') return music;
+  return blockChords(music, getExerciseRange(exercise), getExerciseHands(exercise));
+}
+
+export function containsExercise(outer: Exercise, inner: Exercise): boolean {
+  return outer.startBar <= inner.startBar && inner.endBar <= outer.endBar;
+}

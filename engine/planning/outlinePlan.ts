@@ -1,0 +1,101 @@
+import { computeMedian } from '@/engine/math/statistics';
+import { describePassageBars } from '@/engine/progress/progressText';
+import type { Exercise, PlanOutline } from '@/types/plan';
+import type { BarRange, Score } from '@/types/score';
+
+import { analyzeBars, type BarAnalysis } from './analyzeBars';
+import { findBoundaries } from './boundaries';
+import { chooseDrills, listNewBars } from './drills';
+import { createExercise, getExerciseRange } from './exercises';
+import { findJoins, type Join } from './joins';
+import { findPhrases, sliceBars } from './phrases';
+import { isPlayable } from './playability';
+
+const MAX_SHORT_ENDING_BAR_COUNT = 2;
+
+function describeRepetition(score: Score, phrase: BarAnalysis[], bars: BarAnalysis[]): string {
+  const sourceIndex = phrase[0].firstOccurrence.both;
+  const isOneSource = phrase.every(
+    ({ firstOccurrence }, offset) => firstOccurrence.both === bars[sourceIndex + offset].firstOccurrence.both,
+  );
+  if (!isOneSource) return 'You have met each of these bars already.';
+  const source = { startBar: sourceIndex + 1, endBar: sourceIndex + phrase.length };
+  return `The same music as ${describePassageBars(source, score.bars)}.`;
+}
+
+/** A short last ending is practised from the phrase that leads into it, skipping the earlier ending. */
+function isShortEnding(phrase: BarAnalysis[], previousPhrase: BarAnalysis[] | undefined): boolean {
+  if (!previousPhrase || previousPhrase[0].bar.volta || !previousPhrase.at(-1)?.bar.volta) return false;
+  return phrase.length <= MAX_SHORT_ENDING_BAR_COUNT && phrase.every(({ bar }) => bar.volta);
+}
+
+function createPhraseChapters(score: Score, bars: BarAnalysis[], phrases: BarRange[]): Exercise[][] {
+  const soundingBars = bars.filter(({ hasNotes }) => hasNotes);
+  const typicalDifficulty = computeMedian(soundingBars.map(({ difficulty }) => difficulty.total));
+  return phrases.map((range, index) => {
+    const phrase = sliceBars(bars, range);
+    const previousPhrase = index > 0 ? sliceBars(bars, phrases[index - 1]) : undefined;
+    if (isShortEnding(phrase, previousPhrase)) {
+      const extendedRange = { ...range, firstBarIndex: phrases[index - 1].firstBarIndex };
+      return [
+        createExercise(
+          extendedRange,
+          'as_written',
+          'The same phrase again, this time with the second ending.',
+        ),
+      ];
+    }
+    if (listNewBars(phrase, 'both').length === 0) {
+      return [createExercise(range, 'as_written', describeRepetition(score, phrase, bars))];
+    }
+    const drills = chooseDrills(phrase, typicalDifficulty);
+    const reason =
+      drills.length > 0 ? 'Now play it as written, at full tempo.' : 'Nothing here needs a drill.';
+    return [...drills, createExercise(range, 'as_written', reason)];
+  });
+}
+
+function createJoiningExercise(score: Score, phrases: BarRange[], join: Join): Exercise {
+  const { firstPhraseIndex, lastPhraseIndex, isSection } = join;
+  const range = { ...phrases[firstPhraseIndex], lastBarIndex: phrases[lastPhraseIndex].lastBarIndex };
+  if (lastPhraseIndex - firstPhraseIndex + 1 === phrases.length) {
+    const repeats = score.playOrder.length > score.bars.length ? ', with its repeats' : '';
+    return createExercise(range, 'as_written', `Perform it from start to finish${repeats}.`, {
+      scope: 'whole_piece',
+    });
+  }
+  const joinBar = score.bars[phrases[lastPhraseIndex].firstBarIndex];
+  const phraseReason =
+    lastPhraseIndex - firstPhraseIndex === 1
+      ? `Join the two phrases, with no pause before bar ${joinBar.number}.`
+      : 'Join the phrases that you have learned, without stopping.';
+  const reason = isSection ? 'Play the whole section without stopping.' : phraseReason;
+  return createExercise(range, 'as_written', reason, { scope: 'joining' });
+}
+
+/** A join adds nothing when it has the range of the chapter before it, or only music that was joined earlier. */
+function isUsefulJoin(join: Exercise, previousChapter: Exercise[], bars: BarAnalysis[]): boolean {
+  if (join.scope === 'whole_piece') return true;
+  const hasNewBars = listNewBars(sliceBars(bars, getExerciseRange(join)), 'both').length > 0;
+  return hasNewBars && join.startBar !== previousChapter[previousChapter.length - 1].startBar;
+}
+
+/** Reads the whole score and returns the chapters in the order that they are practised. */
+export function outlinePlan(score: Score): PlanOutline {
+  const bars = analyzeBars(score.bars);
+  const soundingBars = bars.filter(({ hasNotes }) => hasNotes);
+  if (soundingBars.length === 0) return { failureReason: 'no_notes' };
+  if (!isPlayable(soundingBars)) return { failureReason: 'too_complex' };
+
+  const boundaries = findBoundaries(bars);
+  const phrases = findPhrases(bars, boundaries);
+  const joins = findJoins(phrases, boundaries);
+  const chapters = createPhraseChapters(score, bars, phrases).flatMap((chapter, phraseIndex) => {
+    const joiningExercises = joins
+      .filter(({ lastPhraseIndex }) => lastPhraseIndex === phraseIndex)
+      .map((join) => createJoiningExercise(score, phrases, join))
+      .filter((exercise) => isUsefulJoin(exercise, chapter, bars));
+    return [chapter, ...joiningExercises.map((exercise) => [exercise])];
+  });
+  return { chapters };
+}

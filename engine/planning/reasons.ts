@@ -1,0 +1,90 @@
+/** What the music asks of the player, in the user's words. */
+import { formatNoteName } from '@/engine/theory/pitch';
+import type { Bar, Hand, Spelling } from '@/types/score';
+
+import type { Challenge } from './challenges';
+
+const INTERVAL_NAMES: Record<number, string> = {
+  4: 'a fifth',
+  5: 'a sixth',
+  6: 'a seventh',
+  7: 'an octave',
+  8: 'a ninth',
+  9: 'a tenth',
+  10: 'an eleventh',
+  11: 'a twelfth',
+  14: 'two octaves',
+};
+const FAST_ONSETS_PER_SECOND = 5;
+const MOVING_ONSETS_PER_SECOND = 2.5;
+/** Most bars have these challenges, so a rarer one of a similar weight makes the better reason. */
+const COMMON_KINDS: Challenge['kind'][] = ['density', 'alignment'];
+const COMMON_KIND_INTEREST = 0.35;
+
+export const HAND_NAMES: Record<Hand, string> = { R: 'right hand', L: 'left hand' };
+
+function formatInterval(stepCount: number): string {
+  return INTERVAL_NAMES[stepCount] ?? (stepCount > 14 ? 'over two octaves' : 'over an octave');
+}
+
+function formatAccidental(spelling: Spelling): string {
+  return spelling.alter === 0 ? `${spelling.step}♮` : formatNoteName(spelling);
+}
+
+function describeDensity(onsetsPerSecond: number, isRepeatedNote: boolean): string {
+  if (onsetsPerSecond < MOVING_ONSETS_PER_SECOND) return 'has new notes to find';
+  if (isRepeatedNote) return 'has repeated notes';
+  return onsetsPerSecond >= FAST_ONSETS_PER_SECOND ? 'has fast notes' : 'has running notes';
+}
+
+function describePredicate(challenge: Challenge): string {
+  switch (challenge.kind) {
+    case 'leap':
+      return `leaps ${formatInterval(challenge.stepCount)}`;
+    case 'stretch':
+      return `stretches ${formatInterval(challenge.stepCount)}`;
+    case 'accidentals':
+      return challenge.spellings.length > 2
+        ? 'has several accidentals'
+        : `has ${challenge.spellings.map(formatAccidental).join(' and ')}`;
+    case 'tuplet':
+      return challenge.actualCount === 3 ? 'has triplets' : `has a group of ${challenge.actualCount}`;
+    case 'density':
+      return describeDensity(challenge.onsetsPerSecond, challenge.isRepeatedNote);
+    case 'chords':
+      return 'has chords to find';
+    case 'syncopation':
+      return 'plays off the beat';
+    case 'dotted_rhythm':
+      return 'has a dotted rhythm';
+    case 'ornament':
+      return 'has an ornament';
+    case 'held_notes':
+      return 'holds one note while playing others';
+    case 'cross_rhythm':
+      return 'divide the beat differently';
+    case 'alternation':
+      return 'take turns';
+    case 'alignment':
+      return 'must land exactly together';
+    case 'independence':
+      return 'move in different rhythms';
+  }
+}
+
+/** The challenge most worth naming. `challenges` must not be empty. */
+export function chooseChallenge(challenges: Challenge[]): Challenge {
+  const getInterest = ({ kind, weight }: Challenge): number =>
+    weight * (COMMON_KINDS.includes(kind) ? COMMON_KIND_INTEREST : 1);
+  return challenges.reduce((best, challenge) =>
+    getInterest(challenge) > getInterest(best) ? challenge : best,
+  );
+}
+
+/** A clause without a full stop: "The left hand leaps an octave in bar 8". */
+export function describeChallenge(challenge: Challenge, bar: Bar): string {
+  const subject = challenge.hand ? `The ${HAND_NAMES[challenge.hand]}` : 'The hands';
+  const location =
+    bar.number === 0 ? 'in the upbeat' : `${challenge.isEntry ? 'into' : 'in'} bar ${bar.number}`;
+  return `${subject} ${describePredicate(challenge)} ${location}`;
+}
