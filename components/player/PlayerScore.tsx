@@ -10,7 +10,7 @@ import type { ScoreViewProps } from '@/types/scoreView';
 import type { SessionModel } from './sessionModel';
 import { usePlayerState } from './usePlayerState';
 
-export interface PlayerScoreProps extends Pick<
+interface PlayerScoreProps extends Pick<
   ScoreViewProps,
   'notationSize' | 'isFingeringVisible' | 'onFallbackBar'
 > {

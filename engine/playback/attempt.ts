@@ -3,7 +3,7 @@ import type { Attempt, AttemptEnding, PlayerTools, PracticeMode } from '@/types/
 import { gradePass, type PlayedPass } from './pass';
 import { areToolsEquivalent } from './tools';
 
-export interface SessionSummary {
+interface SessionSummary {
   mode: PracticeMode;
   initialTools: PlayerTools;
   startedAt: string;

@@ -5,7 +5,7 @@ import type { ExpectedNote } from '@/types/timeline';
 import type { Pass } from './pass';
 
 /** The keys that wait mode stops for at one onset. */
-export interface AwaitedChord {
+interface AwaitedChord {
   onsetMs: number;
   /** Indexes into `Timeline.notes`. */
   noteIndexes: number[];

@@ -24,7 +24,7 @@ export function getBeats(bar: Bar): Beat[] {
 }
 
 /** The tick range `[startTick, endTick)` takes the time of one more `beat`. */
-export interface FermataHold {
+interface FermataHold {
   startTick: number;
   endTick: number;
   beat: Beat;

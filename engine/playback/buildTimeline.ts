@@ -7,7 +7,7 @@ import { buildExpectedNotes } from './expectedNotes';
 import { buildPedals } from './pedals';
 import { buildPlayedBars } from './playedBars';
 
-export interface TimelineOptions {
+interface TimelineOptions {
   /** Played once through. Without it the whole piece is played, with its repeats. */
   barRange?: BarRange;
   tempoPct?: number;

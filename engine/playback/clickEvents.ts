@@ -12,7 +12,7 @@ import { getTimeAtTick } from './timeConversion';
 const MINIMUM_COUNT_IN_MS = 1500;
 const MINIMUM_COUNT_IN_BEATS = 2;
 
-export type ClickEvent = Extract<SoundEvent, { kind: 'click' }>;
+type ClickEvent = Extract<SoundEvent, { kind: 'click' }>;
 
 export interface CountInClick extends ClickEvent {
   /** One-based position in the meter. */

@@ -5,7 +5,7 @@ import { getNoteEvents } from './noteEvents';
 import type { Pass } from './pass';
 import { TIME_EPSILON_MS } from './timeConversion';
 
-export interface Accompanist {
+interface Accompanist {
   /** Continues from `timeMs` without sounding the notes before it. */
   seekTo(timeMs: number): void;
   /** Sounds the notes that start by `timeMs`, and damps those that end by then. */

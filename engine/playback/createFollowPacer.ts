@@ -21,6 +21,9 @@ export function createFollowPacer(options: PacerOptions, startTimeMs: number): P
     findLowerBound(playerNotes, timeMs, (note) => note.onsetMs);
   let recording: Recording = [];
   let playedMs: number | undefined;
+  let nextMs = startMs;
+  /** For the wrong keys since the last match. */
+  let wrongKeyRemovers: (() => void)[] = [];
 
   function markMissedNotes(fromMs: number, untilMs: number): void {
     for (const note of playerNotes.slice(findNoteIndex(fromMs), findNoteIndex(untilMs))) {
@@ -29,14 +32,18 @@ export function createFollowPacer(options: PacerOptions, startTimeMs: number): P
   }
 
   function moveToKey(key: FollowedKey, nowMs: number): void {
+    const reachedBarIndex = findPlayedBarIndex(timeline, key.playedMs);
+    // A skip is recognised only after a few keys, which seemed wrong until now.
+    if (reachedBarIndex > findPlayedBarIndex(timeline, nextMs))
+      wrongKeyRemovers.forEach((remove) => remove());
     if (key.isRestart) {
-      const restartBarIndex = findPlayedBarIndex(timeline, key.playedMs);
-      marks.clearFrom(restartBarIndex);
+      marks.clearFrom(reachedBarIndex);
       recording = truncateRecording(recording, notes, key.playedMs);
     } else {
       markMissedNotes(playedMs ?? startMs, key.playedMs);
     }
     playedMs = key.playedMs;
+    nextMs = key.nextMs ?? timeline.durationMs;
     transport.moveTo(key.playedMs, key.nextMs, nowMs, key.tempoRatio);
   }
 
@@ -49,9 +56,10 @@ export function createFollowPacer(options: PacerOptions, startTimeMs: number): P
     if (key.kind === 'optional') return undefined;
     recording.push(createUntimedEntry(event, key, notes));
     if (key.kind === 'wrong') {
-      marks.addWrongKey(notes[key.noteIndex], event.pitch);
+      wrongKeyRemovers.push(marks.addWrongKey(notes[key.noteIndex], event.pitch));
       return 'wrong';
     }
+    wrongKeyRemovers = [];
     marks.setMark(notes[key.noteIndex], 'right');
     return 'right';
   }

@@ -1,7 +1,7 @@
 /** A longer silence between two keys is a break, not playing. */
 const MAXIMUM_GAP_MS = 6000;
 
-export interface PlayingTimer {
+interface PlayingTimer {
   addKeyEvent(timeMs: number): void;
   /** Leaves out the time until the next key. */
   suspend(): void;

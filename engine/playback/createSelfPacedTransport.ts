@@ -8,7 +8,7 @@ import { TIME_EPSILON_MS } from './timeConversion';
 /** The least time for which the last chord's result is shown, and the lead-in of the next pass. */
 const MINIMUM_END_MS = 700;
 
-export interface SelfPacedTransport {
+interface SelfPacedTransport {
   /**
    * The player has reached `playedMs`. The music runs on up to `nextMs`, or to the end without it, at `tempoRatio`
    * times the timeline's speed.

@@ -1,7 +1,7 @@
 import { createEmitter } from '@/engine/store/createEmitter';
 import type { Unsubscribe } from '@/types/store';
 
-export interface StateStore<State> {
+interface StateStore<State> {
   getState(): State;
   /** Keeps the current object, and notifies nobody, when every property is the same. */
   setState(state: State): void;

@@ -22,9 +22,9 @@ const PACER_FACTORIES: Record<Pacing, (options: PacerOptions, nowMs: number) => 
   follow: createFollowPacer,
 };
 
-export type TransportView = Pick<PlayerState, 'playedBarIndex' | 'motion' | 'countInBeat'>;
+type TransportView = Pick<PlayerState, 'playedBarIndex' | 'motion' | 'countInBeat'>;
 
-export interface TransportOutputs {
+interface TransportOutputs {
   audioOutput: AudioOutput;
   marks: ScoreMarks;
   nextNotes: NextNoteDisplay;

@@ -34,6 +34,12 @@ describe('Follow me', () => {
     expect(getState().playedBarIndex).toBe(3);
   });
 
+  it('takes back the crosses of the keys that led it to a skip', () => {
+    const { player, playKeys } = startFollowing();
+    playKeys([...PITCHES.slice(0, 4), ...PITCHES.slice(8, 13)]);
+    expect([0, 1, 2, 3].flatMap((barIndex) => player.marks.get(barIndex)?.wrongKeys ?? [])).toEqual([]);
+  });
+
   it('goes back with a restart, and clears the later colours', () => {
     const { playKeys, getState, getMark } = startFollowing();
     playKeys([...PITCHES.slice(0, 11), ...PITCHES.slice(0, 5)]);

@@ -4,7 +4,7 @@ import type { PlayedBar } from '@/types/timeline';
 
 import { getFermataHolds } from './beats';
 
-export function getQuarterBpm(bar: Bar, tick: number): number {
+function getQuarterBpm(bar: Bar, tick: number): number {
   let quarterBpm = bar.quarterBpm;
   for (const change of bar.tempoChanges ?? []) {
     if (change.tick <= tick) quarterBpm = change.quarterBpm;

@@ -3,7 +3,7 @@ import { clampValue } from '@/engine/math/statistics';
 import type { BarPosition } from '@/types/score';
 import type { PlayedBar, Timeline } from '@/types/timeline';
 
-export interface PlayedPosition extends BarPosition {
+interface PlayedPosition extends BarPosition {
   playedBarIndex: number;
 }
 

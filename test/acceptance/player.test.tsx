@@ -130,6 +130,15 @@ describe('Play', () => {
     expect((await app.services.storage.getWeek('2027-01-11')).dailyPlayingMs[2]).toBe(3000);
   });
 
+  it("follows the keyboard to the end in the player's own tempo", async () => {
+    const app = await openPlayer({ mode: 'play' }, { hasKeyboard: true });
+    await pressControl(/^Wait or follow/);
+    await pressControl(/^Follow me/, 'radio');
+    app.pianist.setStyle('learner');
+    await advanceUntil(() => screen.queryByText('You reached the end'), 60_000);
+    expect(screen.getByText('Bar 16 of 16')).toBeOnTheScreen();
+  });
+
   it('remembers the tools of a piece after a relaunch', async () => {
     const app = await openPlayer({ mode: 'play' });
     await pressControl('Left hand', 'switch');
