@@ -1,4 +1,6 @@
 import type { Finger, Hand, Score } from './score';
+import type { ScoreCursor } from './scoreView';
+import type { ExpectedNote } from './timeline';
 
 export type UnitStatus = 'locked' | 'open' | 'passed' | 'skipped';
 
@@ -74,7 +76,14 @@ export interface LetterTile {
   hand: Hand;
   finger?: Finger;
   barIndex: number;
+  tick: number;
   noteKey: number;
-  onsetMs: number;
   beatCount: number;
+}
+
+/** Music that the app is playing for the learner to hear. */
+export interface Demonstration {
+  score: Score;
+  cursor: ScoreCursor;
+  soundingNotes: ExpectedNote[];
 }

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { CalibrationOfferDialog } from '@/components/calibration/CalibrationOfferDialog';
@@ -35,13 +35,25 @@ interface PlayerSessionProps extends PlayerOptions, PlayerListeners {
   hint?: string;
   /** Names every key, whatever the setting. */
   hasKeyLabels?: boolean;
+  /** Replaces the score view. */
+  renderMusic?(session: SessionModel): ReactNode;
   /** The player left without a result. */
   onLeave(): void;
 }
 
 /** The whole Player screen for one piece or passage. `PlayerOptions` are read once: a new `key` starts afresh. */
 export function PlayerSession(props: PlayerSessionProps): ReactElement {
-  const { title, modeLabel, hint, hasKeyLabels, onToolsChange, onFinish, onLeave, ...latestOptions } = props;
+  const {
+    title,
+    modeLabel,
+    hint,
+    hasKeyLabels,
+    renderMusic,
+    onToolsChange,
+    onFinish,
+    onLeave,
+    ...latestOptions
+  } = props;
   const [options] = useState<PlayerOptions>(latestOptions);
   const { score, mode } = options;
   const navigation = useNavigation<StackScreenProps<'Player'>['navigation']>();
@@ -87,13 +99,17 @@ export function PlayerSession(props: PlayerSessionProps): ReactElement {
           onToggleFingering={() => updateSettings({ showFingering: !settings.showFingering })}
         />
       </PlayerHeader>
-      <PlayerScore
-        session={session}
-        getClockTimeMs={clock.getTimeMs}
-        notationSize={settings.notationSize}
-        isFingeringVisible={settings.showFingering}
-        onFallbackBar={reportFallbackBar}
-      />
+      {renderMusic ? (
+        renderMusic(session)
+      ) : (
+        <PlayerScore
+          session={session}
+          getClockTimeMs={clock.getTimeMs}
+          notationSize={settings.notationSize}
+          isFingeringVisible={settings.showFingering}
+          onFallbackBar={reportFallbackBar}
+        />
+      )}
       <PlayerKeys
         session={session}
         labels={hasKeyLabels || settings.keyLabels ? 'all' : 'octaves'}

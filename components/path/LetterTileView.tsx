@@ -22,7 +22,7 @@ const TILE_GAP = 4;
 /** A lower tile has room for its letter only. */
 const MIN_DETAILED_HEIGHT = 56;
 
-const RESULT_ICONS: Record<Exclude<NoteMark, 'next'>, IconName> = {
+export const RESULT_ICONS: Record<Exclude<NoteMark, 'next'>, IconName> = {
   right: 'check',
   early: 'back',
   late: 'chevronRight',

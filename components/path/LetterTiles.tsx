@@ -9,24 +9,20 @@ import type { Exercise } from '@/types/path';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import { LetterTileView } from './LetterTileView';
+import { useCurrentTile } from './useCurrentTile';
 
-interface LetterTilesProps extends Pick<ScoreViewProps, 'marks'> {
+interface LetterTilesProps extends Pick<ScoreViewProps, 'marks' | 'cursor'> {
   exercise: Exercise;
-  /** The position in the exercise at its full tempo. The tile that sounds then is outlined. */
-  timeMs?: number;
 }
 
 const MAX_BEAT_WIDTH = 120;
 const MAX_TILE_HEIGHT = 132;
 
 /** An exercise without notation: a tile for each note, as wide as the note is long. It fills its parent. */
-export function LetterTiles({ exercise, marks, timeMs = -Infinity }: LetterTilesProps): ReactElement {
+export function LetterTiles({ exercise, marks, cursor }: LetterTilesProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
   const rows = useMemo(() => createTileRows(exercise), [exercise]);
-  const currentTile = rows
-    .flat()
-    .filter(({ onsetMs }) => onsetMs <= timeMs)
-    .at(-1);
+  const currentTile = useCurrentTile(rows, cursor);
   const rowBeatCount = computeSum(rows[0].map(({ beatCount }) => beatCount));
   return (
     <View {...measurementProps} style={styles.tiles}>
@@ -35,7 +31,7 @@ export function LetterTiles({ exercise, marks, timeMs = -Infinity }: LetterTiles
           <View key={rowIndex} style={styles.row}>
             {row.map((tile) => (
               <LetterTileView
-                key={tile.onsetMs}
+                key={`${tile.barIndex}:${tile.tick}`}
                 tile={tile}
                 marks={marks}
                 isCurrent={tile === currentTile}

@@ -1,5 +1,5 @@
 import { buildTimeline } from '@/engine/playback/buildTimeline';
-import { createFingerLookup } from '@/engine/playback/writtenFingers';
+import { createFingerLookup } from '@/engine/fingering/createFingerLookup';
 import { getNoteKey } from '@/engine/score/noteKey';
 import { convertTicksToMs, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import { formatNoteName } from '@/engine/theory/pitch';
@@ -17,8 +17,8 @@ export function createTileRows({ getScore, hands }: Pick<Exercise, 'getScore' | 
       hand: note.hand,
       finger: findFinger(note),
       barIndex: note.barIndex,
+      tick: note.tick,
       noteKey: getNoteKey(note.tick, note.pitch),
-      onsetMs: note.onsetMs,
       beatCount: Math.round(note.durationMs / beatMs),
     }));
   const rowBarCount = score.bars.length / 2;

@@ -7,7 +7,7 @@ import type {
   UnitStatus,
 } from '@/types/path';
 
-const EMPTY_PROGRESS: PathProgress = { units: [] };
+export const EMPTY_PROGRESS: PathProgress = { units: [] };
 const FIRST_UNIT_ID = 1;
 
 export function findUnitProgress(

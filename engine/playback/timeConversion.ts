@@ -33,7 +33,7 @@ export function findPlayedBarIndex(timeline: { bars: readonly PlayedBar[] }, tim
 }
 
 /** A time outside the timeline gives its start or end. The tick may be fractional. */
-export function getPositionAtTime(timeline: Timeline, timeMs: number): PlayedPosition {
+export function getPositionAtTime(timeline: Pick<Timeline, 'bars'>, timeMs: number): PlayedPosition {
   const playedBarIndex = findPlayedBarIndex(timeline, timeMs);
   const { barIndex, startMs, durationMs, timePoints } = timeline.bars[playedBarIndex];
   const clampedMs = clampValue(timeMs, startMs, startMs + durationMs);

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { IconWell } from '@/components/ui/IconWell';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
+import type { PathSummary } from '@/types/path';
+
+interface PathFinishCardProps {
+  summary: PathSummary;
+  onOpenLibrary(): void;
+  onOpenSightReading(): void;
+}
+
+function describeFinish({ passedCount, unitCount }: PathSummary): string {
+  const achievement =
+    passedCount === unitCount
+      ? `From middle C to a minuet with both hands, you have passed all ${unitCount} units.`
+      : 'The units that you skipped stay open whenever you want them.';
+  return `${achievement} Now choose a piece that you love, and Coach will plan your practice.`;
+}
+
+export function PathFinishCard({
+  summary,
+  onOpenLibrary,
+  onOpenSightReading,
+}: PathFinishCardProps): ReactElement {
+  const { isTablet } = useLayout();
+  return (
+    <HeroCard style={styles.card}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <IconWell icon="award" tone="hero" size={isTablet ? 112 : 56} isRound />
+        <AppText role="heading" variant={isTablet ? 'figure' : 'title'} color={Colors.inverseText} isCentered>
+          You have finished the path
+        </AppText>
+        <AppText color={Colors.heroSecondaryText} isCentered style={styles.message}>
+          {describeFinish(summary)}
+        </AppText>
+        <View style={styles.actions}>
+          <Button label="Choose a piece" icon="library" variant="hero" onPress={onOpenLibrary} />
+          <Button label="Sight reading" icon="eye" variant="heroSecondary" onPress={onOpenSightReading} />
+        </View>
+      </ScrollView>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: Spacing.sm,
+    padding: Spacing.md,
+  },
+  message: { maxWidth: 500 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 10,
+    marginTop: Spacing.sm,
+  },
+});

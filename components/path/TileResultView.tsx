@@ -1,0 +1,92 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ReportAction, SummaryCard } from '@/components/report/SummaryCard';
+import { MARK_COLORS } from '@/components/score/markShapes';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
+import { buildResultMarks } from '@/engine/grading/resultMarks';
+import type { RunGrade } from '@/types/grading';
+import type { Exercise } from '@/types/path';
+
+import { LetterTiles } from './LetterTiles';
+import { RESULT_ICONS } from './LetterTileView';
+import { describeKeyCounts, getTileAdvice } from './pathText';
+
+interface TileResultViewProps {
+  modeLabel: string;
+  exercise: Exercise;
+  grade: RunGrade;
+  banner: ReactNode;
+  primaryAction: ReportAction;
+  onRetry(): void;
+  onBack(): void;
+}
+
+const MAX_FIXED_FONT_SCALE = 1.3;
+const LEGEND = [
+  { result: 'right', label: 'Right' },
+  { result: 'early', label: 'Early' },
+  { result: 'late', label: 'Late' },
+  { result: 'missed', label: 'Missed' },
+] as const;
+
+/** The report of an exercise that has no notation. */
+export function TileResultView(props: TileResultViewProps): ReactElement {
+  const { modeLabel, exercise, grade, banner, primaryAction, onRetry, onBack } = props;
+  const { isTablet, isPortrait, fontScale } = useLayout();
+  const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
+  const gap = isTablet ? Spacing.lg : 10;
+  const header = (
+    <ScreenHeader title={exercise.title} subtitle={modeLabel} onBack={onBack}>
+      <Button label="Try again" variant="secondary" onPress={onRetry} />
+    </ScreenHeader>
+  );
+  return (
+    <Screen header={header}>
+      <View style={[styles.fill, { gap }, !isPortrait && styles.row]}>
+        <SummaryCard
+          score={grade.overall}
+          status={{ detail: describeKeyCounts(grade) }}
+          advice={getTileAdvice(grade)}
+          primaryAction={primaryAction}
+          onDone={onBack}
+          style={isPortrait ? styles.topSummary : { width: isTablet ? 310 : 236 }}
+        />
+        <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_FIXED_FONT_SCALE)}>
+          <View style={[styles.fill, { gap }]}>
+            {banner}
+            <Card variant="score" style={[styles.fill, { gap }]}>
+              <LetterTiles exercise={exercise} marks={marks} />
+              <View style={styles.legend}>
+                {LEGEND.map(({ result, label }) => (
+                  <View key={result} style={styles.legendEntry}>
+                    <Icon name={RESULT_ICONS[result]} size={16} color={MARK_COLORS[result]} />
+                    <AppText variant="small" color={Colors.mutedText}>
+                      {label}
+                    </AppText>
+                  </View>
+                ))}
+              </View>
+            </Card>
+          </View>
+        </FontScaleContext>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  topSummary: { height: 360 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: Spacing.md },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

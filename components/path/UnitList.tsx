@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { Spacing } from '@/constants/layout';
+
+import type { MapUnit, MapUnitsProps } from './mapModel';
+import { describeUnit } from './pathText';
+import { UnitBadge } from './UnitBadge';
+
+function renderStatus({ status, bestScore }: MapUnit): ReactElement | undefined {
+  if (status === 'skipped') return <Pill label="Skipped" tone="neutral" />;
+  return bestScore === undefined ? undefined : <Pill label={`Best ${bestScore}`} tone="success" />;
+}
+
+/** Units as rows, each with its summary. */
+export function UnitList({
+  mapUnits,
+  onUnitPress,
+  hasTwoColumns,
+}: MapUnitsProps & { hasTwoColumns?: boolean }): ReactElement {
+  const columnLength = hasTwoColumns ? Math.ceil(mapUnits.length / 2) : mapUnits.length;
+  const columns = [mapUnits.slice(0, columnLength), mapUnits.slice(columnLength)].filter(
+    (column) => column.length > 0,
+  );
+  return (
+    <View style={styles.columns}>
+      {columns.map((column) => (
+        <View key={column[0].unit.id} style={styles.column}>
+          {column.map((mapUnit, index) => (
+            <ListRow
+              key={mapUnit.unit.id}
+              title={mapUnit.unit.title}
+              subtitle={mapUnit.unit.summary}
+              leading={<UnitBadge mapUnit={mapUnit} size={36} />}
+              trailing={renderStatus(mapUnit)}
+              hasDivider={index > 0}
+              accessibilityLabel={describeUnit(mapUnit.unit, mapUnit.status)}
+              onPress={() => onUnitPress(mapUnit)}
+              style={hasTwoColumns && styles.tallRow}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: Spacing.xl },
+  column: { flex: 1 },
+  tallRow: { minHeight: 72 },
+});
