@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions } from './test/e2e/chromium';
+import { getLaunchOptions } from './scripts/preview/chromium';
 
 const PORT = 8137;
 

@@ -12,6 +12,12 @@ import { ReportScreen } from '@/app/report/ReportScreen';
 import { ScoringGuideScreen } from '@/app/report/ScoringGuideScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { useSettings } from '@/context/SettingsContext';
+import { PlanScreen } from '@/app/plan/PlanScreen';
+import { CoachPlayerScreen } from '@/app/plan/CoachPlayerScreen';
+import { PathMapScreen } from '@/app/path/PathMapScreen';
+import { UnitScreen } from '@/app/path/UnitScreen';
+import { UnitPlayerScreen } from '@/app/path/UnitPlayerScreen';
+import { ChapterTestScreen } from '@/app/path/ChapterTestScreen';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -42,7 +48,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="ScoringGuide" component={ScoringGuideScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="CoachPlayer" component={CoachPlayerScreen} />
       <Stack.Screen name="Metronome" component={MetronomeScreen} />
+      <Stack.Screen name="PathMap" component={PathMapScreen} />
+      <Stack.Screen name="Unit" component={UnitScreen} />
+      <Stack.Screen name="UnitPlayer" component={UnitPlayerScreen} />
+      <Stack.Screen name="ChapterTest" component={ChapterTestScreen} />
     </Stack.Navigator>
   );
 }

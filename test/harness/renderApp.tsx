@@ -4,9 +4,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import { FontScaleContext } from '@/components/ui/useLayout';
-import { DEFAULT_SETTINGS } from '@/constants/settings';
-import { createFakeMidi, FAKE_USB_DEVICE } from '@/dev/fakeMidi';
+import { createFakeMidi } from '@/dev/fakeMidi';
 import { PREVIEW_DEVICES } from '@/dev/panel/previewDevices';
+import { RETURNING_USER_SETTINGS } from '@/dev/returningUser';
 import { createSimulatedPianist } from '@/dev/simulatedPianist';
 import { createStorageServices } from '@/services/storage/createStorageServices';
 import { createFakeAudioOutput } from '@/test/fakes/audioOutput';
@@ -17,12 +17,6 @@ import { createMemoryStores } from '@/test/fakes/stores';
 /** A Wednesday evening in local time. */
 const DEFAULT_DATE = new Date(2027, 0, 13, 18);
 const TIME_STEP_MS = 250;
-
-const RETURNING_USER_SETTINGS = {
-  ...DEFAULT_SETTINGS,
-  isFirstSessionComplete: true,
-  inputProfiles: { screen: { latencyMs: 0 }, [FAKE_USB_DEVICE.id]: { latencyMs: 0 } },
-};
 
 /** Moves the fake clock in steps, so that React renders and promises settle along the way. */
 export async function advanceTime(durationMs = 50) {

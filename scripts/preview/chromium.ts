@@ -1,9 +1,10 @@
+import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
@@ -14,6 +15,6 @@ function findChromium() {
   return executablePath;
 }
 
-export function getLaunchOptions() {
+export function getLaunchOptions(): LaunchOptions {
   return { executablePath: findChromium(), args: ['--disable-quic', '--mute-audio'] };
 }
