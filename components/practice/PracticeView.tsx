@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RowCard } from '@/components/ui/RowCard';
+import { useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
+import { formatMeter } from '@/engine/score/meter';
+import type { MetronomeSettings } from '@/types/metronome';
+import type { PathSummary } from '@/types/path';
+import type { TrainerId, TrainerProgress, TrainerReview } from '@/types/trainers';
+
+import { PathHero } from './PathHero';
+import { ReviewCard } from './ReviewCard';
+import { TrainerCard } from './TrainerCard';
+
+interface PracticeViewProps {
+  pathSummary: PathSummary;
+  metronomeSettings: MetronomeSettings;
+  progressRecords: TrainerProgress[];
+  review: TrainerReview | undefined;
+  onOpenPath(): void;
+  onOpenSightReading(): void;
+  onOpenMetronome(): void;
+  onOpenTrainer(trainerId: TrainerId): void;
+  onOpenReview(trainerId: TrainerId): void;
+}
+
+const COLUMN_COUNT = 2;
+
+export function PracticeView(props: PracticeViewProps): ReactElement {
+  const { pathSummary, metronomeSettings, progressRecords, review } = props;
+  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const isStacked = isPortrait || isLargeText;
+  const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };
+  const toolStyle = [isTablet && styles.tabletTool, isStacked && styles.stackedTool];
+  const cards = [
+    ...progressRecords.map((progress) => (
+      <TrainerCard
+        key={progress.trainerId}
+        progress={progress}
+        onPress={() => props.onOpenTrainer(progress.trainerId)}
+      />
+    )),
+    <ReviewCard key="review" review={review} onOpen={props.onOpenReview} />,
+  ];
+  const rows = Array.from({ length: cards.length / COLUMN_COUNT }, (_, index) =>
+    cards.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT),
+  );
+
+  return (
+    <View style={[styles.grow, !isStacked && styles.row, { gap: isTablet ? Spacing.lg : Spacing.md }]}>
+      <View style={[spacing, !isStacked && styles.sideColumn]}>
+        <PathHero summary={pathSummary} onOpen={props.onOpenPath} />
+        <View style={[spacing, isStacked && styles.row]}>
+          <RowCard
+            icon="eye"
+            title="Sight reading"
+            subtitle="Four new bars"
+            onPress={props.onOpenSightReading}
+            style={toolStyle}
+          />
+          <RowCard
+            icon="metronome"
+            title="Metronome"
+            subtitle={`${metronomeSettings.bpm} bpm · ${formatMeter(metronomeSettings.meter)}`}
+            onPress={props.onOpenMetronome}
+            style={toolStyle}
+          />
+        </View>
+      </View>
+      <View style={[spacing, isStacked ? styles.grow : styles.trainerColumn]}>
+        {rows.map((rowCards, index) => (
+          <View key={index} style={[styles.grow, styles.row, spacing]}>
+            {rowCards}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  sideColumn: { flex: 35 },
+  trainerColumn: { flex: 65 },
+  tabletTool: { minHeight: 76, paddingLeft: Spacing.lg },
+  stackedTool: { flex: 1 },
+});
