@@ -12,7 +12,7 @@ test('a new user imports a score, is graded, and finds the best score after a re
   await importFile(page, STUDY_FILE);
   await pressButton(page, /Imported/);
   await pressButton(page, 'Start graded run');
-  await pressButton(page, 'Not now');
+  await page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
   await expect(page.getByRole('button', { name: 'Loop worst bars' })).toBeVisible({
     timeout: RUN_TIMEOUT_MS,
   });
