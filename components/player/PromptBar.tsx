@@ -10,7 +10,7 @@ import { MIN_TARGET_SIZE, Radius, Shadows, Spacing } from '@/constants/layout';
 
 interface PromptBarProps {
   icon?: IconName;
-  /** Shown in place of the icon, and not announced. */
+  /** The beat of a count-in, or 0 before its first click. It is not announced. */
   beat?: number;
   title: string;
   message?: string;
@@ -30,9 +30,13 @@ export function PromptBar({ icon, beat, title, message, children }: PromptBarPro
         {icon && <Icon name={icon} color={Colors.primary} />}
         {beat !== undefined && (
           <View aria-hidden style={styles.beat}>
-            <AppText variant="heading" color={Colors.inverseText} maxScale={1}>
-              {beat || ''}
-            </AppText>
+            {beat === 0 ? (
+              <Icon name="metronome" color={Colors.inverseText} />
+            ) : (
+              <AppText variant="heading" color={Colors.inverseText} maxScale={1}>
+                {beat}
+              </AppText>
+            )}
           </View>
         )}
         <View style={styles.text}>

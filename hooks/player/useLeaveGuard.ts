@@ -1,5 +1,4 @@
-import { type ParamListBase, useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Player, PracticeMode } from '@/types/player';
@@ -12,7 +11,7 @@ interface LeaveGuard {
 
 /** Turns Android's back button into `onLeave`, after asking when a scored attempt is under way. */
 export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () => void): LeaveGuard {
-  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+  const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function leaveSession(): void {
@@ -26,12 +25,6 @@ export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () =>
     player.pause();
     setIsConfirming(true);
   });
-
-  useEffect(() => {
-    // A slide on the lowest keys would otherwise start the system's back gesture.
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
 
   useEffect(
     () =>
