@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ScrollingScore } from '@/components/score/ScrollingScore';
-import { WrappedScore } from '@/components/score/WrappedScore';
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
@@ -18,16 +17,16 @@ interface ExerciseCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const KEYS_HEIGHT = 68;
+const PHONE_KEYS_HEIGHT = 72;
+const TABLET_KEYS_HEIGHT = 88;
 
 /** The exercise's music above its keys. Both follow a demonstration. */
 export function ExerciseCard({ exercise, demonstration, style }: ExerciseCardProps): ReactElement {
-  const { isPortrait } = useLayout();
-  const ScoreView = isPortrait ? WrappedScore : ScrollingScore;
+  const { isTablet } = useLayout();
   return (
     <Card variant="score" style={[styles.card, style]}>
       {exercise.isNotated ? (
-        <ScoreView
+        <ScrollingScore
           score={exercise.getScore()}
           cursor={demonstration?.cursor}
           isPlaying={demonstration !== undefined}
@@ -42,7 +41,7 @@ export function ExerciseCard({ exercise, demonstration, style }: ExerciseCardPro
         score={exercise.getScore()}
         hands={exercise.hands}
         soundingNotes={demonstration?.soundingNotes}
-        height={KEYS_HEIGHT}
+        height={isTablet ? TABLET_KEYS_HEIGHT : PHONE_KEYS_HEIGHT}
       />
     </Card>
   );

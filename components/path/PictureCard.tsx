@@ -6,8 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLayout } from '@/components/ui/useLayout';
+import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import { fitPicture } from '@/engine/path/fitPicture';
 import { getNoteKey } from '@/engine/score/noteKey';
 import { createKeyedStore } from '@/engine/store/createKeyedStore';
 import type { Demonstration, UnitPicture } from '@/types/path';
@@ -25,7 +27,7 @@ interface PictureCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const PHONE_SIZES = { staffSpace: 10, keysHeight: 112, sharedKeysHeight: 60 };
+const PHONE_SIZES = { staffSpace: 10, keysHeight: 112, sharedKeysHeight: 72 };
 const TABLET_SIZES = { staffSpace: 14, keysHeight: 150, sharedKeysHeight: 92 };
 
 function markNotes(notes: ExpectedNote[]): ReadonlyKeyedStore<BarMarks> {
@@ -47,16 +49,22 @@ export function PictureCard({
   const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;
   const soundingNotes = demonstration?.soundingNotes;
   const marks = useMemo(() => markNotes(soundingNotes ?? []), [soundingNotes]);
+  const [size, measurementProps] = useMeasuredSize();
+  const width = view === 'keyboard' ? undefined : size?.width;
+  const staffSpace = useMemo(
+    () => width && fitPicture(picture, width, sizes.staffSpace),
+    [picture, width, sizes],
+  );
   return (
     <Card variant="score" style={[styles.card, isTablet && styles.tabletCard, style]}>
-      <View style={styles.picture}>
-        {view !== 'keyboard' && (
+      <View {...measurementProps} style={styles.picture}>
+        {staffSpace !== undefined && (
           <ScorePreview
             score={picture.getScore()}
             marks={marks}
-            isFingeringVisible
+            isFingeringVisible={view === 'staff'}
             isMeterHidden={!isMeterVisible}
-            maxStaffSpace={sizes.staffSpace}
+            maxStaffSpace={staffSpace}
             accessibilityLabel={`On the staff: ${caption}`}
           />
         )}

@@ -20,13 +20,14 @@ interface ScoreKeysProps {
   /** Both by default. */
   hands?: Hand[];
   soundingNotes?: ExpectedNote[];
-  /** Tints and names every key of the score, also while it is silent. */
+  /** Tints and names the keys that the score illustrates, also while it is silent. */
   isAnnotated?: boolean;
   height: number;
 }
 
 /** The keys of a picture are narrower than playable ones, so more of the black keys' pattern shows. */
 const KEY_WIDTH_RATIO = 0.7;
+const TRIAD_NOTE_COUNT = 3;
 const NAME_WIDTH = 32;
 const NAME_HEIGHT = 20;
 
@@ -34,6 +35,12 @@ function hasWrittenFingers({ bars }: Score): boolean {
   return bars
     .flatMap(({ voices }) => voices)
     .some(({ chords }) => chords.some(({ notes }) => notes.some(({ finger }) => finger)));
+}
+
+/** The final chord of a picture that ends on a triad, and otherwise all its notes. */
+function listAnnotatedNotes(notes: ExpectedNote[]): ExpectedNote[] {
+  const finalNotes = notes.filter(({ onsetMs }) => onsetMs === notes.at(-1)?.onsetMs);
+  return finalNotes.length >= TRIAD_NOTE_COUNT ? finalNotes : notes;
 }
 
 /** A picture of the keys that `score` uses, on which the sounding ones go down. */
@@ -62,12 +69,13 @@ export function ScoreKeys({
     const finger = findFinger?.(note);
     return [note.pitch, { highlight, fingering: finger && { finger, hand: note.hand } }];
   }
+  const annotatedNotes = isAnnotated ? listAnnotatedNotes(notes) : [];
   const keyStates = new Map([
     // Reversed, so that a key used twice shows its first finger.
-    ...(isAnnotated ? notes.map((note) => createKeyEntry(note, 'next')).reverse() : []),
+    ...annotatedNotes.map((note) => createKeyEntry(note, 'next')).reverse(),
     ...soundingNotes.filter(isShown).map((note) => createKeyEntry(note, 'pressed')),
   ]);
-  const namesByPitch = new Map(notes.map((note) => [note.pitch, formatNoteName(note.spelling)]));
+  const namesByPitch = new Map(annotatedNotes.map((note) => [note.pitch, formatNoteName(note.spelling)]));
 
   return (
     <View {...measurementProps}>
@@ -76,7 +84,9 @@ export function ScoreKeys({
         keyStates={keyStates}
         height={height}
         labels="octaves"
-        accessibilityLabel={`The keys ${[...namesByPitch.values()].join(', ')}`}
+        accessibilityLabel={
+          isAnnotated ? `The keys ${[...namesByPitch.values()].join(', ')}` : 'The keys of the exercise'
+        }
       />
       {isAnnotated && (
         <View aria-hidden style={styles.names}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
+import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
 
 import type { MapUnit, MapUnitsProps } from './mapModel';
@@ -20,6 +21,7 @@ export function UnitList({
   onUnitPress,
   hasTwoColumns,
 }: MapUnitsProps & { hasTwoColumns?: boolean }): ReactElement {
+  const { isTablet } = useLayout();
   const columnLength = hasTwoColumns ? Math.ceil(mapUnits.length / 2) : mapUnits.length;
   const columns = [mapUnits.slice(0, columnLength), mapUnits.slice(columnLength)].filter(
     (column) => column.length > 0,
@@ -38,7 +40,7 @@ export function UnitList({
               hasDivider={index > 0}
               accessibilityLabel={describeUnit(mapUnit.unit, mapUnit.status)}
               onPress={() => onUnitPress(mapUnit)}
-              style={hasTwoColumns && styles.tallRow}
+              style={isTablet && styles.tallRow}
             />
           ))}
         </View>
@@ -50,5 +52,5 @@ export function UnitList({
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: Spacing.xl },
   column: { flex: 1 },
-  tallRow: { minHeight: 72 },
+  tallRow: { minHeight: 76 },
 });

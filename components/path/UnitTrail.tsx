@@ -17,6 +17,9 @@ const TOP_MARGIN = 8;
 const SIDE_MARGIN = 8;
 /** Every second unit sits this much lower. */
 const WAVE_HEIGHT = 44;
+const LABEL_MARGIN = 9;
+/** A narrower column takes smaller text. */
+const MIN_REGULAR_COLUMN_WIDTH = 72;
 const MAX_BADGE_SIZE = 52;
 
 function getLabelColor({ status, isCurrent }: MapUnit): string {
@@ -30,7 +33,7 @@ export function UnitTrail({ mapUnits, onUnitPress }: MapUnitsProps): ReactElemen
   const columnWidth = ((size?.width ?? 0) - 2 * SIDE_MARGIN) / mapUnits.length;
   const badgeSize = clampValue(columnWidth * 0.62, MIN_TARGET_SIZE, MAX_BADGE_SIZE);
   // A label may reach into the neighbouring columns, up to their badges.
-  const labelWidth = Math.min(2 * columnWidth - badgeSize - 6, columnWidth + 2 * SIDE_MARGIN);
+  const labelWidth = Math.min(2 * columnWidth - badgeSize - 2 * LABEL_MARGIN, columnWidth + 2 * SIDE_MARGIN);
   const getX = (index: number): number => SIDE_MARGIN + (index + 0.5) * columnWidth;
   const getTop = (index: number): number => TOP_MARGIN + (index % 2) * WAVE_HEIGHT;
 
@@ -74,7 +77,12 @@ export function UnitTrail({ mapUnits, onUnitPress }: MapUnitsProps): ReactElemen
               ]}
             >
               <UnitBadge mapUnit={mapUnit} size={badgeSize} />
-              <AppText variant="captionStrong" color={getLabelColor(mapUnit)} maxScale={1} isCentered>
+              <AppText
+                variant={columnWidth < MIN_REGULAR_COLUMN_WIDTH ? 'smallStrong' : 'captionStrong'}
+                color={getLabelColor(mapUnit)}
+                maxScale={1}
+                isCentered
+              >
                 {mapUnit.unit.title}
               </AppText>
             </Pressable>

@@ -35,11 +35,9 @@ function Explanation({ unit, isStacked }: { unit: PathUnit; isStacked: boolean }
   return (
     <Card style={[styles.explanation, isTablet && styles.tabletExplanation, !isStacked && styles.fill]}>
       <FontScaleContext value={isTablet ? Math.max(fontScale, MIN_TABLET_FONT_SCALE) : fontScale}>
-        {isTablet && (
-          <AppText role="heading" variant="section">
-            {unit.summary}
-          </AppText>
-        )}
+        <AppText role="heading" variant={isTablet ? 'section' : 'label'}>
+          {unit.summary}
+        </AppText>
         {unit.paragraphs.map((paragraph) => (
           <AppText key={paragraph} color={Colors.secondaryText}>
             {paragraph}
@@ -98,7 +96,7 @@ export function UnitView(props: UnitViewProps): ReactElement {
           <ExerciseCard
             exercise={exercise}
             demonstration={exerciseDemonstration}
-            style={isTablet ? styles.tabletExercise : styles.fill}
+            style={isTablet ? { height: isPortrait ? '30%' : '40%' } : styles.fill}
           />
         )}
         <UnitActions
@@ -117,7 +115,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  explanation: { justifyContent: 'center', gap: Spacing.sm, paddingHorizontal: Spacing.lg },
+  explanation: {
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: Spacing.lg,
+    paddingVertical: Spacing.sm,
+  },
   tabletExplanation: { gap: Spacing.md, paddingHorizontal: Spacing.xl, paddingVertical: Spacing.xl },
-  tabletExercise: { height: '41%' },
 });

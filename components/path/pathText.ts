@@ -33,7 +33,7 @@ export function formatChapterTitle({ index, title }: PathChapter): string {
 
 export function describePassRule(exercise: Exercise): string {
   const pacingText = exercise.pacing === 'timed' ? 'with the beat' : 'in your own time';
-  return `Score ${getUnitPassScore(exercise)} ${pacingText}`;
+  return `Passes at ${getUnitPassScore(exercise)}, ${pacingText}`;
 }
 
 function describeShortfall(score: number, passScore: number): string {

@@ -16,7 +16,7 @@ export const CHORDS = defineChapter({
       picture: {
         view: 'both',
         caption: 'A third sounds sweet, and a fifth sounds open.',
-        notation: 'R: "third" [C4-1 E-3]/2 "fifth" [C-1 G-5]',
+        notation: 'R: [C4-1 E-3]/2 [C-1 G-5]',
       },
       exercise: {
         title: 'Two Horns',
@@ -57,8 +57,8 @@ export const CHORDS = defineChapter({
       ],
       picture: {
         view: 'both',
-        caption: 'The thumb stays on G for both chords.',
-        notation: 'L: "C" [C3-5 E-3 G-1]/2 "G" [B2-5 D3-3 G-1]',
+        caption: 'From C to G, the thumb stays where it is.',
+        notation: 'L: [C3-5 E-3 G-1]/2 [B2-5 D3-3 G-1]',
       },
       exercise: {
         title: 'Away and Home',
@@ -78,8 +78,8 @@ export const CHORDS = defineChapter({
       ],
       picture: {
         view: 'both',
-        caption: 'Finger 5 stays on C for both chords.',
-        notation: 'L: "C" [C3-5 E-3 G-1]/2 "F" [C-5 F-2 A-1]',
+        caption: 'From C to F, finger 5 stays where it is.',
+        notation: 'L: [C3-5 E-3 G-1]/2 [C-5 F-2 A-1]',
       },
       exercise: {
         title: 'Amen',
@@ -143,8 +143,8 @@ export const CHORDS = defineChapter({
       ],
       picture: {
         view: 'both',
-        caption: 'C major, then D minor and E minor.',
-        notation: 'meter: 6/4\nR: [C4-1 E-3 G-5]/2 [D-1 F-3 A-5] [E-1 G-3 B-5]',
+        caption: 'C major, then D minor one step higher.',
+        notation: 'R: [C4-1 E-3 G-5]/2 [D-1 F-3 A-5]',
       },
       exercise: {
         title: 'Passing Clouds',
