@@ -4,9 +4,23 @@ import type { EngravedBar, EngravedSystem } from '@/types/engraving';
 const MARGIN_PT = 20;
 const SYSTEM_GAP = 3 * STAFF_SPACE;
 
-function joinBarPaths({ staffPath, handPaths, fingeringPaths, noteheads }: EngravedBar): string {
+export function joinBarPaths({
+  staffPath,
+  barNumberPath,
+  handPaths,
+  fingeringPaths,
+  noteheads,
+}: EngravedBar): string {
   const noteheadPaths = noteheads.map(({ path }) => path).join('');
-  return staffPath + handPaths.R + handPaths.L + fingeringPaths.R + fingeringPaths.L + noteheadPaths;
+  return (
+    staffPath +
+    barNumberPath +
+    handPaths.R +
+    handPaths.L +
+    fingeringPaths.R +
+    fingeringPaths.L +
+    noteheadPaths
+  );
 }
 
 /** The systems one below the other, in black on white. */

@@ -4,8 +4,9 @@ import { Beam, type StaveNote, Stem } from 'vexflow/core';
 import { findLowerBound } from '@/engine/math/search';
 import type { NoteValue } from '@/types/score';
 
+import { getOrCreate } from '../getOrCreate';
 import { getBeamCount } from '../noteGlyphs';
-import { type Direction, DOWN, MIDDLE_POSITION, POSITION_HEIGHT } from '../units';
+import { type Direction, DOWN, MIDDLE_POSITION, POSITION_HEIGHT, STAFF_SPACE } from '../units';
 import { convertFromPixels, createNote, createStave, UNITS_PER_PIXEL } from './notes';
 
 /** VexFlow tries this many slopes besides the first. Its default of 20 costs three times as much. */
@@ -42,15 +43,20 @@ export interface BeamStroke {
   isHookForward: boolean;
 }
 
-/** Notes to reuse from one beam to the next, by direction. Building a note costs more than laying out a beam. */
-export type NotePool = Record<Direction, StaveNote[]>;
+/** Notes to reuse from one beam to the next. Building a note costs more than laying out a beam. */
+export type NotePool = Map<string, StaveNote>;
 
-function createBeamedNote(value: NoteValue, direction: Direction): StaveNote {
-  return createNote({ positions: [MIDDLE_POSITION], value, direction, isSmall: false });
-}
-
-/** Each pooled note has a staff of its own, and is moved by moving that staff. */
-function moveNote(note: StaveNote, { x, position, length }: BeamStem): StaveNote {
+/** The pooled note for stem `index` of a beam. Each has a staff of its own, and is moved by moving that staff. */
+function placeNote(
+  pool: NotePool,
+  index: number,
+  value: NoteValue,
+  direction: Direction,
+  { x, position, length }: BeamStem,
+): StaveNote {
+  const note = getOrCreate(pool, `${index} ${value} ${direction}`, () =>
+    createNote({ positions: [MIDDLE_POSITION], value, direction, isSmall: false }).setStave(createStave()),
+  );
   const stave = note.checkStave().setY(((position - MIDDLE_POSITION) * POSITION_HEIGHT) / UNITS_PER_PIXEL);
   note.checkTickContext().setX(x / UNITS_PER_PIXEL);
   return note.setStave(stave).setStemLength(length / UNITS_PER_PIXEL);
@@ -63,9 +69,7 @@ export function layOutBeamSlant(
   maximumSlope: number,
   pool: NotePool,
 ): BeamSlant {
-  const notes = stems.map((stem, index) =>
-    moveNote((pool[direction][index] ??= createBeamedNote(8, direction).setStave(createStave())), stem),
-  );
+  const notes = stems.map((stem, index) => placeNote(pool, index, 8, direction, stem));
   const beam = new Beam(notes);
   const limit = Math.sign(stems[stems.length - 1].position - stems[0].position) * maximumSlope;
   beam.renderOptions.minSlope = Math.min(0, limit);
@@ -78,17 +82,19 @@ export function layOutBeamSlant(
   };
 }
 
-export function layOutBeamStrokes(values: readonly BeamedValue[]): BeamStroke[] {
+export function layOutBeamStrokes(values: readonly BeamedValue[], pool: NotePool): BeamStroke[] {
   // Stems this far apart cannot be confused with the end of a hook.
-  const stemDistancePx = 50;
-  const notes = values.map(({ value }) => createBeamedNote(value, DOWN));
-  notes.forEach((note, index) => note.checkTickContext().setX(index * stemDistancePx));
+  const stemDistance = 5 * STAFF_SPACE;
+  const notes = values.map(({ value }, index) =>
+    placeNote(pool, index, value, DOWN, { x: index * stemDistance, position: 0, length: stemDistance }),
+  );
   const beam = new Beam(notes);
   beam.breakSecondaryAt(values.flatMap(({ isBreakAfter }, index) => (isBreakAfter ? [index] : [])));
   values.forEach(({ isHookForward }, index) => beam.setPartialBeamSideAt(index, isHookForward ? 'R' : 'L'));
 
   const stemXs = notes.map((note) => note.getStemX() - Stem.WIDTH / 2);
-  const findStemIndex = (x: number): number => findLowerBound(stemXs, x - stemDistancePx / 2, Number);
+  const findStemIndex = (x: number): number =>
+    findLowerBound(stemXs, x - stemDistance / UNITS_PER_PIXEL / 2, Number);
   const levelCount = Math.max(...values.map(({ value }) => getBeamCount(value)));
   return Array.from({ length: levelCount }, (_, level) =>
     beam.getBeamLines(String(4 * 2 ** level)).map(({ start, end = start }) => ({

@@ -5,7 +5,7 @@
 import type { NoteValue } from '@/types/score';
 
 import { getOrCreate } from '../getOrCreate';
-import { type Direction, DOWN, MIDDLE_POSITION, UP } from '../units';
+import { type Direction, MIDDLE_POSITION, UP } from '../units';
 import {
   type BeamedValue,
   type BeamSlant,
@@ -67,7 +67,7 @@ function reduceAccidentalInterval(interval: number): number {
 }
 
 export function createShapeCache(): ShapeCache {
-  const notePool: NotePool = { [UP]: [], [DOWN]: [] };
+  const notePool: NotePool = new Map();
   const chordShapes = new Map<string, ChordShape>();
   const restShapes = new Map<NoteValue, RestShape>();
   const dotSteps = new Map<string, number[]>();
@@ -113,7 +113,7 @@ export function createShapeCache(): ShapeCache {
       const key = values
         .map(({ value, isBreakAfter, isHookForward }) => `${value} ${isBreakAfter} ${isHookForward}`)
         .join();
-      return getOrCreate(beamStrokes, key, () => layOutBeamStrokes(values));
+      return getOrCreate(beamStrokes, key, () => layOutBeamStrokes(values, notePool));
     },
   };
 }
