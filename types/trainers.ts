@@ -91,7 +91,7 @@ export interface Round extends RoundOptions {
 
 /** The keys that are pressed together, in any order. */
 export interface AnswerStep {
-  /** In ascending pitch. */
+  /** In ascending tick, then pitch. */
   notes: { tick: number; pitch: number; fingering?: KeyState['fingering'] }[];
 }
 
@@ -111,6 +111,24 @@ export interface PlayedAnswer {
   stepPitches: number[];
   /** The first mistake: a wrong key or a wrong choice. */
   miss?: { stepIndex: number; pitch?: number; choice?: string };
+}
+
+/** How the taps of a rhythm item compare with its notes. */
+export interface TapJudgement {
+  /** One per note of the timeline. */
+  outcomes: ('right' | 'early' | 'late' | 'missed')[];
+  /** The times of the taps that match no note. */
+  extraTapTimesMs: number[];
+  isRight: boolean;
+}
+
+export interface RhythmState {
+  phase: 'ready' | 'counting' | 'tapping' | 'judged';
+  beatCount: number;
+  /** The beat of the bar or the count-in that was last heard, or -1. */
+  beatIndex: number;
+  /** Of the taps so far. */
+  judgement: TapJudgement;
 }
 
 export interface TrainerReview {

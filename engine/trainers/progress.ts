@@ -58,3 +58,8 @@ export function addCleanRound(trainer: Trainer, progress: TrainerProgress): Trai
     ? { ...progress, level: progress.level + 1, cleanRounds: 0 }
     : { ...progress, cleanRounds };
 }
+
+/** `level` must be open. An earlier level than the highest has all its clean rounds. */
+export function countCleanRounds(progress: TrainerProgress, level: number): number {
+  return level < progress.level ? CLEAN_ROUNDS_PER_LEVEL : progress.cleanRounds;
+}

@@ -38,7 +38,7 @@ function createItem(meter: string, values: string, toleranceMs: number): Trainer
     id: `${meter} ${values}`,
     name: formatCounts(compileNotation(notation).bars[0]),
     prompt: 'Tap this rhythm',
-    instruction: 'On any key, after the count-in.',
+    instruction: 'On any key.',
     notation,
     keyRange: TREBLE_KEYS,
     toleranceMs,

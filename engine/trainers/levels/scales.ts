@@ -30,10 +30,10 @@ const GROUP_NAMES: Record<Motion, string[]> = {
   contrary: ['Outwards, first group', 'Out to the ends', 'Inwards, first group', 'In to the keynote'],
 };
 
-/** On A and B the right hand starts below middle C, to stay near the staves. */
+/** On G, A and B the right hand starts below middle C, to stay near the staves. */
 function getRightTonic(key: string): NoteName {
   const letter = key.replace('m', '');
-  return `${letter}${/^[AB]/.test(letter) ? 3 : 4}`;
+  return `${letter}${/^[GAB]/.test(letter) ? 3 : 4}`;
 }
 
 function listScaleItems(key: string, motion: Motion): TrainerItem[] {

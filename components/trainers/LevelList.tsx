@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconWell } from '@/components/ui/IconWell';
+import { ListRow } from '@/components/ui/ListRow';
+import { Colors } from '@/constants/colors';
+import { countCleanRounds } from '@/engine/trainers/progress';
+import type { Round } from '@/types/trainers';
+
+import { CleanRoundPips, formatCleanRounds } from './CleanRoundPips';
+
+interface LevelListProps {
+  round: Round;
+  onChoose(level: number): void;
+}
+
+export function LevelList({ round, onChoose }: LevelListProps): ReactElement {
+  const { trainer, progress } = round;
+  return (
+    <>
+      {trainer.levels.map(({ summary }, index) => {
+        const level = index + 1;
+        const isOpen = level <= progress.level;
+        const cleanRounds = countCleanRounds(progress, level);
+        const openTone = level === round.level ? 'solid' : 'primary';
+        return (
+          <ListRow
+            key={level}
+            title={isOpen ? `Level ${level}` : `Level ${level} · locked`}
+            subtitle={summary}
+            leading={<IconWell text={String(level)} tone={isOpen ? openTone : 'neutral'} size={36} />}
+            trailing={
+              isOpen ? (
+                <CleanRoundPips cleanRounds={cleanRounds} />
+              ) : (
+                <Icon name="lock" size={18} color={Colors.mutedText} />
+              )
+            }
+            hasDivider={index > 0}
+            onPress={isOpen ? () => onChoose(level) : undefined}
+            accessibilityLabel={`Level ${level}, ${summary}, ${formatCleanRounds(cleanRounds)}`}
+          />
+        );
+      })}
+    </>
+  );
+}

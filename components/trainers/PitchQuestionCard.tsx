@@ -1,0 +1,111 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconWell } from '@/components/ui/IconWell';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { describeMiss, formatStep, getAnswerMarks } from '@/engine/trainers/answerDisplay';
+import { isAnswerComplete } from '@/engine/trainers/playedAnswer';
+import type { PlayedAnswer, Question } from '@/types/trainers';
+
+import { ChoiceTiles } from './ChoiceTiles';
+import { CountDots } from './CountDots';
+import { QuestionCard, type QuestionText } from './QuestionCard';
+import { QuestionStaff } from './QuestionStaff';
+
+interface PitchQuestionCardProps {
+  question: Question;
+  answer: PlayedAnswer;
+  isSounding: boolean;
+  onChoose(choice: string): void;
+  onPlaySound(): void;
+  onNext(): void;
+}
+
+function getQuestionText(question: Question, answer: PlayedAnswer): QuestionText {
+  const { prompt, instruction, name } = question.item;
+  if (answer.miss) return { ...describeMiss(question, answer.miss), result: 'missed' };
+  if (isAnswerComplete(question, answer)) return { title: 'Right', message: name, result: 'right' };
+  return { title: prompt, message: instruction };
+}
+
+/** The notes of an echo: named once they have been played, and the first from the start. */
+function EchoDots({ question, answer }: Pick<PitchQuestionCardProps, 'question' | 'answer'>): ReactElement {
+  const { isTablet, isNarrow } = useLayout();
+  const dots = question.steps.map((_, index) => {
+    const text = index === 0 || index < answer.stepIndex ? formatStep(question, index) : '?';
+    if (index < answer.stepIndex) return { text, tone: 'success' as const };
+    return { text, tone: index === answer.stepIndex ? ('solid' as const) : ('neutral' as const) };
+  });
+  const label = `${answer.stepIndex} of ${dots.length} notes played. The first is ${dots[0].text}.`;
+  return <CountDots dots={dots} size={isTablet ? 64 : isNarrow ? 34 : 42} label={label} />;
+}
+
+export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
+  const { question, answer, isSounding, onChoose, onPlaySound, onNext } = props;
+  const { item } = question;
+  const { isTablet } = useLayout();
+  const marks = useMemo(() => getAnswerMarks(question, answer), [question, answer]);
+  const text = getQuestionText(question, answer);
+  const isRevealed = text.result !== undefined;
+
+  function renderFigure(): ReactElement | null {
+    if (item.choices && !isTablet) return null;
+    if (isRevealed || !(item.symbol || item.soundNotation))
+      return <QuestionStaff question={question} marks={marks} />;
+    if (item.symbol) {
+      return (
+        <AppText
+          variant={isTablet || item.symbol.length < 6 ? 'display' : 'figure'}
+          color={Colors.notation}
+          isCentered
+        >
+          {item.symbol}
+        </AppText>
+      );
+    }
+    if (!item.choices) return <EchoDots question={question} answer={answer} />;
+    return (
+      <View style={styles.listening}>
+        <IconWell icon="speaker" tone={isSounding ? 'solid' : 'primary'} size={96} isRound />
+      </View>
+    );
+  }
+
+  function renderActions(): ReactElement | undefined {
+    if (!answer.miss) {
+      return item.soundNotation ? (
+        <Button label="Hear again" icon="speaker" variant="secondary" onPress={onPlaySound} />
+      ) : undefined;
+    }
+    return (
+      <>
+        <Button label="Next" onPress={onNext} />
+        {item.soundNotation && (
+          <IconButton icon="speaker" label="Hear again" variant="tint" onPress={onPlaySound} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <QuestionCard {...text} actions={renderActions()}>
+      {renderFigure()}
+      {item.choices && (
+        <ChoiceTiles
+          choices={item.choices}
+          rightChoice={isRevealed ? item.rightChoice : undefined}
+          wrongChoice={answer.miss?.choice}
+          onChoose={onChoose}
+        />
+      )}
+    </QuestionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  listening: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

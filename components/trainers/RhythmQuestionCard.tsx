@@ -1,0 +1,79 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Tone } from '@/components/ui/tones';
+import { useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
+import { describeTapFaults, getTapMarks } from '@/engine/trainers/rhythmAnswer';
+import type { Question, RhythmState } from '@/types/trainers';
+
+import { CountDots } from './CountDots';
+import { QuestionCard, type QuestionText } from './QuestionCard';
+import { QuestionStaff } from './QuestionStaff';
+
+interface RhythmQuestionCardProps {
+  question: Question;
+  state: RhythmState;
+  onStart(): void;
+  onDemonstrate(): void;
+  onNext(): void;
+}
+
+function getRhythmText({ item }: Question, { phase, judgement }: RhythmState): QuestionText {
+  switch (phase) {
+    case 'ready':
+      return { title: item.prompt, message: 'Press a key to start the count-in.' };
+    case 'counting':
+      return { title: 'Count-in', message: 'Read the bar, then tap it on any key.' };
+    case 'tapping':
+      return { title: 'Tap now', message: item.instruction };
+    case 'judged':
+      return judgement.isRight
+        ? { title: 'Right', message: 'Every tap was in time.', result: 'right' }
+        : { title: describeTapFaults(judgement), message: `Taps fall on ${item.name}.`, result: 'missed' };
+  }
+}
+
+export function RhythmQuestionCard({
+  question,
+  state,
+  onStart,
+  onDemonstrate,
+  onNext,
+}: RhythmQuestionCardProps): ReactElement {
+  const { phase, beatCount, beatIndex, judgement } = state;
+  const { isTablet } = useLayout();
+  const isJudged = phase === 'judged';
+  const marks = useMemo(() => getTapMarks(question, judgement, isJudged), [question, judgement, isJudged]);
+  const restingTone: Tone = phase === 'tapping' ? 'primary' : 'neutral';
+  const dots = Array.from({ length: beatCount }, (_, index) => ({
+    text: String(index + 1),
+    tone: index === beatIndex ? ('solid' as const) : restingTone,
+  }));
+
+  function renderActions(): ReactElement | undefined {
+    if (phase === 'ready') return <Button label="Start" icon="play" onPress={onStart} />;
+    if (!isJudged || judgement.isRight) return undefined;
+    return (
+      <>
+        <Button label="Next" onPress={onNext} />
+        <IconButton icon="speaker" label="Hear the rhythm" variant="tint" onPress={onDemonstrate} />
+      </>
+    );
+  }
+
+  return (
+    <QuestionCard {...getRhythmText(question, state)} actions={renderActions()}>
+      <QuestionStaff question={question} marks={marks} />
+      <View style={styles.beats}>
+        <CountDots dots={dots} size={isTablet ? 52 : 30} label={`${beatCount} beats in the bar`} />
+      </View>
+    </QuestionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  beats: { paddingBottom: Spacing.sm },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getItemCount } from '@/engine/trainers/round';
+import type { Round } from '@/types/trainers';
+
+interface TrainerHeaderProps {
+  round: Round;
+  onOpenLevels(): void;
+  onBack(): void;
+}
+
+export function TrainerHeader({ round, onOpenLevels, onBack }: TrainerHeaderProps): ReactElement {
+  const itemCount = getItemCount(round);
+  return (
+    <ScreenHeader
+      title={round.trainer.title}
+      subtitle={round.isReview ? 'Review' : `Level ${round.level}`}
+      onBack={onBack}
+    >
+      {round.item && (
+        <>
+          <ProgressBar fraction={round.results.length / itemCount} style={styles.progress} />
+          <AppText variant="label" style={styles.count}>{`${round.itemIndex + 1} of ${itemCount}`}</AppText>
+        </>
+      )}
+      <Button label="Levels" icon="stairs" variant="secondary" onPress={onOpenLevels} />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: '26%' },
+  count: { minWidth: 62 },
+});
