@@ -31,6 +31,7 @@ function createFeatureRecords(pieceId: string): FeatureRecords {
     sightReadingProgress: { level: 3 },
     metronomeSettings: { ...DEFAULT_METRONOME_SETTINGS, bpm: 72 },
     lastActivity: { kind: 'plan', pieceId },
+    recentPlans: [pieceId],
   };
 }
 

@@ -1,3 +1,4 @@
+import type { PathUnit } from './path';
 import type { ScoreExcerpt } from './score';
 import type { TrainerId } from './trainers';
 
@@ -15,7 +16,10 @@ export interface NextStep {
   title: string;
   detail: string;
   progress?: { fraction: number; text: string };
-  /** The first bars of the music to play. */
+  /** The first bars of a passage. */
   excerpt?: ScoreExcerpt;
+  unit?: PathUnit;
+  /** The items of a trainer review. */
+  missNames?: string[];
   route: NextStepRoute;
 }

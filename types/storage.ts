@@ -19,6 +19,7 @@ import type { BarRange, Score, ScoreExcerpt } from './score';
 import type { Settings } from './settings';
 import type { Unsubscribe } from './store';
 import type { SightReadingProgress, TrainerId, TrainerProgress } from './trainers';
+import type { WidgetSummary } from './widgets';
 
 /** Each write is atomic. Nothing is assumed about several writes together. */
 export interface KeyValueStore {
@@ -54,6 +55,8 @@ export interface FeatureRecords {
   sightReadingProgress: SightReadingProgress;
   metronomeSettings: MetronomeSettings;
   lastActivity: LastActivity;
+  /** The ids of the pieces whose plans changed last, newest first. Writing a plan updates it. */
+  recentPlans: string[];
 }
 
 /** Files that are being written or deleted. Launch removes what an interrupted operation left. */
@@ -81,6 +84,7 @@ export interface StoredDocuments {
   scoreCacheHeader: ScoreCacheHeader;
   scoreCacheSegment: ScoreCacheSegment;
   runDetail: RunDetail;
+  widgetSummary: WidgetSummary;
 }
 
 export type RecordName = keyof StoredRecords;

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { ReportPlaceholder } from '@/components/report/ReportPlaceholder';
 import { useSubmittedRuns } from '@/context/RunContext';
+import { usePassageScore } from '@/hooks/plan/usePassageScore';
 import { usePieceScore } from '@/hooks/storage/usePieces';
 import { useStoredRun } from '@/hooks/storage/useRuns';
 import type { PracticeMode } from '@/types/player';
@@ -40,7 +41,8 @@ function getReportProps(
 export function ReportScreen(props: ScreenProps): ReactElement {
   const { pieceId, runId } = props.route.params;
   const { submittedRuns } = useSubmittedRuns();
-  const submittedRun = submittedRuns.find(({ id }) => id === runId);
+  // Coach shows its own report when an attempt ends, so a Coach run is opened here only once it is stored.
+  const submittedRun = submittedRuns.find(({ id, mode }) => id === runId && mode !== 'coach');
   const { data: score, isError, refetch } = usePieceScore(pieceId);
   if (!score) {
     return (
@@ -52,20 +54,16 @@ export function ReportScreen(props: ScreenProps): ReactElement {
     );
   }
   if (!submittedRun) return <StoredReport key={runId} {...props} score={score} />;
-  const { attempt, mode, passageId } = submittedRun;
+  const { attempt, mode } = submittedRun;
   return (
-    <AttemptReport
-      key={runId}
-      {...getReportProps(props, score, mode, passageId)}
-      attempt={attempt}
-      runId={runId}
-    />
+    <AttemptReport key={runId} {...getReportProps(props, score, mode)} attempt={attempt} runId={runId} />
   );
 }
 
 function StoredReport({ score, ...props }: ScreenProps & { score: Score }): ReactElement {
   const { pieceId, runId } = props.route.params;
   const { data, isPending, isError, refetch } = useStoredRun(pieceId, runId);
+  const playedScore = usePassageScore(pieceId, score, data?.session?.passageId);
   const run = useMemo(
     () => data && { grade: data.grade, events: data.events, tempoPct: data.session?.tempoPct ?? 100 },
     [data],
@@ -73,7 +71,7 @@ function StoredReport({ score, ...props }: ScreenProps & { score: Score }): Reac
   if (data && run) {
     return (
       <GradedReport
-        {...getReportProps(props, score, data.run.mode, data.session?.passageId)}
+        {...getReportProps(props, playedScore, data.run.mode, data.session?.passageId)}
         run={run}
         storedRun={data.run}
       />

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { describePassageBars, describePassageJob } from '@/engine/progress/progressText';
+import {
+  describePassageBars,
+  describePassageJob,
+  describePlanProgress,
+} from '@/engine/progress/progressText';
 import type { ModeSuggestion } from '@/engine/progress/suggestMode';
 import type { PlanSummary } from '@/types/pieces';
 import type { PracticeMode } from '@/types/player';
@@ -32,7 +36,7 @@ function describeCoach({ plan, isPlanAvailable, bars }: ModeState): { text: stri
     return { text: `Next: ${parts.filter(Boolean).join(', ')}.`, planLabel: 'See plan' };
   }
   if (plan.status === 'ready') {
-    return { text: `${plan.passedCount} of ${plan.passageCount} passages done.`, planLabel: 'See plan' };
+    return { text: `${describePlanProgress(plan.passedCount, plan.passageCount)}.`, planLabel: 'See plan' };
   }
   if (plan.status === 'failed')
     return { text: 'A plan could not be made for this piece.', planLabel: 'See why' };

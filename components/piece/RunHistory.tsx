@@ -16,7 +16,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { isCountedRun } from '@/engine/progress/gradeSeries';
-import { describeConditions, formatDay } from '@/engine/progress/progressText';
+import { capitalize, describeConditions, formatDay } from '@/engine/progress/progressText';
 import type { RunConditions } from '@/types/grading';
 import type { Run } from '@/types/runs';
 
@@ -46,7 +46,7 @@ function RunRow({ run, index, history }: { run: Run; index: number; history: His
     .filter(Boolean)
     .join(' · ');
   const day = formatDay(date, history.currentDate);
-  const subtitle = `${day[0].toUpperCase()}${day.slice(1)}, ${format(date, 'HH:mm')}`;
+  const subtitle = `${capitalize(day)}, ${format(date, 'HH:mm')}`;
   return (
     <ListRow
       title={title}

@@ -12,7 +12,7 @@ import { getBarRange } from './phrases';
 import { chooseChallenge, describeChallenge, HAND_NAMES } from './reasons';
 
 const MIN_HAND_DIFFICULTY = 0.85;
-const MIN_SLOW_DIFFICULTY = 1.3;
+const MIN_SLOW_DIFFICULTY = 1.1;
 /** In a hard piece, bars below this share of its typical difficulty are easy for whoever can attempt it. */
 const EASY_RATIO = 0.5;
 /** A hand's bar below this difficulty is left off either end of its drill. */

@@ -4,6 +4,8 @@ import type { BarRange, Hand, ScoreExcerpt } from '@/types/score';
 import { blockChords } from './blockChords';
 import { HANDS } from './onsets';
 
+const MAX_PREVIEW_BAR_COUNT = 8;
+
 export function createExercise(
   range: BarRange,
   job: PassageJob,
@@ -36,4 +38,10 @@ export function getExerciseMusic<Music extends ScoreExcerpt>(music: Music, exerc
 
 export function containsExercise(outer: Exercise, inner: Exercise): boolean {
   return outer.startBar <= inner.startBar && inner.endBar <= outer.endBar;
+}
+
+/** As many of the first bars as a preview has room for. */
+export function getPreviewRange(exercise: Exercise): BarRange {
+  const { firstBarIndex, lastBarIndex } = getExerciseRange(exercise);
+  return { firstBarIndex, lastBarIndex: Math.min(lastBarIndex, firstBarIndex + MAX_PREVIEW_BAR_COUNT - 1) };
 }

@@ -67,3 +67,16 @@ export function describePassageJob({ job, hand }: Exercise): string {
       return 'as written';
   }
 }
+
+export function describePlanProgress(passedCount: number, passageCount: number): string {
+  return `${passedCount} of ${formatCount(passageCount, 'passage')} done`;
+}
+
+/** "1 chapter", "2 chapters". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,7 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
-import { isPlanAvailable } from './planQuota';
-import { getNextWeekStart, getWeekdayIndex, getWeekStart } from './week';
+import { getRenewalDate, isPlanAvailable } from './planQuota';
+import { getDailyMinutes, getNextWeekStart, getWeekdayIndex, getWeekStart } from './week';
 
 // Jest gives a test a copy of `process.env`, and only the real one changes the time zone.
 const { env } = runInThisContext('process');
@@ -56,4 +56,20 @@ it('does not free a plan when travel west puts the date back into the week befor
   expect(isPlanAvailable({ weekStart: '2027-01-11', plansUsed: 1 }, new Date('2027-01-11T03:00:00Z'))).toBe(
     false,
   );
+});
+
+it.each([
+  ['Europe/London', '2027-03-22', '2027-03-28T23:00:00.000Z'],
+  ['Pacific/Auckland', '2027-03-29', '2027-04-04T12:00:00.000Z'],
+  ['America/Los_Angeles', '2027-01-11', '2027-01-18T08:00:00.000Z'],
+])('in %s, the quota spent in the week of %s is renewed at %s', (timeZone, weekStart, expected) => {
+  env.TZ = timeZone;
+
+  expect(getRenewalDate({ weekStart, plansUsed: 1 }).toISOString()).toBe(expected);
+});
+
+it('counts any playing as a minute, and rounds the rest', () => {
+  const week = { weekStart: '2027-01-11', dailyPlayingMs: [0, 5_000, 89_000, 90_000, 0, 0, 0] };
+
+  expect(getDailyMinutes(week)).toEqual([0, 1, 1, 2, 0, 0, 0]);
 });

@@ -3,7 +3,10 @@ import { useMemo, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { filterEntries, type SourceFilter } from '@/engine/library/filterEntries';
+import { isPlanAvailable } from '@/engine/progress/planQuota';
 import { useLibraryEntries } from '@/hooks/storage/usePieces';
+import { useRecord } from '@/hooks/storage/useRecord';
+import { useCurrentHour } from '@/hooks/useCurrentHour';
 import type { LibraryEntry } from '@/types/pieces';
 
 interface Library {
@@ -21,16 +24,30 @@ interface Library {
   deletePiece(pieceId: string): Promise<void>;
 }
 
+/** A piece that met the weekly limit has simply no plan once the limit has lifted. */
+function unlockEntry(entry: LibraryEntry): LibraryEntry {
+  const { summary } = entry;
+  if (summary.plan.status !== 'locked') return entry;
+  return { ...entry, summary: { ...summary, plan: { ...summary.plan, status: 'none' } } };
+}
+
 export function useLibrary(): Library {
   const { storage } = useServices();
   const { showToast } = useToast();
   const { data, isError, refetch } = useLibraryEntries();
+  const isQuotaFree = isPlanAvailable(useRecord({ name: 'weeklyQuota' }).record, useCurrentHour());
   const [source, setSource] = useState<SourceFilter>('all');
   const [query, setQuery] = useState<string>();
   // The search field takes the place of the filter, so a search covers the whole library.
   const entries = useMemo(
-    () => data && filterEntries(data, query === undefined ? source : 'all', query ?? ''),
-    [data, source, query],
+    () =>
+      data &&
+      filterEntries(
+        isQuotaFree ? data.map(unlockEntry) : data,
+        query === undefined ? source : 'all',
+        query ?? '',
+      ),
+    [data, isQuotaFree, source, query],
   );
 
   return {

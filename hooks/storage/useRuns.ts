@@ -1,11 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { getWeekStart } from '@/engine/progress/week';
+import { useCurrentHour } from '@/hooks/useCurrentHour';
 import type { PlayingWeek, RecentScore, Run, StoredRun } from '@/types/runs';
-import type { Unsubscribe } from '@/types/store';
 
 import { readPiece } from './pieceSource';
 
@@ -24,15 +22,10 @@ export function useStoredRun(pieceId: string, runId: string): UseQueryResult<Sto
   });
 }
 
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** Moves on to the new week when the app returns to the foreground in one. */
 export function useCurrentWeek(): UseQueryResult<PlayingWeek> {
-  const { storage, clock } = useServices();
-  const weekStart = useSyncExternalStore(subscribeToAppState, () => getWeekStart(clock.getDate()));
+  const { storage } = useServices();
+  const weekStart = getWeekStart(useCurrentHour());
   return useQuery({ queryKey: ['week', weekStart], queryFn: () => storage.getWeek(weekStart) });
 }
 

@@ -1,7 +1,7 @@
 import { summarizePlan } from '@/engine/progress/pieceSummary';
 import type { AppStorage, FeatureKey, FeatureTransaction } from '@/types/storage';
 
-import { readSummaries } from './indexRecords';
+import { addRecentPlan, readSummaries } from './indexRecords';
 import { checkPieceExists } from './pieceRecords';
 import type { StorageContext } from './storageContext';
 import type { Transaction } from './transaction';
@@ -13,6 +13,7 @@ export function createFeatureStorage({ recordStore, fileStore }: StorageContext)
     const [summary] = await readSummaries(transaction, fileStore, [pieceId]);
     const plan = await transaction.getRecord({ name: 'plan', id: pieceId });
     transaction.setRecord({ name: 'pieceSummary', id: pieceId }, { ...summary, plan: summarizePlan(plan) });
+    if (!plan?.failureReason) await addRecentPlan(transaction, pieceId);
   }
 
   /** Updates the records that follow from the one at `key`, in the same transaction. */

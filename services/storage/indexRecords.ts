@@ -10,6 +10,8 @@ import type { Transaction } from './transaction';
 
 const RECENT_SCORES_KEY = { name: 'recentScores' } as const;
 const RECENT_SCORE_COUNT = 10;
+const RECENT_PLANS_KEY = { name: 'recentPlans' } as const;
+const RECENT_PLAN_COUNT = 10;
 
 /** Oldest first. The piece's run files name its records, which saves a scan of every key. */
 export async function readRuns(
@@ -92,4 +94,18 @@ export async function removeRecentScores(transaction: Transaction, pieceId: stri
     RECENT_SCORES_KEY,
     recentScores.filter((score) => score.pieceId !== pieceId),
   );
+}
+
+export async function addRecentPlan(transaction: Transaction, pieceId: string): Promise<void> {
+  const pieceIds = (await transaction.getRecord(RECENT_PLANS_KEY)) ?? [];
+  transaction.setRecord(RECENT_PLANS_KEY, [...new Set([pieceId, ...pieceIds])].slice(0, RECENT_PLAN_COUNT));
+}
+
+export async function removeRecentPlan(transaction: Transaction, pieceId: string): Promise<void> {
+  const pieceIds = await transaction.getRecord(RECENT_PLANS_KEY);
+  if (pieceIds)
+    transaction.setRecord(
+      RECENT_PLANS_KEY,
+      pieceIds.filter((id) => id !== pieceId),
+    );
 }

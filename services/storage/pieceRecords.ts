@@ -4,7 +4,7 @@ import { StorageError } from '@/engine/store/StorageError';
 import type { ImportedPiece, NewPiece } from '@/types/pieces';
 
 import { isImportedId } from './identifiers';
-import { removeRecentScores } from './indexRecords';
+import { removeRecentPlan, removeRecentScores } from './indexRecords';
 import { getScorePath } from './layout';
 import type { Transaction } from './transaction';
 
@@ -62,6 +62,7 @@ export async function removePieceRecords(transaction: Transaction, pieceId: stri
     pieceIds.filter((id) => id !== pieceId),
   );
   await removeRecentScores(transaction, pieceId);
+  await removeRecentPlan(transaction, pieceId);
   const lastActivity = await transaction.getRecord({ name: 'lastActivity' });
   if (lastActivity?.kind === 'plan' && lastActivity.pieceId === pieceId) {
     transaction.removeRecord({ name: 'lastActivity' });

@@ -10,6 +10,7 @@ import type { AppStorage } from '@/types/storage';
 
 import { createIdSequence } from './identifiers';
 import {
+  addRecentPlan,
   addRecentScore,
   addTimeToWeek,
   readRecentScores,
@@ -67,6 +68,7 @@ async function updatePlan(
   if (!plan || plan.failureReason) return undefined;
   const updatedPlan = applyGradeRun(plan, grade);
   transaction.setRecord(key, updatedPlan);
+  await addRecentPlan(transaction, session.pieceId);
   transaction.setRecord({ name: 'lastActivity' }, { kind: 'plan', pieceId: session.pieceId });
   return summarizePlan(updatedPlan);
 }

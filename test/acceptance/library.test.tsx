@@ -8,7 +8,7 @@ import { DISK_FULL_MESSAGE } from '@/test/fakes/stores';
 import { createMelody, writeMidiFile } from '@/test/fixtures/midiFile';
 import { STUDY_XML, writeMusicXml, writeNote } from '@/test/fixtures/musicXmlFile';
 import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
-import { createNewRun, createPlan } from '@/test/storage/sampleData';
+import { createNewRun } from '@/test/storage/sampleData';
 
 const STUDY_BYTES = strToU8(STUDY_XML);
 const SCALE_MIDI = writeMidiFile({
@@ -146,10 +146,13 @@ describe('editing', () => {
     let pieceId;
     const prepare = async (services) => {
       pieceId = (await importStudy(services)).id;
-      await services.storage.updateRecord({ name: 'plan', id: pieceId }, () => createPlan(pieceId));
       await services.storage.saveRun(createNewRun(services.storage, pieceId));
     };
     const app = await openLibrary({ prepare });
+    await app.navigateTo('Plan', { pieceId });
+    await pressControl('Make this plan');
+    await pressControl('Back');
+    expect(screen.getByText(/^Plan 0 of \d+$/)).toBeOnTheScreen();
     act(() =>
       fireGestureHandler(getByGestureTestId('swipe Étude'), [{ state: State.END, translationX: -160 }]),
     );

@@ -1,7 +1,15 @@
+import { TRAINERS } from '@/engine/trainers/catalog';
+import { readPlanSteps } from '@/hooks/today/readPlanSteps';
 import type { MemoryStores } from '@/test/fakes/stores';
 
 import { launchStorage } from './launchStorage';
-import { createNewPiece, createNewRun, SAMPLE_WEEK_START, savePlanWithQuota } from './sampleData';
+import {
+  createNewPiece,
+  createNewRun,
+  SAMPLE_DATE,
+  SAMPLE_WEEK_START,
+  savePlanWithQuota,
+} from './sampleData';
 
 /** Imports `pieceCount` pieces and saves `runCount` runs across them. The last piece has the active plan. */
 export async function createLibrary(pieceCount: number, runCount: number): Promise<MemoryStores> {
@@ -23,10 +31,11 @@ export async function readToday(stores: MemoryStores): Promise<void> {
   const { storage } = await launchStorage(stores);
   await storage.getRecord({ name: 'settings' });
   await storage.getRecord({ name: 'pathProgress' });
+  for (const { id } of TRAINERS) await storage.getRecord({ name: 'trainerProgress', id });
   await storage.getWeek(SAMPLE_WEEK_START);
   for (const { pieceId } of await storage.getRecentScores()) await storage.getImportedPiece(pieceId);
-  const lastActivity = await storage.getRecord({ name: 'lastActivity' });
-  if (lastActivity?.kind !== 'plan') throw new Error(`lastActivity is ${JSON.stringify(lastActivity)}`);
-  await storage.getPieceSummaries([lastActivity.pieceId]);
-  await storage.getExcerpt(lastActivity.pieceId, { firstBarIndex: 0, lastBarIndex: 3 });
+  await storage.getRecord({ name: 'lastActivity' });
+  const pieceIds = (await storage.getRecord({ name: 'recentPlans' })) ?? [];
+  const { passageStep } = await readPlanSteps(storage, pieceIds, SAMPLE_DATE);
+  if (!passageStep) throw new Error(`no passageStep among pieceIds ${pieceIds.join()}`);
 }

@@ -1,0 +1,108 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { PlayerSession } from '@/app/player/PlayerSession';
+import { AttemptReport } from '@/app/report/AttemptReport';
+import { ResultBanner } from '@/components/plan/ResultBanner';
+import { SaveErrorBanner } from '@/components/report/ReportBanners';
+import type { ReportAction } from '@/components/report/SummaryCard';
+import { getExerciseHands, getExerciseMusic, getExerciseRange } from '@/engine/planning/exercises';
+import { capitalize, describePassageJob } from '@/engine/progress/progressText';
+import { usePassageResult } from '@/hooks/plan/usePassageResult';
+import type { Passage, Plan } from '@/types/plan';
+import type { PlayerTools } from '@/types/player';
+import type { Score } from '@/types/score';
+
+interface CoachSessionProps {
+  plan: Plan;
+  passage: Passage;
+  score: Score;
+  onOpenPassage(passageId: string): void;
+  onOpenPlan(): void;
+  onBack(): void;
+}
+
+/** The Player for one passage, and then the report of each attempt at it. */
+export function CoachSession({
+  plan,
+  passage,
+  score,
+  onOpenPassage,
+  onOpenPlan,
+  onBack,
+}: CoachSessionProps): ReactElement {
+  // The passage's record changes with each result, but its exercise does not.
+  const [exercise] = useState(passage);
+  const music = useMemo(() => getExerciseMusic(score, exercise), [score, exercise]);
+  const [loopTools, setLoopTools] = useState<Partial<PlayerTools>>();
+  const { result, saveError, finishAttempt, clearResult, retrySave, skipTo } = usePassageResult(
+    plan,
+    passage,
+  );
+
+  function playAgain(tools?: Partial<PlayerTools>): void {
+    setLoopTools(tools);
+    clearResult();
+  }
+
+  if (!result) {
+    return (
+      <PlayerSession
+        title={score.title}
+        modeLabel="Coach"
+        mode="coach"
+        score={music}
+        barRange={exercise.scope === 'whole_piece' ? undefined : getExerciseRange(exercise)}
+        initialTools={{ hands: getExerciseHands(exercise), tempoPct: exercise.tempoPct, ...loopTools }}
+        hint={
+          exercise.job === 'as_written'
+            ? exercise.reason
+            : `${capitalize(describePassageJob(exercise))}. ${exercise.reason}`
+        }
+        onFinish={finishAttempt}
+        onLeave={onBack}
+      />
+    );
+  }
+
+  const { attempt, runId, isPassed, nextPassage } = result;
+  const passAction: ReportAction = nextPassage
+    ? { label: 'Next passage', icon: 'play', onPress: () => onOpenPassage(nextPassage.id) }
+    : { label: 'See plan', icon: 'route', onPress: onOpenPlan };
+
+  function skipPassage({ id }: Passage): void {
+    skipTo(id);
+    onOpenPassage(id);
+  }
+
+  const banner = saveError ? (
+    <SaveErrorBanner message={saveError} onRetry={retrySave} />
+  ) : (
+    <ResultBanner
+      {...result}
+      passage={passage}
+      bars={score.bars}
+      onSkip={nextPassage && passage.status !== 'passed' ? () => skipPassage(nextPassage) : undefined}
+    />
+  );
+  // Looping the worst bars stays the main action only after a plain attempt that has some.
+  const retryAction: ReportAction | undefined =
+    attempt.grade?.practiceRange && !attempt.haveToolsChanged && !loopTools
+      ? undefined
+      : { label: 'Play it as set', icon: 'restart', onPress: playAgain };
+
+  return (
+    <AttemptReport
+      title={score.title}
+      modeLabel="Coach"
+      score={music}
+      attempt={attempt}
+      // While the plan is unsaved its own banner shows, and retries the run as well.
+      runId={saveError ? undefined : runId}
+      banner={banner}
+      primaryAction={isPassed ? passAction : retryAction}
+      onLoop={(loop, tempoPct) => playAgain({ loop, tempoPct })}
+      onRetry={() => playAgain()}
+      onBack={onBack}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
+import { isReviewDue } from '@/engine/planning/planProgress';
+import { formatDay } from '@/engine/progress/progressText';
+import type { Chapter, Passage } from '@/types/plan';
+import type { Score } from '@/types/score';
+
+import { PassagePreview } from './PassagePreview';
+import { PassageRow } from './PassageRow';
+import { describeChapterHeading } from './planText';
+
+/** With more passages than this, a phone has no room for the music. */
+const MAX_PASSAGES_BESIDE_PREVIEW = 2;
+
+interface ChapterCardProps {
+  chapter: Chapter;
+  score: Score;
+  nextPassage: Passage | undefined;
+  currentDate: Date;
+  skipAction?: { label: string; accessibilityLabel: string; onPress(): void };
+  onStart(passageId: string): void;
+}
+
+function describeChapterState(chapter: Chapter, nextPassage: Passage | undefined, currentDate: Date): string {
+  const { passages, finalPassage } = chapter;
+  if (!finalPassage.passedAt) {
+    return (passages.find(({ id }) => id === nextPassage?.id) ?? passages[0]).reason;
+  }
+  const day = formatDay(new Date(finalPassage.passedAt), currentDate);
+  const advice = isReviewDue(finalPassage, currentDate) ? ' Play it again to keep it.' : '';
+  return `Last passed: ${day}.${advice}`;
+}
+
+export function ChapterCard({
+  chapter,
+  score,
+  nextPassage,
+  currentDate,
+  skipAction,
+  onStart,
+}: ChapterCardProps): ReactElement {
+  const { isTablet, isLargeText } = useLayout();
+  const { passages, finalPassage } = chapter;
+  const hasPreview = isTablet || passages.length <= MAX_PASSAGES_BESIDE_PREVIEW;
+  return (
+    <Card style={styles.card}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        tabIndex={0}
+        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
+      >
+        <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
+          <View style={!isLargeText && styles.headingText}>
+            <AppText role="heading" variant="section">
+              {describeChapterHeading(chapter, score.bars)}
+            </AppText>
+            {(!isTablet || finalPassage.passedAt !== undefined) && (
+              <AppText color={Colors.secondaryText}>
+                {describeChapterState(chapter, nextPassage, currentDate)}
+              </AppText>
+            )}
+          </View>
+          {skipAction && <Button {...skipAction} variant="text" />}
+        </View>
+        {hasPreview && (
+          <PassagePreview
+            score={score}
+            passage={finalPassage}
+            style={[styles.preview, isTablet && styles.tabletPreview]}
+          />
+        )}
+        {passages.map((passage) => (
+          <PassageRow
+            key={passage.id}
+            passage={passage}
+            bars={score.bars}
+            isNext={passage.id === nextPassage?.id}
+            isReviewDue={isReviewDue(passage, currentDate)}
+            isReasonVisible={isTablet}
+            onStart={() => onStart(passage.id)}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  content: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingTop: 10, paddingBottom: Spacing.xs },
+  tabletContent: { paddingHorizontal: Spacing.xl, paddingVertical: Spacing.lg },
+  heading: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.xs,
+    paddingBottom: Spacing.sm,
+  },
+  stackedHeading: { flexDirection: 'column', alignItems: 'flex-start' },
+  headingText: { flex: 1 },
+  preview: { flexGrow: 1, minHeight: 104, marginBottom: Spacing.sm },
+  tabletPreview: { minHeight: 170, maxHeight: 300, marginBottom: Spacing.lg },
+});

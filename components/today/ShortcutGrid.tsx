@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/iconPaths';
+import { RowCard } from '@/components/ui/RowCard';
+import { useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
+
+export interface Shortcut {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  onPress(): void;
+}
+
+/** Two to a row where there is room. */
+export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
+  const { isTablet, isLargeText } = useLayout();
+  const flexBasis = isTablet && !isLargeText ? '40%' : '100%';
+  return (
+    <View style={[styles.grid, { gap: isTablet ? Spacing.lg : 10 }]}>
+      {shortcuts.map((shortcut) => (
+        <RowCard
+          key={shortcut.title}
+          {...shortcut}
+          style={[styles.card, { flexBasis }, isTablet && styles.tabletCard]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  card: { flexGrow: 1 },
+  tabletCard: { paddingVertical: Spacing.md, paddingHorizontal: Spacing.lg },
+});

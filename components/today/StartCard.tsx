@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { KeyboardDiagram } from '@/components/keyboard/KeyboardDiagram';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
+import { MIDDLE_C_PITCH } from '@/engine/theory/pitch';
+import type { KeyState } from '@/types/scoreView';
+
+import { HeroHeading } from './HeroHeading';
+
+const PICTURE_RANGE = { lowestPitch: MIDDLE_C_PITCH - 12, highestPitch: MIDDLE_C_PITCH + 12 };
+const PICTURE_KEYS = new Map<number, KeyState>([[MIDDLE_C_PITCH, { highlight: 'next' }]]);
+
+interface StartCardProps {
+  hasPractised: boolean;
+  onStartPath(): void;
+  onImport(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Stands in for the next step while there is no path or plan to continue. */
+export function StartCard({ hasPractised, onStartPath, onImport, style }: StartCardProps): ReactElement {
+  const { isTablet, isLargeText } = useLayout();
+  return (
+    <HeroCard style={[isTablet ? styles.tabletCard : styles.card, style]}>
+      <HeroHeading
+        label={hasPractised ? 'Next step' : 'First step'}
+        title={hasPractised ? 'What will you learn next?' : 'It all starts at middle C'}
+        detail="Start the path or import a piece."
+      />
+      {(isTablet || !isLargeText) && (
+        <View style={styles.picture}>
+          <KeyboardDiagram
+            range={PICTURE_RANGE}
+            keyStates={PICTURE_KEYS}
+            height={isTablet ? 210 : 112}
+            accessibilityLabel="A keyboard with middle C marked"
+          />
+        </View>
+      )}
+      <View style={styles.actions}>
+        <Button
+          label="Start the path"
+          icon="route"
+          variant="hero"
+          onPress={onStartPath}
+          style={styles.action}
+        />
+        <Button label="Import a piece" variant="heroSecondary" onPress={onImport} style={styles.action} />
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: Spacing.md },
+  tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
+  picture: { flexGrow: 1, justifyContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: Spacing.md },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { useSubmittedRuns } from '@/context/RunContext';
+import { useServices } from '@/context/ServicesContext';
+import { isPassingAttempt, listUnmetConditions } from '@/engine/planning/passRules';
+import {
+  findNextPassage,
+  findPassageAfter,
+  recordResult,
+  skipToPassage,
+} from '@/engine/planning/planProgress';
+import { describeStorageError } from '@/engine/store/StorageError';
+import type { Passage, Plan } from '@/types/plan';
+import type { Attempt } from '@/types/player';
+
+import { usePlanUpdate } from './usePlanUpdate';
+
+interface AttemptResult {
+  attempt: Attempt;
+  runId: string;
+  isPassed: boolean;
+  /** What follows a pass, or where a skip leads after an attempt that did not pass. */
+  nextPassage: Passage | undefined;
+}
+
+interface PassageResultState {
+  result: AttemptResult | undefined;
+  /** The user's sentence for a failure to store the result in the plan. */
+  saveError: string | undefined;
+  finishAttempt(attempt: Attempt): void;
+  clearResult(): void;
+  retrySave(): void;
+  skipTo(passageId: string): void;
+}
+
+export function usePassageResult(plan: Plan, passage: Passage): PassageResultState {
+  const { clock, haptics } = useServices();
+  const { submitRun, retrySave: retryRunSave } = useSubmittedRuns();
+  const planUpdate = usePlanUpdate(plan.pieceId);
+  const [result, setResult] = useState<AttemptResult>();
+
+  function finishAttempt(attempt: Attempt): void {
+    const passageId = passage.id;
+    const runId = submitRun({ pieceId: plan.pieceId, mode: 'coach', passageId, attempt });
+    const isPassed = isPassingAttempt(passage, attempt);
+    const isCounted = listUnmetConditions(passage, attempt).length === 0;
+    const date = clock.getDate();
+    const { grade } = attempt;
+    const applyResult = (current: Plan): Plan =>
+      grade && isCounted
+        ? recordResult(current, { passageId, score: grade.overall, isPassed }, date)
+        : current;
+
+    if (grade) planUpdate.mutate(applyResult);
+    if (isPassed) haptics.notifySuccess();
+    const nextPassage = isPassed ? findNextPassage(applyResult(plan)) : findPassageAfter(plan, passage);
+    setResult({ attempt, runId, isPassed, nextPassage });
+  }
+
+  return {
+    result,
+    saveError: planUpdate.error ? describeStorageError(planUpdate.error) : undefined,
+    finishAttempt,
+    clearResult: () => setResult(undefined),
+    retrySave() {
+      if (planUpdate.variables) planUpdate.mutate(planUpdate.variables);
+      retryRunSave();
+    },
+    skipTo: (passageId) => planUpdate.mutate((current) => skipToPassage(current, passageId)),
+  };
+}

@@ -1,0 +1,86 @@
+import { keepPreviousData, type QueryStatus, useQuery } from '@tanstack/react-query';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useMemo } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { formatMissNames } from '@/engine/trainers/reviewText';
+import { usePathSummary } from '@/hooks/path/usePathSummary';
+import { useRecord } from '@/hooks/storage/useRecord';
+import { useTrainerReview } from '@/hooks/trainers/useTrainerReview';
+import { useCurrentHour } from '@/hooks/useCurrentHour';
+import type { NextStep } from '@/types/activity';
+import type { PathSummary } from '@/types/path';
+import type { TrainerReview } from '@/types/trainers';
+
+import { readPlanSteps } from './readPlanSteps';
+
+interface NextSteps {
+  status: QueryStatus;
+  /** What was practised last comes first, and reviews come last. */
+  steps: NextStep[];
+  refetch(): void;
+}
+
+function createUnitStep({
+  isStarted,
+  currentUnit: unit,
+  passedCount,
+  unitCount,
+}: PathSummary): NextStep | undefined {
+  if (!isStarted || !unit) return undefined;
+  return {
+    label: 'Path',
+    title: unit.title,
+    detail: `Unit ${unit.id} · ${unit.chapterTitle}`,
+    progress: { fraction: passedCount / unitCount, text: `${passedCount} of ${unitCount} units passed` },
+    unit,
+    route: { name: 'Unit', params: { unitId: unit.id } },
+  };
+}
+
+function createTrainerStep({ trainerId, trainerTitle, missNames }: TrainerReview): NextStep {
+  return {
+    label: 'Review',
+    title: trainerTitle,
+    detail: `Missed ${formatMissNames(missNames)}`,
+    missNames,
+    route: { name: 'Trainer', params: { trainerId, isReview: true } },
+  };
+}
+
+export function useNextSteps(): NextSteps {
+  const { storage } = useServices();
+  const day = startOfDay(useCurrentHour());
+  const lastActivity = useRecord({ name: 'lastActivity' });
+  const recentPlans = useRecord({ name: 'recentPlans' });
+  const path = usePathSummary();
+  const trainers = useTrainerReview();
+
+  const pieceIds = recentPlans.record ?? [];
+  const planSteps = useQuery({
+    // Under the Library's key, so that any change to a piece or its summary refreshes it.
+    queryKey: ['library', 'planSteps', pieceIds, day.getTime()],
+    queryFn: () => readPlanSteps(storage, pieceIds, day),
+    enabled: recentPlans.status === 'success',
+    placeholderData: keepPreviousData,
+  });
+
+  const isPathLast = lastActivity.record?.kind === 'path';
+  const steps = useMemo(() => {
+    const { passageStep, reviewStep } = planSteps.data ?? {};
+    const unitStep = path.summary && createUnitStep(path.summary);
+    const continuations = isPathLast ? [unitStep, passageStep] : [passageStep, unitStep];
+    const trainerStep = trainers.review && createTrainerStep(trainers.review);
+    return [...continuations, trainerStep, reviewStep].filter((step) => step !== undefined);
+  }, [planSteps.data, path.summary, trainers.review, isPathLast]);
+
+  const queries = [lastActivity, recentPlans, trainers, planSteps];
+  const hasFailed = path.error !== null || queries.some(({ status }) => status === 'error');
+  const isLoaded = path.summary !== undefined && queries.every(({ status }) => status === 'success');
+  const loadStatus = isLoaded ? 'success' : 'pending';
+  return {
+    status: hasFailed ? 'error' : loadStatus,
+    steps,
+    refetch: () => [path, ...queries].forEach((source) => source.refetch()),
+  };
+}

@@ -1,0 +1,165 @@
+import { screen } from '@testing-library/react-native';
+
+import { DISK_FULL_MESSAGE } from '@/test/fakes/stores';
+import { openNewPlan, openPlanScreen, playPassage } from '@/test/harness/coach';
+import { advanceTime, pressControl } from '@/test/harness/renderApp';
+
+const MONDAY = new Date(2027, 0, 18);
+
+function readPlan(app, pieceId) {
+  return app.services.storage.getRecord({ name: 'plan', id: pieceId });
+}
+
+async function readPlanStatus(app, pieceId) {
+  return (await app.services.storage.getPieceSummaries([pieceId]))[0].plan.status;
+}
+
+async function openSecondPlan(app) {
+  await app.navigateTo('Plan', { pieceId: 'ode-to-joy' });
+  await advanceTime(500);
+}
+
+describe('making a plan', () => {
+  it("says that it uses the week's plan before spending it", async () => {
+    const { app } = await openPlanScreen();
+    expect(screen.getByText(/uses your one new plan for the week.*Monday 18 January/)).toBeOnTheScreen();
+    expect(await app.services.storage.getRecord({ name: 'weeklyQuota' })).toBeUndefined();
+  });
+
+  it('acceptance check 8: a second plan in the week shows the limit and a working fallback', async () => {
+    const { app } = await openNewPlan();
+    await openSecondPlan(app);
+    expect(screen.getByText(/Monday 18 January.*Practise in Play mode with loop\./)).toBeOnTheScreen();
+    expect(await readPlan(app, 'ode-to-joy')).toMatchObject({ failureReason: 'weekly_limit' });
+    expect(await readPlanStatus(app, 'ode-to-joy')).toBe('locked');
+
+    await pressControl('Play with loop');
+    expect(await screen.findByRole('switch', { name: 'Loop' })).toBeChecked();
+  });
+
+  it('offers the refused plan again on Monday', async () => {
+    const { app } = await openNewPlan();
+    await openSecondPlan(app);
+    await openSecondPlan(await app.relaunchApp({ date: MONDAY }));
+    expect(screen.getByRole('button', { name: 'Make this plan' })).toBeOnTheScreen();
+  });
+
+  it('stops showing the limit in the Library on Monday', async () => {
+    const { app } = await openNewPlan();
+    await openSecondPlan(app);
+    await (await app.relaunchApp({ date: MONDAY })).navigateTo('Tabs', { screen: 'Library' });
+    expect(await screen.findByRole('button', { name: /^Ode to Joy, .*No plan yet/ })).toBeOnTheScreen();
+  });
+
+  it('does not refund the plan of a deleted piece', async () => {
+    const { app, pieceId } = await openNewPlan();
+    await app.services.storage.deletePiece(pieceId);
+    await openSecondPlan(app);
+    expect(screen.getByText('This week’s plan is used')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['R: R | R |', 'There are no notes to practise', 'Open the Library', 'Library'],
+    ['R: [C2 C4 C6]/1 |', 'This needs more than two hands', 'Play with loop', 'Player'],
+  ])('explains why "%s" has no plan, and offers a way on', async (notation, title, action, routeName) => {
+    const { app, pieceId } = await openPlanScreen({ notation });
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    await pressControl(action);
+    expect([app.getRouteName(), await readPlanStatus(app, pieceId)]).toEqual([routeName, 'failed']);
+  });
+
+  it('explains a piece whose files are lost', async () => {
+    const { app, pieceId } = await openPlanScreen();
+    app.stores.files.clear();
+    const relaunchedApp = await app.relaunchApp();
+    await relaunchedApp.navigateTo('Plan', { pieceId });
+    await advanceTime(500);
+    expect(screen.getByText('This file could not be read.')).toBeOnTheScreen();
+    expect(await readPlan(relaunchedApp, pieceId)).toMatchObject({ failureReason: 'unreadable' });
+  });
+});
+
+describe('practising', () => {
+  it('takes a piece from a new plan to its last chapter', async () => {
+    const { app, pieceId } = await openNewPlan();
+    await pressControl('Continue');
+    const announcements = [];
+    do {
+      if (announcements.length > 0) await pressControl('Next passage');
+      await playPassage(app);
+      announcements.push(screen.getByText(/^(Drill done|Passage passed)$/).props.children[0]);
+    } while (screen.queryByRole('button', { name: 'Next passage' }));
+    await pressControl('See plan');
+
+    expect(announcements).toEqual([
+      'Drill done',
+      'Drill done',
+      'Passage passed',
+      'Passage passed',
+      'Passage passed',
+    ]);
+    expect(app.services.haptics.notifySuccess).toHaveBeenCalledTimes(5);
+    expect(screen.getByText('Plan passed')).toBeOnTheScreen();
+    expect(await app.services.storage.listRuns(pieceId)).toHaveLength(5);
+  });
+
+  it('acceptance check 10: with the left hand off, the app plays it and only the right hand is scored', async () => {
+    const { app, pieceId } = await openNewPlan();
+    await pressControl('Try now: As written');
+    await pressControl('Left hand', 'switch');
+    await playPassage(app);
+
+    const { storage, audioOutput } = app.services;
+    const [run] = await storage.listRuns(pieceId);
+    const { grade } = await storage.getRun(pieceId, run.id);
+    const scoredHands = grade.passes.flatMap(({ noteResults }) => noteResults.map(({ hand }) => hand));
+    expect(audioOutput.getHeardEvents().flatMap(({ pitch }) => pitch ?? [])).toEqual([48, 47, 48, 43]);
+    expect([grade.overall, scoredHands]).toEqual([100, Array(13).fill('R')]);
+  });
+
+  it('says which changed setting kept a run from passing', async () => {
+    const { app } = await openNewPlan();
+    await pressControl('Try now: As written');
+    await pressControl('Decrease tempo');
+    await playPassage(app);
+    expect(screen.getByText('To pass, you need 100% tempo or faster.')).toBeOnTheScreen();
+    expect(app.services.haptics.notifySuccess).not.toHaveBeenCalled();
+  });
+
+  it('expects blocked chords in their blocked form', async () => {
+    const notation = 'tempo: 160\nL: C3/8 G E G C A F A | B2 G3 D G C G E G |';
+    const { app, pieceId } = await openNewPlan({ notation });
+    await pressControl('Continue');
+    await playPassage(app);
+    expect(await app.services.storage.listRuns(pieceId)).toMatchObject([{ overall: 100, notesHeard: 12 }]);
+  });
+
+  it('lets a stuck player skip a passage', async () => {
+    await openNewPlan();
+    await pressControl('Skip this passage');
+    expect(await screen.findByRole('button', { name: 'Start: Hands together, slowly' })).toBeOnTheScreen();
+  });
+
+  it('keeps a pass that could not be saved, and saves it on retry', async () => {
+    const { app, pieceId } = await openNewPlan();
+    await pressControl('Try now: As written');
+    app.stores.faults.failWrites({ message: DISK_FULL_MESSAGE });
+    await playPassage(app);
+    app.stores.faults.clear();
+    await pressControl('Retry saving');
+
+    expect(await screen.findByText('Passage passed')).toBeOnTheScreen();
+    expect((await readPlan(app, pieceId)).currentPassageId).toBe('5-8-as_written');
+  });
+
+  it('keeps a pass when the plan is rebuilt', async () => {
+    const { app } = await openNewPlan();
+    await pressControl('Try now: As written');
+    await playPassage(app);
+    await pressControl('Back');
+    await pressControl('Rebuild plan');
+    await pressControl('Rebuild');
+    expect(await screen.findByText('Plan rebuilt. Your passes are kept.')).toBeOnTheScreen();
+    expect(screen.getByText('Study · 3 of 5 passages done')).toBeOnTheScreen();
+  });
+});

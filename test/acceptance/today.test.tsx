@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
+
+import { getTrainer } from '@/engine/trainers/catalog';
+import { STUDY_XML } from '@/test/fixtures/musicXmlFile';
+import { openNewPlan, playPassage } from '@/test/harness/coach';
+import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
+import { createNewRun } from '@/test/storage/sampleData';
+
+const EMPTY_MESSAGE = 'Start the path or import a piece.';
+
+async function openToday(app) {
+  await app.navigateTo('Tabs', { screen: 'Today' });
+  await advanceTime(500);
+}
+
+async function practisePath({ storage }) {
+  await storage.updateRecord({ name: 'pathProgress' }, () => ({
+    units: [{ unitId: 1, status: 'passed' }],
+    lastUnitId: 1,
+  }));
+  await storage.updateRecord({ name: 'lastActivity' }, () => ({ kind: 'path' }));
+}
+
+describe('with nothing to continue', () => {
+  it('starts the path', async () => {
+    const app = await renderApp();
+    expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+    await pressControl('Start the path');
+    expect(app.getRouteName()).toBe('PathMap');
+  });
+
+  it('imports a piece and opens it', async () => {
+    const app = await renderApp();
+    app.queuePickedFile('study.xml', strToU8(STUDY_XML));
+    await pressControl('Import a piece');
+    await advanceTime(500);
+    expect(app.getRouteName()).toBe('PieceDetail');
+  });
+});
+
+describe('the next step', () => {
+  it("starts the plan's next passage with one tap", async () => {
+    const { app } = await openNewPlan();
+    await openToday(app);
+    expect(screen.getByText('Bars 1–4 · right hand alone')).toBeOnTheScreen();
+    await pressControl('Start');
+    expect(app.getRouteName()).toBe('CoachPlayer');
+  });
+
+  it('is the unit when the path was practised after the plan', async () => {
+    const { app } = await openNewPlan();
+    await practisePath(app.services);
+    await openToday(app);
+    expect(screen.getByText(/^Unit 2 · /)).toBeOnTheScreen();
+    await pressControl('Start');
+    expect(app.getRouteName()).toBe('Unit');
+  });
+
+  it('is the weak bars of a Grade run', async () => {
+    const { app, pieceId } = await openNewPlan();
+    const { storage } = app.services;
+    await storage.saveRun(
+      createNewRun(storage, pieceId, { practiceRange: { firstBarIndex: 5, lastBarIndex: 6 } }),
+    );
+    await openToday(app);
+    expect(screen.getByText('Weak bars 6–7 · hands together, slowly')).toBeOnTheScreen();
+  });
+
+  it('is gone when its piece is deleted', async () => {
+    const { app, pieceId } = await openNewPlan();
+    await app.services.storage.deletePiece(pieceId);
+    await openToday(app);
+    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+it('offers a chapter for review a week after it was passed', async () => {
+  const { app } = await openNewPlan();
+  await pressControl('Try now: As written');
+  await playPassage(app);
+  const relaunchedApp = await app.relaunchApp({ date: new Date(2027, 0, 20, 9) });
+  await pressControl(/^Review: Study/);
+  expect(relaunchedApp.getRouteName()).toBe('CoachPlayer');
+});
+
+it('offers a trainer review when misses have built up', async () => {
+  const { app } = await openNewPlan();
+  const missedItems = getTrainer('notes')
+    .levels[0].items.slice(0, 3)
+    .map(({ id }) => id);
+  await app.services.storage.updateRecord({ name: 'trainerProgress', id: 'notes' }, () => ({
+    trainerId: 'notes',
+    level: 1,
+    cleanRounds: 0,
+    missedItems,
+  }));
+  await openToday(app);
+  await pressControl(/^Review: Note reading/);
+  expect(app.getRouteName()).toBe('Trainer');
+});
+
+describe('after a graded run', () => {
+  const prepare = ({ storage }) =>
+    storage.saveRun(createNewRun(storage, 'ode-to-joy', { overall: 91 }, { playingMs: 300_000 }));
+
+  it("shows the week's minutes", async () => {
+    await renderApp({ prepare });
+    expect(await screen.findByText('5 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Wednesday, 5 minutes')).toBeOnTheScreen();
+  });
+
+  it('opens its report from the recent scores', async () => {
+    const app = await renderApp({ prepare });
+    await pressControl('Ode to Joy, Grade · today, score 91');
+    expect(app.getRouteName()).toBe('Report');
+  });
+});
+
+it.each([
+  [9, 'Good morning'],
+  [12, 'Good afternoon'],
+  [18, 'Good evening'],
+])('at %i o’clock greets with "%s"', async (hour, expected) => {
+  await renderApp({ date: new Date(2027, 0, 13, hour) });
+  expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
+});
