@@ -16,6 +16,18 @@ it('reads the finger of each note of a chord', () => {
   expect(getChords('R: [C4-1 E G-5]/1')[0].notes.map((note) => note.finger)).toEqual([1, undefined, 5]);
 });
 
+it('repeats a chord at the same pitches', () => {
+  const chords = getChords('R: [B C5]/2*2');
+  expect(chords.map((chord) => chord.notes.map((note) => note.pitch))).toEqual([
+    [71, 72],
+    [71, 72],
+  ]);
+});
+
+it('fingers only the first of a repeated chord', () => {
+  expect(getChords('R: C4-1/2*2').map((chord) => chord.notes[0].finger)).toEqual([1, undefined]);
+});
+
 it('fits a triplet in the time of two notes', () => {
   const chords = getChords('R: 3{ C4/8 D E } F/2.');
   expect(chords.map((chord) => chord.durationTicks)).toEqual([6720, 6720, 6720, 60480]);
@@ -67,6 +79,7 @@ it.each([
   ['R: C4/1 | D\nL: C3/1', 'L, bar 2: the bar is missing'],
   ['R: H4/1', 'R, bar 1: "H4/1" is not a note, chord or rest'],
   ['R: C4/2~ D', 'R, bar 1: the tie from pitch 60 has no next note of that pitch'],
+  ['R: C4/2~*2', 'R, bar 1: "C4/2~*2" is not a note, chord or rest'],
   ['R: (C4/1', 'R: a slur has no end'],
   ['R: !loud C4/1', 'R, bar 1: directive "!loud" is unknown'],
 ])('rejects %j', (text, expectedMessage) => {

@@ -14,6 +14,8 @@ export interface VoiceReader {
 }
 
 const VOICES_PER_HAND = 4;
+/** A chord and its count, such as "[C E]/8*4". It does not match a chord with a slur or a tie. */
+const REPEATED_CHORD_PATTERN = /^([^(~]+)\*([2-9])$/;
 
 function applyBarlines(bar: Bar, { openingBarline, closingBarline }: BarSource): void {
   if (openingBarline?.endsWith(':')) bar.isRepeatStart = true;
@@ -64,8 +66,19 @@ export function createVoiceReader(source: VoiceSource, staff: StaffIndex): Voice
     return chord;
   }
 
+  /** Only the first of the `count` chords has fingering. */
+  function readRepeatedChord(token: string, count: number, bar: Bar, chords: Chord[]): void {
+    const { octave } = context;
+    chords.push(readChord(token, bar, chords.length));
+    for (let index = 1; index < count; index++) {
+      context.octave = octave;
+      chords.push(readChord(token.replace(/-[1-5]/g, ''), bar, chords.length));
+    }
+  }
+
   function readToken(token: string, bar: Bar, chords: Chord[]): void {
     const { tick } = context;
+    const repetition = REPEATED_CHORD_PATTERN.exec(token);
     if (token.startsWith('!')) {
       applyDirective(token, bar, tick, staff, spans);
     } else if (token.startsWith('"')) {
@@ -80,6 +93,8 @@ export function createVoiceReader(source: VoiceSource, staff: StaffIndex): Voice
     } else if (token === 'R') {
       context.tick = getMeterTicks(bar.meter);
       chords.push({ tick, durationTicks: context.tick, value: 1, staff, notes: [], isBarRest: true });
+    } else if (repetition) {
+      readRepeatedChord(repetition[1], Number(repetition[2]), bar, chords);
     } else {
       chords.push(readChord(token, bar, chords.length));
     }
