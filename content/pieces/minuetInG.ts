@@ -10,7 +10,7 @@ export const MINUET_IN_G = definePiece(
   R: !mf D5-5/4 (G4-1/8 A B C5 | D-5/4) G4-1 G | E5-3 (C-1/8 D E F# | G-5/4) G4-1 G |
   L: [G3-5 B-3 D4-1]/2 A3-4/4 | B-3/2. | C4-2 | B3-3 |
 
-  R: C5-3/4 (D/8 C B4 A | B-3/4) (C5/8 B4 A G-1 | F#-2/4) (G-1/8 A B G | A-2/2.) |
+  R: C5-3/4 (D/8 C B4 A | B-3/4) (C5/8 B4 A G-1 | F#-2/4) (G-1/8 A B G | B-3/8+grace A-2/2.) |
   L: A3-4/2. | G-5 | D4-1/4 B3 G | D4-1 D3-5/8 C4-1 B3 A |
 
   R: D5-5/4 (G4-1/8 A B C5 | D/4) G4-1 G | E5-3 (C-1/8 D E F# | G-5/4) G4-1 G |
