@@ -2,8 +2,9 @@ import type { Step } from './steps';
 import weights from './weights.json';
 
 /** How many steps on each side of a note show where the hand comes from and goes to. */
-export const NEIGHBOR_STEP_COUNT = 6;
+const NEIGHBOR_STEP_COUNT = 6;
 const NEAR_STEP_COUNT = 3;
+const FIVE_FINGER_STEP_COUNT = 12;
 /** The row for each extent in half white keys: none, a second, a third, a fourth, a fifth, and more. */
 const EXTENT_ROWS = [0, 1, 1, 2, 2, 3, 3, 4, 4, 5];
 const EXTENT_ROW_COUNT = 6;
@@ -73,6 +74,20 @@ function classifyRun(steps: Step[], stepIndex: number, direction: 1 | -1): numbe
   return MAXIMUM_RUN_LENGTH + sign * length;
 }
 
+/** The degree of a note in a passage that lies within a fifth. No row for a wider passage. */
+function listFiveFingerRows(steps: Step[], stepIndex: number, position: number): number[][] {
+  let inward = 0;
+  let outward = 0;
+  const endIndex = Math.min(steps.length, stepIndex + FIVE_FINGER_STEP_COUNT + 1);
+  for (let index = Math.max(0, stepIndex - FIVE_FINGER_STEP_COUNT); index < endIndex; index++) {
+    const { notes } = steps[index];
+    inward = Math.max(inward, position - notes[0].position);
+    outward = Math.max(outward, notes[notes.length - 1].position - position);
+    if (inward + outward > FIFTH_WIDTH) return [];
+  }
+  return inward + outward >= FIFTH_WIDTH - 1 ? [weights.fiveFingerPosition[EXTENT_ROWS[inward]]] : [];
+}
+
 function listMelodyRows(steps: Step[], stepIndex: number): number[][] {
   const [{ position, isBlack }] = steps[stepIndex].notes;
   const before = measureExtent(steps, stepIndex, -NEAR_STEP_COUNT, position);
@@ -83,6 +98,7 @@ function listMelodyRows(steps: Step[], stepIndex: number): number[][] {
   const nextMotion = classifyMotion(steps[stepIndex + 1], position);
   return [
     weights.melodyKey[(steps[stepIndex].hand === 'L' ? 2 : 0) + Number(isBlack)],
+    ...listFiveFingerRows(steps, stepIndex, position),
     weights.contour[previousMotion * MOTION_COUNT + nextMotion],
     weights.runBefore[classifyRun(steps, stepIndex, -1)],
     weights.runAfter[classifyRun(steps, stepIndex, 1)],

@@ -5,12 +5,14 @@ import type { KeyMatch, KeyPress } from '@/types/grading';
 import { computeIntervalCost, computeLateness, computeSpreadCost, COSTS } from './costs';
 import type { ScoreIndex } from './scoreIndex';
 
-const LOOKBEHIND_CHORD_COUNT = 3;
-const LOOKAHEAD_CHORD_COUNT = 5;
+/** How many chords on each side of the current one a key may belong to without a jump. */
+const SEARCH_CHORD_COUNT = 5;
 /** More keys than the chords within reach can hold. */
 const REMEMBERED_NOTE_COUNT = 32;
-/** One interval moves the tempo as if it were off by at most this logarithm, so a hesitation is no tempo. */
-const MAXIMUM_LATENESS = 0.6;
+/** A later chord than this is a hesitation, which changes the tempo only if the next chord is as late. */
+const MAXIMUM_LATENESS = 0.5;
+/** An interval of this length moves the tempo half of the way to its own. */
+const TEMPO_MEMORY_MS = 1000;
 const MINIMUM_TEMPO_RATIO = 0.1;
 const MAXIMUM_TEMPO_RATIO = 4;
 
@@ -31,6 +33,8 @@ export interface Hypothesis {
   /** The notes of that chord that have not been played. */
   pendingCount: number;
   tempoRatio: number;
+  /** That chord was started after a hesitation. */
+  hasHesitated: boolean;
   /** Latest first. */
   playedNotes: PlayedNote | undefined;
   /** What the latest key was. `noteIndex` is -1 for a wrong key. */
@@ -46,6 +50,7 @@ export function createHypothesis(chordIndex: number, cost: number, tempoRatio: n
     chordTimeMs: undefined,
     pendingCount: 0,
     tempoRatio,
+    hasHesitated: false,
     playedNotes: undefined,
     kind: 'ignored',
     noteIndex: -1,
@@ -61,13 +66,14 @@ function isPlayed({ playedNotes }: Hypothesis, noteIndex: number): boolean {
 }
 
 function addKey(source: Hypothesis, kind: KeyMatch['kind'], noteIndex: number, cost: number): Hypothesis {
-  const { chordIndex, chordTimeMs, pendingCount, tempoRatio, playedNotes } = source;
+  const { chordIndex, chordTimeMs, pendingCount, tempoRatio, hasHesitated, playedNotes } = source;
   return {
     cost: source.cost + cost,
     chordIndex,
     chordTimeMs,
     pendingCount,
     tempoRatio,
+    hasHesitated,
     playedNotes,
     kind,
     noteIndex,
@@ -78,6 +84,12 @@ function addNote(source: Hypothesis, kind: KeyMatch['kind'], noteIndex: number, 
   const hypothesis = addKey(source, kind, noteIndex, cost);
   hypothesis.playedNotes = { noteIndex, previous: source.playedNotes };
   return hypothesis;
+}
+
+function adjustTempo(tempoRatio: number, lateness: number, expectedMs: number): number {
+  const weight = expectedMs / (expectedMs + TEMPO_MEMORY_MS);
+  const correction = weight * clampValue(lateness, -MAXIMUM_LATENESS, MAXIMUM_LATENESS);
+  return clampValue(tempoRatio * Math.exp(-correction), MINIMUM_TEMPO_RATIO, MAXIMUM_TEMPO_RATIO);
 }
 
 /** The key starts the later chord at `chordIndex`, and every note before that chord is missed. */
@@ -95,22 +107,20 @@ export function startChord(
     noteIndexes[pitches.indexOf(key.pitch)],
     missedCount * COSTS.missedNote,
   );
+  if (chordIndex > source.chordIndex + 1 && source.kind !== 'wrong') hypothesis.cost += COSTS.skippedChord;
   hypothesis.chordIndex = chordIndex;
   hypothesis.chordTimeMs = key.timeMs;
   hypothesis.pendingCount = pitches.length - 1;
   if (source.chordTimeMs === undefined) return hypothesis;
 
+  const isEmbellished = chords[chordIndex].isEmbellished || chords[source.chordIndex].isEmbellished;
   const expectedMs = (onsetMs - chords[source.chordIndex].onsetMs) / source.tempoRatio;
-  const lateness = computeLateness(Math.max(0, key.timeMs - source.chordTimeMs), expectedMs);
-  const correction =
-    clampValue(lateness, -MAXIMUM_LATENESS, MAXIMUM_LATENESS) *
-    (expectedMs / (expectedMs + COSTS.TEMPO_MEMORY_MS));
-  hypothesis.cost += computeIntervalCost(lateness);
-  hypothesis.tempoRatio = clampValue(
-    source.tempoRatio * Math.exp(-correction),
-    MINIMUM_TEMPO_RATIO,
-    MAXIMUM_TEMPO_RATIO,
-  );
+  const lateness = computeLateness(Math.max(0, key.timeMs - source.chordTimeMs), expectedMs, isEmbellished);
+  hypothesis.cost += computeIntervalCost(lateness, isEmbellished);
+  hypothesis.hasHesitated = lateness > MAXIMUM_LATENESS;
+  if (!hypothesis.hasHesitated || source.hasHesitated) {
+    hypothesis.tempoRatio = adjustTempo(source.tempoRatio, lateness, expectedMs);
+  }
   return hypothesis;
 }
 
@@ -123,7 +133,9 @@ function continueChord(
   noteIndex: number,
 ): Hypothesis {
   const passedCount = source.chordIndex - chordIndex;
-  const cost = computeSpreadCost(elapsedMs, chords[chordIndex].isEmbellished) + passedCount * COSTS.lateNote;
+  const cost =
+    computeSpreadCost(elapsedMs, chords[chordIndex].isEmbellished) +
+    Math.max(0, passedCount - 1) * COSTS.lateNote;
   const hypothesis = addNote(source, 'matched', noteIndex, cost);
   if (passedCount === 0) hypothesis.pendingCount--;
   return hypothesis;
@@ -148,7 +160,10 @@ function insertKey(index: ScoreIndex, source: Hypothesis, { timeMs, pitch }: Tim
   });
   if (!allowance) return addKey(source, 'wrong', -1, COSTS.wrongKey);
   const { noteIndex, remainingKeyCount } = allowance;
-  if (remainingKeyCount === Infinity) return addKey(source, 'optional', noteIndex, COSTS.ornamentKey);
+  if (remainingKeyCount === Infinity) {
+    const cost = source.kind === 'optional' ? COSTS.continuedOrnamentKey : COSTS.ornamentKey;
+    return addKey(source, 'optional', noteIndex, cost);
+  }
   return addNote(
     source,
     'optional',
@@ -160,9 +175,9 @@ function insertKey(index: ScoreIndex, source: Hypothesis, { timeMs, pitch }: Tim
 /** Every reading of `key` that continues `source` without a jump. */
 export function extendHypothesis(index: ScoreIndex, source: Hypothesis, key: TimedKey): Hypothesis[] {
   const hypotheses = [insertKey(index, source, key)];
-  const lastIndex = Math.min(index.chords.length - 1, source.chordIndex + LOOKAHEAD_CHORD_COUNT);
+  const lastIndex = Math.min(index.chords.length - 1, source.chordIndex + SEARCH_CHORD_COUNT);
   for (
-    let chordIndex = Math.max(0, source.chordIndex - LOOKBEHIND_CHORD_COUNT);
+    let chordIndex = Math.max(0, source.chordIndex - SEARCH_CHORD_COUNT);
     chordIndex <= lastIndex;
     chordIndex++
   ) {

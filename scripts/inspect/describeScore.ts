@@ -1,8 +1,8 @@
+import { createFingerLookup } from '@/engine/fingering/createFingerLookup';
+import { computeSum } from '@/engine/math/statistics';
 import { buildExpectedNotes } from '@/engine/playback/expectedNotes';
 import { buildPlayedBars } from '@/engine/playback/playedBars';
-import { computeSum } from '@/engine/math/statistics';
 import type { Bar, Finger, Hand, Score } from '@/types/score';
-import type { ExpectedNote } from '@/types/timeline';
 
 interface WrittenNote {
   barIndex: number;
@@ -34,16 +34,10 @@ function keepSoundingChords(bar: Bar): Bar {
   return { ...bar, voices };
 }
 
-function findFinger(bars: Bar[], { barIndex, tick, pitch, hand }: ExpectedNote): Finger | undefined {
-  return bars[barIndex].voices
-    .flatMap((voice) => (voice.hand === hand ? voice.chords : []))
-    .flatMap((chord) => (chord.tick === tick ? chord.notes : []))
-    .find((note) => note.pitch === pitch && note.finger)?.finger;
-}
-
 /** The notes in written order, with ties merged and repeats not expanded. */
 export function listWrittenNotes(score: Score): WrittenNote[] {
   const bars = score.bars.map(keepSoundingChords);
+  const getFinger = createFingerLookup(score);
   const writtenOrder = bars.map(({ index }) => index);
   return buildExpectedNotes(bars, buildPlayedBars(score.bars, writtenOrder, 100)).map((note) => ({
     barIndex: note.barIndex,
@@ -51,7 +45,7 @@ export function listWrittenNotes(score: Score): WrittenNote[] {
     durationMs: roundMs(note.durationMs),
     pitch: note.pitch,
     hand: note.hand,
-    finger: findFinger(bars, note) ?? null,
+    finger: getFinger(note) ?? null,
   }));
 }
 

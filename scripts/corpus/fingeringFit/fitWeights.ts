@@ -1,16 +1,17 @@
 import { joinBarSteps, listBarSteps } from '@/engine/fingering/steps';
 import weights from '@/engine/fingering/weights.json';
-import { createRandom } from '@/engine/math/random';
+import { createRandom, shuffleItems } from '@/engine/math/random';
 import type { Hand, Score } from '@/types/score';
 
+import { createExamples } from './examples';
 import { addLikelihoodGradient, createSequence, type TrainingStep } from './likelihood';
 import { createPriorWeights } from './priorWeights';
 
 const SEQUENCE_STEP_COUNT = 32;
 const EPOCH_COUNT = 12;
-const LEARNING_RATE = 0.03;
+const LEARNING_RATE = 0.018;
 /** The precision of the Gaussian prior on each cost. */
-const PRIOR_PRECISION = Number(process.env.L2 ?? 4);
+const PRIOR_PRECISION = 6;
 
 function listSequences({ bars }: Score, hand: Hand): TrainingStep[][] {
   const steps = joinBarSteps(bars, (bar) => listBarSteps(bar, hand));
@@ -28,15 +29,15 @@ export function fitWeights(scores: Score[]): void {
   Object.assign(weights, createPriorWeights());
   const rows = Object.values(weights).flat();
   const priorRows = rows.map((row) => [...row]);
-  const sequences = scores.flatMap((score) => [...listSequences(score, 'R'), ...listSequences(score, 'L')]);
+  const sequences = [...scores, ...createExamples()].flatMap((score) => [
+    ...listSequences(score, 'R'),
+    ...listSequences(score, 'L'),
+  ]);
   const random = createRandom(1);
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     const rate = LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
     const decay = (rate * PRIOR_PRECISION) / sequences.length;
-    const shuffled = sequences
-      .map((sequence) => ({ sequence, rank: random() }))
-      .sort((first, second) => first.rank - second.rank);
-    for (const { sequence } of shuffled) {
+    for (const sequence of shuffleItems(random, sequences)) {
       const gradients = new Map(rows.map((row) => [row, row.map(() => 0)]));
       addLikelihoodGradient(sequence, (row, column, amount) => {
         const gradient = gradients.get(row);

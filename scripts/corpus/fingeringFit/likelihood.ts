@@ -1,4 +1,4 @@
-import { listCandidates } from '@/engine/fingering/candidates';
+import { FINGERS, listCandidates } from '@/engine/fingering/candidates';
 import { listNoteTerms, type NoteTerm } from '@/engine/fingering/noteTerms';
 import { computePairCosts, computeStepCosts } from '@/engine/fingering/optimizeSteps';
 import {
@@ -12,14 +12,19 @@ import type { Step } from '@/engine/fingering/steps';
 import { computeSum } from '@/engine/math/statistics';
 import type { Finger } from '@/types/score';
 
+import { computeEffort } from './priorWeights';
+
 /** The weight of a candidate that contradicts a written finger, which may be a misprint. */
 const CONTRADICTION_WEIGHT = 0.003;
+const OMISSION_COST = 0.15;
 const NO_STEP: Finger[][] = [[]];
 
 export interface TrainingStep {
   candidates: Finger[][];
   /** For each candidate, 1 if it has the written fingers. */
   labelWeights: number[];
+  /** For each pair of candidates, the likelihood of leaving this step without a written finger. */
+  omissionWeights?: number[];
   noteTerms: NoteTerm[];
   chordTerms: PairTerm[];
   moveTerms: PairTerm[];
@@ -28,11 +33,28 @@ export interface TrainingStep {
 
 export type AddGradient = (row: number[], column: number, amount: number) => void;
 
+function listUnwrittenCandidates({ notes }: Step): Finger[][] {
+  return listCandidates(notes.map((note) => ({ ...note, writtenFinger: undefined })));
+}
+
+/** Editors write a finger where the hand moves, so a note without one probably follows in position. */
+function computeOmissionWeights(previousStep: Step, step: Step): number[] | undefined {
+  if (previousStep.notes.length > 1 || step.notes.length > 1 || step.notes[0].writtenFinger) return undefined;
+  const distance = step.notes[0].position - previousStep.notes[0].position;
+  return FINGERS.flatMap((previous) =>
+    FINGERS.map((finger) => {
+      const effort =
+        distance < 0 ? computeEffort(finger, previous, -distance) : computeEffort(previous, finger, distance);
+      return Math.exp(-OMISSION_COST * Math.min(effort, 1));
+    }),
+  );
+}
+
 /** The steps from `startIndex` up to `endIndex` as one training sequence. */
 export function createSequence(steps: Step[], startIndex: number, endIndex: number): TrainingStep[] {
   return steps.slice(startIndex, endIndex).map((step, offset) => {
     const index = startIndex + offset;
-    const candidates = listCandidates(step.notes.map((note) => ({ ...note, writtenFinger: undefined })));
+    const candidates = listUnwrittenCandidates(step);
     return {
       candidates,
       labelWeights: candidates.map((fingers) =>
@@ -42,6 +64,7 @@ export function createSequence(steps: Step[], startIndex: number, endIndex: numb
           ? 1
           : CONTRADICTION_WEIGHT,
       ),
+      omissionWeights: offset >= 1 ? computeOmissionWeights(steps[index - 1], step) : undefined,
       noteTerms: listNoteTerms(steps, index),
       chordTerms: listChordTerms(step),
       moveTerms: offset >= 1 ? listMoveTerms(steps[index - 1], step) : [],
@@ -83,12 +106,16 @@ function addExpectedCounts(
   const getCandidates = (index: number): Finger[][] => sequence[index]?.candidates ?? NO_STEP;
   const toFactors = (costs: number[]): number[] => costs.map((cost) => Math.exp(-cost));
   const factors = sequence.map(
-    ({ candidates, labelWeights, noteTerms, chordTerms, moveTerms, shiftTerms }, index) => {
+    ({ candidates, labelWeights, omissionWeights, noteTerms, chordTerms, moveTerms, shiftTerms }, index) => {
       const stepFactors = toFactors(computeStepCosts(noteTerms, chordTerms, candidates));
       const move = toFactors(computePairCosts(moveTerms, getCandidates(index - 1), candidates)).map(
         (factor, pair) => {
           const current = pair % candidates.length;
-          return factor * stepFactors[current] * (isLabeled ? labelWeights[current] : 1);
+          return (
+            factor *
+            stepFactors[current] *
+            (isLabeled ? labelWeights[current] * (omissionWeights?.[pair] ?? 1) : 1)
+          );
         },
       );
       return { move, shift: toFactors(computePairCosts(shiftTerms, getCandidates(index - 2), candidates)) };
