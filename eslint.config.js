@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   services: ['engine', 'constants', 'modules', 'widgets'],
   modules: ['engine', 'constants'],
   plugins: ['engine', 'constants'],
-  widgets: ['engine', 'constants'],
+  widgets: ['engine', 'constants', 'components/ui/iconPaths.ts'],
 };
 
 const importZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({

@@ -19,9 +19,11 @@ import { ServicesProvider } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { createStorageQueryClient } from '@/hooks/storage/queryClient';
+import { useIncomingLink } from '@/hooks/widgets/useIncomingLink';
 import type { Services } from '@/types/services';
 
 import { Navigation, type NavigationRef } from './navigation/Navigation';
+import { WidgetUpdater } from './WidgetUpdater';
 
 const FONT_SOURCES = {
   [Fonts.regular]: Poppins_400Regular,
@@ -34,18 +36,27 @@ const FONT_SOURCES = {
 interface AppProps {
   services: Services;
   navigationRef?: NavigationRef;
+  /** Called when there is a screen to show, even one that reports an error. */
+  onReady?(): void;
 }
 
 /** The root component. The entry point renders it inside a safe-area provider. */
-export function App({ services, navigationRef }: AppProps): ReactElement {
+export function App({ services, navigationRef, onReady }: AppProps): ReactElement {
   const { storage, reportSink } = services;
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [queryClient] = useState(() => createStorageQueryClient(storage));
+  // Above the error boundary, so that a retry does not open the launch link again.
+  const link = useIncomingLink();
 
   useEffect(() => {
     void storage.recoverOnLaunch();
     return () => queryClient.clear();
   }, [storage, queryClient]);
+
+  function handleRenderError(): void {
+    reportSink.send({ area: 'render', code: 'uncaught_error' });
+    onReady?.();
+  }
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -54,15 +65,14 @@ export function App({ services, navigationRef }: AppProps): ReactElement {
         <ServicesProvider services={services}>
           <QueryClientProvider client={queryClient}>
             <ToastProvider>
-              <SettingsProvider>
+              <SettingsProvider onReadFailure={onReady}>
                 <DeviceProvider>
                   <InputProvider>
-                    <ErrorBoundary
-                      onError={() => reportSink.send({ area: 'render', code: 'uncaught_error' })}
-                    >
+                    <ErrorBoundary onError={handleRenderError}>
                       <RunProvider>
-                        <Navigation ref={navigationRef} />
+                        <Navigation ref={navigationRef} link={link} onReady={onReady} />
                       </RunProvider>
+                      <WidgetUpdater />
                     </ErrorBoundary>
                   </InputProvider>
                 </DeviceProvider>

@@ -27,8 +27,13 @@ interface SettingsApi {
 
 const SettingsContext = createContext<SettingsApi | undefined>(undefined);
 
+interface SettingsProviderProps {
+  children: ReactNode;
+  onReadFailure?(): void;
+}
+
 /** Renders its children once the settings are read, since they decide the first screen. */
-export function SettingsProvider({ children }: { children: ReactNode }): ReactElement | null {
+export function SettingsProvider({ children, onReadFailure }: SettingsProviderProps): ReactElement | null {
   const { storage } = useServices();
   const { showToast } = useToast();
   const [settings, setSettings] = useState<Settings>();
@@ -41,6 +46,9 @@ export function SettingsProvider({ children }: { children: ReactNode }): ReactEl
     );
   }, [storage]);
   useEffect(readSettings, [readSettings]);
+  useEffect(() => {
+    if (hasReadFailed) onReadFailure?.();
+  }, [hasReadFailed, onReadFailure]);
 
   const updaters = useMemo(() => {
     function applyUpdate(update: (current: Settings) => Settings): void {

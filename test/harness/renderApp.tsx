@@ -81,7 +81,7 @@ export async function renderApp(options = {}) {
   const view = render(
     <SafeAreaProvider initialMetrics={{ frame: { x: 0, y: 0, width, height }, insets }}>
       <FontScaleContext value={options.fontScale ?? 1}>
-        <App services={services} navigationRef={navigation} />
+        <App services={services} navigationRef={navigation} onReady={options.onReady} />
       </FontScaleContext>
     </SafeAreaProvider>,
   );
