@@ -5,11 +5,11 @@ import { optimizeSteps } from './optimizeSteps';
 import { findScaleFingers } from './scales';
 import { joinBarSteps, listBarSteps, type Step } from './steps';
 
-const BLOCK_BAR_COUNT = 4;
+const BLOCK_BAR_COUNT = 2;
 /** The context on each side of a block is long enough to hold a scale of four octaves. */
 const CONTEXT_STEP_COUNT = 30;
 const MAXIMUM_CONTEXT_BAR_COUNT = 16;
-const BOUNDARY_STEP_COUNT = 7;
+const BOUNDARY_STEP_COUNT = 6;
 
 export interface FingeredStep {
   step: Step;

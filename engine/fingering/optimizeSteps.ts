@@ -7,6 +7,8 @@ import type { Step } from './steps';
 
 /** A chord keeps only its most comfortable fingerings, so that it costs no more than a single note. */
 const MAXIMUM_CANDIDATE_COUNT = 5;
+/** A path that costs this much more than the best one is dropped. A shift of the hand costs about 40. */
+const BEAM_COST_RANGE = 60;
 
 /** The candidate fingerings of a step, and the cost of each one on its own. */
 interface Column {
@@ -31,10 +33,12 @@ export function computeStepCosts(
 export function computePairCosts(terms: PairTerm[], earlier: Finger[][], later: Finger[][]): number[] {
   const costs = new Array<number>(earlier.length * later.length).fill(0);
   for (const term of terms) {
+    const { costs: termCosts, firstIndex, secondIndex, firstStride, secondStride } = term;
     let index = 0;
-    for (let first = 0; first < earlier.length; first++) {
+    for (const firstFingers of earlier) {
+      const offset = (firstFingers[firstIndex] - 1) * firstStride - secondStride;
       for (let second = 0; second < later.length; second++) {
-        costs[index++] += term.costs[getPairIndex(term, earlier[first], later[second])];
+        costs[index++] += termCosts[offset + later[second][secondIndex] * secondStride];
       }
     }
   }
@@ -73,24 +77,22 @@ function extendLayer(
 ): Layer {
   const count = stepCosts.length;
   const previousCount = moveCosts.length / count;
-  const layer: Layer = { totals: [], sources: [] };
-  for (let previous = 0; previous < previousCount; previous++) {
+  const layer: Layer = {
+    totals: new Array<number>(moveCosts.length).fill(Infinity),
+    sources: new Array<number>(moveCosts.length).fill(0),
+  };
+  const maximumTotal = Math.min(...totals) + BEAM_COST_RANGE;
+  for (let source = 0; source < totals.length; source++) {
+    if (totals[source] > maximumTotal) continue;
+    const moveOffset = (source % previousCount) * count;
+    const shiftOffset = Math.floor(source / previousCount) * count;
     for (let current = 0; current < count; current++) {
-      let bestTotal = Infinity;
-      let bestSource = 0;
-      for (
-        let source = previous, shift = current;
-        source < totals.length;
-        source += previousCount, shift += count
-      ) {
-        const total = totals[source] + shiftCosts[shift];
-        if (total < bestTotal) {
-          bestTotal = total;
-          bestSource = source;
-        }
-      }
-      layer.totals.push(bestTotal + moveCosts[previous * count + current] + stepCosts[current]);
-      layer.sources.push(bestSource);
+      const entry = moveOffset + current;
+      const total =
+        totals[source] + moveCosts[entry] + shiftCosts[shiftOffset + current] + stepCosts[current];
+      if (total >= layer.totals[entry]) continue;
+      layer.totals[entry] = total;
+      layer.sources[entry] = source;
     }
   }
   return layer;

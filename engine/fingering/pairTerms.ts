@@ -19,15 +19,15 @@ export interface PairTerm {
   /** The index of the first note in the earlier step, and of the second note in the later step. */
   firstIndex: number;
   secondIndex: number;
-  /** The second note is on the thumb side of the first. */
-  isInward: boolean;
+  /** 5 for the note on the thumb side and 1 for the other, so a passage costs the same in both directions. */
+  firstStride: number;
+  secondStride: number;
 }
 
-/** Rows are the finger on the thumb side, so a passage costs the same in both directions. */
 export function getPairIndex(term: PairTerm, firstFingers: Finger[], secondFingers: Finger[]): number {
   const first = firstFingers[term.firstIndex] - 1;
   const second = secondFingers[term.secondIndex] - 1;
-  return term.isInward ? second * 5 + first : first * 5 + second;
+  return first * term.firstStride + second * term.secondStride;
 }
 
 function getDistanceRow(table: number[][], distance: number): number[] {
@@ -53,7 +53,8 @@ export function listChordTerms({ notes }: Step): PairTerm[] {
     costs: getDistanceRow(table, notes[secondIndex].position - notes[firstIndex].position),
     firstIndex,
     secondIndex,
-    isInward: false,
+    firstStride: 5,
+    secondStride: 1,
   });
   const terms: PairTerm[] = [];
   for (let index = 1; index < notes.length; index++) terms.push(createTerm(weights.chord, index - 1, index));
@@ -79,8 +80,9 @@ function listLinkTerms(
       const rows = isInnermost || isOutermost || distance === 0 ? listRows(first, second, distance) : [];
       const isHeld = distance === 0 ? second.isTied : first.durationMs > elapsedMs + OVERLAP_MS;
       if (isHeld) rows.push(getIntervalRow(weights.heldKey, distance));
+      const firstStride = second.position < first.position ? 1 : 5;
       for (const costs of rows) {
-        terms.push({ costs, firstIndex, secondIndex, isInward: second.position < first.position });
+        terms.push({ costs, firstIndex, secondIndex, firstStride, secondStride: 5 / firstStride });
       }
     }
   }
