@@ -32,7 +32,8 @@ export interface Exercise {
 
 /** A few notes that illustrate a unit's idea, and that can be heard. */
 export interface UnitPicture {
-  view: 'keyboard' | 'staff' | 'both';
+  /** `both` is the staff above the keys, and `tiles` is letter tiles above the keys. */
+  view: 'keyboard' | 'tiles' | 'staff' | 'both';
   caption: string;
   isMeterVisible: boolean;
   getScore(): Score;

@@ -75,9 +75,17 @@ export function ExerciseSession(props: ExerciseSessionProps): ReactElement {
     onRetry: clearResult,
     onBack: onLeave,
   };
+  // The report's offer to calibrate matters more than encouragement when latency may have cost the pass.
+  const isLatencySuspected = verdict === 'below_pass_score' && attempt.grade?.steadyOffsetMs !== undefined;
   return attempt.grade && !isNotated ? (
     <TileResultView {...reportProps} exercise={exercise} grade={attempt.grade} />
   ) : (
-    <AttemptReport {...reportProps} title={title} score={exercise.getScore()} attempt={attempt} />
+    <AttemptReport
+      {...reportProps}
+      banner={isLatencySuspected && !saveError ? undefined : reportProps.banner}
+      title={title}
+      score={exercise.getScore()}
+      attempt={attempt}
+    />
   );
 }

@@ -57,6 +57,7 @@ export function KeyFace({
         styles.key,
         frame.isBlack ? styles.blackKey : [styles.whiteKey, { paddingBottom: Math.max(bottomInset, 6) }],
         { left: frame.x, width: frame.width, height: frame.height },
+        highlight && frame.isBlack && styles.litBlackKey,
         highlight && { backgroundColor: HIGHLIGHT_COLORS[highlight] },
       ]}
     >
@@ -89,5 +90,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 4,
     borderBottomRightRadius: 4,
   },
+  // Separates the key from a white neighbour of the same colour.
+  litBlackKey: { borderLeftWidth: 1.5, borderRightWidth: 1.5 },
   label: { userSelect: 'none' },
 });

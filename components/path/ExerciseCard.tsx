@@ -34,7 +34,7 @@ export function ExerciseCard({ exercise, demonstration, style }: ExerciseCardPro
         />
       ) : (
         <View style={styles.tiles}>
-          <LetterTiles exercise={exercise} cursor={demonstration?.cursor} />
+          <LetterTiles music={exercise} cursor={demonstration?.cursor} />
         </View>
       )}
       <ScoreKeys

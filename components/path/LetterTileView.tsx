@@ -19,6 +19,7 @@ interface LetterTileViewProps extends Pick<ScoreViewProps, 'marks'> {
 }
 
 const TILE_GAP = 4;
+const MAX_ICON_SIZE = 22;
 /** A lower tile has room for its letter only. */
 const MIN_DETAILED_HEIGHT = 56;
 
@@ -60,7 +61,13 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
         <AppText variant="title" color={ink} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
           {tile.letter}
         </AppText>
-        {isDetailed && result && <Icon name={RESULT_ICONS[result]} size={22} color={ink} />}
+        {isDetailed && result && (
+          <Icon
+            name={RESULT_ICONS[result]}
+            size={Math.min(MAX_ICON_SIZE, beatWidth - 2 * TILE_GAP)}
+            color={ink}
+          />
+        )}
         {isDetailed && !result && tile.finger && (
           <FingerBadge finger={tile.finger} hand={tile.hand} keyWidth={beatWidth} />
         )}

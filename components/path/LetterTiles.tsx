@@ -4,24 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { Spacing } from '@/constants/layout';
 import { computeSum } from '@/engine/math/statistics';
-import { createTileRows } from '@/engine/path/letterTiles';
-import type { Exercise } from '@/types/path';
+import { createTileRows, type TileMusic } from '@/engine/path/letterTiles';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import { LetterTileView } from './LetterTileView';
 import { useCurrentTile } from './useCurrentTile';
 
 interface LetterTilesProps extends Pick<ScoreViewProps, 'marks' | 'cursor'> {
-  exercise: Exercise;
+  music: TileMusic;
 }
 
 const MAX_BEAT_WIDTH = 120;
 const MAX_TILE_HEIGHT = 132;
 
-/** An exercise without notation: a tile for each note, as wide as the note is long. It fills its parent. */
-export function LetterTiles({ exercise, marks, cursor }: LetterTilesProps): ReactElement {
+/** Music without notation: a tile for each note, as wide as the note is long. It fills its parent. */
+export function LetterTiles({ music, marks, cursor }: LetterTilesProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
-  const rows = useMemo(() => createTileRows(exercise), [exercise]);
+  const rows = useMemo(() => createTileRows(music), [music]);
   const currentTile = useCurrentTile(rows, cursor);
   const rowBeatCount = computeSum(rows[0].map(({ beatCount }) => beatCount));
   return (

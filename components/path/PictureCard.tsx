@@ -17,6 +17,7 @@ import type { BarMarks, NoteMark } from '@/types/scoreView';
 import type { ReadonlyKeyedStore } from '@/types/store';
 import type { ExpectedNote } from '@/types/timeline';
 
+import { LetterTiles } from './LetterTiles';
 import { ScoreKeys } from './ScoreKeys';
 
 interface PictureCardProps {
@@ -50,7 +51,7 @@ export function PictureCard({
   const soundingNotes = demonstration?.soundingNotes;
   const marks = useMemo(() => markNotes(soundingNotes ?? []), [soundingNotes]);
   const [size, measurementProps] = useMeasuredSize();
-  const width = view === 'keyboard' ? undefined : size?.width;
+  const width = view === 'staff' || view === 'both' ? size?.width : undefined;
   const staffSpace = useMemo(
     () => width && fitPicture(picture, width, sizes.staffSpace),
     [picture, width, sizes],
@@ -68,12 +69,17 @@ export function PictureCard({
             accessibilityLabel={`On the staff: ${caption}`}
           />
         )}
+        {view === 'tiles' && (
+          <View style={styles.tiles}>
+            <LetterTiles music={picture} cursor={demonstration?.cursor} />
+          </View>
+        )}
         {view !== 'staff' && (
           <ScoreKeys
             score={picture.getScore()}
             soundingNotes={soundingNotes}
             isAnnotated
-            height={view === 'both' ? sizes.sharedKeysHeight : sizes.keysHeight}
+            height={view === 'keyboard' ? sizes.keysHeight : sizes.sharedKeysHeight}
           />
         )}
       </View>
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: Spacing.xs, paddingBottom: Spacing.sm },
   tabletCard: { padding: Spacing.xl, paddingTop: Spacing.md, paddingBottom: Spacing.md },
   picture: { flexGrow: 1, minHeight: 170, justifyContent: 'center' },
+  tiles: { flex: 1, paddingVertical: Spacing.sm },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   caption: { flex: 1 },
 });

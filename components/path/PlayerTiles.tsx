@@ -33,7 +33,7 @@ export function PlayerTiles({
   );
   return (
     <View style={[styles.area, { paddingLeft: left, paddingRight: right }]}>
-      <LetterTiles exercise={exercise} marks={player.marks} cursor={cursor} />
+      <LetterTiles music={exercise} marks={player.marks} cursor={cursor} />
     </View>
   );
 }

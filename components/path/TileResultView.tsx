@@ -41,7 +41,7 @@ const LEGEND = [
 /** The report of an exercise that has no notation. */
 export function TileResultView(props: TileResultViewProps): ReactElement {
   const { modeLabel, exercise, grade, banner, primaryAction, onRetry, onBack } = props;
-  const { isTablet, isPortrait, fontScale } = useLayout();
+  const { isTablet, fontScale } = useLayout();
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
   const gap = isTablet ? Spacing.lg : 10;
   const header = (
@@ -51,20 +51,20 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
   );
   return (
     <Screen header={header}>
-      <View style={[styles.fill, { gap }, !isPortrait && styles.row]}>
+      <View style={[styles.fill, { gap }, !isTablet && styles.row]}>
         <SummaryCard
           score={grade.overall}
           status={{ detail: describeKeyCounts(grade) }}
           advice={getTileAdvice(grade)}
           primaryAction={primaryAction}
           onDone={onBack}
-          style={isPortrait ? styles.topSummary : { width: isTablet ? 310 : 236 }}
+          style={isTablet ? styles.topSummary : styles.sideSummary}
         />
         <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_FIXED_FONT_SCALE)}>
           <View style={[styles.fill, { gap }]}>
             {banner}
             <Card variant="score" style={[styles.fill, { gap }]}>
-              <LetterTiles exercise={exercise} marks={marks} />
+              <LetterTiles music={exercise} marks={marks} />
               <View style={styles.legend}>
                 {LEGEND.map(({ result, label }) => (
                   <View key={result} style={styles.legendEntry}>
@@ -86,7 +86,8 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  topSummary: { height: 360 },
+  topSummary: { maxHeight: '45%', padding: Spacing.xl },
+  sideSummary: { width: 236 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: Spacing.md },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -7,6 +7,6 @@ import { LetterTiles } from './LetterTiles';
 
 /** The start of a unit's exercise as a static picture. It fills its parent. */
 export function UnitPreview({ unit: { exercise } }: { unit: PathUnit }): ReactElement {
-  if (!exercise.isNotated) return <LetterTiles exercise={exercise} />;
+  if (!exercise.isNotated) return <LetterTiles music={exercise} />;
   return <ScorePreview score={exercise.getScore()} accessibilityLabel={`The start of ${exercise.title}`} />;
 }

@@ -20,7 +20,7 @@ export const CHORDS = defineChapter({
       },
       exercise: {
         title: 'Two Horns',
-        hint: 'Fingers 1 and 3 first. Press both keys as one.',
+        hint: 'Fingers 1 and 3. Press both keys as one.',
         notation: `tempo: 80
           R: [C4-1 E-3]/2 [C E] | [D-2 F-4] [D F] | [E-3 G-5] [D-2 F-4] | [C-1 E-3]/1 |
           R: [C4-1 G-5]/2 [C G] | [E-3 G-5] [C-1 E-3] | [D-2 F-4] [D F] | [C-1 E-3]/1 |`,
@@ -41,7 +41,7 @@ export const CHORDS = defineChapter({
       },
       exercise: {
         title: 'Fanfare',
-        hint: 'Build the chord note by note, then play it whole.',
+        hint: 'Note by note, then the whole chord.',
         notation: `tempo: 80
           R: C4-1/4 E-3 G-5 r | [C-1 E-3 G-5]/2 [C E G] | R | R | [C4-1 E-3 G-5]/2 r | [C E G]/1 |
           L: R | R | C3-5/4 E-3 G-1 r | [C-5 E-3 G-1]/2 [C E G] | r [C E G] | R |`,
@@ -57,7 +57,7 @@ export const CHORDS = defineChapter({
       ],
       picture: {
         view: 'both',
-        caption: 'From C to G, the thumb stays where it is.',
+        caption: 'From C to G, the thumb stays put.',
         notation: 'L: [C3-5 E-3 G-1]/2 [B2-5 D3-3 G-1]',
       },
       exercise: {
@@ -78,7 +78,7 @@ export const CHORDS = defineChapter({
       ],
       picture: {
         view: 'both',
-        caption: 'From C to F, finger 5 stays where it is.',
+        caption: 'From C to F, finger 5 stays put.',
         notation: 'L: [C3-5 E-3 G-1]/2 [C-5 F-2 A-1]',
       },
       exercise: {
@@ -105,7 +105,7 @@ export const CHORDS = defineChapter({
       },
       exercise: {
         title: 'Jingle Bells',
-        hint: 'One chord in each bar. Read the next one early.',
+        hint: 'Read each chord a bar ahead.',
         notation: `tempo: 80
           R: E4-3/4 E E/2 | E/4 E E/2 | E/4 G-5 C-1 D-2 | E-3/1 | F-4/4 F F F | F E E E | G-5 G F D | C-1/1 |
           L: [C3-5 E-3 G-1]/1 | [C E G] | [C E G] | [C E G] | [C-5 F-2 A-1] | [C-5 E-3 G-1] | [B2-5 D3-3 G-1] | [C3-5 E-3 G-1] |`,
@@ -126,7 +126,7 @@ export const CHORDS = defineChapter({
       },
       exercise: {
         title: 'Ripples',
-        hint: 'Find each bar’s chord shape, then roll through it.',
+        hint: 'Find the shape, then roll through it.',
         notation: `meter: 3/4
           tempo: 88
           R: E4-3/2. | F-4 | G-5 | D-2 | E-3 | F-4 | D-2 | C-1 |
@@ -139,7 +139,7 @@ export const CHORDS = defineChapter({
       summary: 'The same shape with a darker sound.',
       paragraphs: [
         'Slide the right hand’s C chord up one key, to D, F and A, and the mood clouds over. This is D minor. One more step gives E minor: E, G and B.',
-        'A minor chord’s middle note is one key closer to its root, counting black keys too. On the staff, A is in the space above G, and B is on the middle line.',
+        'In minor chords the middle note is one key closer to the root, counting black keys too. On the staff, A is in the space above G, and B is on the middle line.',
       ],
       picture: {
         view: 'both',
@@ -148,7 +148,7 @@ export const CHORDS = defineChapter({
       },
       exercise: {
         title: 'Passing Clouds',
-        hint: 'Keep the 1-3-5 shape and move the whole hand.',
+        hint: 'Keep the shape and move the whole hand.',
         notation: `tempo: 84
           R: D4-1/4 F-3 A-5 r | [D-1 F-3 A-5]/2 r | E-1/4 G-3 B-5 r | [E-1 G-3 B-5]/2 r |
           R: [D4-1 F-3 A-5]/1 | [C-1 E-3 G-5] | [E-1 G-3 B-5]/2 r | [D-1 F-3 A-5]/1 |`,
@@ -178,9 +178,9 @@ export const CHORDS = defineChapter({
   ],
   test: {
     title: 'Village Hymn',
-    hint: 'Left hand on the C chord, right thumb on middle C.',
+    hint: 'Set both hands over the C chord.',
     notation: `tempo: 76
-      R: E4-3/2 G-5 | F-4/4 E F/2 | E/4 D-2 C-1 E | D/2 r | R | [D4-1 F-3 A-5]/2 r | [D-2 F-4] [D F] | [C-1 E-3]/1 |
+      R: E4-3/2 G-5 | F-4/4 E F/2 | E-3/4 D-2 C-1 E-3 | D-2/2 r | R | [D4-1 F-3 A-5]/2 r | [D-2 F-4] [D F] | [C-1 E-3]/1 |
       L: [C3-5 E-3 G-1]/1 | [C-5 F-2 A-1] | [C-5 E-3 G-1] | [B2-5 D3-3 G-1]/2 r | C-5/4 E-3 G-1 E | F-2/2 r | G-1/1 | C-5 |`,
   },
 });

@@ -20,7 +20,7 @@ export const FIRST_PIECES = defineChapter({
       },
       exercise: {
         title: 'Largo from the New World Symphony',
-        hint: 'Breathe with your wrist at the end of each slur.',
+        hint: 'Breathe at the end of each slur.',
         notation: `tempo: 66
           R: !p (E4-3/4. G-5/8 G/2 | E/4. D-2/8 C-1/2 | D/4. E/8 G/4. E/8 | D/1) |
           R: (E4-3/4. G/8 G/2 | E/4. D/8 C/2 | D/4 E D/4. C/8 | C/1) |
@@ -45,8 +45,8 @@ export const FIRST_PIECES = defineChapter({
         title: 'The Surprise Symphony',
         hint: 'Soft and short, until the last chord.',
         notation: `tempo: 92 Andante
-          R: !p C4-1/4' C' E-3' E' | G-5' G' E/2 | F-4/4' F' D-2' D' | B3-1' B' r/2 |
-          R: C4-1/4' C' E-2' E' | G-3' G' E/2 | C5-5/4' C' F#4-2' F#' | G-3' r !f [D-1 G-3 B-5]/2 |
+          R: !p C4-1/4' C' E-3' E' | G-5' G' E/2 | F-4/4' F' D-2' D-2' | B3-1' B' r/2 |
+          R: C4-1/4' C' E-2' E-2' | G-3' G-3' E-2/2 | C5-5/4' C' F#4-2' F#' | G-3' r !f [D-1 G-3 B-5]/2 |
           L: C3-5/2 r | C r | G-1 r | r G | C-5 r | C r | D-4 r | G-1/4' r G/2 |`,
       },
     },
@@ -66,10 +66,10 @@ export const FIRST_PIECES = defineChapter({
       },
       exercise: {
         title: 'Brahms’s Lullaby',
-        hint: 'Come in on beat 3, and let the right hand sing.',
+        hint: 'Come in on beat 3. Let the tune sing.',
         notation: `meter: 3/4
           tempo: 72 Andante
-          R: !p (E4-2/8 E | G-4/4. E/8 E/4 | G/2) (E-1/8 G-2 | C5-5/4 B4-4/4. A-3/8 | A/4 G-2) (D-1/8 E-2 |
+          R: !p (E4-2/8 E | G-4/4. E-2/8 E-2/4 | G-4/2) (E-1/8 G-2 | C5-5/4 B4-4/4. A-3/8 | A/4 G-2) (D-1/8 E-2 |
           L: r/4 | C3-5/4 G-1/2 | C/4 G/2 | C/4 G/2 | D-4/4 G/2 |
           R: F4-3/4 D D/8 E | F/2) (D-1/8 F-2 | B-5 A-4 G-3/4 B-4 | C5-5/2) |
           L: D3-4/4 G/2 | D/4 G/2 | D/4 F-2/2 | [C-5 E-3] |`,
@@ -93,7 +93,7 @@ export const FIRST_PIECES = defineChapter({
         hint: 'Start with finger 5 on G, very softly.',
         notation: `meter: 3/4
           tempo: 96 Moderato
-          R: !p (G4-5/4 E-3 D-2 | C-1 D E) | !< (G E D | C D E-2) | (G-4 E-2 G | !mf A-5 E A) | !> (G-5 E-3 D | !p C/2.) |
+          R: !p (G4-5/4 E-3 D-2 | C-1 D E) | !< (G-5 E-3 D-2 | C-1 D-2 E-1) | (G-3 E-1 G-3 | !mf A-4 E-1 A-4) | !> (G-5 E-3 D | !p C/2.) |
           L: [C3-5 G-1]/2.~ | [C G] | [C G]~ | [C G] | [C G] | [C-5 A-1] | [B2-5 G3-1] | [C3-5 E-3] |`,
       },
     },
@@ -113,7 +113,7 @@ export const FIRST_PIECES = defineChapter({
       },
       exercise: {
         title: 'Row, Row, Row Your Boat',
-        hint: 'Two clicks in a bar, three quavers to a click.',
+        hint: 'Three quavers to each click.',
         notation: `meter: 6/8
           tempo: 48
           R: !mf C4-1/4. C | C/4 D-2/8 E-3/4. | E/4 D/8 E/4 F-1/8 | G-2/2. |
@@ -160,7 +160,7 @@ export const FIRST_PIECES = defineChapter({
       },
       exercise: {
         title: 'Minuet in G',
-        hint: 'Left finger 5 on G3. Whatever happens, keep going.',
+        hint: 'Whatever happens, keep going.',
         notation: `key: G
           meter: 3/4
           tempo: 76 Moderato

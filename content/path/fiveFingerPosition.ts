@@ -20,7 +20,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       },
       exercise: {
         title: 'First Steps',
-        hint: 'Thumb on middle C. Follow the notes up and down.',
+        hint: 'Thumb on middle C. Follow the notes.',
         pacing: 'wait',
         isUnmetered: true,
         notation: `tempo: 84
@@ -43,7 +43,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       },
       exercise: {
         title: 'Little March',
-        hint: 'Start with finger 3 on E. Count four in each bar.',
+        hint: 'Finger 3 on E. Count four in each bar.',
         notation: `tempo: 76
           R: E4-3/4 E E D-2 | C-1 C C D-2 | E-3 F-4 G-5 F-4 | E-3 D-2 C-1 C |`,
       },
@@ -146,7 +146,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       },
       exercise: {
         title: 'Echo Valley',
-        hint: 'The right hand calls and the left hand answers.',
+        hint: 'The right hand calls, the left answers.',
         notation: `tempo: 88
           R: C4-1/4 D-2 E-3/2 | R | E4-3/4 F-4 G-5/2 | R | G4-5/4 E r/2 | F-4/4 D r/2 | E-3 D | C-1 r |
           L: R | C3-5/4 D-4 E-3/2 | R | E3-3/4 F-2 G-1/2 | r G-1/4 E | r/2 F-2/4 D | R | r/2 C-5 |`,
@@ -191,7 +191,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       },
       exercise: {
         title: 'Mary Had a Little Lamb',
-        hint: 'Hold the left hand while the right hand moves.',
+        hint: 'Hold the left hand while the right moves.',
         notation: `tempo: 80
           R: E4-3/4 D-2 C-1 D | E E E/2 | D-2/4 D D/2 | E-3/4 G-5 G/2 | E-3/4 D C D | E E E E | D-2 D E D | C-1/1 |
           L: C3-5/1 | C | G-1 | C-5 | C | C | G-1 | C-5 |`,

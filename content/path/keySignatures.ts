@@ -65,7 +65,7 @@ export const KEY_SIGNATURES = defineChapter({
         title: 'Rainy Day Blues',
         hint: 'Finger 3 plays E♭, and later E.',
         notation: `tempo: 84
-          R: !mf C4-1/4 Eb-3 F-4 Eb | C/2 r | C/4 Eb F G-5 | Eb/2 r | G-5/4 G F Eb | F Eb C/2 | Eb-3/4 Eb E-3 E | C/1 |
+          R: !mf C4-1/4 Eb-3 F-4 Eb | C/2 r | C/4 Eb F G-5 | Eb/2 r | G-5/4 G F Eb | F Eb C/2 | Eb-3/4 Eb-3 E-3 E-3 | C/1 |
           L: R | r/2 Bb2-5/4 C3-4 | R | r/2 Eb3-3/4 F-2 | G-1/1 | F-2 | G-1 | C-4 |`,
       },
     },
@@ -120,7 +120,7 @@ export const KEY_SIGNATURES = defineChapter({
       summary: 'Every signature has a darker twin.',
       paragraphs: [
         'Each key signature serves one major key and one minor key. One flat can mean F major or D minor, and the last bass note usually tells you which.',
-        'A minor key likes to raise its seventh note, to lead more strongly home. That sharp is never in the signature, so in D minor look out for C♯ written in the bar.',
+        'Minor keys like to raise their seventh note, to lead more strongly home. That sharp is never in the signature, so in D minor look out for C♯ written in the bar.',
       ],
       picture: {
         view: 'both',
@@ -140,7 +140,7 @@ export const KEY_SIGNATURES = defineChapter({
   ],
   test: {
     title: 'Sunshine and Showers',
-    hint: 'Read the key signature, then look for signs in the bars.',
+    hint: 'Read the key signature first.',
     notation: `key: G
       tempo: 76
       R: !mf G4-1/4 B-3 D5-5 B4 | C5-4 A4-2 G-1 F#-2 | G-1 B-3 D5-5 C#-4 | D/1 |

@@ -126,11 +126,11 @@ export const NOTES = defineChapter({
       title: 'A steady beat',
       summary: 'One note for every click.',
       paragraphs: [
-        'Music has a pulse, like footsteps, called the beat. From now on the music keeps moving when you play to pass.',
+        'Music has a pulse, like footsteps, called the beat. In most units from here on, the music keeps moving when you play to pass.',
         'You will hear four clicks first. Count along, “1, 2, 3, 4”, then play one key on each click. If you slip, let it go and join in at the next tile.',
       ],
       picture: {
-        view: 'keyboard',
+        view: 'tiles',
         caption: 'Four even beats on C, then four on G.',
         notation: 'tempo: 72\nR: C4-1/4 C-1 C-1 C-1 | G-5 G-5 G-5 G-5',
       },
@@ -152,8 +152,8 @@ export const NOTES = defineChapter({
         'Keep the key down while you count those beats, and lift it just as the next note begins. This old French song has notes of one, two and four beats.',
       ],
       picture: {
-        view: 'keyboard',
-        caption: 'Hear two short notes, a longer one and a very long one.',
+        view: 'tiles',
+        caption: 'One beat, one beat, two beats and four.',
         notation: 'R: E4-3/4 E-3 D-2/2 | C-1/1',
       },
       exercise: {

@@ -115,7 +115,7 @@ describe.each(EXERCISES.filter(([, { isNotated }]) => !isNotated))('the tiles of
   });
 });
 
-describe.each(PATH_UNITS.filter(({ picture }) => picture.view !== 'keyboard'))(
+describe.each(PATH_UNITS.filter(({ picture }) => ['staff', 'both'].includes(picture.view)))(
   'the staff picture of unit $id',
   ({ picture }) => {
     it('fits a small phone whole at a legible size', () => {

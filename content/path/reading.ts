@@ -37,8 +37,8 @@ export const READING = defineChapter({
       ],
       picture: {
         view: 'both',
-        caption: 'Down from middle C: B, A and G.',
-        notation: 'R: C4/4 B3 A G',
+        caption: 'Down from middle C to B and A.',
+        notation: 'R: C4/4 B3 A/2',
       },
       exercise: {
         title: 'Over the Fence',
@@ -106,7 +106,7 @@ export const READING = defineChapter({
         view: 'staff',
         caption: 'One beat leads into the first bar.',
         isMeterVisible: true,
-        notation: 'meter: 3/4\nR: "3" D4/4 | "1-2" G/2 "3" B/4 | "1-2" A/2',
+        notation: 'meter: 3/4\nR: "3" D4/4 | "1-2" G/2 "3" A/4 | "1-2" G/2',
       },
       exercise: {
         title: 'Amazing Grace',
@@ -185,7 +185,7 @@ export const READING = defineChapter({
   ],
   test: {
     title: 'The Travelling Fiddler',
-    hint: 'Thumb on G. Come in on beat 4, and mind the repeat.',
+    hint: 'Thumb on G. Come in on beat 4.',
     notation: `tempo: 76
       R: !f G4-1/4 |: (C5-4/4. D-5/8 C/4) G4' | A-2' B-3' C5/2 :| !p (C-4/4. B4/8 A/2~ | A/4 G A B | C5/2.) |
       L: r/4 |: C4-1/1 | F3-5/2 C4-1 :| F3-5/1 | G-4 | C4-1/2. |`,

@@ -8,7 +8,7 @@ export const SCALES = defineChapter({
     {
       id: 25,
       title: 'Thumb under',
-      summary: 'How to go on when you run out of fingers.',
+      summary: 'For when you run out of fingers.',
       paragraphs: [
         'To travel beyond five keys, pass the thumb under. Play C, D and E with 1, 2 and 3, and while finger 3 is down, slide the thumb beneath it to F.',
         'Coming back, finger 3 crosses over the thumb to E. Keep your elbow quiet, so that nobody listening could tell where the join is.',
@@ -86,7 +86,7 @@ export const SCALES = defineChapter({
         hint: 'Two even quavers to each click.',
         notation: `tempo: 63
           R: C4-1/4 C C/8 D-2 E-3/4 | D-2 D D/8 E-3 F-1/4 | G-2/8 G A-3 B-4 C5-5/2 |
-          R: C5-5/8 B4-4 A-3 G-2 F-1/4 E-3 | F-1/8 F E-3 E D-2/4 D | C-1/1 |`,
+          R: C5-5/8 B4-4 A-3 G-2 F-1/4 E-3 | F-1/8 F-1 E-3 E D-2/4 D | C-1/1 |`,
       },
     },
     {
@@ -127,7 +127,7 @@ export const SCALES = defineChapter({
         title: 'Winter Path',
         hint: 'Left hand, with finger 5 on the low A.',
         notation: `tempo: 72
-          L: A2-5/4 B-4 C3-3 D-2 | E-1/2 E | F-3/4 G-2 A-1 G-2/8 F-3 | E-1/1 |
+          L: A2-5/4 B-4 C3-3 D-2 | E-1/2 E-1 | F-3/4 G-2 A-1 G-2/8 F-3 | E-1/1 |
           L: A3-1/4 G-2 F-3 E-1 | D-2/8 E-1 D-2/4 C-3/2 | B2-4/4 C3-3/8 D-2 C-3/4 B2-4 | A-5/1 |`,
       },
     },

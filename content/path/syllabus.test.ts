@@ -67,6 +67,16 @@ const EXERCISES = [
   ]),
 ];
 
+function hasStaff({ view }) {
+  return view === 'staff' || view === 'both';
+}
+
+function listUntaughtFeatures(features, unitId) {
+  return features.filter(
+    (feature) => !SYLLABUS.some(([name, firstUnitId]) => name === feature && firstUnitId <= unitId),
+  );
+}
+
 function listFeatures({ getScore, hands, pacing, isNotated }) {
   const notes = buildTimeline(getScore()).notes.filter(({ hand }) => hands.includes(hand));
   return [
@@ -80,11 +90,16 @@ function listFeatures({ getScore, hands, pacing, isNotated }) {
 }
 
 it.each(EXERCISES)('uses only what has been taught in the exercise of %s', (_name, unitId, exercise) => {
-  const taughtFeatures = SYLLABUS.filter(([, firstUnitId]) => firstUnitId <= unitId).map(
-    ([feature]) => feature,
-  );
-  expect(listFeatures(exercise).filter((feature) => !taughtFeatures.includes(feature))).toEqual([]);
+  expect(listUntaughtFeatures(listFeatures(exercise), unitId)).toEqual([]);
 });
+
+it.each(PATH_UNITS.filter(({ picture }) => hasStaff(picture)))(
+  'uses only what has been taught in the picture of unit $id',
+  ({ id, picture }) => {
+    const isVisible = (feature) => picture.isMeterVisible || !feature.includes('/');
+    expect(listUntaughtFeatures(listNotationFeatures(picture.getScore()).filter(isVisible), id)).toEqual([]);
+  },
+);
 
 it.each(SYLLABUS)('explains "%s" in unit %i', (_feature, unitId, words) => {
   expect(findUnit(unitId).paragraphs.join(' ')).toContain(words);
@@ -95,6 +110,6 @@ it.each(SYLLABUS)('practises "%s" in unit %i', (feature, unitId) => {
 });
 
 it('shows the first staff in the first unit of chapter 2', () => {
-  const unit = PATH_UNITS.find(({ picture, exercise }) => picture.view !== 'keyboard' || exercise.isNotated);
+  const unit = PATH_UNITS.find(({ picture, exercise }) => hasStaff(picture) || exercise.isNotated);
   expect(unit).toBe(PATH_CHAPTERS[1].units[0]);
 });

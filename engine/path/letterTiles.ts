@@ -1,17 +1,19 @@
-import { buildTimeline } from '@/engine/playback/buildTimeline';
 import { createFingerLookup } from '@/engine/fingering/createFingerLookup';
+import { buildTimeline } from '@/engine/playback/buildTimeline';
 import { getNoteKey } from '@/engine/score/noteKey';
 import { convertTicksToMs, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import { formatNoteName } from '@/engine/theory/pitch';
 import type { Exercise, LetterTile } from '@/types/path';
 
-/** The learner's notes in two rows of whole bars. The exercise has one note at a time and no rests. */
-export function createTileRows({ getScore, hands }: Pick<Exercise, 'getScore' | 'hands'>): LetterTile[][] {
+export type TileMusic = Pick<Exercise, 'getScore'> & Partial<Pick<Exercise, 'hands'>>;
+
+/** The learner's notes in two rows of whole bars. The music has one note at a time and no rests. */
+export function createTileRows({ getScore, hands }: TileMusic): LetterTile[][] {
   const score = getScore();
   const findFinger = createFingerLookup(score);
   const beatMs = convertTicksToMs(TICKS_PER_QUARTER, score.bars[0].quarterBpm);
   const tiles = buildTimeline(score)
-    .notes.filter((note) => hands.includes(note.hand))
+    .notes.filter((note) => hands?.includes(note.hand) ?? true)
     .map((note) => ({
       letter: formatNoteName(note.spelling),
       hand: note.hand,
