@@ -41,7 +41,7 @@ function EchoDots({ question, answer }: Pick<PitchQuestionCardProps, 'question' 
     return { text, tone: index === answer.stepIndex ? ('solid' as const) : ('neutral' as const) };
   });
   const label = `${answer.stepIndex} of ${dots.length} notes played. The first is ${dots[0].text}.`;
-  return <CountDots dots={dots} size={isTablet ? 64 : isNarrow ? 34 : 42} label={label} />;
+  return <CountDots dots={dots} size={isTablet ? 64 : isNarrow ? 34 : 38} label={label} />;
 }
 
 export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
@@ -83,7 +83,7 @@ export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
     }
     return (
       <>
-        <Button label="Next" onPress={onNext} />
+        <Button label="Next" icon="skip" onPress={onNext} />
         {item.soundNotation && (
           <IconButton icon="speaker" label="Hear again" variant="tint" onPress={onPlaySound} />
         )}

@@ -11,7 +11,7 @@ interface QuestionStaffProps {
   marks: BarMarks;
 }
 
-const STAFF_SPACES = { flashCard: { phone: 17, tablet: 26 }, bar: { phone: 11, tablet: 18 } };
+const STAFF_SPACES = { flashCard: { phone: 17, tablet: 26 }, bar: { phone: 12, tablet: 18 } };
 
 export function QuestionStaff({ question: { item, score, steps }, marks }: QuestionStaffProps): ReactElement {
   const { isTablet } = useLayout();

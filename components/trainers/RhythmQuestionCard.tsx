@@ -58,7 +58,7 @@ export function RhythmQuestionCard({
     if (!isJudged || judgement.isRight) return undefined;
     return (
       <>
-        <Button label="Next" onPress={onNext} />
+        <Button label="Next" icon="skip" onPress={onNext} />
         <IconButton icon="speaker" label="Hear the rhythm" variant="tint" onPress={onDemonstrate} />
       </>
     );

@@ -58,3 +58,17 @@ export function spellChord(root: NoteName, chordType: ChordType, inversion: numb
   const notes = getChord(`C${chordType}`).intervals.map((interval) => transpose(root, interval));
   return [...notes.slice(inversion), ...notes.slice(0, inversion).map((name) => shiftOctaves(name, 1))];
 }
+
+/** The tonic in `octave` of a key that is written as in the text notation: "Bb" or "F#m". */
+export function getTonic(key: string, octave: number): NoteName {
+  return `${key.replace('m', '')}${octave}`;
+}
+
+export function isMinorKey(key: string): boolean {
+  return key.endsWith('m');
+}
+
+/** "B♭ major" for "Bb". */
+export function formatKey(key: string): string {
+  return `${formatLetter(getTonic(key, 4))} ${isMinorKey(key) ? 'minor' : 'major'}`;
+}

@@ -35,14 +35,14 @@ export function getAnswerMarks({ item, steps }: Question, { stepIndex, miss }: P
   return { notes, wrongKeys: [{ tick: steps[miss.stepIndex].notes[0].tick, pitch: miss.pitch }] };
 }
 
-/** The notes of a step as they are spelled, such as "F♯4" or "C E♭ G". */
+/** The notes of a step as they are spelled, such as "F♯4" or "C–E♭–G". */
 export function formatStep({ item, steps, timeline }: Question, stepIndex: number): string {
   const formatName = item.isOctaveFree || item.soundNotation ? formatNoteName : formatSpelling;
   const names = steps[stepIndex].notes.flatMap(({ tick, pitch }) => {
     const note = timeline.notes.find((other) => other.tick === tick && other.pitch === pitch);
     return note ? formatName(note.spelling) : [];
   });
-  return names.join(' ');
+  return names.join('–');
 }
 
 /** What went wrong and what to do now, in the user's words. */
@@ -52,16 +52,15 @@ export function describeMiss(
 ): { title: string; message: string } {
   const { item, score, steps } = question;
   const notesText = formatStep(question, stepIndex);
-  if (item.rightChoice)
-    return { title: `It was: ${item.rightChoice}`, message: `The notes are ${notesText}.` };
+  if (item.rightChoice) return { title: 'Not quite', message: `${item.rightChoice}: ${notesText}.` };
   if (item.isOctaveFree)
-    return { title: `${item.name} is ${notesText}`, message: 'From the bottom up. Play the marked keys.' };
+    return { title: 'Not quite', message: `${item.name} is ${notesText}, from the bottom up.` };
   const playedText =
     pitch === undefined ? '' : `You played ${formatPitch(pitch, score.bars[0].key.fifths)}. `;
   if (steps.length === 1)
-    return { title: `This is ${notesText}`, message: `${playedText}Play the marked key.` };
+    return { title: `This is ${notesText}`, message: `${playedText}Now play ${notesText}.` };
   return {
-    title: `Note ${stepIndex + 1} is ${notesText.replace(' ', ' and ')}`,
-    message: `${playedText}Go on from there.`,
+    title: `Note ${stepIndex + 1} is ${notesText.replace('–', ' and ')}`,
+    message: `${playedText}Go on from it.`,
   };
 }

@@ -18,6 +18,8 @@ function listNotes({ voices }: Bar): AnswerStep['notes'] {
 
 export function createQuestion(item: TrainerItem): Question {
   const score = compileNotation(item.notation);
+  // An item is not the end of a piece.
+  delete score.bars[0].endBarline;
   const notes = listNotes(score.bars[0]);
   const ticks = [...new Set(notes.map(({ tick }) => tick))];
   // An interval is the same whichever of its notes is played first.

@@ -1,5 +1,12 @@
 import { createRandom, pickItem, type Random } from '@/engine/math/random';
-import { formatLetter, getNamedPitch, getScaleNote, type NoteName } from '@/engine/theory/noteNames';
+import {
+  formatLetter,
+  getNamedPitch,
+  getScaleNote,
+  getTonic,
+  isMinorKey,
+  type NoteName,
+} from '@/engine/theory/noteNames';
 import type { Trainer, TrainerItem } from '@/types/trainers';
 
 import { defineLevel, TREBLE_KEYS } from './defineLevel';
@@ -24,7 +31,7 @@ function createMelody(
   { noteCount, highestDegree, moveSizes }: EchoRules,
 ): NoteName[] {
   const getNote = (degree: number): NoteName =>
-    getScaleNote(`${key.replace('m', '')}4`, key.endsWith('m') ? 'minor' : 'major', degree);
+    getScaleNote(getTonic(key, 4), isMinorKey(key) ? 'minor' : 'major', degree);
   const getSemitones = (from: number, to: number): number =>
     Math.abs(getNamedPitch(getNote(to)) - getNamedPitch(getNote(from)));
   const degrees = [pickItem(random, FIRST_DEGREES)];
@@ -44,9 +51,9 @@ function createItem(key: string, notes: NoteName[]): TrainerItem {
   const notation = `key: ${key}\nmeter: ${notes.length}/4\nR: ${notes.map((note) => `${note}/4`).join(' ')}`;
   return {
     id: notes.join(' '),
-    name: notes.map(formatLetter).join(' '),
+    name: notes.map(formatLetter).join('–'),
     prompt: 'Play it back',
-    instruction: `${notes.length} notes, starting on the marked key.`,
+    instruction: `${notes.length} notes from the marked key.`,
     notation,
     soundNotation: notation,
     keyRange: TREBLE_KEYS,

@@ -59,8 +59,8 @@ export const NOTES_TRAINER: Trainer = {
   title: 'Note reading',
   summary: 'See a note and play it',
   levels: [
-    defineLevel('Treble clef, from middle C to the next C', () => listNaturals('treble', 'C4', 'C5')),
-    defineLevel('Both clefs, an octave each side of middle C', () => [
+    defineLevel('Treble clef, the octave from middle C', () => listNaturals('treble', 'C4', 'C5')),
+    defineLevel('Both clefs, around middle C', () => [
       ...listNaturals('treble', 'C4', 'C5'),
       ...listNaturals('bass', 'C3', 'C4'),
     ]),
@@ -73,8 +73,6 @@ export const NOTES_TRAINER: Trainer = {
       ...listNaturals('bass', 'C2', 'F4'),
     ]),
     defineLevel('Sharps and flats', () => STAFF_NAMES.flatMap(listAccidentals)),
-    defineLevel('Key signatures of up to four sharps or flats', () =>
-      STAFF_NAMES.flatMap(listSignatureNotes),
-    ),
+    defineLevel('Key signatures', () => STAFF_NAMES.flatMap(listSignatureNotes)),
   ],
 };

@@ -1,4 +1,12 @@
-import { formatLetter, getScaleNote, type NoteName, shiftOctaves } from '@/engine/theory/noteNames';
+import {
+  formatKey,
+  formatLetter,
+  getScaleNote,
+  getTonic,
+  isMinorKey,
+  type NoteName,
+  shiftOctaves,
+} from '@/engine/theory/noteNames';
 import type { Trainer, TrainerItem } from '@/types/trainers';
 
 import { createKeyRange, defineLevel } from './defineLevel';
@@ -32,12 +40,11 @@ const GROUP_NAMES: Record<Motion, string[]> = {
 
 /** On G, A and B the right hand starts below middle C, to stay near the staves. */
 function getRightTonic(key: string): NoteName {
-  const letter = key.replace('m', '');
-  return `${letter}${/^[GAB]/.test(letter) ? 3 : 4}`;
+  return getTonic(key, /^[GAB]/.test(key) ? 3 : 4);
 }
 
 function listScaleItems(key: string, motion: Motion): TrainerItem[] {
-  const isMinor = key.endsWith('m');
+  const isMinor = isMinorKey(key);
   const tonic = getRightTonic(key);
   const [rightFingers, leftFingers] = FINGERINGS[key] ?? FINGERINGS.C;
   const getNote = (degree: number): NoteName =>
@@ -52,7 +59,7 @@ function listScaleItems(key: string, motion: Motion): TrainerItem[] {
   const lowerGroup = RISING_DEGREES.slice(0, splitDegree);
   const upperGroup = RISING_DEGREES.slice(splitDegree);
   const groups = [lowerGroup, upperGroup, [...upperGroup].reverse(), [...lowerGroup].reverse()];
-  const scaleName = `${formatLetter(tonic)} ${isMinor ? 'minor' : 'major'}`;
+  const scaleName = formatKey(key);
   return groups.map((degrees, groupIndex) => ({
     id: `${key} ${motion} ${groupIndex}`,
     name: `${scaleName}, ${formatLetter(getNote(degrees[0]))} to ${formatLetter(getNote(degrees[degrees.length - 1]))}`,
