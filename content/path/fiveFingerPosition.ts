@@ -11,7 +11,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       summary: 'How five lines show which key to play.',
       paragraphs: [
         'Music is written on a staff of five lines. The higher a note sits, the further right its key is.',
-        'The treble clef curls around the line for G. Middle C has a little line of its own below the staff, and D, E and F climb between them: space, line, space. The small numbers are fingers.',
+        'The treble clef curls around the line for G. Middle C has a little line of its own below the staff, and D, E and F climb between them: space, line, space. The bold numbers are fingers.',
       ],
       picture: {
         view: 'both',
@@ -32,7 +32,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       title: 'Crotchets and bars',
       summary: 'Beats, counted in fours.',
       paragraphs: [
-        'A black note with a stem is a crotchet, and it lasts one beat. Upright lines divide the beats into bars.',
+        'A black note with a stem is a crotchet, and it lasts one beat. Upright lines divide the beats into bars, which are numbered in grey.',
         'The two numbers after the clef are the time signature: 4/4 means four crotchets in every bar. Count “1, 2, 3, 4” aloud and lean a little on each 1.',
       ],
       picture: {

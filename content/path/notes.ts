@@ -12,7 +12,7 @@ export const NOTES = defineChapter({
       summary: 'The key that everything starts from.',
       paragraphs: [
         'The black keys come in twos and threes. The white key just left of any two is a C, and the one nearest the middle of the piano is middle C, marked C4 here.',
-        'Play it with your right thumb, finger 1, once for each tile. The app waits for you and adds the harmony.',
+        'Play it with your right thumb, finger 1, once for each tile, and let the wide ones ring. The app waits for you and adds the harmony.',
       ],
       picture: {
         view: 'keyboard',

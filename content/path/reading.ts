@@ -153,7 +153,7 @@ export const READING = defineChapter({
       },
       exercise: {
         title: 'Frère Jacques',
-        hint: 'Play each bar loudly, then as an echo.',
+        hint: 'Every second bar is an echo.',
         notation: `tempo: 76
           R: !f C4-1/4 D-2 E-3 C | !p C D E C | !f E-2 F-3 G-4/2 | !p E/4 F G/2 |
           R: !f G4-4/8 A-5 G F E-2/4 C-1 | !p G-4/8 A G F E/4 C | !mf C-1 r C/2 | !p C/4 r C/2 |

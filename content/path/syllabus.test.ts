@@ -96,8 +96,10 @@ it.each(EXERCISES)('uses only what has been taught in the exercise of %s', (_nam
 it.each(PATH_UNITS.filter(({ picture }) => hasStaff(picture)))(
   'uses only what has been taught in the picture of unit $id',
   ({ id, picture }) => {
-    const isVisible = (feature) => picture.isMeterVisible || !feature.includes('/');
-    expect(listUntaughtFeatures(listNotationFeatures(picture.getScore()).filter(isVisible), id)).toEqual([]);
+    // A picture's expression text is the counting under its notes.
+    const isNotation = (feature) =>
+      feature !== 'expression' && (picture.isMeterVisible || !feature.includes('/'));
+    expect(listUntaughtFeatures(listNotationFeatures(picture.getScore()).filter(isNotation), id)).toEqual([]);
   },
 );
 

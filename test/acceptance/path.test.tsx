@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findUnit } from '@/content/path';
+import { createMemoryStores } from '@/test/fakes/stores';
 import { advanceTime, advanceUntil, pressControl, renderApp } from '@/test/harness/renderApp';
 import { pressKeys, releaseKeys, tapKeys } from '@/test/harness/screenKeys';
 
@@ -116,6 +117,15 @@ describe('the lesson', () => {
 });
 
 describe('the map', () => {
+  it('offers a retry when the progress cannot be read', async () => {
+    const stores = createMemoryStores();
+    const { getValues } = stores.keyValueStore;
+    stores.keyValueStore.getValues = (keys) =>
+      keys.join().includes('pathProgress') ? Promise.reject(new Error('read failed')) : getValues(keys);
+    await (await renderApp({ stores })).navigateTo('PathMap');
+    expect(screen.getByText('Your path could not be opened')).toBeOnTheScreen();
+  });
+
   it('marks the earlier units skipped on Skip to, and opens the chosen one', async () => {
     const app = await renderApp();
     await app.navigateTo('PathMap');
