@@ -5,6 +5,7 @@ import type { StackParamList } from '@/app/navigation/routes';
 
 import { createDevEnvironment } from './createDevEnvironment';
 import { DevRoot } from './DevRoot';
+import { updatePanelSettings } from './panel/usePanelSettings';
 import { loadSampleHistory } from './sampleHistory';
 
 const environment = createDevEnvironment();
@@ -14,6 +15,7 @@ const navigationRef = createNavigationContainerRef<StackParamList>();
 const devTools = {
   ...environment,
   navigation: navigationRef,
+  updatePanelSettings,
   loadSampleHistory: () => loadSampleHistory(environment.services),
 };
 export type DevTools = typeof devTools;

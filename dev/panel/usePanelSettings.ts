@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 
+import { createEmitter } from '@/engine/store/createEmitter';
+
 import type { DevEnvironment } from '../createDevEnvironment';
 import type { BluetoothScenario } from '../fakeMidi';
 import type { PlayingStyle } from '../simulatedPianist';
@@ -23,6 +25,11 @@ const DEFAULT_PANEL_SETTINGS: PanelSettings = {
   fontScale: 1,
 };
 
+const panelChanges = createEmitter<[Partial<PanelSettings>]>();
+
+/** Changes the panel's choices from outside React, as its controls do. */
+export const updatePanelSettings = panelChanges.emit;
+
 /** The panel's choices, kept across reloads and applied to the stand-ins. Undefined until they are read. */
 export function usePanelSettings({
   midi,
@@ -36,6 +43,11 @@ export function usePanelSettings({
       setSettings({ ...DEFAULT_PANEL_SETTINGS, ...JSON.parse(json ?? '{}') }),
     );
   }, []);
+  useEffect(
+    () =>
+      panelChanges.subscribe((changes) => setSettings((current) => current && { ...current, ...changes })),
+    [],
+  );
   useEffect(() => {
     if (settings) void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
   }, [settings]);
@@ -43,5 +55,5 @@ export function usePanelSettings({
   useEffect(() => pianist.setStyle(playingStyle), [pianist, playingStyle]);
   useEffect(() => midi.setBluetoothScenario(bluetoothScenario), [midi, bluetoothScenario]);
 
-  return [settings, (changes) => setSettings((current) => current && { ...current, ...changes })];
+  return [settings, updatePanelSettings];
 }

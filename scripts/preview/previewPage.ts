@@ -6,6 +6,7 @@ import type { DevTools } from '@/dev/index';
 import type { PanelSettings } from '@/dev/panel/usePanelSettings';
 import { RETURNING_USER_SETTINGS } from '@/dev/returningUser';
 import { formatKey } from '@/services/storage/layout';
+import type { Settings } from '@/types/settings';
 
 declare global {
   /** Set by the dev entry, inside the page. */
@@ -15,6 +16,8 @@ declare global {
 export interface PreviewOptions extends Partial<PanelSettings> {
   /** By default the user has finished the first session and calibrated both inputs. */
   isFreshInstall?: boolean;
+  /** Changes to that user's settings. */
+  settings?: Partial<Settings>;
 }
 
 export async function waitForApp(page: Page): Promise<void> {
@@ -23,11 +26,13 @@ export async function waitForApp(page: Page): Promise<void> {
 
 export async function openPreview(
   page: Page,
-  { isFreshInstall, ...panelSettings }: PreviewOptions = {},
+  { isFreshInstall, settings, ...panelSettings }: PreviewOptions = {},
 ): Promise<void> {
   const entries = {
     'dev-panel': { playingStyle: 'silent', ...panelSettings },
-    ...(!isFreshInstall && { [formatKey({ name: 'settings' })]: RETURNING_USER_SETTINGS }),
+    ...(!isFreshInstall && {
+      [formatKey({ name: 'settings' })]: { ...RETURNING_USER_SETTINGS, ...settings },
+    }),
   };
   await page.addInitScript((initialEntries) => {
     if (localStorage.length > 0) return;
@@ -35,6 +40,8 @@ export async function openPreview(
       localStorage.setItem(key, JSON.stringify(value)),
     );
   }, entries);
+  // A development server would reload the page whenever a file is saved.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
   await page.goto('/');
   await waitForApp(page);
 }

@@ -1,0 +1,44 @@
+/** Writes screenshots/SCENARIO.VARIANT.png for every scenario. */
+import { type Page, test } from '@playwright/test';
+
+import { PREVIEW_DEVICES, type PreviewDeviceName } from '@/dev/panel/previewDevices';
+
+import { openScenario } from './scenario';
+import { SCENARIOS } from './scenarios';
+
+interface Variant {
+  name: string;
+  deviceName: PreviewDeviceName;
+  fontScale: number;
+}
+
+const OUTPUT_DIRECTORY = 'screenshots';
+/** Longer than any transition. */
+const SETTLE_DURATION_MS = 350;
+
+const VARIANTS: Variant[] = [
+  { name: 'phone', deviceName: 'phone', fontScale: 1 },
+  { name: 'small', deviceName: 'smallPhone', fontScale: 1 },
+  { name: 'small-text-200', deviceName: 'smallPhone', fontScale: 2 },
+  { name: 'tablet-text-200', deviceName: 'tablet', fontScale: 2 },
+  { name: 'tablet', deviceName: 'tablet', fontScale: 1 },
+  { name: 'portrait', deviceName: 'portraitTablet', fontScale: 1 },
+];
+
+async function captureVariant(page: Page, scenarioName: string, variant: Variant): Promise<void> {
+  const { width, height } = PREVIEW_DEVICES[variant.deviceName];
+  await page.setViewportSize({ width, height });
+  await page.evaluate((fontScale) => clefstep.updatePanelSettings({ fontScale }), variant.fontScale);
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenarioName}.${variant.name}.png` });
+}
+
+for (const scenario of SCENARIOS) {
+  const variantGroups = scenario.isTransient ? VARIANTS.map((variant) => [variant]) : [VARIANTS];
+  for (const variants of variantGroups) {
+    test(scenario.isTransient ? `${scenario.name}.${variants[0].name}` : scenario.name, async ({ page }) => {
+      await openScenario(page, scenario);
+      for (const variant of variants) await captureVariant(page, scenario.name, variant);
+    });
+  }
+}

@@ -1,0 +1,40 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { openPreview, type PreviewOptions } from '@/scripts/preview/previewPage';
+
+/** One screen in one state. Both the screenshots and the accessibility tests open every scenario. */
+export interface Scenario extends PreviewOptions {
+  /** In kebab case and starting with the feature, such as `report-bar-sheet`. It names the images. */
+  name: string;
+  /** Loads two weeks of graded runs of Minuet in G and Ode to Joy. */
+  hasHistory?: boolean;
+  /** The state passes within seconds, so it is reached anew for each image. */
+  isTransient?: boolean;
+  /** Drives the app from launch, and resolves once the state is on screen. It starts on a phone. */
+  open(page: Page): Promise<unknown>;
+}
+
+const TIME_STEP_MS = 1000;
+const MAX_STEP_COUNT = 600;
+
+export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
+  const { name, hasHistory, isTransient, open, ...previewOptions } = scenario;
+  await page.clock.install();
+  await openPreview(page, previewOptions);
+  await page.addStyleTag({ content: '[data-testid=dev-panel-tab] { display: none }' });
+  if (hasHistory) await page.evaluate(() => clefstep.loadSampleHistory());
+  await open(page);
+}
+
+/** Skips the app's time forward until `locator` is visible. The simulated pianist keeps up. */
+export async function skipTimeUntil(locator: Locator): Promise<void> {
+  for (let stepCount = 0; !(await locator.isVisible()); stepCount++) {
+    if (stepCount === MAX_STEP_COUNT) throw new Error(`${locator} is not visible after ${stepCount} steps`);
+    await locator.page().clock.fastForward(TIME_STEP_MS);
+  }
+}
+
+/** Waits for visible text. Screens lower in the stack keep their text, hidden. */
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
