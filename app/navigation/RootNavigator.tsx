@@ -18,6 +18,9 @@ import { PathMapScreen } from '@/app/path/PathMapScreen';
 import { UnitScreen } from '@/app/path/UnitScreen';
 import { UnitPlayerScreen } from '@/app/path/UnitPlayerScreen';
 import { ChapterTestScreen } from '@/app/path/ChapterTestScreen';
+import { TrainerScreen } from '@/app/trainers/TrainerScreen';
+import { SightReadingScreen } from '@/app/sightReading/SightReadingScreen';
+import { SightReadingPlayerScreen } from '@/app/sightReading/SightReadingPlayerScreen';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -55,6 +58,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Unit" component={UnitScreen} />
       <Stack.Screen name="UnitPlayer" component={UnitPlayerScreen} />
       <Stack.Screen name="ChapterTest" component={ChapterTestScreen} />
+      <Stack.Screen name="Trainer" component={TrainerScreen} />
+      <Stack.Screen name="SightReading" component={SightReadingScreen} />
+      <Stack.Screen name="SightReadingPlayer" component={SightReadingPlayerScreen} />
     </Stack.Navigator>
   );
 }

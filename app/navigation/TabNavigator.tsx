@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { LibraryScreen } from '@/app/library/LibraryScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { TabRail } from '@/components/navigation/TabRail';
+import { PracticeScreen } from '@/app/practice/PracticeScreen';
 
 import type { TabParamList } from './routes';
 
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabRail} screenOptions={{ headerShown: false, tabBarPosition: 'left' }}>
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Practice" component={PracticeScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
     </Tab.Navigator>
   );
