@@ -54,9 +54,9 @@ export function CoachSession({
         barRange={exercise.scope === 'whole_piece' ? undefined : getExerciseRange(exercise)}
         initialTools={{ hands: getExerciseHands(exercise), tempoPct: exercise.tempoPct, ...loopTools }}
         hint={
-          exercise.job === 'as_written'
-            ? exercise.reason
-            : `${capitalize(describePassageJob(exercise))}. ${exercise.reason}`
+          exercise.job === 'hands_separate'
+            ? `${capitalize(describePassageJob(exercise))}. ${exercise.reason}`
+            : exercise.reason
         }
         onFinish={finishAttempt}
         onLeave={onBack}

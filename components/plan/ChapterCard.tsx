@@ -12,12 +12,14 @@ import { formatDay } from '@/engine/progress/progressText';
 import type { Chapter, Passage } from '@/types/plan';
 import type { Score } from '@/types/score';
 
+import { ChapterScore } from './ChapterScore';
 import { PassagePreview } from './PassagePreview';
 import { PassageRow } from './PassageRow';
 import { describeChapterHeading } from './planText';
 
 /** With more passages than this, a phone has no room for the music. */
 const MAX_PASSAGES_BESIDE_PREVIEW = 2;
+const MIN_FULL_SCORE_HEIGHT = 740;
 
 interface ChapterCardProps {
   chapter: Chapter;
@@ -46,29 +48,50 @@ export function ChapterCard({
   skipAction,
   onStart,
 }: ChapterCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isLargeText, height } = useLayout();
   const { passages, finalPassage } = chapter;
   const hasPreview = isTablet || passages.length <= MAX_PASSAGES_BESIDE_PREVIEW;
+  const heading = (
+    <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
+      <View style={!isLargeText && styles.headingText}>
+        <AppText role="heading" variant="section">
+          {describeChapterHeading(chapter, score.bars)}
+        </AppText>
+        {(!isTablet || finalPassage.passedAt !== undefined) && (
+          <AppText color={Colors.secondaryText}>
+            {describeChapterState(chapter, nextPassage, currentDate)}
+          </AppText>
+        )}
+      </View>
+      {skipAction && <Button {...skipAction} variant="text" />}
+    </View>
+  );
+  const rows = passages.map((passage) => (
+    <PassageRow
+      key={passage.id}
+      passage={passage}
+      bars={score.bars}
+      isNext={passage.id === nextPassage?.id}
+      isReviewDue={isReviewDue(passage, currentDate)}
+      isReasonVisible={isTablet}
+      onStart={() => onStart(passage.id)}
+    />
+  ));
+
+  // The whole chapter's music scrolls, so it is shown only where the card itself need not.
+  if (isTablet && !isLargeText && height >= MIN_FULL_SCORE_HEIGHT) {
+    return (
+      <Card style={[styles.card, styles.tabletCard]}>
+        {heading}
+        <ChapterScore score={score} passage={finalPassage} />
+        {rows}
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        tabIndex={0}
-        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
-      >
-        <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
-          <View style={!isLargeText && styles.headingText}>
-            <AppText role="heading" variant="section">
-              {describeChapterHeading(chapter, score.bars)}
-            </AppText>
-            {(!isTablet || finalPassage.passedAt !== undefined) && (
-              <AppText color={Colors.secondaryText}>
-                {describeChapterState(chapter, nextPassage, currentDate)}
-              </AppText>
-            )}
-          </View>
-          {skipAction && <Button {...skipAction} variant="text" />}
-        </View>
+      <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
+        {heading}
         {hasPreview && (
           <PassagePreview
             score={score}
@@ -76,17 +99,7 @@ export function ChapterCard({
             style={[styles.preview, isTablet && styles.tabletPreview]}
           />
         )}
-        {passages.map((passage) => (
-          <PassageRow
-            key={passage.id}
-            passage={passage}
-            bars={score.bars}
-            isNext={passage.id === nextPassage?.id}
-            isReviewDue={isReviewDue(passage, currentDate)}
-            isReasonVisible={isTablet}
-            onStart={() => onStart(passage.id)}
-          />
-        ))}
+        {rows}
       </ScrollView>
     </Card>
   );
@@ -95,7 +108,7 @@ export function ChapterCard({
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingTop: 10, paddingBottom: Spacing.xs },
-  tabletContent: { paddingHorizontal: Spacing.xl, paddingVertical: Spacing.lg },
+  tabletCard: { paddingHorizontal: Spacing.xl, paddingTop: Spacing.lg, paddingBottom: Spacing.xs },
   heading: {
     minHeight: 52,
     flexDirection: 'row',

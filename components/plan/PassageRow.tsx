@@ -84,5 +84,5 @@ export function PassageRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 57 },
-  tallRow: { paddingVertical: Spacing.md },
+  tallRow: { paddingVertical: Spacing.sm },
 });

@@ -57,32 +57,34 @@ export function PlanOffer({ draft, score, renewalDate, isSaving, onAccept }: Pla
         </HeroCard>
         {isTablet && !isPortrait && !isLargeText && <JobSummary passages={draft.passages} />}
       </View>
-      <Card style={[styles.fill, styles.outline]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          tabIndex={0}
-          contentContainerStyle={isTablet ? styles.tabletOutlineContent : styles.outlineContent}
-        >
-          <AppText role="heading" variant="section">
-            How it starts
-          </AppText>
-          {shownChapters.map((chapter, index) => (
-            <ListRow
-              key={chapter.number}
-              title={describeChapter(chapter, score.bars)}
-              subtitle={chapter.passages[0].reason}
-              leading={<IconWell text={String(chapter.number)} />}
-              hasDivider={index > 0}
-              style={isTablet && styles.tabletRow}
-            />
-          ))}
-          {hiddenCount > 0 && (
-            <AppText variant="caption" color={Colors.mutedText}>
-              {`Then ${formatCount(hiddenCount, 'more chapter')}, up to the whole piece.`}
+      {(isTablet || !isLargeText) && (
+        <Card style={[styles.fill, styles.outline]}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            tabIndex={0}
+            contentContainerStyle={isTablet ? styles.tabletOutlineContent : styles.outlineContent}
+          >
+            <AppText role="heading" variant="section">
+              How it starts
             </AppText>
-          )}
-        </ScrollView>
-      </Card>
+            {shownChapters.map((chapter, index) => (
+              <ListRow
+                key={chapter.number}
+                title={describeChapter(chapter, score.bars)}
+                subtitle={chapter.passages[0].reason}
+                leading={<IconWell text={String(chapter.number)} />}
+                hasDivider={index > 0}
+                style={isTablet && styles.tabletRow}
+              />
+            ))}
+            {hiddenCount > 0 && (
+              <AppText variant="caption" color={Colors.mutedText}>
+                {`Then ${formatCount(hiddenCount, 'more chapter')}, up to the whole piece.`}
+              </AppText>
+            )}
+          </ScrollView>
+        </Card>
+      )}
     </View>
   );
 }

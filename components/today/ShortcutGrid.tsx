@@ -21,7 +21,7 @@ export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactEle
     <View style={[styles.grid, { gap: isTablet ? Spacing.lg : 10 }]}>
       {shortcuts.map((shortcut) => (
         <RowCard
-          key={shortcut.title}
+          key={`${shortcut.title} ${shortcut.subtitle}`}
           {...shortcut}
           style={[styles.card, { flexBasis }, isTablet && styles.tabletCard]}
         />

@@ -44,7 +44,7 @@ export function TodayView({
   const offeredSteps = otherSteps.filter(({ label }) => isTablet || label === 'Review');
   const stepShortcuts = offeredSteps.map((step) => ({
     icon: STEP_ICONS[step.label],
-    title: step.label === 'Review' ? `Review: ${step.title}` : step.title,
+    title: step.title,
     subtitle: step.detail,
     onPress: () => onStartStep(step),
   }));

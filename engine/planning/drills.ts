@@ -13,6 +13,8 @@ import { chooseChallenge, describeChallenge, HAND_NAMES } from './reasons';
 
 const MIN_HAND_DIFFICULTY = 0.85;
 const MIN_SLOW_DIFFICULTY = 1.1;
+/** Whoever chooses an easy piece is a beginner, so the opening phrase is drilled at lower difficulty. */
+const OPENING_THRESHOLD_RATIO = 0.55;
 /** In a hard piece, bars below this share of its typical difficulty are easy for whoever can attempt it. */
 const EASY_RATIO = 0.5;
 /** A hand's bar below this difficulty is left off either end of its drill. */
@@ -84,17 +86,28 @@ function hasBrokenChords(phrase: BarAnalysis[], hand: Hand): boolean {
 
 function createBlockedDrill(phrase: BarAnalysis[], hands: Hand[]): Exercise {
   const hand = hands.length === 1 ? hands[0] : undefined;
-  const subject = hand ? `The ${HAND_NAMES[hand]} has` : 'These are';
-  const reason = `${subject} broken chords. Play each as one block to learn its shape.`;
+  const accidentals = listChallenges(phrase, getBarRange(phrase)).filter(
+    ({ kind }) => kind === 'accidentals',
+  );
+  const instruction = `Play ${hand ? `the ${HAND_NAMES[hand]}’s broken chords` : 'the broken chords'} as blocks`;
+  const reason =
+    !hand && accidentals.length > 0
+      ? `${instruction}. ${describeHardest(phrase, accidentals)}.`
+      : `${instruction}, to learn their shapes.`;
   return createExercise(getBarRange(phrase), 'blocked_chords', reason, { hand, tempoPct: BLOCKED_TEMPO_PCT });
 }
 
 /** One drill for each of `hands` that has enough to learn, the harder hand first. */
-function createHandDrills(phrase: BarAnalysis[], hands: Hand[], tempoPct: number): Exercise[] {
+function createHandDrills(
+  phrase: BarAnalysis[],
+  hands: Hand[],
+  tempoPct: number,
+  minDifficulty: number,
+): Exercise[] {
   const hardHands = hands
     .map((hand) => ({ hand, newBars: listNewBars(phrase, hand) }))
     .map((entry) => ({ ...entry, difficulty: measureDifficulty(entry.newBars, entry.hand) }))
-    .filter(({ difficulty }) => difficulty >= MIN_HAND_DIFFICULTY)
+    .filter(({ difficulty }) => difficulty >= minDifficulty)
     .sort((first, second) => second.difficulty - first.difficulty);
   return hardHands.map(({ hand, newBars }, index) => {
     const focusBars = newBars.filter(({ difficulty }) => difficulty[hand] >= TRIVIAL_BAR_DIFFICULTY);
@@ -138,9 +151,14 @@ function chooseSlowRange(phrase: BarAnalysis[], earlierDrills: Exercise[]): BarR
 }
 
 /** The drills that prepare a phrase, in order. `typicalDifficulty` is that of the piece's median bar. */
-export function chooseDrills(phrase: BarAnalysis[], typicalDifficulty: number): Exercise[] {
+export function chooseDrills(
+  phrase: BarAnalysis[],
+  typicalDifficulty: number,
+  isOpening: boolean,
+): Exercise[] {
+  const thresholdRatio = isOpening ? OPENING_THRESHOLD_RATIO : 1;
   const difficulty = measureDifficulty(listNewBars(phrase, 'both'), 'total');
-  if (difficulty < Math.max(MIN_SLOW_DIFFICULTY, typicalDifficulty * EASY_RATIO)) return [];
+  if (difficulty < Math.max(MIN_SLOW_DIFFICULTY * thresholdRatio, typicalDifficulty * EASY_RATIO)) return [];
 
   const playingHands = HANDS.filter((hand) => phrase.some(({ onsets }) => onsets[hand].length > 0));
   const blockedHands = playingHands.filter((hand) => hasBrokenChords(phrase, hand));
@@ -155,7 +173,14 @@ export function chooseDrills(phrase: BarAnalysis[], typicalDifficulty: number): 
   const tempoPct = chooseSlowTempo(difficulty);
   const soloHand = playingHands.length === 1 ? playingHands[0] : undefined;
   const separateHands = soloHand ? [] : playingHands.filter((hand) => !blockedHands.includes(hand));
-  drills.push(...createHandDrills(phrase, separateHands, tempoPct + SEPARATE_TEMPO_GAIN_PCT));
+  drills.push(
+    ...createHandDrills(
+      phrase,
+      separateHands,
+      tempoPct + SEPARATE_TEMPO_GAIN_PCT,
+      MIN_HAND_DIFFICULTY * thresholdRatio,
+    ),
+  );
   const range = chooseSlowRange(phrase, drills);
   const reason = explainSlowDrill(phrase, range, drills, soloHand);
   return [...drills, createExercise(range, 'slow', reason, { hand: soloHand, tempoPct })];

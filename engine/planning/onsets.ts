@@ -41,7 +41,7 @@ function addNote(onsets: Onset[], note: ExpectedNote): void {
 /** The required key presses of every bar, in written order. */
 export function listBarOnsets(bars: Bar[]): BarOnsets[] {
   const barOrder = bars.map(({ index }) => index);
-  const playedBars = buildPlayedBars(bars, barOrder, 100);
+  const playedBars = buildPlayedBars(bars, barOrder);
   const result = playedBars.map(({ barIndex, startMs, durationMs }): BarOnsets => {
     return { bar: bars[barIndex], startMs, durationMs, onsets: { R: [], L: [] }, hasNotes: false };
   });

@@ -24,6 +24,18 @@ describe('drills', () => {
     expect(outlineNotation(`tempo: 80\n${EASY_RIGHT}${EASY_LEFT}`)).toEqual(['1-4 as_written']);
   });
 
+  it("drills the opening of a beginner's tune, but not a later phrase like it", () => {
+    const right =
+      'R: C4/4 C G G | A A G/2 | F/4 F E E | D D C/2 | G/4 G F F | E E D/2 | G/4 F E D | E D C/2 |\n';
+    expect(outlineNotation(`tempo: 100\n${right}${EASY_LEFT}${EASY_LEFT}`)).toEqual([
+      '1-4 hands_separate R',
+      '1-4 slow',
+      '1-4 as_written',
+      '5-8 as_written',
+      '1-8 whole_piece',
+    ]);
+  });
+
   it('drills only the hand that has something to learn', () => {
     expect(outlineNotation(RUNNING_RIGHT + EASY_LEFT)).toEqual([
       '1-4 hands_separate R',

@@ -48,7 +48,7 @@ function createPhraseChapters(score: Score, bars: BarAnalysis[], phrases: BarRan
     if (listNewBars(phrase, 'both').length === 0) {
       return [createExercise(range, 'as_written', describeRepetition(score, phrase, bars))];
     }
-    const drills = chooseDrills(phrase, typicalDifficulty);
+    const drills = chooseDrills(phrase, typicalDifficulty, index === 0);
     const reason =
       drills.length > 0 ? 'Now play it as written, at full tempo.' : 'Nothing here needs a drill.';
     return [...drills, createExercise(range, 'as_written', reason)];

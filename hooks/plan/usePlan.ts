@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -56,9 +57,13 @@ export function usePlan(pieceId: string): PlanState {
   // The Library shows a failure as the piece's plan status.
   const isFailureUnsaved =
     draft?.failureReason !== undefined && draft.failureReason !== stored.record?.failureReason;
+  const { mutate: saveFailure } = useMutation({
+    mutationFn: (failedPlan: Plan) =>
+      stored.update((current) => (current && !current.failureReason ? current : failedPlan)),
+  });
   useEffect(() => {
-    if (isFailureUnsaved) submitRequest();
-  }, [isFailureUnsaved, submitRequest]);
+    if (isFailureUnsaved) saveFailure(draft);
+  }, [isFailureUnsaved, draft, saveFailure]);
 
   function getContent(): PlanContent {
     const isLimited = draft?.failureReason === 'weekly_limit';

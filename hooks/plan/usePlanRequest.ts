@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { outlinePlan } from '@/engine/planning/outlinePlan';
@@ -14,8 +13,8 @@ interface PlanRequestState {
   outline: PlanOutline | undefined;
   outlineError: Error | null;
   refetchOutline(): void;
-  /** Stores a new plan, a regenerated one or the reason that there is none. */
-  submitRequest(callbacks?: { onSuccess(): void; onError(error: Error): void }): void;
+  /** Stores a new plan, or regenerates the stored one. */
+  submitRequest(callbacks: { onSuccess(): void; onError(error: Error): void }): void;
   isSubmitting: boolean;
 }
 
@@ -59,15 +58,11 @@ export function usePlanRequest(pieceId: string, isOutlineNeeded: boolean): PlanR
       storePlan(storage, pieceId, await queryClient.fetchQuery(outlineQuery), clock.getDate()),
     onSuccess: (plan) => queryClient.setQueryData(['plan', pieceId], { record: plan }),
   });
-  const submitRequest = useCallback<PlanRequestState['submitRequest']>(
-    (callbacks) => mutate(undefined, callbacks),
-    [mutate],
-  );
   return {
     outline: data,
     outlineError: error,
     refetchOutline: refetch,
-    submitRequest,
+    submitRequest: (callbacks) => mutate(undefined, callbacks),
     isSubmitting: isPending,
   };
 }

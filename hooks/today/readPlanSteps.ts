@@ -49,10 +49,11 @@ async function readStep(
   const barText = formatBarNumbers(excerpt?.bars[0]?.number ?? startBar, lastBar?.number ?? endBar);
   const subject =
     scope === 'whole_piece' ? 'the whole piece' : `${chapter === WEAK_BARS_CHAPTER ? 'weak ' : ''}${barText}`;
+  const isReview = passage.status === 'passed';
   return {
-    label: passage.status === 'passed' ? 'Review' : 'Coach',
+    label: isReview ? 'Review' : 'Coach',
     title: piece.title,
-    detail: `${capitalize(subject)} · ${describePassageJob(passage)}`,
+    detail: isReview ? `Review ${subject}` : `${capitalize(subject)} · ${describePassageJob(passage)}`,
     progress: { fraction: passedCount / passageCount, text: describePlanProgress(passedCount, passageCount) },
     excerpt: excerpt && getExerciseMusic(excerpt, passage),
     route: { name: 'CoachPlayer', params: { pieceId, passageId: passage.id } },

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { formatMissNames } from '@/engine/trainers/reviewText';
+import { formatReviewTitle } from '@/engine/trainers/reviewText';
 import { usePathSummary } from '@/hooks/path/usePathSummary';
 import { useRecord } from '@/hooks/storage/useRecord';
 import { useTrainerReview } from '@/hooks/trainers/useTrainerReview';
@@ -38,11 +38,11 @@ function createUnitStep({
   };
 }
 
-function createTrainerStep({ trainerId, trainerTitle, missNames }: TrainerReview): NextStep {
+function createTrainerStep({ trainerId, trainerTitle, missCount, missNames }: TrainerReview): NextStep {
   return {
     label: 'Review',
     title: trainerTitle,
-    detail: `Missed ${formatMissNames(missNames)}`,
+    detail: formatReviewTitle({ missCount }),
     missNames,
     route: { name: 'Trainer', params: { trainerId, isReview: true } },
   };

@@ -5,6 +5,7 @@ import type { PieceSummary } from '@/types/pieces';
 import type { PlayingWeek, RecentScore, Run } from '@/types/runs';
 import type { FileStore } from '@/types/storage';
 
+import { isImportedId } from './identifiers';
 import { getOwnedKey, getRunDirectory } from './layout';
 import type { Transaction } from './transaction';
 
@@ -33,7 +34,10 @@ export async function readSummaries(
     const runs = await readRuns(transaction, fileStore, pieceId);
     const plan = await transaction.getRecord({ name: 'plan', id: pieceId });
     const summary = summarizePiece(runs, plan);
-    if (runs.length > 0 || plan) transaction.setRecord({ name: 'pieceSummary', id: pieceId }, summary);
+    // The runs of a piece outlive its record while it is being deleted.
+    const isDeleted = isImportedId(pieceId) && !(await transaction.getRecord({ name: 'piece', id: pieceId }));
+    if (!isDeleted && (runs.length > 0 || plan))
+      transaction.setRecord({ name: 'pieceSummary', id: pieceId }, summary);
     return summary;
   }
 

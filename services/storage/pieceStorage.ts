@@ -34,6 +34,14 @@ type PieceStorage = Pick<
 
 export function createPieceStorage(context: StorageContext): PieceStorage {
   const { recordStore, fileStore, pendingOperations, enqueueFileTask, getDate } = context;
+  // An import looks its bytes up and then stores them, and hashing a large file is slow.
+  const pieceIdsByBytes = new WeakMap<Uint8Array, string>();
+
+  function getPieceId(bytes: Uint8Array): string {
+    const pieceId = pieceIdsByBytes.get(bytes) ?? computePieceId(bytes);
+    pieceIdsByBytes.set(bytes, pieceId);
+    return pieceId;
+  }
 
   function readPiece(pieceId: string): Promise<ImportedPiece | undefined> {
     return recordStore.runRead((transaction) => transaction.getRecord({ name: 'piece', id: pieceId }));
@@ -111,7 +119,7 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
 
   return {
     getImportedPiece,
-    findPieceByContent: (bytes) => enqueueFileTask(() => findAndRepairPiece(computePieceId(bytes), bytes)),
+    findPieceByContent: (bytes) => enqueueFileTask(() => findAndRepairPiece(getPieceId(bytes), bytes)),
 
     async listImportedPieces() {
       const fileIds = await fileStore.listFiles(SCORE_DIRECTORY);
@@ -129,7 +137,7 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
 
     importPiece: (newPiece) =>
       enqueueFileTask(async () => {
-        const pieceId = computePieceId(newPiece.bytes);
+        const pieceId = getPieceId(newPiece.bytes);
         return (await findAndRepairPiece(pieceId, newPiece.bytes)) ?? addPiece(pieceId, newPiece);
       }),
 

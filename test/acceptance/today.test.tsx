@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
-import { getTrainer } from '@/engine/trainers/catalog';
+import { TRAINERS_BY_ID } from '@/engine/trainers/catalog';
 import { STUDY_XML } from '@/test/fixtures/musicXmlFile';
 import { openNewPlan, playPassage } from '@/test/harness/coach';
 import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
@@ -80,14 +80,15 @@ it('offers a chapter for review a week after it was passed', async () => {
   await pressControl('Try now: As written');
   await playPassage(app);
   const relaunchedApp = await app.relaunchApp({ date: new Date(2027, 0, 20, 9) });
-  await pressControl(/^Review: Study/);
+  await pressControl(/Review bars 1–4/);
   expect(relaunchedApp.getRouteName()).toBe('CoachPlayer');
 });
 
 it('offers a trainer review when misses have built up', async () => {
   const { app } = await openNewPlan();
-  const missedItems = getTrainer('notes')
-    .levels[0].items.slice(0, 3)
+  const missedItems = TRAINERS_BY_ID.notes.levels[0]
+    .listItems()
+    .slice(0, 3)
     .map(({ id }) => id);
   await app.services.storage.updateRecord({ name: 'trainerProgress', id: 'notes' }, () => ({
     trainerId: 'notes',
@@ -96,7 +97,7 @@ it('offers a trainer review when misses have built up', async () => {
     missedItems,
   }));
   await openToday(app);
-  await pressControl(/^Review: Note reading/);
+  await pressControl(/Review 3 misses/);
   expect(app.getRouteName()).toBe('Trainer');
 });
 

@@ -14,7 +14,7 @@ const STUDY_NOTATION = `
   L: C3/2 | B2 | C3 | G2 || r/2 | r | r | C3 |
 `;
 
-export async function importNotation({ storage }, notation = STUDY_NOTATION) {
+async function importNotation({ storage }, notation = STUDY_NOTATION) {
   const score = compileNotation(notation);
   return (await storage.importPiece({ bytes: strToU8(notation), format: 'musicxml', score, notices: [] })).id;
 }
@@ -38,7 +38,7 @@ export async function openNewPlan(options) {
   return opened;
 }
 
-export async function waitForReport() {
+async function waitForReport() {
   await advanceUntil(() => screen.queryByLabelText('How scoring works'), 60_000);
   await advanceTime();
 }
