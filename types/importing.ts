@@ -1,9 +1,10 @@
 import type { Score } from './score';
+import type { Task } from './task';
 
 export type ScoreFormat = 'musicxml' | 'midi';
 
-/** Work in slices. It yields its progress, from 0 to 1, between slices, and is cancelled by not resuming it. */
-export type ImportTask<Result> = Generator<number, Result, void>;
+/** Yields its progress, from 0 to 1. */
+export type ImportTask<Result> = Task<Result, number>;
 
 export interface ScorePart {
   id: string;

@@ -1,12 +1,5 @@
 import type { ImportTask } from '@/types/importing';
 
-/** Runs `task` to its end without pausing. */
-export function drainTask<Result>(task: ImportTask<Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
-}
-
 /** Runs `task` as the part of a larger task that lies between two progress values. */
 export function* scaleProgress<Result>(
   task: ImportTask<Result>,

@@ -43,6 +43,14 @@ describe('a file as users save it', () => {
     ['in UTF-8 with a stale UTF-16 declaration', strToU8(declareEncoding('UTF-16'))],
     ['with Windows line ends and indentation', strToU8(STUDY_XML.replace(/></g, '>\r\n  <'))],
     ['after blank lines', strToU8(`\n\n${STUDY_XML}`)],
+    [
+      'with playback velocities',
+      strToU8(STUDY_XML.replace(/<note>/g, '<note dynamics="88" end-dynamics="0">')),
+    ],
+    [
+      'compressed with an oversized container file',
+      zipSync({ 'META-INF/container.xml': strToU8('<a/>'.repeat(50_000)), 'score.xml': STUDY_BYTES }),
+    ],
     ['with single quotes', strToU8(STUDY_XML.replace(/"/g, "'"))],
     [
       'with markup inside comments',
@@ -73,15 +81,32 @@ describe('the title', () => {
     ],
     ['falls back to the largest heading', credit(10, 'Op. 1') + credit(24, 'Waltz'), 'Waltz'],
     ['falls back to the file name in place of a placeholder', writeTitle('Untitled score'), 'My Song No. 2'],
+    ['ignores a placeholder in another language', writeTitle('Partition sans titre'), 'My Song No. 2'],
   ])('%s', (_, header, title) => {
     const bytes = strToU8(writeMusicXml([{ bars: [NOTE] }], header));
     expect(readScore(bytes, 'My_Song No. 2.MusicXML').score.title).toBe(title);
   });
 });
 
-it('takes the composer from the right of the first page, without dates', () => {
-  const header = '<credit><credit-words justify="right">Erik Satie (1866-1925)</credit-words></credit>';
-  expect(readXml(writeMusicXml([{ bars: [NOTE] }], header)).score.composer).toBe('Erik Satie');
+describe('the composer', () => {
+  const writeCreator = (text) =>
+    `<identification><creator type="composer">${text}</creator></identification>`;
+  const RIGHT_CREDIT = '<credit><credit-words justify="right">Erik Satie (1866-1925)</credit-words></credit>';
+
+  it.each([
+    ['comes from the right of the first page, without dates', RIGHT_CREDIT, 'Erik Satie'],
+    ['is not an arranger entered as the composer', writeCreator('arr. Debussy') + RIGHT_CREDIT, 'Erik Satie'],
+    [
+      'is cut from a longer credit',
+      writeCreator('Composed by: Erik Satie, arranged by: Debussy'),
+      'Erik Satie',
+    ],
+    ['keeps a name that starts like a role', writeCreator('Edvard Grieg'), 'Edvard Grieg'],
+    ['is absent in place of a placeholder', writeCreator('Compositor / arreglista'), undefined],
+    ['is cut at 200 characters', writeCreator('a'.repeat(201)), 'a'.repeat(200)],
+  ])('%s', (_, header, composer) => {
+    expect(readXml(writeMusicXml([{ bars: [NOTE] }], header)).score.composer).toBe(composer);
+  });
 });
 
 describe('notices', () => {
@@ -130,6 +155,13 @@ describe('refusals', () => {
       '20,001 played bars',
       () => encodeBars([`${NOTE}<barline><repeat direction="backward" times="20001"/></barline>`]),
       'too_many_played_bars',
+    ],
+    ['100,001 rests', () => encodeBars(['<note><rest/></note>'.repeat(100_001)]), 'too_many_notes'],
+    ['a megabyte in one bar', () => encodeBars(['<a/>'.repeat(250_001)]), 'damaged'],
+    [
+      '20,000 characters in one note',
+      () => encodeBars([writeNote('C4', 4, '<a/>'.repeat(5_000))]),
+      'damaged',
     ],
     ['half a document', () => STUDY_BYTES.slice(0, STUDY_BYTES.length / 2), 'truncated'],
     ['half an archive', () => STUDY_MXL.slice(0, STUDY_MXL.length / 2), 'truncated'],

@@ -3,7 +3,8 @@ import type { ImportResult, ImportTask, ScoreFormat, ScoreSource } from '@/types
 import type { Score } from '@/types/score';
 
 import { ImportError } from './importError';
-import { drainTask, scaleProgress } from './importTask';
+import { scaleProgress } from './importTask';
+import { drainTask } from '@/engine/tasks/runTask';
 import { checkLimit, MAX_TITLE_LENGTH } from './limits';
 import { readMidiSource } from './midi/readMidiSource';
 import { readMusicXmlSource } from './musicxml/readMusicXmlSource';

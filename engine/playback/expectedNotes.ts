@@ -1,4 +1,6 @@
+import { drainTask } from '@/engine/tasks/runTask';
 import type { Bar, Chord, DynamicLevel, ScoreNote, Voice } from '@/types/score';
+import type { Task } from '@/types/task';
 import type { ExpectedNote, PlayedBar } from '@/types/timeline';
 
 import { getDynamicLevel, getEntryLevels, isInHairpin } from './dynamics';
@@ -106,12 +108,13 @@ function takeOpenTie(openTies: Notehead[], { note, voiceId }: Notehead): Notehea
 }
 
 /** One note per key press, in ascending onset. A tie whose start is not played just before needs a press. */
-export function buildExpectedNotes(bars: Bar[], playedBars: PlayedBar[]): ExpectedNote[] {
+export function* collectExpectedNotes(bars: Bar[], playedBars: PlayedBar[]): Task<ExpectedNote[]> {
   const barOrder = playedBars.map((playedBar) => playedBar.barIndex);
   const entryLevels = getEntryLevels(bars, barOrder);
   const notes: ExpectedNote[] = [];
   let openTies: Notehead[] = [];
-  playedBars.forEach((playedBar, playedBarIndex) => {
+  for (const [playedBarIndex, playedBar] of playedBars.entries()) {
+    yield;
     const carriedTies = openTies.slice();
     const context = { bars, playedBar, playedBarIndex, entryLevel: entryLevels[playedBarIndex] };
     for (const notehead of listNoteheads(context)) {
@@ -121,6 +124,10 @@ export function buildExpectedNotes(bars: Bar[], playedBars: PlayedBar[]): Expect
       if (notehead.source.isTieStart) openTies.push({ ...notehead, note: tie?.note ?? notehead.note });
     }
     openTies = openTies.filter((tie) => !carriedTies.includes(tie));
-  });
+  }
   return notes;
+}
+
+export function buildExpectedNotes(bars: Bar[], playedBars: PlayedBar[]): ExpectedNote[] {
+  return drainTask(collectExpectedNotes(bars, playedBars));
 }

@@ -12,7 +12,7 @@ function getQuarterBpm(bar: Bar, tick: number): number {
   return quarterBpm;
 }
 
-function buildPlayedBar(bar: Bar, startMs: number, tempoPct: number): PlayedBar {
+function buildPlayedBar(bar: Bar, startMs: number): PlayedBar {
   const holds = getFermataHolds(bar);
   const breakTicks = new Set([
     ...(bar.tempoChanges ?? []).map((change) => change.tick),
@@ -27,7 +27,7 @@ function buildPlayedBar(bar: Bar, startMs: number, tempoPct: number): PlayedBar 
   for (const endTick of endTicks) {
     const { tick, timeMs } = timePoints[timePoints.length - 1];
     const holdTicks = holds.find((hold) => hold.endTick === endTick)?.beat.durationTicks ?? 0;
-    const quarterBpm = (getQuarterBpm(bar, tick) * tempoPct) / 100;
+    const quarterBpm = getQuarterBpm(bar, tick);
     timePoints.push({
       tick: endTick,
       timeMs: timeMs + convertTicksToMs(endTick - tick + holdTicks, quarterBpm),
@@ -37,10 +37,10 @@ function buildPlayedBar(bar: Bar, startMs: number, tempoPct: number): PlayedBar 
   return { barIndex: bar.index, startMs, durationMs, timePoints };
 }
 
-export function buildPlayedBars(bars: Bar[], barOrder: number[], tempoPct: number): PlayedBar[] {
+export function buildPlayedBars(bars: Bar[], barOrder: number[]): PlayedBar[] {
   let startMs = 0;
   return barOrder.map((barIndex) => {
-    const playedBar = buildPlayedBar(bars[barIndex], startMs, tempoPct);
+    const playedBar = buildPlayedBar(bars[barIndex], startMs);
     startMs = playedBar.timePoints[playedBar.timePoints.length - 1].timeMs;
     return playedBar;
   });

@@ -1,3 +1,4 @@
+import { runSlice } from '@/engine/tasks/runTask';
 import type { Clock } from '@/types/clock';
 import type { ImportTask } from '@/types/importing';
 
@@ -13,9 +14,7 @@ export async function runInSlices<Result>(
   while (true) {
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (signal.aborted) return undefined;
-    const deadlineMs = clock.getTimeMs() + SLICE_DURATION_MS;
-    let step = task.next();
-    while (!step.done && clock.getTimeMs() < deadlineMs) step = task.next();
+    const step = runSlice(task, SLICE_DURATION_MS, clock.getTimeMs);
     if (step.done) return step.value;
     onProgress(step.value);
   }

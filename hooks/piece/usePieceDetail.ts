@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { startBackgroundTask } from '@/components/ui/startBackgroundTask';
 import { useServices } from '@/context/ServicesContext';
+import { prepareTimeline } from '@/engine/playback/buildTimeline';
 import { isPlanAvailable } from '@/engine/progress/planQuota';
 import { StorageError } from '@/engine/store/StorageError';
 import { getScoreQuery, usePiece, usePieceExcerpt, usePieceSummary } from '@/hooks/storage/usePieces';
@@ -32,8 +35,9 @@ export function usePieceDetail(pieceId: string): LoadedPiece | UnavailablePiece 
   const summary = usePieceSummary(pieceId);
   const quota = useRecord({ name: 'weeklyQuota' });
   const openingBars = usePieceExcerpt(pieceId, OPENING_RANGE);
-  // The whole score loads once the opening bars are drawn, so that the Player opens without waiting.
+  // The whole score and its timeline load once the opening bars are drawn, so that the Player opens without waiting.
   const score = useQuery({ ...getScoreQuery(storage, pieceId), enabled: openingBars.isSuccess });
+  useEffect(() => score.data && startBackgroundTask(prepareTimeline(score.data)), [score.data]);
 
   const failedQueries = [piece, summary, quota, openingBars, score].filter(({ error }) => error !== null);
   const unavailable = {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { computeSum } from '@/engine/math/statistics';
-import { drainTask } from '@/engine/parsing/importTask';
+import { drainTask } from '@/engine/tasks/runTask';
 import { readSequence } from '@/engine/parsing/midi/file/readSequence';
 import { splitHands } from '@/engine/parsing/midi/hands/splitHands';
 import { addNoteTimes, createTickToMs } from '@/engine/parsing/midi/timing/tempoMap';

@@ -7,7 +7,7 @@ import path from 'node:path';
 
 import { computeSum } from '@/engine/math/statistics';
 import { ImportError } from '@/engine/parsing/importError';
-import { drainTask } from '@/engine/parsing/importTask';
+import { drainTask } from '@/engine/tasks/runTask';
 import { readScoreSource } from '@/engine/parsing/readScore';
 
 import { EXPLAINED_DIFFERENCES, EXPLAINED_REFUSALS } from './importDifferences';

@@ -1,5 +1,5 @@
 import { computeSum } from '@/engine/math/statistics';
-import { drainTask } from '@/engine/parsing/importTask';
+import { drainTask } from '@/engine/tasks/runTask';
 import { readSequence } from '@/engine/parsing/midi/file/readSequence';
 
 /** The values that the corpus lists for a MIDI file, over every part. */

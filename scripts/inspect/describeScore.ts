@@ -39,7 +39,7 @@ export function listWrittenNotes(score: Score): WrittenNote[] {
   const bars = score.bars.map(keepSoundingChords);
   const getFinger = createFingerLookup(score);
   const writtenOrder = bars.map(({ index }) => index);
-  return buildExpectedNotes(bars, buildPlayedBars(score.bars, writtenOrder, 100)).map((note) => ({
+  return buildExpectedNotes(bars, buildPlayedBars(score.bars, writtenOrder)).map((note) => ({
     barIndex: note.barIndex,
     onsetMs: roundMs(note.onsetMs),
     durationMs: roundMs(note.durationMs),
@@ -50,7 +50,7 @@ export function listWrittenNotes(score: Score): WrittenNote[] {
 }
 
 export function describeScore(score: Score): ScoreDescription {
-  const playedBars = buildPlayedBars(score.bars, score.playOrder, 100);
+  const playedBars = buildPlayedBars(score.bars, score.playOrder);
   return {
     title: score.title,
     writtenBarCount: score.bars.length,

@@ -16,7 +16,7 @@ import type { HandNote, KeyEvent, MetricalPiece, MidiPart, MidiSequence } from '
 
 /** Track names that sequencers supply, or that name a part and not the piece. */
 const GENERIC_TITLE_PATTERN =
-  /^(untitled|(control|tempo|conductor)( track)?|(track|seq(uence)?|staff|midi)[ -]?\d*|(\S+ ){0,2}piano( right| left)?)$/i;
+  /^(untitled|(control|tempo|conductor)( track)?|(track|seq(uence)?|staff|midi)?[ -]?\d*|(\S+ ){0,2}piano( right| left)?)$/i;
 
 /** Empty when the name is generic or was not UTF-8, so that the file name is used. */
 function getTitle({ title }: MidiSequence): string {

@@ -12,12 +12,12 @@ import { addRepeats } from './addRepeats';
 import { addSpans } from './addSpans';
 import { addTempo } from './addTempo';
 import { addVoices, type PartVoices } from './addVoices';
-import { alignStaves } from './alignStaves';
 import { assignHands } from './assignHands';
 import { createBars } from './createBars';
 import { createEventReader } from './eventReader';
-import { timeEvents, type PartState, type TimedPart } from './partBar';
+import type { PartState, TimedPart } from './partBar';
 import type { DescribedPart } from './parts';
+import { alignStaves, timeBar } from './repairLengths';
 import { placeParts, type PlacedPart } from './staffLayout';
 
 const PARSING_PROGRESS_SHARE = 0.85;
@@ -39,7 +39,7 @@ function* readParts(
     for (let barIndex = 0; barIndex < barCount; barIndex++) {
       const content = part.bars[barIndex]?.content ?? '';
       timedPart.bars.push(
-        timeEvents(isContext && !CONTEXT_ELEMENT.test(content) ? [] : readEvents(content), state),
+        timeBar(isContext && !CONTEXT_ELEMENT.test(content) ? [] : readEvents(content), state),
       );
       yield (timedParts.length + barIndex / barCount) / allParts.length;
     }
@@ -72,6 +72,8 @@ export function* convertParts(
   credits: Pick<Score, 'title' | 'composer'>,
 ): ImportTask<ImportResult> {
   checkLimit('noteCount', computeSum(parts.map(({ noteCount }) => noteCount)));
+  // A rest takes as much memory as a note.
+  checkLimit('noteCount', computeSum(parts.map(({ restCount }) => restCount)));
   const outlineBars = parts.reduce((longest, part) =>
     part.bars.length > longest.bars.length ? part : longest,
   ).bars;

@@ -80,6 +80,12 @@ function isPickup(bar: Bar, previousBar: Bar | undefined): boolean {
   return !previousBar.isPickup && previousBar.durationTicks + bar.durationTicks === meterTicks;
 }
 
+/** Some files count a pickup as bar 1. A short bar that no full bar follows is a fragment and keeps its number. */
+function isCountedPickup([firstBar, secondBar]: Bar[]): boolean {
+  if (!firstBar.isPickup || firstBar.number !== 1 || !secondBar) return false;
+  return secondBar.durationTicks === getMeterTicks(secondBar.meter);
+}
+
 /** Creates the bars with their number, length, key, meter and clefs. Voices and tempo are added later. */
 export function createBars(parts: PlacedPart[], outlineBars: OutlineBar[], staffCount: number): Bar[] {
   const bars: Bar[] = [];
@@ -109,6 +115,7 @@ export function createBars(parts: PlacedPart[], outlineBars: OutlineBar[], staff
     if (isPickup(bar, bars[index - 1])) bar.isPickup = true;
     bars.push(bar);
   });
+  if (isCountedPickup(bars)) bars[0].number = 0;
   // Music without bar lines may have every bar uncounted, which would leave nothing to tell them apart by.
   if (bars.length > 2 && bars.every(({ number }) => number === bars[0].number)) {
     for (const bar of bars) bar.number = bar.index + 1;

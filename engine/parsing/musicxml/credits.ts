@@ -1,17 +1,27 @@
 import type { Score } from '@/types/score';
 
+import { MAX_TITLE_LENGTH } from '../limits';
 import { findChild, findChildren, getChildText, parseNumber, type XmlElement } from './xmlElement';
 
 /** What notation programs write when the author has entered nothing. */
-const PLACEHOLDER_TEXT = /^(untitled( score)?|title|score|music21( fragment)?|composer( \/ arranger)?)$/i;
+const PLACEHOLDER_PATTERNS = [
+  /^(untitled( score)?|unknown|score|music21( fragment)?|title|titel|titre|t[ií]tulo|titolo)$/i,
+  /^(partition sans titre|partitura (sin título|sem título|senza titolo)|unbenannte partitur|naamloze partituur)$/i,
+  /^(未命名乐谱|未命名樂譜|無題のスコア|제목 없는 악보|партитура без названия)$/i,
+  /^(composer|compositeur|compositore?|komponist|componist|композитор|作曲[者家]?|작곡가)( ?\/ ?\S+)?$/i,
+];
 
-const NOT_A_COMPOSER = /[\d©:]|^(arr|ed|transcr|finger|typeset)\w*(\.| by)|.{40}/i;
+const COMPOSER_PREFIX = /^((composed|music) by|by|composer:):? /i;
+/** A credit for someone other than the composer, such as "arr. Smith" or "Edited by Smith". */
+const OTHER_ROLE = /^(arr|ed|transcr|finger|typeset)\w*(\.|:| by)/i;
+/** Text at the right of the page that is a date, a notice or a sentence. */
+const NOT_A_NAME = /[\d©:]|.{40}/;
 const MIN_HEADING_FONT_SIZE = 18;
 
 function selectText(candidates: string[]): string | undefined {
   return candidates
-    .map((text) => text.replace(/\s+/g, ' ').trim())
-    .find((text) => /[^\s!-/:-@]/.test(text) && !PLACEHOLDER_TEXT.test(text));
+    .map((text) => text.replace(/\s+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH))
+    .find((text) => /[^\s!-/:-@]/.test(text) && !PLACEHOLDER_PATTERNS.some((pattern) => pattern.test(text)));
 }
 
 function getCreditText(credit: XmlElement): string {
@@ -53,12 +63,12 @@ function getHeadingTexts(root: XmlElement): string[] {
     .map(getCreditText);
 }
 
-/** Keeps the name of "Erik Satie (1866–1925)". */
+/** Keeps the name of "Erik Satie (1866–1925)" and of "Music by Erik Satie, arranged by Claude Debussy". */
 function extractName(text: string): string {
   return text
     .trim()
-    .replace(/^by /i, '')
-    .split(/\n|\(\s*\d/)[0];
+    .replace(COMPOSER_PREFIX, '')
+    .split(/\n|\(\s*\d|, (?:arr\.|[a-z ]{1,30} by\b)/i)[0];
 }
 
 /** Without a credit type, the composer is a name at the right of the first page. */
@@ -69,9 +79,11 @@ function readComposer(root: XmlElement): string | undefined {
   const rightAlignedNames = listUntypedCredits(root)
     .filter((credit) => getAlignment(credit) === 'right')
     .map((credit) => extractName(getChildText(credit, 'credit-words')))
-    .filter((text) => !NOT_A_COMPOSER.test(text));
+    .filter((text) => !NOT_A_NAME.test(text));
   return selectText(
-    [...creators, ...getCreditTexts(root, 'composer'), ...rightAlignedNames].map(extractName),
+    [...creators, ...getCreditTexts(root, 'composer'), ...rightAlignedNames]
+      .map(extractName)
+      .filter((name) => !OTHER_ROLE.test(name)),
   );
 }
 

@@ -18,13 +18,22 @@ const EVENT_READERS = new Map<string, (element: XmlElement) => BarEvent>([
 
 /** Captures an element's text, its name, its attributes and, unless it is empty, its content. */
 const NEXT_ELEMENT = /[^<]*(<([\w:.-]+)(\s[^<>]*?)?(?:\/>|>([^]*?)<\/\2\s*>))/y;
-const LAYOUT_ATTRIBUTE = /(?:default-[xy]|relative-[xy]|bezier-\w+|dynamics)="[^"]*"/g;
+const LAYOUT_ATTRIBUTE = / (?:default-[xy]|relative-[xy]|bezier-\w+|(?:end-)?dynamics)="[^"]*"/g;
+/** A bar is read in one step. The first allows a whole piece without bar lines, and the second any real element. */
+const MAX_BAR_LENGTH = 1_000_000;
+const MAX_ELEMENT_LENGTH = 20_000;
 
 interface ElementSource {
   text: string;
   name: string;
   attributesText: string;
   content: string;
+}
+
+function checkLength(tagName: string, { length }: string, maxLength: number): void {
+  if (length > maxLength) {
+    throw new ImportError('damaged', `<${tagName}> length ${length} exceeds maxLength ${maxLength}`);
+  }
 }
 
 function splitElements(content: string): ElementSource[] {
@@ -61,6 +70,7 @@ export function createEventReader(): (content: string) => BarEvent[] {
   const eventsByText = new Map<string, BarEvent>();
 
   function assembleElement({ name, attributesText, content }: ElementSource): XmlElement {
+    checkLength(name, attributesText + content, MAX_ELEMENT_LENGTH);
     const { attributes } = parseElement(`<${name}${attributesText}/>`);
     return {
       name,
@@ -71,6 +81,7 @@ export function createEventReader(): (content: string) => BarEvent[] {
   }
 
   return (content) => {
+    checkLength('measure', content, MAX_BAR_LENGTH);
     const events: BarEvent[] = [];
     for (const source of splitElements(content.replace(LAYOUT_ATTRIBUTE, ''))) {
       const readEvent = EVENT_READERS.get(source.name);

@@ -48,6 +48,18 @@ describe('timing', () => {
     expect(listNotes(readBars([bar], { ...PIANO, meter: [2, 4] }))[4]).toBe('L 48@1');
   });
 
+  it('starts both staves together when notes are in compound time and the backup in simple time', () => {
+    const bar = writeNote('C5', 3, writeVoice(1, 1)) + writeBackup(2) + writeNote('C3', 3, writeVoice(5, 2));
+    expect(listNotes(readBars([bar], { ...PIANO, meter: [6, 8] }))).toEqual(['R 72@0', 'L 48@0']);
+  });
+
+  it('does not delay a voice for a forward that corrects a rounded tuplet', () => {
+    const septuplet = writeNote('C5', 1.7 / 12, writeTuplet(7, 4, '16th')).repeat(7);
+    const forward = '<forward><duration>0.15</duration></forward>';
+    const bar = septuplet + writeBackup(1) + forward + writeNote('C3', 1, writeVoice(5, 2));
+    expect(listNotes(readBars([bar], PIANO))).toContain('L 48@0');
+  });
+
   it('gives a grace note no time', () => {
     const [grace, principal] = listChords(
       readBars([writeNote('D4', 0.5, '<grace slash="yes"/>') + writeNote('C4')]),

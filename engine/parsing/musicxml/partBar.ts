@@ -1,4 +1,4 @@
-import { getValueTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import { getMeterTicks, getValueTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 
 import type {
   AttributesEvent,
@@ -8,6 +8,7 @@ import type {
   NoteEvent,
   Transposition,
 } from './events';
+import { UNMETERED } from './readAttributes';
 
 export interface TimedNote {
   event: NoteEvent;
@@ -30,16 +31,20 @@ export interface PartBar {
   barlines: BarlineEvent[];
   /** The furthest tick that a `<forward>` reaches. */
   forwardEndTick: number;
+  /** The length of a full bar. Absent where the file gives no meter. */
+  meterTicks?: number;
   transposition?: Transposition;
 }
 
 /** What carries over from one bar of a part to the next. */
 export interface PartState {
   ticksPerDivision: number;
+  meterTicks?: number;
   transposition?: Transposition;
 }
 
 const ROUNDING_TOLERANCE_RATIO = 0.03;
+const SHORTEST_NOTE_TICKS = getValueTicks(256);
 
 /** A tuplet that the divisions cannot express is rounded in the file, so its written length is used. Not rounded. */
 function getExactTicks({ duration, value, chordDetails }: NoteEvent, ticksPerDivision: number): number {
@@ -90,11 +95,12 @@ function timeChordMember(event: NoteEvent, firstNote: TimedNote, ticksPerDivisio
   return { event, tick: firstNote.tick, durationTicks };
 }
 
-/** A move no longer than the rounding error only corrects that error, which exact tuplet lengths do not have. */
+/** After a rounded tuplet, a very short move only corrects the rounding, which exact tuplet lengths do not have. */
 function movePosition(position: number, moveTicks: number, roundingErrorTicks: number): number {
-  if (Math.abs(moveTicks) <= roundingErrorTicks) return position;
   const movedPosition = Math.max(0, position + moveTicks);
-  return roundingErrorTicks > 0 ? snapTick(movedPosition, roundingErrorTicks + 1) : movedPosition;
+  if (roundingErrorTicks === 0) return movedPosition;
+  if (Math.abs(moveTicks) <= Math.max(roundingErrorTicks, SHORTEST_NOTE_TICKS)) return position;
+  return snapTick(movedPosition, roundingErrorTicks + 1);
 }
 
 /** Follows the position through notes, `<backup>` and `<forward>`. Updates `state`. */
@@ -124,13 +130,13 @@ export function timeEvents(events: BarEvent[], state: PartState): PartBar {
     } else if (event.kind === 'attributes') {
       if (event.divisions) state.ticksPerDivision = TICKS_PER_QUARTER / event.divisions;
       state.transposition = event.transposition ?? state.transposition;
+      if (event.meter) state.meterTicks = event.meter === UNMETERED ? undefined : getMeterTicks(event.meter);
       bar.attributes.push({ event, tick });
     } else {
       bar.barlines.push(event);
     }
   }
-  bar.transposition = state.transposition;
-  return bar;
+  return { ...bar, meterTicks: state.meterTicks, transposition: state.transposition };
 }
 
 /** A part with its bars read. */

@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { writeMusicXml, writeNote, writeWords } from '@/test/fixtures/musicXmlFile';
 import { listNotes, readXml } from '@/test/fixtures/readMusicXml';
 
-import { drainTask } from '../importTask';
+import { drainTask } from '@/engine/tasks/runTask';
 import { readScoreSource } from '../readScore';
 
 const PIANO = { name: 'Piano', clefs: 'GF', bars: [writeNote('C4')] };

@@ -1,10 +1,10 @@
-import { computeSum } from '@/engine/math/statistics';
 import type { ScorePart } from '@/types/importing';
 
-import type { OutlinePart } from './outline';
+import type { OutlineBar, OutlinePart } from './outline';
 import { findChild, getChildNumber, getChildText } from './xmlElement';
 
 export interface DescribedPart extends ScorePart, OutlinePart {
+  restCount: number;
   staffCount: number;
   hasKeyboardName: boolean;
   hasKeyboardSound: boolean;
@@ -16,9 +16,11 @@ const UNNAMED_PART = /^(|musicxml part|part ?\d*|staff ?\d*|p\d+)$/i;
 const LAST_KEYBOARD_MIDI_PROGRAM = 8;
 const MAX_STAFF_COUNT = 8;
 
-function countOccurrences(text: string, search: string): number {
+function countOccurrences(bars: OutlineBar[], search: string): number {
   let count = 0;
-  for (let index = text.indexOf(search); index >= 0; index = text.indexOf(search, index + 1)) count++;
+  for (const { content } of bars) {
+    for (let index = content.indexOf(search); index >= 0; index = content.indexOf(search, index + 1)) count++;
+  }
   return count;
 }
 
@@ -39,7 +41,8 @@ export function describePart(part: OutlinePart, partIndex: number): DescribedPar
   return {
     ...part,
     name: name || `Part ${partIndex + 1}`,
-    noteCount: computeSum(bars.map(({ content }) => countOccurrences(content, 'pitch>'))) >> 1,
+    noteCount: countOccurrences(bars, '</pitch'),
+    restCount: countOccurrences(bars, '<rest'),
     staffCount: countStaves(part),
     hasKeyboardName: KEYBOARD_NAME.test(name),
     hasKeyboardSound:

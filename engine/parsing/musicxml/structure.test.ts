@@ -20,6 +20,23 @@ describe('bars', () => {
     expect(bars[0]).toMatchObject({ number: 0, isPickup: true, durationTicks: TICKS_PER_QUARTER });
   });
 
+  it('numbers a pickup 0 when the file counts it as bar 1', () => {
+    expect(readBars([writeNote('C4', 1), NOTE]).bars.map(({ number }) => number)).toEqual([0, 2]);
+  });
+
+  it('keeps the number of a short bar that is the whole piece', () => {
+    expect(readBars([writeNote('C4', 1)]).bars[0].number).toBe(1);
+  });
+
+  it('does not lengthen a full bar for a hidden rest', () => {
+    const hiddenRest = writeNote('r', 0.25).replace('<note>', '<note print-object="no">');
+    expect(readBars([NOTE + hiddenRest]).bars[0].durationTicks).toBe(4 * TICKS_PER_QUARTER);
+  });
+
+  it('lengthens a bar for the notes of a cadenza', () => {
+    expect(readBars([NOTE + NOTE]).bars[0].durationTicks).toBe(8 * TICKS_PER_QUARTER);
+  });
+
   it('gives both halves of a split bar one number', () => {
     const { bars } = readBars([NOTE, writeNote('C4', 3), ['number="X1" implicit="yes"', writeNote('C4', 1)]]);
     expect(bars[2]).toMatchObject({ number: 2, isPickup: true });

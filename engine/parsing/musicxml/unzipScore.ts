@@ -11,6 +11,8 @@ import { findChild, parseXml } from './xmlElement';
 const CONTAINER_PATH = 'META-INF/container.xml';
 const SCORE_PATH_PATTERN = /^(?!META-INF\/|__MACOSX\/).*\.(musicxml|xml)$/i;
 const MAX_ENTRY_COUNT = 1_000;
+/** The container is parsed in one step. A real one has a few hundred bytes. */
+const MAX_CONTAINER_BYTE_LENGTH = 100_000;
 /** Deflate expands at most about 1,000 times, which bounds the output of one slice to 8 MB. */
 const SLICE_BYTE_LENGTH = 8 * 1024;
 
@@ -78,7 +80,9 @@ export function* unzipScore(archive: Uint8Array): ImportTask<Uint8Array> {
   if (entries.some(({ name }) => name.endsWith('.mscx'))) {
     throw new ImportError('musescore_project', 'archive has an .mscx entry');
   }
-  const container = entries.find(({ name }) => name === CONTAINER_PATH);
+  const container = entries.find(
+    ({ name, originalSize }) => name === CONTAINER_PATH && originalSize <= MAX_CONTAINER_BYTE_LENGTH,
+  );
   const rootPath = container && (yield* scaleProgress(readRootPath(archive, container), 0, 0));
   const scoreEntry =
     entries.find(({ name }) => name === rootPath) ??
