@@ -7,6 +7,11 @@ import { readScore } from '@/engine/parsing/readScore';
 import type { ImportResult } from '@/types/importing';
 import type { Score } from '@/types/score';
 
+export const MISSING_FILE_RESULT = {
+  error: IMPORT_ERROR_TITLE,
+  errorDetail: 'There is no file at this path.',
+};
+
 /** Reads the preselected parts. Throws `ImportError` when the file is refused. */
 export function readScoreFile(filePath: string): ImportResult {
   checkLimit('byteLength', statSync(filePath).size);
@@ -14,9 +19,7 @@ export function readScoreFile(filePath: string): ImportResult {
 }
 
 function describeFile(filePath: string, describeScore: (score: Score, filePath: string) => object): object {
-  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
-    return { error: IMPORT_ERROR_TITLE, errorDetail: 'There is no file at this path.' };
-  }
+  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) return MISSING_FILE_RESULT;
   try {
     const { score, notices } = readScoreFile(filePath);
     return { ...describeScore(score, filePath), notices };
