@@ -31,6 +31,7 @@ const MARK_STAGES: ((context: StageContext) => void)[] = [
   drawTies,
   drawSlurs,
   drawNoteMarks,
+  drawTuplets,
   drawBarNumber,
   drawOttavas,
   drawDynamics,
@@ -80,7 +81,7 @@ function drawNotes(specification: SystemSpecification, measured: MeasuredBar): B
   drawTremolos(canvas);
   drawRests(canvas);
   drawArticulations(canvas);
-  drawTuplets(canvas);
+
   return canvas;
 }
 

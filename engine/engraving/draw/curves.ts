@@ -21,7 +21,6 @@ const SYMBOL_KINDS = new Set<InkKind>([
   'meter',
   'repeatDot',
   'articulation',
-  'tuplet',
 ]);
 
 /** The four control values of a cubic Bézier curve along one axis. */

@@ -109,14 +109,15 @@ export function placeBetweenStaves(
   }
 
   const startTop = clampValue(preferredTop, minimumTop, maximumTop);
-  const higherTop = findFreeTop(boxes, startTop, height, UP);
-  const lowerTop = findFreeTop(boxes, startTop, height, DOWN);
+  const gapBoxes = boxes.filter(({ source }) => source.staff === undefined);
+  const higherTop = findFreeTop(gapBoxes, startTop, height, UP);
+  const lowerTop = findFreeTop(gapBoxes, startTop, height, DOWN);
   const isHigherFree = higherTop >= minimumTop;
   const isLowerFree = lowerTop <= maximumTop;
   if (isLowerFree && (!isHigherFree || lowerTop - startTop <= startTop - higherTop)) return { top: lowerTop };
   if (isHigherFree) return { top: higherTop };
   // Stems that join the staves fill any gap. Other marks are centred, so the gap grows on both sides of them.
-  if (boxes.some(({ kind, source }) => source.staff === undefined && (kind === 'stem' || kind === 'beam'))) {
+  if (gapBoxes.some(({ kind }) => kind === 'stem' || kind === 'beam')) {
     return { missingGap: 0 };
   }
   return { missingGap: MARK_PADDING + 2 * Math.min(minimumTop - higherTop, lowerTop - maximumTop) };

@@ -56,3 +56,11 @@ it('continues a hairpin on the next system', () => {
   const bars = engraveBrokenBars('R: !< C5/2 D | E !end F');
   expect(bars.map((bar) => getBoxes(bar, 'hairpin').length > 0)).toEqual([true, true]);
 });
+
+it('widens the gap only as far as a word over a hairpin needs', () => {
+  const [{ staffTops }] = engraveSystems(
+    'R: !< B4/4 "stretto" B B/8 B B/4 | B B !end B B\nL: [G3 B E4]/1 | [G3 B E4]',
+    600,
+  );
+  expect(staffTops[1]).toBeLessThanOrEqual(1400);
+});

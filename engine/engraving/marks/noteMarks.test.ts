@@ -50,3 +50,8 @@ it('puts fermatas outside the two staves', () => {
   expect(top).toBeLessThan(-100);
   expect(bottom).toBeGreaterThan(1500);
 });
+
+it('keeps the stacked fingers of an inner chord out of the gap between the staves', () => {
+  const bar = engraveBar('R: C5/1\nL: r/2 [G3-5 B-3 D4-1]\nL2: G2/1');
+  expect(getExtent(bar, 'fingering').top).toBeGreaterThan(1400);
+});

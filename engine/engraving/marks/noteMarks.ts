@@ -44,13 +44,22 @@ function drawOverChord(
   const isInOtherStaff =
     direction === UP ? top < STAFF_HEIGHT + PADDING : top + height > canvas.staffTops[1] - PADDING;
   if (isFacingOtherStaff(canvas.staffTops, staff, direction) && isInOtherStaff) {
+    canvas.missingGap = Math.max(canvas.missingGap, height);
     drawOverChord(canvas, placed, layer, kind, glyph, direction === UP ? DOWN : UP);
     return;
   }
   drawGlyph(canvas, { layer, staff }, kind, glyph, x, top - glyph.top);
 }
 
-/** The right hand's fingers go above and the left hand's below, except for an inner voice. */
+function startsAlone(canvas: BarCanvas, { layout }: PlacedChord): boolean {
+  const { chords } = canvas.measured.columns[layout.columnIndex];
+  return chords.every((other) => other === layout || other.hand !== layout.hand || other.heads.length === 0);
+}
+
+/**
+ * The right hand's fingers go above and the left hand's below. An inner voice's go between the staves, except
+ * for a chord's tall stack that cannot be taken for the other voice's.
+ */
 function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
   const { heads, hand, side } = placed.layout;
   const digits: Glyph[] = [];
@@ -59,7 +68,9 @@ function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
   }
   if (digits.length === 0) return;
   const glyph = digits.length === 1 ? digits[0] : stackGlyphs(digits, FINGER_LINE_HEIGHT);
-  drawOverChord(canvas, placed, `fingering${hand}`, 'fingering', glyph, side ?? (hand === 'R' ? UP : DOWN));
+  const handDirection = hand === 'R' ? UP : DOWN;
+  const direction = !side || (digits.length > 1 && startsAlone(canvas, placed)) ? handDirection : side;
+  drawOverChord(canvas, placed, `fingering${hand}`, 'fingering', glyph, direction);
 }
 
 export function drawNoteMarks({ canvas, options }: StageContext): void {

@@ -41,3 +41,8 @@ it('keeps quick pedal changes apart', () => {
   expect(new Set(getBoxes(bar, 'pedal').map(({ source }) => source)).size).toBe(3);
   expect(listCollisions([bar])).toEqual([]);
 });
+
+it('aligns the presses of neighbouring bars in a scrolling system', () => {
+  const [first, second] = engraveBars('L: !ped C3/1 | !ped C1/2 !lift C3');
+  expect(getExtent(first, 'pedal').bottom).toBe(getExtent(second, 'pedal').bottom);
+});

@@ -12,6 +12,7 @@ const STAFF_DISTANCE = 110;
 const HOOK_HEIGHT = 95;
 const HEAD_HALF_WIDTH = 59;
 const RELEASE_GAP = 45;
+const ROW_BAR_COUNT = 4;
 const { pedalDown, pedalUp } = SIGN_GLYPHS;
 
 /** The top of a row below everything else in the region. */
@@ -86,12 +87,21 @@ function drawPedal(region: Region, rowRegion: Region, span: PedalSpan): void {
     );
 }
 
+/** The whole system, or in a scrolling system the blocks of bars that the press touches. */
+function getRowRegion(
+  { isScrolling, range, getRegion }: StageContext,
+  { firstBarIndex, lastBarIndex }: Region,
+): Region {
+  if (!isScrolling) return getRegion(range.firstBarIndex, range.lastBarIndex);
+  const lastBlockStart = lastBarIndex - (lastBarIndex % ROW_BAR_COUNT);
+  return getRegion(firstBarIndex - (firstBarIndex % ROW_BAR_COUNT), lastBlockStart + ROW_BAR_COUNT - 1);
+}
+
 export function drawPedals(context: StageContext): void {
   for (const span of context.canvas.measured.bar.spans ?? []) {
     if (span.kind !== 'pedal') continue;
     const region = claimSpanRegion(context, span);
     if (!region) continue;
-    const { firstBarIndex, lastBarIndex } = context.range;
-    drawPedal(region, context.isScrolling ? region : context.getRegion(firstBarIndex, lastBarIndex), span);
+    drawPedal(region, getRowRegion(context, region), span);
   }
 }

@@ -53,3 +53,8 @@ it('draws a glissando from head to head', () => {
   const line = getExtent(engraveBar(score), 'glissando');
   expect([line.top, line.bottom]).toEqual([expect.closeTo(-8), expect.closeTo(408)]);
 });
+
+it('goes above when only a middle bar has down stems', () => {
+  const [first] = engraveBars('R: (E4/2 F | D5 E | F4 E)');
+  expect(getExtent(first, 'slur').bottom).toBeLessThan(first.noteheads[0].centerY);
+});

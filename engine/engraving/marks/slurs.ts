@@ -15,16 +15,16 @@ import type { ChordLayout } from '../measure/model';
 import { type Direction, DOWN, LINE_THICKNESS, reverseDirection, UP } from '../units';
 import { findSlurEnd, getAnchor, getBreakAnchor, isAtPosition, NOTE_GAP, type SlurEnd } from './slurEnds';
 import { fitSlur } from './slurFit';
-import { claimSpanRegion } from './spanRegions';
+import { claimSpanRegion, MAXIMUM_SPAN_BAR_COUNT } from './spanRegions';
 
 const SHORTEST_SLUR = 90;
 const GLISSANDO_GAP = 40;
 
-/** The slur's chords in its first and last bar, which are the same whichever system is being drawn. */
+/** The slur's chords, which are the same whichever system is being drawn. A very long slur is read in part. */
 function listSlurChords(source: BarSource, { start, end }: ChordSpan): ChordLayout[] {
-  const barIndexes = [...new Set([start.barIndex, end.barIndex])].filter((barIndex) =>
-    source.findBar(barIndex),
-  );
+  const leadingCount = Math.min(MAXIMUM_SPAN_BAR_COUNT, end.barIndex - start.barIndex);
+  const leadingIndexes = Array.from({ length: leadingCount }, (_, index) => start.barIndex + index);
+  const barIndexes = [...leadingIndexes, end.barIndex].filter((barIndex) => source.findBar(barIndex));
   return barIndexes.flatMap((barIndex) =>
     source.getMeasuredBar(barIndex).chords.filter((layout) => {
       const { tick, grace } = layout.chord;
@@ -71,13 +71,7 @@ function isObstacle({ first, last, isGraceSlur, isCrossStaff }: Slur, { kind, so
 }
 
 function isUnderSlur({ first, isGraceSlur }: Slur, { kind, source }: InkBox): boolean {
-  return (
-    !isGraceSlur &&
-    source.voiceId === first.voiceId &&
-    kind !== 'slur' &&
-    kind !== 'rest' &&
-    kind !== 'tuplet'
-  );
+  return !isGraceSlur && source.voiceId === first.voiceId && kind !== 'slur' && kind !== 'rest';
 }
 
 function shapeSlur(slur: Slur, direction: Direction): { curve: Curve; crossedSymbols: InkBox[] } {

@@ -4,7 +4,7 @@ import { findRegionBar, type Region, type StageContext } from '../draw/region';
 import { getTickX } from '../tickPoints';
 
 /** A longer span is drawn in pieces, so that showing one bar never lays out many others. */
-const MAXIMUM_SPAN_BAR_COUNT = 12;
+export const MAXIMUM_SPAN_BAR_COUNT = 12;
 
 function formatSpanKey(span: Span): string {
   const { start, end } = span;

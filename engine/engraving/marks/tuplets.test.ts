@@ -19,3 +19,8 @@ it('omits a number that the file hides', () => {
     getBoxes(engraveBar(compileWithChord('meter: 1/4\nR: 3{ F4/8 G A }', { tuplet })), 'tuplet'),
   ).toEqual([]);
 });
+
+it('leaves the position nearest the notes to the fingering', () => {
+  const bar = engraveBar('meter: 1/4\nR: 3{ F4/8 G-2 A }');
+  expect(getExtent(bar, 'tuplet').bottom).toBeLessThan(getExtent(bar, 'fingering').top);
+});

@@ -13,6 +13,7 @@ import {
   type PlacedChord,
 } from '../draw/canvas';
 import { findFreeTop, getTopFromEdge, selectBoxes } from '../draw/placement';
+import type { StageContext } from '../draw/region';
 import { shapeText } from '../glyphRuns';
 import { type Direction, DOWN, LINE_THICKNESS, UP } from '../units';
 
@@ -76,8 +77,11 @@ function drawTuplet(canvas: BarCanvas, group: PlacedChord[], tuplet: Tuplet): vo
   drawRectangle(canvas, pen, 'tuplet', right - LINE_THICKNESS, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
 }
 
-/** Numbers each tuplet on its stem side, with a bracket unless one beam already joins it. */
-export function drawTuplets(canvas: BarCanvas): void {
+/**
+ * Numbers each tuplet on its stem side, with a bracket unless one beam already joins it.
+ * VexFlow's tuplets would not see the slurs and fingering.
+ */
+export function drawTuplets({ canvas }: StageContext): void {
   const groups: { tuplet: Tuplet; members: PlacedChord[] }[] = [];
   let openMembers: PlacedChord[] | undefined;
   canvas.chords.forEach((placed) => {
