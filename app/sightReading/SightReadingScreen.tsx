@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { LevelPickerView } from '@/components/sightReading/LevelPickerView';
+import { Button } from '@/components/ui/Button';
 import { LoadErrorState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -32,13 +33,15 @@ export function SightReadingScreen({ navigation }: StackScreenProps<'SightReadin
     <Screen
       isScrollable
       header={
-        <ScreenHeader title="Sight reading" subtitle="Four new bars every time" onBack={navigation.goBack} />
+        <ScreenHeader title="Sight reading" subtitle="Four new bars every time" onBack={navigation.goBack}>
+          {status === 'success' && <Button label="New piece" icon="play" onPress={startPiece} />}
+        </ScreenHeader>
       }
     >
       {status === 'pending' && <LoadingState label="Opening sight reading" />}
       {status === 'error' && <LoadErrorState subject="Sight reading" onRetry={refetch} />}
       {status === 'success' && (
-        <LevelPickerView level={level} examples={examples} onSelect={setSelectedLevel} onStart={startPiece} />
+        <LevelPickerView level={level} examples={examples} onSelect={setSelectedLevel} />
       )}
     </Screen>
   );

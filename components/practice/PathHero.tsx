@@ -43,6 +43,11 @@ export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
         <AppText variant="caption" color={Colors.heroSecondaryText}>
           {isTablet && currentUnit ? `${position} · ${currentUnit.chapterTitle}` : position}
         </AppText>
+        {isTablet && currentUnit && (
+          <AppText color={Colors.inverseText} style={styles.summary}>
+            {currentUnit.summary}
+          </AppText>
+        )}
         <ProgressBar fraction={passedCount / unitCount} isOnHero style={styles.progress} />
         <Button label="Open path" variant="hero" onPress={onOpen} />
       </View>
@@ -54,6 +59,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: Spacing.xs, padding: Spacing.md },
   tabletCard: { gap: Spacing.lg, padding: 20 },
   pill: { alignSelf: 'flex-start' },
-  preview: { flexGrow: 1, minHeight: 150 },
+  preview: { flexGrow: 1, minHeight: 150, maxHeight: 220 },
+  summary: { marginVertical: Spacing.sm },
   progress: { marginTop: Spacing.xs, marginBottom: Spacing.md },
 });

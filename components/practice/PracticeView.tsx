@@ -29,10 +29,12 @@ const COLUMN_COUNT = 2;
 
 export function PracticeView(props: PracticeViewProps): ReactElement {
   const { pathSummary, metronomeSettings, progressRecords, review } = props;
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isNarrow, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || isLargeText;
   const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };
   const toolStyle = [isTablet && styles.tabletTool, isStacked && styles.stackedTool];
+  // An empty trailing slot drops the chevron, for which a small phone has no room.
+  const toolTrailing = isNarrow && !isStacked ? <View /> : undefined;
   const cards = [
     ...progressRecords.map((progress) => (
       <TrainerCard
@@ -57,6 +59,7 @@ export function PracticeView(props: PracticeViewProps): ReactElement {
             title="Sight reading"
             subtitle="Four new bars"
             onPress={props.onOpenSightReading}
+            trailing={toolTrailing}
             style={toolStyle}
           />
           <RowCard
@@ -64,6 +67,7 @@ export function PracticeView(props: PracticeViewProps): ReactElement {
             title="Metronome"
             subtitle={`${metronomeSettings.bpm} bpm · ${formatMeter(metronomeSettings.meter)}`}
             onPress={props.onOpenMetronome}
+            trailing={toolTrailing}
             style={toolStyle}
           />
         </View>
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sideColumn: { flex: 35 },
   trainerColumn: { flex: 65 },
-  tabletTool: { minHeight: 76, paddingLeft: Spacing.lg },
+  tabletTool: { minHeight: 84, paddingLeft: Spacing.lg },
   stackedTool: { flex: 1 },
 });

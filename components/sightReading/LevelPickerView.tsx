@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScorePreview } from '@/components/score/ScorePreview';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconWell } from '@/components/ui/IconWell';
 import { Pill } from '@/components/ui/Pill';
@@ -20,10 +19,9 @@ interface LevelPickerViewProps {
   /** Pieces of the chosen level. A phone shows only the first. */
   examples: Score[];
   onSelect(level: number): void;
-  onStart(): void;
 }
 
-export function LevelPickerView({ level, examples, onSelect, onStart }: LevelPickerViewProps): ReactElement {
+export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
   const rules = SIGHT_READING_LEVELS[level - 1];
@@ -72,17 +70,14 @@ export function LevelPickerView({ level, examples, onSelect, onStart }: LevelPic
           <Card key={index} variant="score" style={styles.example}>
             <ScorePreview
               score={example}
-              maxStaffSpace={isTablet ? 10 : 8}
+              maxStaffSpace={isTablet ? 8 : 7}
               accessibilityLabel={`An example of level ${level}`}
             />
           </Card>
         ))}
-        <View style={styles.footer}>
-          <View style={styles.facts}>
-            <Pill label={describeKeys(rules)} tone="neutral" />
-            <Pill label={HAND_TEXTS[rules.hands]} tone="neutral" />
-          </View>
-          <Button label="New piece" icon="play" onPress={onStart} />
+        <View style={styles.facts}>
+          <Pill label={describeKeys(rules)} tone="neutral" />
+          <Pill label={HAND_TEXTS[rules.hands]} tone="neutral" />
         </View>
       </Card>
     </View>
@@ -108,19 +103,5 @@ const styles = StyleSheet.create({
   tabletDetail: { padding: Spacing.xl },
   heading: { paddingHorizontal: Spacing.xs },
   example: { flexGrow: 1, minHeight: 140, paddingVertical: 0, borderRadius: Radius.control },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: Spacing.sm,
-  },
-  facts: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 220,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: Spacing.xs,
-  },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
 });

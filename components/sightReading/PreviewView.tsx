@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WrappedScore } from '@/components/score/WrappedScore';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +16,7 @@ import { SIGHT_READING_LEVELS } from '@/engine/sightReading/levels';
 import type { SightReadingPiece } from '@/types/sightReading';
 
 import { describeHands } from './pieceText';
+import { PreviewScore } from './PreviewScore';
 
 interface PreviewViewProps {
   level: number;
@@ -60,7 +60,7 @@ export function PreviewView({
     <Screen isScrollable header={header}>
       <View style={[styles.grow, spacing]}>
         <Card variant="score" style={styles.score}>
-          <WrappedScore score={piece.score} notationSize={isTablet ? 'large' : 'small'} isFingeringVisible />
+          <PreviewScore score={piece.score} />
         </Card>
         <View style={[spacing, !isLargeText && styles.row]}>
           {facts.map(({ icon, title, subtitle }) => (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconWell } from '@/components/ui/IconWell';
@@ -36,6 +37,7 @@ export function LevelList({ round, onChoose }: LevelListProps): ReactElement {
                 <Icon name="lock" size={18} color={Colors.mutedText} />
               )
             }
+            style={styles.row}
             hasDivider={index > 0}
             onPress={isOpen ? () => onChoose(level) : undefined}
             accessibilityLabel={`Level ${level}, ${summary}, ${formatCleanRounds(cleanRounds)}`}
@@ -45,3 +47,7 @@ export function LevelList({ round, onChoose }: LevelListProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1 },
+});

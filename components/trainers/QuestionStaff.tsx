@@ -11,12 +11,16 @@ interface QuestionStaffProps {
   marks: BarMarks;
 }
 
-const STAFF_SPACES = { flashCard: { phone: 17, tablet: 26 }, bar: { phone: 12, tablet: 18 } };
+const STAFF_SPACES = {
+  flashCard: { narrow: 16, phone: 17, tablet: 26 },
+  bar: { narrow: 9, phone: 11, tablet: 18 },
+};
 
 export function QuestionStaff({ question: { item, score, steps }, marks }: QuestionStaffProps): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isNarrow } = useLayout();
   const [markStore] = useState(() => createKeyedStore<BarMarks>());
   useEffect(() => markStore.set(0, marks), [markStore, marks]);
+  const sizeName = isTablet ? 'tablet' : isNarrow ? 'narrow' : 'phone';
   const isRhythm = item.toleranceMs !== undefined;
   return (
     <ScorePreview
@@ -24,9 +28,7 @@ export function QuestionStaff({ question: { item, score, steps }, marks }: Quest
       marks={markStore}
       isFingeringVisible
       isMeterHidden={!isRhythm}
-      maxStaffSpace={
-        STAFF_SPACES[isRhythm || steps.length > 1 ? 'bar' : 'flashCard'][isTablet ? 'tablet' : 'phone']
-      }
+      maxStaffSpace={STAFF_SPACES[isRhythm || steps.length > 1 ? 'bar' : 'flashCard'][sizeName]}
       accessibilityLabel={`On the staff: ${item.name}`}
     />
   );

@@ -53,59 +53,69 @@ export function RoundSummary({
   const spacing = { gap: isTablet ? Spacing.lg : 10 };
   const nextLabel = hasOpenedLevel ? `Start level ${nextLevel}` : isReview ? 'Start a round' : 'Next round';
   const cardStyle = [styles.card, isTablet && styles.tabletCard];
+  const hero = (
+    <HeroCard style={[cardStyle, styles.grow]}>
+      <Pill label={`Best streak ${getBestStreak(round)}`} tone="hero" icon="trend" style={styles.pill} />
+      <View role="status">
+        <View style={styles.score}>
+          <AppText variant="display" color={Colors.inverseText}>
+            {countRightAnswers(round)}
+          </AppText>
+          <AppText variant="section" color={Colors.heroSecondaryText}>{`of ${results.length} right`}</AppText>
+        </View>
+        <AppText role="heading" variant="title" color={Colors.inverseText}>
+          {title}
+        </AppText>
+        <AppText color={Colors.heroSecondaryText}>{message}</AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={nextLabel}
+          icon="play"
+          variant="hero"
+          onPress={() => onStartRound(nextLevel)}
+          style={styles.grow}
+        />
+        <Button label="Done" variant="heroSecondary" onPress={onDone} />
+      </View>
+    </HeroCard>
+  );
+  const answers = (
+    <Card style={[cardStyle, !isTablet && styles.grow]}>
+      <View style={styles.results}>
+        <AppText variant="caption" color={Colors.mutedText}>
+          Your answers
+        </AppText>
+        <ResultGrid round={round} size={isTablet ? 44 : 26} />
+      </View>
+      <View style={styles.misses}>
+        <View style={styles.missList}>
+          <MissList round={round} />
+        </View>
+        {progress.missedItems.length > 0 && (
+          <Button label="Review misses" variant="secondary" onPress={onStartReview} />
+        )}
+      </View>
+      {!isTablet && <LevelProgress round={round} />}
+    </Card>
+  );
+  const levels = (
+    <Card style={[cardStyle, styles.grow]}>
+      <LevelProgress round={round} />
+      <View style={styles.levels}>
+        <LevelList round={round} onChoose={onStartRound} />
+      </View>
+    </Card>
+  );
+
   return (
     <View style={[styles.grow, spacing, !isStacked && styles.row]}>
-      <HeroCard style={[cardStyle, !isStacked && styles.heroColumn]}>
-        <Pill label={`Best streak ${getBestStreak(round)}`} tone="hero" icon="trend" style={styles.pill} />
-        <View role="status">
-          <View style={styles.score}>
-            <AppText variant="display" color={Colors.inverseText}>
-              {countRightAnswers(round)}
-            </AppText>
-            <AppText
-              variant="section"
-              color={Colors.heroSecondaryText}
-            >{`of ${results.length} right`}</AppText>
-          </View>
-          <AppText role="heading" variant="title" color={Colors.inverseText}>
-            {title}
-          </AppText>
-          <AppText color={Colors.heroSecondaryText}>{message}</AppText>
-        </View>
-        <View style={styles.actions}>
-          <Button
-            label={nextLabel}
-            icon="play"
-            variant="hero"
-            onPress={() => onStartRound(nextLevel)}
-            style={styles.grow}
-          />
-          <Button label="Done" variant="heroSecondary" onPress={onDone} />
-        </View>
-      </HeroCard>
-      <View style={[spacing, isStacked ? styles.grow : styles.detailColumn]}>
-        <Card style={[cardStyle, styles.grow]}>
-          <View style={styles.results}>
-            <AppText variant="caption" color={Colors.mutedText}>
-              Your answers
-            </AppText>
-            <ResultGrid round={round} size={isTablet ? 40 : 26} />
-          </View>
-          <View style={styles.misses}>
-            <View style={styles.missList}>
-              <MissList round={round} />
-            </View>
-            {progress.missedItems.length > 0 && (
-              <Button label="Review misses" variant="secondary" onPress={onStartReview} />
-            )}
-          </View>
-          {!isTablet && <LevelProgress round={round} />}
-        </Card>
-        {isTablet && (
-          <Card style={styles.levels}>
-            <LevelList round={round} onChoose={onStartRound} />
-          </Card>
-        )}
+      <View style={[spacing, !isStacked && styles.heroColumn]}>
+        {hero}
+        {isTablet && answers}
+      </View>
+      <View style={isStacked ? styles.grow : isTablet ? styles.heroColumn : styles.detailColumn}>
+        {isTablet ? levels : answers}
       </View>
     </View>
   );
@@ -124,5 +134,5 @@ const styles = StyleSheet.create({
   results: { gap: 6 },
   misses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: Spacing.sm },
   missList: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  levels: { paddingHorizontal: Spacing.xl },
+  levels: { flexGrow: 1 },
 });

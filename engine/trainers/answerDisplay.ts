@@ -32,7 +32,9 @@ export function getAnswerMarks({ item, steps }: Question, { stepIndex, miss }: P
   if (steps.length > 1)
     steps[stepIndex]?.notes.forEach(({ tick, pitch }) => notes.set(getNoteKey(tick, pitch), 'next'));
   if (miss?.pitch === undefined || item.isOctaveFree || item.choices) return { notes };
-  return { notes, wrongKeys: [{ tick: steps[miss.stepIndex].notes[0].tick, pitch: miss.pitch }] };
+  const [{ tick, pitch }] = steps[miss.stepIndex].notes;
+  // A semitone away the cross could hide the note itself.
+  return Math.abs(miss.pitch - pitch) > 1 ? { notes, wrongKeys: [{ tick, pitch: miss.pitch }] } : { notes };
 }
 
 /** The notes of a step as they are spelled, such as "F♯4" or "C–E♭–G". */
@@ -42,7 +44,7 @@ export function formatStep({ item, steps, timeline }: Question, stepIndex: numbe
     const note = timeline.notes.find((other) => other.tick === tick && other.pitch === pitch);
     return note ? formatName(note.spelling) : [];
   });
-  return names.join('–');
+  return [...new Set(names)].join('–');
 }
 
 /** What went wrong and what to do now, in the user's words. */
@@ -55,12 +57,14 @@ export function describeMiss(
   if (item.rightChoice) return { title: 'Not quite', message: `${item.rightChoice}: ${notesText}.` };
   if (item.isOctaveFree)
     return { title: 'Not quite', message: `${item.name} is ${notesText}, from the bottom up.` };
-  const playedText =
-    pitch === undefined ? '' : `You played ${formatPitch(pitch, score.bars[0].key.fifths)}. `;
-  if (steps.length === 1)
-    return { title: `This is ${notesText}`, message: `${playedText}Now play ${notesText}.` };
+  if (steps.length > 1 || pitch === undefined) {
+    return {
+      title: 'Not quite',
+      message: `Note ${stepIndex + 1} is ${notesText.replace('–', ' and ')}. Carry on from there.`,
+    };
+  }
   return {
-    title: `Note ${stepIndex + 1} is ${notesText.replace('–', ' and ')}`,
-    message: `${playedText}Go on from it.`,
+    title: `This is ${notesText}`,
+    message: `You played ${formatPitch(pitch, score.bars[0].key.fifths)}. Now play ${notesText}.`,
   };
 }

@@ -3,24 +3,15 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
-import { describeStorageError } from '@/engine/store/StorageError';
+import { usePlayingTimeSaver } from '@/hooks/storage/usePlayingTimeSaver';
 import type { Player } from '@/types/player';
 
 /** Halts the music when the sound, keyboard, app or screen goes away, and stores the playing time that could be lost then. */
 export function usePlayerInterruptions(player: Player): void {
-  const { audioOutput, midiInput, storage } = useServices();
-  const { showToast } = useToast();
+  const { audioOutput, midiInput } = useServices();
+  const addPlayingTime = usePlayingTimeSaver();
 
-  const savePlayingTime = useCallback(() => {
-    const playingMs = player.takePlayingMs();
-    if (playingMs === 0) return;
-    storage
-      .addPlayingTime(playingMs)
-      .catch((error: unknown) =>
-        showToast(`Your practice time was not saved. ${describeStorageError(error)}`, 'error'),
-      );
-  }, [player, storage, showToast]);
+  const savePlayingTime = useCallback(() => addPlayingTime(player.takePlayingMs()), [player, addPlayingTime]);
 
   useEffect(
     () => audioOutput.onInterruption(() => player.interrupt('audio_interrupted')),

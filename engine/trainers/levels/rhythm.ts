@@ -50,7 +50,7 @@ function defineRhythmLevel(
   toleranceMs: number,
   barsByMeter: Record<string, string[]>,
 ): TrainerLevel {
-  return defineLevel(`${summary}, within ${toleranceMs} ms`, () =>
+  return defineLevel(`${summary}, within ${toleranceMs}\u00a0ms`, () =>
     Object.entries(barsByMeter).flatMap(([meter, bars]) =>
       bars.flatMap((line) => line.split(' | ')).map((values) => createItem(meter, values, toleranceMs)),
     ),
