@@ -2,9 +2,9 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { LibraryScreen } from '@/app/library/LibraryScreen';
+import { PracticeScreen } from '@/app/practice/PracticeScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { TabRail } from '@/components/navigation/TabRail';
-import { PracticeScreen } from '@/app/practice/PracticeScreen';
 
 import type { TabParamList } from './routes';
 
