@@ -5,6 +5,7 @@
  */
 
 import type { BarRange, Hand, StaffIndex } from './score';
+import type { Task } from './task';
 
 export interface Bounds {
   left: number;
@@ -135,6 +136,8 @@ export interface ScrollingLayout {
   /** Equals `getBar(barIndex).width`, without drawing the bar. */
   getBarWidth(barIndex: number): number;
   getBar(barIndex: number): EngravedBar;
+  /** Does the work of `getBar` in steps that are short enough to run between frames. */
+  prepareBar(barIndex: number): Task;
   /** The clefs and key in force at `tick` (default 0) of the bar. The meter is part of the bars. */
   getHeader(barIndex: number, tick?: number): EngravedHeader;
 }
@@ -164,6 +167,8 @@ export interface WrappedLayout {
   systemRanges: BarRange[];
   getSystemIndex(barIndex: number): number;
   getSystem(systemIndex: number): EngravedSystem;
+  /** `getSystem` in steps that are short enough to run between frames. */
+  prepareSystem(systemIndex: number): Task<EngravedSystem>;
 }
 
 /** A symbol for use outside a score, with y = 0 on the staff line or space that it refers to. */

@@ -1,6 +1,7 @@
 import { computeSum } from '@/engine/math/statistics';
 import type { EngravedSystem, EngravingOptions, PositionedBar } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
+import type { Task } from '@/types/task';
 
 import type { BarSource } from './barSource';
 import { computeBounds, engraveHeader, getHeaderWidth } from './draw/header';
@@ -74,11 +75,11 @@ function spaceBars(
 }
 
 /** Draws at an estimated staff distance, and again further apart if the ink between the staves does not fit. */
-function drawBars(
+function* drawBars(
   { source, range, options }: SystemRequest,
   barIndexes: number[],
   spacings: BarSpacing[],
-): { engraver: SystemEngraver; staffTops: number[] } {
+): Task<{ engraver: SystemEngraver; staffTops: number[] }> {
   let gap = estimateStaffGap(barIndexes.map(source.getBar));
   for (let attemptCount = 1; ; attemptCount++) {
     const staffTops = getStaffTops(source.staffCount, gap);
@@ -91,6 +92,7 @@ function drawBars(
       options,
       getSpacing,
     });
+    for (const barIndex of barIndexes) yield* engraver.prepareBar(barIndex);
     const canvases = barIndexes.map(engraver.getCanvas);
     const missingGap = source.staffCount === 2 ? Math.max(...canvases.map(measureMissingGap)) : 0;
     if (missingGap < GAP_TOLERANCE || attemptCount === MAXIMUM_ATTEMPT_COUNT || gap === MAXIMUM_STAFF_GAP) {
@@ -100,15 +102,19 @@ function drawBars(
   }
 }
 
-function engraveAtStaffSpace(request: SystemRequest): EngravedSystem {
+function* engraveAtStaffSpace(request: SystemRequest): Task<EngravedSystem> {
   const { source, range, options } = request;
   const barIndexes = Array.from(
     { length: range.lastBarIndex - range.firstBarIndex + 1 },
     (_, index) => range.firstBarIndex + index,
   );
   const { clefs, key, number } = source.getBar(range.firstBarIndex);
+  for (const barIndex of barIndexes) {
+    source.getMeasuredBar(barIndex);
+    yield;
+  }
   const spacings = spaceBars(request, barIndexes, request.width - getHeaderWidth(clefs, key.fifths));
-  const { engraver, staffTops } = drawBars(request, barIndexes, spacings);
+  const { engraver, staffTops } = yield* drawBars(request, barIndexes, spacings);
   const header = engraveHeader(
     clefs,
     key.fifths,
@@ -136,10 +142,10 @@ function engraveAtStaffSpace(request: SystemRequest): EngravedSystem {
 }
 
 /** A system that must be scaled down is engraved again at that size, so that it still fills the width. */
-export function engraveSystem(request: SystemRequest): EngravedSystem {
-  const system = engraveAtStaffSpace(request);
+export function* engraveSystem(request: SystemRequest): Task<EngravedSystem> {
+  const system = yield* engraveAtStaffSpace(request);
   const reduction = (system.scale * STAFF_SPACE) / request.options.staffSpace;
   if (system.width * reduction > request.width * MINIMUM_FILL || reduction > MINIMUM_FILL) return system;
   const options = { ...request.options, staffSpace: request.options.staffSpace * reduction };
-  return engraveAtStaffSpace({ ...request, options, width: Math.floor(request.width / reduction) });
+  return yield* engraveAtStaffSpace({ ...request, options, width: Math.floor(request.width / reduction) });
 }

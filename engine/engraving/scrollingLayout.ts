@@ -49,7 +49,7 @@ export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingO
     );
   }
 
-  const { getBar } = createSystemEngraver({
+  const { getBar, prepareBar } = createSystemEngraver({
     source,
     range: source.range,
     staffTops,
@@ -62,6 +62,7 @@ export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingO
     staffTops,
     getBarWidth: (barIndex) => getSpacing(barIndex).width,
     getBar,
+    prepareBar,
     getHeader,
   };
 }

@@ -1,5 +1,6 @@
 import type { EngravedBar, EngravingOptions } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
+import type { Task } from '@/types/task';
 
 import type { BarSource } from './barSource';
 import { drawBeams } from './draw/beams';
@@ -19,6 +20,7 @@ import { drawNoteMarks } from './marks/noteMarks';
 import { drawOttavas } from './marks/ottavas';
 import { drawPedals } from './marks/pedals';
 import { drawSlurs } from './marks/slurs';
+import { getLastSharedBarIndex } from './marks/spanRegions';
 import { drawExpressionTexts, drawTempoTexts } from './marks/texts';
 import { drawTies } from './marks/ties';
 import { drawTuplets } from './marks/tuplets';
@@ -63,6 +65,8 @@ export interface SystemEngraver {
   /** The bar's canvas with every stage drawn. */
   getCanvas(barIndex: number): BarCanvas;
   getBar(barIndex: number): EngravedBar;
+  /** Does the work of `getCanvas` in steps. */
+  prepareBar(barIndex: number): Task;
 }
 
 interface BarProgress {
@@ -138,8 +142,23 @@ export function createSystemEngraver(specification: SystemSpecification): System
     return advanceBar(barIndex, MARK_STAGES.length);
   }
 
+  function* prepareBar(barIndex: number): Task {
+    const lastBarIndex = Math.min(range.lastBarIndex, getLastSharedBarIndex(source.getBar(barIndex)));
+    for (let index = barIndex; index <= lastBarIndex; index++) {
+      source.getMeasuredBar(index);
+      yield;
+      advanceBar(index, 0);
+      yield;
+    }
+    for (let stageCount = 1; stageCount <= MARK_STAGES.length; stageCount++) {
+      advanceBar(barIndex, stageCount);
+      yield;
+    }
+  }
+
   return {
     getCanvas,
+    prepareBar,
     getBar: (barIndex) => getOrCreate(engravedBars, barIndex, () => createEngravedBar(getCanvas(barIndex))),
   };
 }

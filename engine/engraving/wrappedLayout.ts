@@ -1,6 +1,8 @@
 import { findLowerBound } from '@/engine/math/search';
+import { drainTask } from '@/engine/tasks/runTask';
 import type { EngravedSystem, EngravingOptions, WrappedLayout } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
+import type { Task } from '@/types/task';
 
 import { createBarSource } from './barSource';
 import { getOrCreate } from './getOrCreate';
@@ -25,11 +27,17 @@ export function createWrappedLayout(
   const lastSystemIndex = systemRanges.length - 1;
   const systems = new Map<number, EngravedSystem>();
 
-  function createSystem(systemIndex: number): EngravedSystem {
+  function createSystem(systemIndex: number): Task<EngravedSystem> {
     const range = systemRanges[systemIndex];
     if (!range) throw new RangeError(`systemIndex ${systemIndex} is outside 0 to ${lastSystemIndex}`);
     const maximumStretch = systemIndex === lastSystemIndex ? MAXIMUM_LAST_SYSTEM_STRETCH : Infinity;
     return engraveSystem({ source, range, width, maximumStretch, options });
+  }
+
+  function* prepareSystem(systemIndex: number): Task<EngravedSystem> {
+    const system = systems.get(systemIndex) ?? (yield* createSystem(systemIndex));
+    // Another caller may have finished the same system in the meantime.
+    return getOrCreate(systems, systemIndex, () => system);
   }
 
   return {
@@ -40,7 +48,8 @@ export function createWrappedLayout(
         lastSystemIndex,
         findLowerBound(systemRanges, barIndex, (range) => range.lastBarIndex),
       ),
-    getSystem: (systemIndex) => getOrCreate(systems, systemIndex, createSystem),
+    getSystem: (systemIndex) => drainTask(prepareSystem(systemIndex)),
+    prepareSystem,
   };
 }
 
@@ -53,5 +62,5 @@ export function engravePreview(
   const source = createBarSource(excerpt);
   const width = convertToUnits(widthPt, options);
   const range = fillSystem(source, source.range.firstBarIndex, width);
-  return engraveSystem({ source, range, width, maximumStretch: Infinity, options });
+  return drainTask(engraveSystem({ source, range, width, maximumStretch: Infinity, options }));
 }

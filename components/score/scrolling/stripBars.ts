@@ -66,23 +66,33 @@ export function createStripBar(
   return { ...unplacedBar, id: `${barIndex}@${Math.round(x)}`, x, ordinal };
 }
 
+/** The ordinal of the next bar to add towards covering `range`. `undefined` when there is none. */
+export function findMissingOrdinal(
+  strip: Strip,
+  bars: readonly StripBar[],
+  range: HorizontalRange,
+): number | undefined {
+  const first = bars[0];
+  const last = bars[bars.length - 1];
+  const isInStrip = (ordinal: number): boolean => strip.getBarIndex(ordinal) !== undefined;
+  if (getBarRight(last) < range.right && isInStrip(last.ordinal + 1)) return last.ordinal + 1;
+  return first.x > range.left && isInStrip(first.ordinal - 1) ? first.ordinal - 1 : undefined;
+}
+
 /** Adds at most one bar towards covering `range`. Returns `bars` itself when there is none to add. */
 export function extendBars(
   strip: Strip,
   bars: readonly StripBar[],
   range: HorizontalRange,
 ): readonly StripBar[] {
-  const first = bars[0];
-  const last = bars[bars.length - 1];
-  if (getBarRight(last) < range.right) {
-    const next = createStripBar(strip, last.ordinal + 1, (bar) => getBarRight(last) - getBarLeft(bar));
-    if (next) return [...bars, next];
-  }
-  if (first.x > range.left) {
-    const previous = createStripBar(strip, first.ordinal - 1, (bar) => getBarLeft(first) - getBarRight(bar));
-    if (previous) return [previous, ...bars];
-  }
-  return bars;
+  const ordinal = findMissingOrdinal(strip, bars, range);
+  if (ordinal === undefined) return bars;
+  const isAfter = ordinal > bars[0].ordinal;
+  const addedBar = createStripBar(strip, ordinal, (bar) =>
+    isAfter ? getBarRight(bars[bars.length - 1]) - getBarLeft(bar) : getBarLeft(bars[0]) - getBarRight(bar),
+  );
+  if (!addedBar) return bars;
+  return isAfter ? [...bars, addedBar] : [addedBar, ...bars];
 }
 
 export function coverRange(

@@ -1,8 +1,18 @@
 import { useEffect } from 'react';
 
+import { startBackgroundTask } from '@/components/ui/startBackgroundTask';
+
 import { mergeExtents, type VerticalExtent } from '../scoreGeometry';
 import { useDerivedState } from '../useDerivedState';
-import { coverRange, createStripBar, extendBars, type Strip, type StripBar, trimBars } from './stripBars';
+import {
+  coverRange,
+  createStripBar,
+  extendBars,
+  findMissingOrdinal,
+  type Strip,
+  type StripBar,
+  trimBars,
+} from './stripBars';
 
 interface StripWindow {
   strip: Strip;
@@ -73,7 +83,7 @@ function createWindow(
 }
 
 /**
- * The bars to mount. The first screen is laid out at once, and the bars around it one per task, so that key
+ * The bars to mount. The first screen is laid out at once, and the bars around it in the background, so that key
  * presses are handled in between. A target outside the mounted bars starts a new window in the same viewport.
  */
 export function useStripBars(strip: Strip, targetOrdinal: number, viewport: StripViewport): StripWindow {
@@ -87,15 +97,15 @@ export function useStripBars(strip: Strip, targetOrdinal: number, viewport: Stri
 
   const { left, width } = viewport;
   useEffect(() => {
-    const timeout = setTimeout(() => {
-      const range = { left: left - width * MOUNTED_WIDTH_BEHIND, right: left + width * MOUNTED_WIDTH_AHEAD };
-      const extendedBars = extendBars(stripWindow.strip, stripWindow.bars, range);
-      if (extendedBars === stripWindow.bars) return;
-      const bars = trimBars(extendedBars, range);
+    const range = { left: left - width * MOUNTED_WIDTH_BEHIND, right: left + width * MOUNTED_WIDTH_AHEAD };
+    const ordinal = findMissingOrdinal(strip, stripWindow.bars, range);
+    const barIndex = ordinal === undefined ? undefined : strip.getBarIndex(ordinal);
+    if (barIndex === undefined) return;
+    return startBackgroundTask(strip.layout.prepareBar(barIndex), () => {
+      const bars = trimBars(extendBars(strip, stripWindow.bars, range), range);
       setStripWindow({ ...stripWindow, bars, ...updateExtent(bars, stripWindow) });
     });
-    return () => clearTimeout(timeout);
-  }, [stripWindow, setStripWindow, left, width]);
+  }, [strip, stripWindow, setStripWindow, left, width]);
 
   return stripWindow;
 }

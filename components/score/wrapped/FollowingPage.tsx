@@ -36,7 +36,12 @@ export function FollowingPage({ viewProps, page, position, timeMs }: FollowingPa
   );
   const cursorRowIndex = rows.getRowIndex(position.ordinal);
   const topRowIndex = getTopRowIndex(rows, cursorRowIndex, page.visibleRowCount, useReducedMotion());
-  const mountedRows = useMountedRows(topRowIndex, topRowIndex + page.visibleRowCount - 1);
+  const mountedRows = useMountedRows(
+    page.layout,
+    topRowIndex,
+    topRowIndex + page.visibleRowCount - 1,
+    rows.getSystemIndex,
+  );
 
   const barsByRow = useMemo(() => {
     const placeBars = (rowIndex: number): PlacedBar[] => {

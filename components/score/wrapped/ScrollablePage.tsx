@@ -31,7 +31,12 @@ export function ScrollablePage({
 }: ScrollablePageProps): ReactElement {
   const rowCount = page.layout.systemRanges.length;
   const { firstVisibleRowIndex, lastVisibleRowIndex, scrollViewProps } = useRowScroll(page, targetBarIndex);
-  const mountedRows = useMountedRows(firstVisibleRowIndex, lastVisibleRowIndex);
+  const mountedRows = useMountedRows(
+    page.layout,
+    firstVisibleRowIndex,
+    lastVisibleRowIndex,
+    (rowIndex) => rowIndex,
+  );
   const placedBars = useMemo(
     () =>
       mountedRows

@@ -34,8 +34,8 @@ export function createPage(
   { notationSize, isFingeringVisible = true, isCompact }: PageOptions,
 ): Page {
   const minStaffSpace = getStaffSpace(notationSize, size.height) * (isCompact ? COMPACT_SCALE : 1);
-  const visibleRowCount = Math.max(1, Math.floor(size.height / (ROW_HEIGHT * minStaffSpace)));
-  const rowHeight = size.height / visibleRowCount;
+  const maxRowCount = Math.max(1, Math.floor(size.height / (ROW_HEIGHT * minStaffSpace)));
+  const rowHeight = size.height / maxRowCount;
   const staffSpace = clampValue(rowHeight / ROW_HEIGHT, minStaffSpace, minStaffSpace * MAX_ENLARGEMENT);
   const width = size.width - 2 * SIDE_MARGIN;
   const layout = createWrappedLayout(score, width, {
@@ -43,7 +43,9 @@ export function createPage(
     isFingeringHidden: !isFingeringVisible,
     maxSystemHeight: getMaxInkHeight(rowHeight),
   });
-  return { layout, width, rowHeight, visibleRowCount };
+  // A short piece spreads over the height instead of leaving empty rows below it.
+  const visibleRowCount = clampValue(layout.systemRanges.length, 1, maxRowCount);
+  return { layout, width, rowHeight: size.height / visibleRowCount, visibleRowCount };
 }
 
 export function placeRow(

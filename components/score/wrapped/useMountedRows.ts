@@ -1,5 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { startBackgroundTask } from '@/components/ui/startBackgroundTask';
+import type { WrappedLayout } from '@/types/engraving';
+import type { Task } from '@/types/task';
+
 /** Longer than a row takes to slide into view, so that laying out the next row does not compete with it. */
 const OVERSCAN_DELAY_MS = 300;
 
@@ -7,17 +11,33 @@ function listIndexes(firstIndex: number, lastIndex: number): number[] {
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
 }
 
-/** The visible rows at once, and one more on each side shortly afterwards. Some may lie beyond the ends. */
-export function useMountedRows(firstRowIndex: number, lastRowIndex: number): number[] {
-  const [settledRows, setSettledRows] = useState<number[]>([]);
+function* prepareSystems(layout: WrappedLayout, systemIndexes: (number | undefined)[]): Task {
+  for (const systemIndex of systemIndexes) {
+    if (systemIndex !== undefined && systemIndex in layout.systemRanges)
+      yield* layout.prepareSystem(systemIndex);
+  }
+}
 
-  useEffect(() => {
-    const timeout = setTimeout(
-      () => setSettledRows(listIndexes(firstRowIndex - 1, lastRowIndex + 1)),
-      OVERSCAN_DELAY_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [firstRowIndex, lastRowIndex]);
+/** The visible rows at once, and one more on each side shortly afterwards. Some may lie beyond the ends. */
+export function useMountedRows(
+  layout: WrappedLayout,
+  firstRowIndex: number,
+  lastRowIndex: number,
+  getSystemIndex: (rowIndex: number) => number | undefined,
+): number[] {
+  const [settledRows, setSettledRows] = useState<number[]>([]);
+  const previousSystemIndex = getSystemIndex(firstRowIndex - 1);
+  const nextSystemIndex = getSystemIndex(lastRowIndex + 1);
+
+  useEffect(
+    () =>
+      startBackgroundTask(
+        prepareSystems(layout, [nextSystemIndex, previousSystemIndex]),
+        () => setSettledRows(listIndexes(firstRowIndex - 1, lastRowIndex + 1)),
+        OVERSCAN_DELAY_MS,
+      ),
+    [layout, firstRowIndex, lastRowIndex, previousSystemIndex, nextSystemIndex],
+  );
 
   return useMemo(
     () =>

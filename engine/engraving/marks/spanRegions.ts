@@ -1,4 +1,4 @@
-import type { BarPosition, Span } from '@/types/score';
+import type { Bar, BarPosition, Span } from '@/types/score';
 
 import { findRegionBar, type Region, type StageContext } from '../draw/region';
 import { getTickX } from '../tickPoints';
@@ -18,6 +18,11 @@ function getLastBarIndex(span: Span): number {
   const isLine = span.kind !== 'slur' && span.kind !== 'glissando';
   const isEndingAtBarline = isLine && span.end.tick === 0 && span.end.barIndex > span.start.barIndex;
   return span.end.barIndex - (isEndingAtBarline ? 1 : 0);
+}
+
+/** The last bar whose notes the ties and spans of `bar` can need. */
+export function getLastSharedBarIndex({ index, spans = [] }: Bar): number {
+  return Math.min(index + MAXIMUM_SPAN_BAR_COUNT - 1, Math.max(index + 1, ...spans.map(getLastBarIndex)));
 }
 
 /** The bars of this system in which to draw `span`, or `undefined` if it is already drawn in `barIndex`. */
