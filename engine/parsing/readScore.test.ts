@@ -101,6 +101,7 @@ describe('the composer', () => {
       writeCreator('Composed by: Erik Satie, arranged by: Debussy'),
       'Erik Satie',
     ],
+    ['is cut before an editor', writeCreator('Erik Satie edited by Debussy'), 'Erik Satie'],
     ['keeps a name that starts like a role', writeCreator('Edvard Grieg'), 'Edvard Grieg'],
     ['is absent in place of a placeholder', writeCreator('Compositor / arreglista'), undefined],
     ['is cut at 200 characters', writeCreator('a'.repeat(201)), 'a'.repeat(200)],

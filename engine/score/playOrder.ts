@@ -2,20 +2,26 @@ import type { Bar } from '@/types/score';
 
 export const MAX_PLAYED_BAR_COUNT = 20_000;
 
+/** A D.C. or D.S. that is being followed. No repeat is taken until the music leaves at `exitIndex`. */
+interface ActiveJump {
+  barIndex: number;
+  /** The bar with the Fine or To Coda that ends the jump, else the jump's own bar. */
+  exitIndex: number;
+}
+
 interface Position {
   barIndex: number;
   /** The bar that an end-repeat sign returns to. */
   sectionStartIndex: number;
   /** One-based pass through the section. */
   pass: number;
-  /** The bar of the D.C. or D.S. being followed. Repeats are not taken until that bar is passed again. */
-  activeJumpIndex?: number;
+  activeJump?: ActiveJump;
   /** The section to resume after a repeat that lies within one of its endings. */
   outerSection?: Position;
 }
 
-function startSection(barIndex: number, activeJumpIndex?: number): Position {
-  return { barIndex, sectionStartIndex: barIndex, pass: 1, activeJumpIndex };
+function startSection(barIndex: number, activeJump?: ActiveJump): Position {
+  return { barIndex, sectionStartIndex: barIndex, pass: 1, activeJump };
 }
 
 function findLastBarIndex(
@@ -34,14 +40,15 @@ function findVoltaEndIndex(bars: Bar[], startIndex: number): number {
   return endIndex;
 }
 
-function isVoltaSkipped(bars: Bar[], { barIndex, pass, activeJumpIndex }: Position): boolean {
+function isVoltaSkipped(bars: Bar[], { barIndex, pass, activeJump }: Position): boolean {
   const { volta, isRepeatStart } = bars[barIndex];
   if (!volta?.isStart) return false;
   const endIndex = findVoltaEndIndex(bars, barIndex);
   // An ending that leads on is played whatever its number, so that no bar is unreachable.
   const leadsBack = bars[endIndex].repeatCount !== undefined && !isRepeatStart;
   const leadsOn = !leadsBack && !bars[endIndex + 1]?.volta;
-  return !leadsOn && (activeJumpIndex !== undefined || !volta.passes.includes(pass));
+  if (leadsOn) return false;
+  return activeJump ? activeJump.exitIndex > endIndex : !volta.passes.includes(pass);
 }
 
 function findJumpTargetIndex(bars: Bar[], jumpIndex: number): number {
@@ -53,6 +60,27 @@ function findJumpTargetIndex(bars: Bar[], jumpIndex: number): number {
   const fineIndex = findLastBarIndex(bars, jumpIndex, (bar) => bar.hasFine || bar.hasToCoda);
   const isMovementStart = (bar: Bar): boolean => bar.number <= 1 && bars[bar.index - 1]?.number > 1;
   return Math.max(0, findLastBarIndex(bars, fineIndex, isMovementStart));
+}
+
+/** Of several signs, the one that the jump's words name is followed, and one in a first ending comes last. */
+function findExitIndex(bars: Bar[], targetIndex: number, jumpIndex: number): number {
+  const text = bars[jumpIndex].jump?.text ?? '';
+  const exitBars = bars.slice(targetIndex, jumpIndex + 1).filter((bar) => bar.hasFine || bar.hasToCoda);
+  const namedBars = exitBars.filter(
+    (bar) => (bar.hasFine && /fine/i.test(text)) || (bar.hasToCoda && /coda/i.test(text)),
+  );
+  const candidates = namedBars.length > 0 ? namedBars : exitBars;
+  const exitBar = candidates.find((bar) => !bar.volta?.passes.includes(1)) ?? candidates.at(0);
+  return exitBar?.index ?? jumpIndex;
+}
+
+function followJump(bars: Bar[], barIndex: number, activeJump: ActiveJump): Position {
+  if (barIndex < activeJump.exitIndex) return startSection(barIndex + 1, activeJump);
+  const codaBar = bars[barIndex].hasToCoda
+    ? bars.find((bar) => bar.index > activeJump.barIndex && bar.hasCoda)
+    : undefined;
+  // Without a coda, the bars after the jump are a further movement.
+  return startSection(codaBar?.index ?? activeJump.barIndex + 1);
 }
 
 function isRepeatTaken(bars: Bar[], { barIndex, sectionStartIndex, pass }: Position): boolean {
@@ -67,21 +95,14 @@ function isRepeatTaken(bars: Bar[], { barIndex, sectionStartIndex, pass }: Posit
 }
 
 function getNextPosition(bars: Bar[], position: Position, takenJumpIndexes: Set<number>): Position {
-  const { barIndex, sectionStartIndex, pass, activeJumpIndex, outerSection } = position;
+  const { barIndex, sectionStartIndex, pass, activeJump, outerSection } = position;
   const bar = bars[barIndex];
-  if (activeJumpIndex !== undefined) {
-    if (bar.hasToCoda) {
-      const codaIndex = bars.findIndex((other) => other.index > activeJumpIndex && other.hasCoda);
-      return startSection(codaIndex < 0 ? activeJumpIndex + 1 : codaIndex);
-    }
-    // Bars after the jump are a further movement, which follows the Fine.
-    if (bar.hasFine || barIndex >= activeJumpIndex) return startSection(activeJumpIndex + 1);
-    return startSection(barIndex + 1, activeJumpIndex);
-  }
+  if (activeJump) return followJump(bars, barIndex, activeJump);
   if (isRepeatTaken(bars, position)) return { ...position, barIndex: sectionStartIndex, pass: pass + 1 };
   if (bar.jump && !takenJumpIndexes.has(barIndex)) {
     takenJumpIndexes.add(barIndex);
-    return startSection(findJumpTargetIndex(bars, barIndex), barIndex);
+    const targetIndex = findJumpTargetIndex(bars, barIndex);
+    return startSection(targetIndex, { barIndex, exitIndex: findExitIndex(bars, targetIndex, barIndex) });
   }
   if (bar.repeatCount && outerSection && bar.volta && !bar.volta.end)
     return { ...outerSection, barIndex: barIndex + 1 };
@@ -106,12 +127,12 @@ export function computePlayOrder(bars: Bar[]): number[] {
       const nextIndex = findVoltaEndIndex(bars, barIndex) + 1;
       position = bars[nextIndex]?.volta
         ? { ...position, barIndex: nextIndex }
-        : startSection(nextIndex, position.activeJumpIndex);
+        : startSection(nextIndex, position.activeJump);
       continue;
     }
     if (bars[barIndex].isRepeatStart && barIndex !== position.sectionStartIndex) {
       const outerSection = bars[barIndex].volta ? position : undefined;
-      position = { ...startSection(barIndex, position.activeJumpIndex), outerSection };
+      position = { ...startSection(barIndex, position.activeJump), outerSection };
     }
     playOrder.push(barIndex);
     position = getNextPosition(bars, position, takenJumpIndexes);

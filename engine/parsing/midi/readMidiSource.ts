@@ -39,7 +39,9 @@ function* createMetricalPiece(
   keys: KeyEvent[],
   notes: HandNote[],
 ): ImportTask<MetricalPiece> {
+  yield 0;
   const { kind, delayTicks } = classifyFileGrid(notes);
+  yield 0;
   if (kind === 'free') return yield* trackBeats(notes);
   for (const note of notes) {
     note.startTick = Math.max(0, note.startTick - delayTicks);

@@ -70,7 +70,7 @@ export function addNavigation(bars: Bar[], parts: TimedPart[]): void {
     else if (sign.kind === 'to_coda') bar.hasToCoda = true;
     else if ((sign.kind === 'coda' || sign.kind === 'coda_symbol') && firstJumpIndex >= 0) {
       if (startedBar.index > firstJumpIndex) startedBar.hasCoda = true;
-      else if (!bar.jump) ((tick === 0 && bars[bar.index - 1]) || bar).hasToCoda = true;
+      else if (!bar.jump) bars[tick === 0 ? Math.max(0, bar.index - 1) : bar.index].hasToCoda = true;
     }
   }
   addImpliedFine(bars, firstJumpIndex);

@@ -68,7 +68,7 @@ function extractName(text: string): string {
   return text
     .trim()
     .replace(COMPOSER_PREFIX, '')
-    .split(/\n|\(\s*\d|, (?:arr\.|[a-z ]{1,30} by\b)/i)[0];
+    .split(/\n|\(\s*\d|,? (?:arr\.|(?:arranged|edited|transcribed|fingered) by)|, [a-z ]{1,30} by\b/i)[0];
 }
 
 /** Without a credit type, the composer is a name at the right of the first page. */

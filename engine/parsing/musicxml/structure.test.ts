@@ -143,6 +143,31 @@ describe('playing order', () => {
       [0, 1, 0],
     ],
     [
+      'a Fine in a first ending',
+      [
+        NOTE,
+        writeEnding(1, 'start') + NOTE + writeWords('Fine') + END_REPEAT,
+        writeEnding(2, 'start') + NOTE,
+        NOTE + writeWords('D.C. al Fine'),
+      ],
+      [0, 1, 0, 2, 3, 0, 1],
+    ],
+    [
+      'a D.C. al Coda that passes a Fine',
+      [
+        NOTE + writeWords('Fine'),
+        NOTE + writeWords('To Coda'),
+        NOTE + writeWords('D.C. al Coda'),
+        writeWords('Coda') + NOTE,
+      ],
+      [0, 1, 2, 0, 1, 3],
+    ],
+    [
+      'words that only mention a jump',
+      [NOTE + writeWords('8va on D.C.'), NOTE + writeWords('D.C.')],
+      [0, 1, 0, 1],
+    ],
+    [
       'words that only contain "fine"',
       [NOTE + writeWords('rit. al fine'), NOTE + writeWords('D.C.')],
       [0, 1, 0, 1],

@@ -68,6 +68,7 @@ function extendPaths(paths: Path[], { notes, timeMs }: Onset): Path[] {
 /** Gives each note a hand, by a beam search for the assignment that is easiest to play. */
 export function* splitHands(notes: TimedNote[]): ImportTask<HandNote[]> {
   const onsets = groupOnsets(notes);
+  yield 0;
   const soloHand = findSoloHand(onsets);
   if (soloHand) return onsets.flatMap((onset) => onset.notes.map((note) => ({ ...note, hand: soloHand })));
 
@@ -84,6 +85,7 @@ export function* splitHands(notes: TimedNote[]): ImportTask<HandNote[]> {
     onsets[--onsetIndex].notes.forEach((note, noteIndex) => {
       handNotes.push({ ...note, hand: noteIndex < leftCount ? 'L' : 'R' });
     });
+    if (onsetIndex % ONSETS_PER_SLICE === 0) yield 1;
   }
   return handNotes.reverse();
 }

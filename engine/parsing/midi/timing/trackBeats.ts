@@ -71,6 +71,7 @@ function* appendMovement(piece: MetricalPiece, movement: Movement, startTick: nu
       piece.notes.push({ ...note, startTick: getTick(timeMs), endTick: getTick(note.endMs) });
       endTick = Math.max(endTick, getTick(note.endMs));
     }
+    yield 1;
   }
   const barTicks = getMeterTicks(meter);
   return startTick + barTicks * (Math.floor((endTick - startTick) / barTicks) + 1);
@@ -79,7 +80,9 @@ function* appendMovement(piece: MetricalPiece, movement: Movement, startTick: nu
 /** Gives a freely played recording new ticks, meters and tempos, so that bar lines fall with the music. */
 export function* trackBeats(notes: HandNote[]): ImportTask<MetricalPiece> {
   const piece: MetricalPiece = { notes: [], tempos: [], meters: [], keys: [], isPerformed: true };
-  const movements = splitMovements(mergeSpreadChords(groupOnsets(notes)));
+  const onsets = groupOnsets(notes);
+  yield 0;
+  const movements = splitMovements(mergeSpreadChords(onsets));
   let startTick = 0;
   for (const [index, movement] of movements.entries()) {
     const task = appendMovement(piece, movement, startTick);
