@@ -1,4 +1,3 @@
-import { summarizePiece } from '@/engine/progress/pieceSummary';
 import { formatMeter } from '@/engine/score/meter';
 import { StorageError } from '@/engine/store/StorageError';
 import type { ImportedPiece, NewPiece } from '@/types/pieces';
@@ -45,10 +44,6 @@ export async function checkPieceExists(transaction: Transaction, pieceId: string
 export async function addPieceRecords(transaction: Transaction, piece: ImportedPiece): Promise<void> {
   transaction.setRecord({ name: 'piece', id: piece.id }, piece);
   transaction.setRecord(PIECE_IDS_KEY, [...new Set([...(await readPieceIds(transaction)), piece.id])]);
-}
-
-export function addEmptySummary(transaction: Transaction, pieceId: string): void {
-  transaction.setRecord({ name: 'pieceSummary', id: pieceId }, summarizePiece([], undefined));
 }
 
 /** Removes all but the runs and sessions, which can be too many for one transaction. */

@@ -7,10 +7,10 @@ import type { AppStorage } from '@/types/storage';
 
 import { tolerateStorageError } from './guardedStores';
 import { computePieceId } from './identifiers';
+import { readSummaries } from './indexRecords';
 import { getScorePath, SCORE_DIRECTORY } from './layout';
 import { getPendingOperations, markPending } from './pendingOperations';
 import {
-  addEmptySummary,
   addPieceRecords,
   describePiece,
   readPieceIds,
@@ -111,7 +111,9 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
       async (transaction) => {
         const piece = describePiece(pieceId, newPiece, getDate());
         await addPieceRecords(transaction, piece);
-        addEmptySummary(transaction, pieceId);
+        // A piece whose record and file were both lost still has its history.
+        const [summary] = await readSummaries(transaction, fileStore, [pieceId]);
+        transaction.setRecord({ name: 'pieceSummary', id: pieceId }, summary);
         return piece;
       },
     );

@@ -109,6 +109,17 @@ describe('a lost file', () => {
     expect((await storage.getScore(pieceId)).bars).toHaveLength(20);
   });
 
+  it('keeps its grades when it is imported again after its record was lost too', async () => {
+    const { storage, stores, pieceId } = await launchWithHistory();
+    const expectedSummaries = await storage.getPieceSummaries([pieceId]);
+    stores.files.delete(`scores/${pieceId}`);
+    stores.values.delete(`v1:piece:${pieceId}`);
+
+    await storage.importPiece(createNewPiece('Study', 20));
+
+    expect(await storage.getPieceSummaries([pieceId])).toEqual(expectedSummaries);
+  });
+
   it('makes only its own run unreadable', async () => {
     const { storage, stores, pieceId, runId } = await launchWithHistory();
     stores.files.set(`runs/${pieceId}/${runId}`, '{"grade":');
