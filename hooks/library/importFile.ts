@@ -2,11 +2,10 @@ import { ImportError } from '@/engine/parsing/importError';
 import { checkLimit } from '@/engine/parsing/limits';
 import { readScoreSource } from '@/engine/parsing/readScore';
 import type { PickedFile } from '@/types/files';
+import { runInSlices } from '@/hooks/runInSlices';
 import type { ImportState, ScoreSource } from '@/types/importing';
 import type { ImportedPiece } from '@/types/pieces';
 import type { Services } from '@/types/services';
-
-import { runInSlices } from './runInSlices';
 
 /** The share of the progress bar that opening the file takes; converting it takes the rest. */
 const OPENING_PROGRESS_SHARE = 0.25;
@@ -18,13 +17,20 @@ interface ImportControls {
   requestPartIds(source: ScoreSource): Promise<string[] | undefined>;
 }
 
+function throwInaccessible(cause: unknown): never {
+  throw new ImportError('inaccessible', `the picked file could not be read: ${String(cause)}`);
+}
+
+/** The picker itself fails when it cannot copy the file, as for one in cloud storage while offline. */
+export function pickFile({ filePicker }: Services): Promise<PickedFile | undefined> {
+  return filePicker.pickFile().catch(throwInaccessible);
+}
+
 /** The picker's temporary copy is deleted as soon as it has been read or refused. */
 async function readPickedFile(file: PickedFile, { reportSink }: Services): Promise<Uint8Array> {
   try {
     checkLimit('byteLength', file.byteLength);
-    return await file.readBytes().catch((error: unknown) => {
-      throw new ImportError('inaccessible', `readBytes failed: ${String(error)}`);
-    });
+    return await file.readBytes().catch(throwInaccessible);
   } finally {
     await file.discard().catch(() => reportSink.send({ area: 'import', code: 'discard_failed' }));
   }

@@ -7,7 +7,7 @@ import { describeStorageError } from '@/engine/store/StorageError';
 import type { ImportState, ScorePart, ScoreSource } from '@/types/importing';
 import type { ImportedPiece } from '@/types/pieces';
 
-import { importFile } from './importFile';
+import { importFile, pickFile } from './importFile';
 
 interface ImportCallbacks {
   onImported(pieceId: string): void;
@@ -74,7 +74,7 @@ export function useImport({ onImported, onDuplicate }: ImportCallbacks): Import 
     setImportState(IDLE);
     const { signal } = (controllerRef.current = new AbortController());
     try {
-      const file = await services.filePicker.pickFile().finally(() => (isPickingRef.current = false));
+      const file = await pickFile(services).finally(() => (isPickingRef.current = false));
       const outcome =
         file && (await importFile(file, services, { signal, onStateChange: setImportState, requestPartIds }));
       if (outcome) showPiece(outcome.piece, outcome.isDuplicate);

@@ -86,6 +86,19 @@ describe('importing', () => {
     expect(file.discard).toHaveBeenCalled();
   });
 
+  it('names the cause when the picker cannot copy the file', async () => {
+    const app = await openLibrary();
+    jest.spyOn(app.services.filePicker, 'pickFile').mockRejectedValue(new Error('download failed'));
+    await pressControl('Import');
+    expect(screen.getByText(/If it is in cloud storage, download it/)).toBeOnTheScreen();
+  });
+
+  it('reads a Shift_JIS title with the UTF-8-only TextDecoder of a phone', async () => {
+    const xml = STUDY_XML.replace('UTF-8', 'Shift_JIS').replace('Étude', '\x8c\x8e\x8c\xf5');
+    await importFile(await openLibrary(), 'study.xml', strToU8(xml, true));
+    expect(screen.getByRole('button', { name: /^月光, / })).toBeOnTheScreen();
+  });
+
   it('opens the existing piece for the same bytes', async () => {
     const app = await openLibrary({ prepare: importStudy });
     await importFile(app, 'copy.xml', STUDY_BYTES);
