@@ -1,4 +1,4 @@
-import type { ComponentName } from '@/types/grading';
+import type { ComponentName, ComponentScores } from '@/types/grading';
 
 /** In the order in which the Report lists them. */
 export const COMPONENT_NAMES: readonly ComponentName[] = [
@@ -10,3 +10,13 @@ export const COMPONENT_NAMES: readonly ComponentName[] = [
   'evenness',
   'pedal',
 ];
+
+export const UNMEASURED_COMPONENTS: Readonly<ComponentScores> = {
+  notes: null,
+  timing: null,
+  length: null,
+  dynamics: null,
+  chords: null,
+  evenness: null,
+  pedal: null,
+};

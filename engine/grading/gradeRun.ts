@@ -4,6 +4,7 @@ import type { BarScores, ComponentScores, GradingInput, KeyMatch, RunGrade } fro
 import type { BarRange } from '@/types/score';
 import type { PlayedBar } from '@/types/timeline';
 
+import { UNMEASURED_COMPONENTS } from './componentNames';
 import { matchEvents } from './createMatcher';
 import { diagnoseRun } from './diagnoseRun';
 import { measureComponents, type MeasuredComponent } from './measureComponents';
@@ -93,15 +94,7 @@ export function gradeRun(input: GradingInput): RunGrade | null {
   const barScores = averageByBar(bars, passScores, barCount);
   const practiceRange = findPracticeRange(barScores);
 
-  const componentScores: ComponentScores = {
-    notes: null,
-    timing: null,
-    length: null,
-    dynamics: null,
-    chords: null,
-    evenness: null,
-    pedal: null,
-  };
+  const componentScores: ComponentScores = { ...UNMEASURED_COMPONENTS };
   const componentBarScores: RunGrade['componentBarScores'] = {};
   components.forEach((component, index) => {
     componentScores[component.name] = scoreComponent(component, componentPassScores[index]);

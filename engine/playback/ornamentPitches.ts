@@ -1,10 +1,11 @@
+import { listIntegers } from '@/engine/math/integers';
 import type { Bar, Chord, ChordPosition, Voice } from '@/types/score';
 
 const ORNAMENT_REACH_SEMITONES = 2;
 
-function listPitches(firstPitch: number, secondPitch: number): number[] {
-  const lowestPitch = Math.min(firstPitch, secondPitch);
-  return Array.from({ length: Math.abs(secondPitch - firstPitch) + 1 }, (_, index) => lowestPitch + index);
+/** The pitches that a trill, turn or mordent on `pitch` may use. */
+export function listOrnamentPitches(pitch: number): number[] {
+  return listIntegers(pitch - ORNAMENT_REACH_SEMITONES, pitch + ORNAMENT_REACH_SEMITONES);
 }
 
 function getChordPitches(chord: Chord | undefined): number[] {
@@ -24,7 +25,7 @@ export function getOrnamentPitches(
   pitch: number,
 ): number[] | undefined {
   const chord = voice.chords[chordIndex];
-  if (chord.ornament) return listPitches(pitch - ORNAMENT_REACH_SEMITONES, pitch + ORNAMENT_REACH_SEMITONES);
+  if (chord.ornament) return listOrnamentPitches(pitch);
   if (chord.tremolo?.kind === 'single') return [pitch];
   if (chord.tremolo) {
     const pairedChord = voice.chords[chordIndex + (chord.tremolo.kind === 'start' ? 1 : -1)];
@@ -33,7 +34,7 @@ export function getOrnamentPitches(
   for (const span of bar.spans ?? []) {
     if (span.kind !== 'glissando' || findChord(bars, span.start) !== chord) continue;
     const endPitches = getChordPitches(findChord(bars, span.end));
-    return listPitches(Math.min(pitch, ...endPitches), Math.max(pitch, ...endPitches));
+    return listIntegers(Math.min(pitch, ...endPitches), Math.max(pitch, ...endPitches));
   }
   return undefined;
 }

@@ -2,7 +2,8 @@ import { createFollower } from '@/engine/following/createFollower';
 import type { Random } from '@/engine/math/random';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
 
-import type { Performance, PerformanceTimeline } from '../inspect/performanceFiles';
+import type { Performance } from '../inspect/performanceFiles';
+import type { PerformanceTimeline } from '../inspect/performanceTimeline';
 
 const KEY_COUNT_AFTER_JUMP = 40;
 /** The player counts as found from the first of this many consecutive keys that are matched in their bar. */

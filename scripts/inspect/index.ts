@@ -1,18 +1,34 @@
-/** Runs the app's engine on files and prints one JSON object per line. Each command is a module here. */
-const COMMAND_NAMES = ['score', 'engrave', 'grade', 'plan', 'content', 'sight-reading'];
+/** Runs the app's engine on files and prints one JSON object per line. Each command is a module in commands/. */
+import { UsageError } from './commandLine';
+
+const USAGE_EXIT_CODE = 2;
+const SYNOPSES = new Map([
+  ['score', 'score FILE...'],
+  ['engrave', 'engrave FILE... [--output-directory DIRECTORY]'],
+  ['grade', 'grade PERFORMANCE.json... [--follow]'],
+  ['plan', 'plan FILE...'],
+  ['content', 'content'],
+  ['sight-reading', 'sight-reading LEVEL COUNT'],
+]);
 
 interface CommandModule {
-  runCommand(args: string[]): Promise<void> | void;
+  runCommand(args: string[]): void;
 }
 
-async function runInspect([commandName, ...args]: string[]): Promise<void> {
-  if (!COMMAND_NAMES.includes(commandName)) {
-    console.error(`Usage: npm run -s inspect -- <${COMMAND_NAMES.join('|')}> [arguments]`);
-    process.exitCode = 2;
-    return;
+async function runInspect([commandName = '', ...args]: string[]): Promise<void> {
+  const synopsis = SYNOPSES.get(commandName);
+  try {
+    if (!synopsis) throw new UsageError(`COMMAND "${commandName}" is unknown.`);
+    const command: CommandModule = await import(`./commands/${commandName}.ts`);
+    command.runCommand(args);
+  } catch (error) {
+    if (!(error instanceof UsageError)) throw error;
+    console.error(error.message);
+    for (const line of synopsis ? [synopsis] : SYNOPSES.values()) {
+      console.error(`Usage: npm run -s inspect -- ${line}`);
+    }
+    process.exitCode = USAGE_EXIT_CODE;
   }
-  const command: CommandModule = await import(`./commands/${commandName}.ts`);
-  await command.runCommand(args);
 }
 
 void runInspect(process.argv.slice(2));

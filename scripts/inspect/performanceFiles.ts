@@ -1,19 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { createFollower } from '@/engine/following/createFollower';
-import { getKeyMatches } from '@/engine/grading/gradeRun';
-import { mergeUnisons } from '@/engine/grading/mergeUnisons';
-import { findLowerBound } from '@/engine/math/search';
-import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
-import { PIANO_RANGE, spellPitch } from '@/engine/theory/pitch';
-import type { GradingInput, KeyMatch } from '@/types/grading';
+import Ajv, { type SchemaObject } from 'ajv';
+
 import type { InputEvent } from '@/types/input';
 import type { DynamicLevel } from '@/types/score';
-import type { ExpectedNote, PlayedBar, Timeline } from '@/types/timeline';
 
-const ORNAMENT_INTERVALS = [-2, -1, 0, 1, 2];
+import { InvalidFileError } from './fileResults';
 
-interface PerformanceNote {
+export interface PerformanceNote {
   id: string;
   pitch: number;
   onsetBeat: number;
@@ -39,116 +33,80 @@ export interface Performance {
   events: (InputEvent & { metronomicTimeMs: number; scoreNoteId?: string })[];
 }
 
-export interface PerformanceTimeline extends Timeline {
-  notes: (ExpectedNote & { id: string })[];
+/** The time of each event that a command reads. A file needs only that one. */
+export type TimeField = 'timeMs' | 'metronomicTimeMs';
+
+const NUMBER = { type: 'number' };
+const INTEGER = { type: 'integer' };
+
+function createObjectSchema(requiredProperties: Record<string, SchemaObject>): SchemaObject {
+  return { type: 'object', properties: requiredProperties, required: Object.keys(requiredProperties) };
 }
 
-/** Throws when the file is not JSON or lacks a field of `Performance`. */
-export function readPerformanceFile(path: string): Performance {
-  const performance = JSON.parse(readFileSync(path, 'utf8'));
-  for (const field of ['barStartBeats', 'scoreNotes', 'events']) {
-    if (!Array.isArray(performance?.[field])) throw new Error(`${field} is not an array`);
-  }
-  if (!(performance.tempoBpm > 0))
-    throw new Error(`tempoBpm ${performance.tempoBpm} is not a positive number`);
-  return performance;
+function createEventSchema(timeField: TimeField): SchemaObject {
+  return {
+    ...createObjectSchema({ [timeField]: NUMBER }),
+    discriminator: { propertyName: 'type' },
+    oneOf: [
+      createObjectSchema({ type: { const: 'noteOn' }, pitch: INTEGER, velocity: NUMBER }),
+      createObjectSchema({ type: { const: 'noteOff' }, pitch: INTEGER }),
+      createObjectSchema({ type: { const: 'sustain' }, value: NUMBER }),
+    ],
+  };
 }
 
-function buildBars({ barStartBeats, scoreNotes }: Performance, beatMs: number): PlayedBar[] {
-  const endBeat = scoreNotes.reduce(
-    (latest, note) => Math.max(latest, note.onsetBeat + note.durationBeats),
-    0,
-  );
-  return barStartBeats.map((startBeat, barIndex) => {
-    const beatCount = Math.max(0, (barStartBeats[barIndex + 1] ?? endBeat) - startBeat);
-    const [startMs, durationMs] = [startBeat * beatMs, beatCount * beatMs];
-    const endPoint = { tick: Math.round(beatCount * TICKS_PER_QUARTER), timeMs: startMs + durationMs };
-    return { barIndex, startMs, durationMs, timePoints: [{ tick: 0, timeMs: startMs }, endPoint] };
+function createPerformanceSchema(timeField: TimeField): SchemaObject {
+  const note = createObjectSchema({
+    pitch: INTEGER,
+    onsetBeat: NUMBER,
+    durationBeats: NUMBER,
+    staff: INTEGER,
+    bar: { ...INTEGER, minimum: 1 },
   });
+  const pedalMark = createObjectSchema({ startBeat: NUMBER, endBeat: NUMBER });
+  const schema = createObjectSchema({
+    tempoBpm: { ...NUMBER, exclusiveMinimum: 0 },
+    barStartBeats: { type: 'array', items: NUMBER, minItems: 1 },
+    scoreNotes: { type: 'array', items: note },
+    events: { type: 'array', items: createEventSchema(timeField) },
+  });
+  return {
+    ...schema,
+    properties: { ...schema.properties, pedalMarks: { type: 'array', items: pedalMark, nullable: true } },
+  };
 }
 
-function buildNotes(
-  { scoreNotes, barStartBeats }: Performance,
-  beatMs: number,
-): PerformanceTimeline['notes'] {
-  const getGroupKey = (note: PerformanceNote): string => `${note.staff} ${note.onsetBeat}`;
-  const graceCounts = new Map<string, number>();
-  for (const note of scoreNotes.filter(({ isGrace }) => isGrace)) {
-    graceCounts.set(getGroupKey(note), (graceCounts.get(getGroupKey(note)) ?? 0) + 1);
+const ajv = new Ajv({ discriminator: true });
+const VALIDATORS = {
+  timeMs: ajv.compile<Performance>(createPerformanceSchema('timeMs')),
+  metronomicTimeMs: ajv.compile<Performance>(createPerformanceSchema('metronomicTimeMs')),
+};
+
+function readJsonFile(filePath: string): unknown {
+  const text = new TextDecoder().decode(readFileSync(filePath));
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new InvalidFileError(`It is not JSON: ${(error as Error).message}`);
   }
-  return scoreNotes.map((note) => ({
-    id: note.id,
-    barIndex: note.bar - 1,
-    playedBarIndex: note.bar - 1,
-    tick: Math.round((note.onsetBeat - barStartBeats[note.bar - 1]) * TICKS_PER_QUARTER),
-    pitch: note.pitch,
-    spelling: spellPitch(note.pitch),
-    hand: note.staff === 1 ? 'R' : 'L',
-    onsetMs: note.onsetBeat * beatMs,
-    durationMs: note.durationBeats * beatMs,
-    role: note.isGrace ? 'grace' : 'required',
-    graceCount: graceCounts.get(getGroupKey(note)),
-    ornamentPitches: note.hasOrnament
-      ? ORNAMENT_INTERVALS.map((interval) => note.pitch + interval)
-      : undefined,
-    dynamic: note.dynamic,
-    isInHairpin: note.inHairpin,
-    isStaccato: note.isStaccato,
-    isArpeggiated: note.isArpeggiated,
-    hasFermata: note.hasFermata,
-  }));
 }
 
-/** The score of a performance at its constant tempo. Each played bar counts as its own written bar. */
-export function buildPerformanceTimeline(performance: Performance): PerformanceTimeline {
-  const beatMs = 60_000 / performance.tempoBpm;
-  const bars = buildBars(performance, beatMs);
-  const findBarBefore = (beat: number): number =>
-    Math.max(0, findLowerBound(performance.barStartBeats, beat, (startBeat) => startBeat) - 1);
-  const lastBar = bars[bars.length - 1];
-  return {
-    bars,
-    notes: mergeUnisons(buildNotes(performance, beatMs)),
-    pedals: (performance.pedalMarks ?? []).map(({ startBeat, endBeat }) => ({
-      pressMs: startBeat * beatMs,
-      releaseMs: endBeat * beatMs,
-      pressPlayedBarIndex: findBarBefore(startBeat + 1 / TICKS_PER_QUARTER),
-      releasePlayedBarIndex: findBarBefore(endBeat),
-    })),
-    durationMs: lastBar.startMs + lastBar.durationMs,
-  };
-}
-
-/** The performance on `metronomicTimeMs`, from a keyboard whose capabilities are inferred from its events. */
-export function createGradingInput(performance: Performance, timeline: Timeline): GradingInput {
-  return {
-    timeline,
-    events: performance.events.map((event) => ({ ...event, timeMs: event.metronomicTimeMs })),
-    hands: ['L', 'R'],
-    inputKind: 'midi',
-    capabilities: { pitchRange: PIANO_RANGE },
-    baseQuarterBpm: performance.tempoBpm,
-  };
-}
-
-/** The other keys of an ornament have no score note. */
-function getNoteId(
-  { kind, noteIndex }: Pick<KeyMatch, 'kind' | 'noteIndex'>,
-  timeline: PerformanceTimeline,
-): string | null {
-  const note = timeline.notes[noteIndex];
-  return kind === 'matched' || (kind === 'optional' && note.role === 'grace') ? note.id : null;
-}
-
-/** The score note of each `noteOn` event. */
-export function getMatchedNoteIds(input: GradingInput, timeline: PerformanceTimeline): (string | null)[] {
-  return getKeyMatches(input).map((match) => getNoteId(match, timeline));
-}
-
-/** The score note that the follower reports for each `noteOn` event as it arrives, on the recorded `timeMs`. */
-export function getFollowedNoteIds(events: InputEvent[], timeline: PerformanceTimeline): (string | null)[] {
-  const follower = createFollower({ timeline, hands: ['L', 'R'], pitchRange: PIANO_RANGE });
-  return events
-    .filter((event) => event.type === 'noteOn')
-    .map((event) => getNoteId(follower.addKey(event), timeline));
+/** Throws `InvalidFileError` when the file is not a `Performance` whose events have `timeField`. */
+export function readPerformanceFile(
+  filePath: string,
+  timeField: TimeField = 'metronomicTimeMs',
+): Performance {
+  const performance = readJsonFile(filePath);
+  const validatePerformance = VALIDATORS[timeField];
+  if (!validatePerformance(performance)) {
+    throw new InvalidFileError(ajv.errorsText(validatePerformance.errors, { dataVar: 'performance' }));
+  }
+  const barCount = performance.barStartBeats.length;
+  const invalidNote = performance.scoreNotes.find(({ bar }) => bar > barCount);
+  if (invalidNote) {
+    throw new InvalidFileError(
+      `bar ${invalidNote.bar} of note ${invalidNote.id} exceeds barStartBeats.length ${barCount}`,
+    );
+  }
+  return performance;
 }

@@ -6,6 +6,8 @@ import { simulatePerfectRun } from '@/engine/simulation/simulatePerfectRun';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
 import type { Hand, Score } from '@/types/score';
 
+import { UsageError } from '../commandLine';
+
 function measureMusic(score: Score, hands: Hand[]): { noteCount: number; perfectRunScore: number | null } {
   const timeline = buildTimeline(score);
   const grade = gradeRun({
@@ -20,7 +22,8 @@ function measureMusic(score: Score, hands: Hand[]): { noteCount: number; perfect
   return { noteCount: notes.length, perfectRunScore: grade?.overall ?? null };
 }
 
-export function runCommand(): void {
+export function runCommand(args: string[]): void {
+  if (args.length > 0) throw new UsageError(`Argument "${args[0]}" is unexpected.`);
   for (const { id, title, getScore } of BUILT_IN_PIECES) {
     console.log(JSON.stringify({ kind: 'piece', id, title, ...measureMusic(getScore(), ['L', 'R']) }));
   }

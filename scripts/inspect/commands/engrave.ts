@@ -1,11 +1,11 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { accessSync, constants, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 
 import { findCollisions } from '@/engine/engraving/collisions';
 import { createWrappedLayout } from '@/engine/engraving/wrappedLayout';
 import { computeSum } from '@/engine/math/statistics';
 
+import { parseFileArguments, UsageError } from '../commandLine';
 import { formatScoreSvg } from '../formatScoreSvg';
 import { printScoreLines } from '../scoreFiles';
 
@@ -13,14 +13,21 @@ import { printScoreLines } from '../scoreFiles';
 const WIDTH_PT = 1140;
 const STAFF_SPACE_PT = 8;
 
+function createOutputDirectory(outputDirectory: string): void {
+  try {
+    mkdirSync(outputDirectory, { recursive: true });
+    accessSync(outputDirectory, constants.W_OK);
+  } catch (error) {
+    throw new UsageError(
+      `--output-directory "${outputDirectory}" is not writable: ${(error as Error).message}`,
+    );
+  }
+}
+
 export function runCommand(args: string[]): void {
-  const { positionals, values } = parseArgs({
-    args,
-    allowPositionals: true,
-    options: { 'output-directory': { type: 'string' } },
-  });
+  const { positionals, values } = parseFileArguments(args, { 'output-directory': { type: 'string' } });
   const outputDirectory = values['output-directory'];
-  if (outputDirectory) mkdirSync(outputDirectory, { recursive: true });
+  if (outputDirectory !== undefined) createOutputDirectory(outputDirectory);
 
   printScoreLines(positionals, (score, filePath) => {
     const layout = createWrappedLayout(score, WIDTH_PT, { staffSpace: STAFF_SPACE_PT });

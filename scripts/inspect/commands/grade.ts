@@ -1,16 +1,15 @@
+import { UNMEASURED_COMPONENTS } from '@/engine/grading/componentNames';
 import { gradeRun } from '@/engine/grading/gradeRun';
-import { IMPORT_ERROR_TITLE } from '@/engine/parsing/importError';
 
+import { parseFileArguments } from '../commandLine';
+import { printFileResults } from '../fileResults';
+import { type Performance, readPerformanceFile } from '../performanceFiles';
 import {
   buildPerformanceTimeline,
   createGradingInput,
   getFollowedNoteIds,
   getMatchedNoteIds,
-  type Performance,
-  readPerformanceFile,
-} from '../performanceFiles';
-
-const FOLLOW_OPTION = '--follow';
+} from '../performanceTimeline';
 
 function gradePerformance(performance: Performance): object {
   const timeline = buildPerformanceTimeline(performance);
@@ -19,7 +18,7 @@ function gradePerformance(performance: Performance): object {
   const range = grade?.practiceRange;
   return {
     overall: grade?.overall ?? null,
-    components: grade?.components ?? null,
+    components: grade?.components ?? UNMEASURED_COMPONENTS,
     barScores: grade?.barScores ?? [],
     loopBarRange: range ? [range.firstBarIndex + 1, range.lastBarIndex + 1] : null,
     notesHeard: grade?.notesHeard ?? 0,
@@ -33,13 +32,10 @@ function followPerformance(performance: Performance): object {
 }
 
 export function runCommand(args: string[]): void {
-  const describePerformance = args.includes(FOLLOW_OPTION) ? followPerformance : gradePerformance;
-  for (const file of args.filter((arg) => arg !== FOLLOW_OPTION)) {
-    try {
-      console.log(JSON.stringify({ file, ...describePerformance(readPerformanceFile(file)) }));
-    } catch (error) {
-      const errorDetail = error instanceof Error ? error.message : String(error);
-      console.log(JSON.stringify({ file, error: IMPORT_ERROR_TITLE, errorDetail }));
-    }
-  }
+  const { positionals, values } = parseFileArguments(args, { follow: { type: 'boolean' } });
+  printFileResults(positionals, (filePath) =>
+    values.follow
+      ? followPerformance(readPerformanceFile(filePath, 'timeMs'))
+      : gradePerformance(readPerformanceFile(filePath, 'metronomicTimeMs')),
+  );
 }

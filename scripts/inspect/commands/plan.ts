@@ -2,6 +2,7 @@ import { outlinePlan } from '@/engine/planning/outlinePlan';
 import { requestPlan } from '@/engine/planning/requestPlan';
 import type { Score } from '@/types/score';
 
+import { parseFileArguments } from '../commandLine';
 import { printScoreLines } from '../scoreFiles';
 
 function describePlan(score: Score, filePath: string): object {
@@ -16,6 +17,6 @@ function describePlan(score: Score, filePath: string): object {
   return { barCount, passages };
 }
 
-export function runCommand(filePaths: string[]): void {
-  printScoreLines(filePaths, describePlan);
+export function runCommand(args: string[]): void {
+  printScoreLines(parseFileArguments(args, {}).positionals, describePlan);
 }

@@ -1,6 +1,7 @@
+import { parseFileArguments } from '../commandLine';
 import { describeScore } from '../describeScore';
 import { printScoreLines } from '../scoreFiles';
 
-export function runCommand(filePaths: string[]): void {
-  printScoreLines(filePaths, describeScore);
+export function runCommand(args: string[]): void {
+  printScoreLines(parseFileArguments(args, {}).positionals, describeScore);
 }
