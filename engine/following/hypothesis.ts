@@ -155,7 +155,6 @@ export function estimatePositionMs({ chords }: ScoreIndex, source: Hypothesis, t
 function insertKey(index: ScoreIndex, source: Hypothesis, { timeMs, pitch }: TimedKey): Hypothesis {
   const allowance = findAllowance(index.allowances, {
     pitch,
-    velocity: 0,
     timeMs: estimatePositionMs(index, source, timeMs),
   });
   if (!allowance) return addKey(source, 'wrong', -1, COSTS.wrongKey);

@@ -27,7 +27,7 @@ export interface ScoreIndex {
 }
 
 /** Covers the whole timeline, since a restart may go to a bar before the one that the player started in. */
-export function indexScore({ timeline: { notes }, hands, pitchRange }: MatcherOptions): ScoreIndex {
+export function indexScore({ timeline: { notes }, hands, pitchRange, startMs }: MatcherOptions): ScoreIndex {
   const scope = { hands, pitchRange };
   const isScored = notes.map((note) => isScoredNote(note, scope));
   const chords: IndexedChord[] = [];
@@ -52,5 +52,5 @@ export function indexScore({ timeline: { notes }, hands, pitchRange }: MatcherOp
     earlierNoteCount++;
     previousBarIndex = playedBarIndex;
   });
-  return { notes, chords, chordIndexesByPitch, allowances: indexAllowances(notes, isScored) };
+  return { notes, chords, chordIndexesByPitch, allowances: indexAllowances(notes, isScored, startMs) };
 }

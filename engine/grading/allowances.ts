@@ -3,6 +3,7 @@ import type { KeyPress } from '@/types/grading';
 import type { ExpectedNote } from '@/types/timeline';
 
 import { EMBELLISHMENT_MS, getLatestDueMs, MATCH_WINDOW_MS } from './noteTiming';
+import { isTiedOver } from './scoredNotes';
 
 const ORNAMENT_OVERRUN_MS = 50;
 
@@ -37,12 +38,17 @@ function getRadiusMs(note: ExpectedNote): number {
 }
 
 /** Allows one key for each note that is not scored, and any number of keys for each ornament. */
-export function indexAllowances(notes: ExpectedNote[], isScored: boolean[]): AllowanceIndex {
+export function indexAllowances(
+  notes: ExpectedNote[],
+  isScored: boolean[],
+  startMs: number = 0,
+): AllowanceIndex {
   const index: AllowanceIndex = new Map();
   notes.forEach((note, noteIndex) => {
     if (!isScored[noteIndex]) {
       const radiusMs = getRadiusMs(note);
-      const [fromMs, toMs] = [note.onsetMs - radiusMs, note.onsetMs + radiusMs];
+      const dueMs = isTiedOver(note, startMs) ? startMs : note.onsetMs;
+      const [fromMs, toMs] = [dueMs - radiusMs, dueMs + radiusMs];
       addAllowance(index, note.pitch, { noteIndex, fromMs, toMs, remainingKeyCount: 1 });
     }
     note.ornamentPitches?.forEach((pitch) => {
@@ -56,14 +62,21 @@ export function indexAllowances(notes: ExpectedNote[], isScored: boolean[]): All
 }
 
 /** The free allowance for `key` that ends first. One for a written note is preferred to an ornament's. */
-export function findAllowance(index: AllowanceIndex, { pitch, timeMs }: KeyPress): Allowance | undefined {
+export function findAllowance(
+  index: AllowanceIndex,
+  { pitch, timeMs }: Pick<KeyPress, 'pitch' | 'timeMs'>,
+): Allowance | undefined {
   const entry = index.get(pitch);
   if (!entry) return undefined;
   const { allowances, longestMs } = entry;
   let ornamentAllowance: Allowance | undefined;
-  let position = findLowerBound(allowances, timeMs, ({ toMs }) => toMs);
-  for (; position < allowances.length && allowances[position].toMs <= timeMs + longestMs; position++) {
-    const allowance = allowances[position];
+  let allowanceIndex = findLowerBound(allowances, timeMs, ({ toMs }) => toMs);
+  for (
+    ;
+    allowanceIndex < allowances.length && allowances[allowanceIndex].toMs <= timeMs + longestMs;
+    allowanceIndex++
+  ) {
+    const allowance = allowances[allowanceIndex];
     if (allowance.fromMs > timeMs || allowance.remainingKeyCount === 0) continue;
     if (allowance.remainingKeyCount !== Infinity) return allowance;
     ornamentAllowance ??= allowance;

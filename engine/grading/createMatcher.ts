@@ -31,7 +31,7 @@ export interface Matcher {
 export function createMatcher(options: MatcherOptions, listener?: MatchListener): Matcher {
   const { notes } = options.timeline;
   const isScored = notes.map((note) => isScoredNote(note, options));
-  const allowanceIndex = indexAllowances(notes, isScored);
+  const allowanceIndex = indexAllowances(notes, isScored, options.startMs);
   const scoredIndexes: number[] = [];
   const alignmentsByPitch = new Map<number, PitchAlignment>();
   notes.forEach(({ pitch }, noteIndex) => {

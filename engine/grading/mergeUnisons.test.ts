@@ -24,3 +24,12 @@ it('keeps the required note of a unison with a cue note', () => {
 it('does not merge a grace note with a principal note of its pitch', () => {
   expect(mergeUnisons([createNote(0, 70, 'grace'), createNote(0, 500)])).toHaveLength(2);
 });
+
+it('does not cut a length at a cue or hidden note of its pitch', () => {
+  expect(mergeUnisons([createNote(0, 4000), createNote(250, 125, 'optional')])[0].durationMs).toBe(4000);
+});
+
+it('cuts a length at a required note that follows a hidden one', () => {
+  const notes = [createNote(0, 4000), createNote(250, 125, 'optional'), createNote(1000, 500)];
+  expect(mergeUnisons(notes)[0].durationMs).toBe(1000);
+});

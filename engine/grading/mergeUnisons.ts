@@ -18,9 +18,21 @@ function cutDuration(note: ExpectedNote, maximumMs: number): void {
   }
 }
 
+/** Cue and hidden notes need not be played, so they cut nothing: files often spell out a trill in hidden notes. */
+function cutDurations(notes: ExpectedNote[]): void {
+  const nextOnsetsByPitch = new Map<number, number>();
+  for (let index = notes.length - 1; index >= 0; index--) {
+    const note = notes[index];
+    if (note.role === 'grace') continue;
+    const nextOnsetMs = nextOnsetsByPitch.get(note.pitch);
+    if (nextOnsetMs !== undefined) cutDuration(note, nextOnsetMs - note.onsetMs);
+    if (note.role === 'required') nextOnsetsByPitch.set(note.pitch, note.onsetMs);
+  }
+}
+
 /**
- * Sorts `notes` by onset and pitch, makes each unison one note, and cuts each length at the next onset of
- * its pitch. Ties must be merged already. The array and its notes are modified.
+ * Sorts `notes` by onset and pitch, makes each unison one note, and cuts each length at the next required
+ * onset of its pitch. Ties must be merged already. The array and its notes are modified.
  */
 export function mergeUnisons<Note extends ExpectedNote>(notes: Note[]): Note[] {
   notes.sort((first, second) => first.onsetMs - second.onsetMs || first.pitch - second.pitch);
@@ -32,17 +44,13 @@ export function mergeUnisons<Note extends ExpectedNote>(notes: Note[]): Note[] {
       continue;
     }
     const lastIndex = lastIndexByPitch.get(note.pitch);
-    if (lastIndex !== undefined) {
-      const lastNote = mergedNotes[lastIndex];
-      const intervalMs = note.onsetMs - lastNote.onsetMs;
-      if (intervalMs < ONSET_EPSILON_MS) {
-        mergedNotes[lastIndex] = mergePair(lastNote, note);
-        continue;
-      }
-      cutDuration(lastNote, intervalMs);
+    if (lastIndex !== undefined && note.onsetMs - mergedNotes[lastIndex].onsetMs < ONSET_EPSILON_MS) {
+      mergedNotes[lastIndex] = mergePair(mergedNotes[lastIndex], note);
+    } else {
+      lastIndexByPitch.set(note.pitch, mergedNotes.length);
+      mergedNotes.push(note);
     }
-    lastIndexByPitch.set(note.pitch, mergedNotes.length);
-    mergedNotes.push(note);
   }
+  cutDurations(mergedNotes);
   return mergedNotes;
 }

@@ -1,4 +1,4 @@
-import { isScoredNote } from '@/engine/grading/scoredNotes';
+import { isScoredNote, isTiedOver } from '@/engine/grading/scoredNotes';
 import type { Expectation } from '@/types/expectation';
 import type { ExpectedNote } from '@/types/timeline';
 
@@ -25,14 +25,16 @@ export function listAwaitedChords({ timeline, scope }: Pass, startMs: number): A
 
   let chordIndex = 0;
   for (const note of timeline.notes) {
-    const pitches = note.ornamentPitches ?? (isScoredNote(note, scope) ? [] : [note.pitch]);
-    if (note.onsetMs < startMs || pitches.length === 0) continue;
-    while (chordIndex < chords.length && chords[chordIndex].onsetMs < note.onsetMs) chordIndex++;
+    if (note.onsetMs < startMs && !isTiedOver(note, startMs)) continue;
+    const pitches = note.ornamentPitches ?? (isScoredNote(note, startScope) ? [] : [note.pitch]);
+    if (pitches.length === 0) continue;
+    const dueMs = Math.max(note.onsetMs, startMs);
+    while (chordIndex < chords.length && chords[chordIndex].onsetMs < dueMs) chordIndex++;
     // A key of this note may also come just after its chord is complete, or for as long as its ornament lasts.
     const lastOnsetMs = note.onsetMs + (note.ornamentPitches ? note.durationMs : 0);
     for (let index = chordIndex; index < chords.length; index++) {
       pitches.forEach((pitch) => chords[index].allowedPitches.add(pitch));
-      if (chords[index].onsetMs > note.onsetMs && chords[index].onsetMs >= lastOnsetMs) break;
+      if (chords[index].onsetMs > dueMs && chords[index].onsetMs >= lastOnsetMs) break;
     }
   }
   return chords;
