@@ -1,8 +1,9 @@
 import { computeSum } from '@/engine/math/statistics';
 import type { Bar, Hand } from '@/types/score';
+import type { Task } from '@/types/task';
 
 import { type Challenge, findChallenges } from './challenges';
-import { type BarOnsets, listBarOnsets, type Onset } from './onsets';
+import { type BarOnsets, collectBarOnsets, type Onset } from './onsets';
 
 export interface BarAnalysis extends BarOnsets {
   challenges: Challenge[];
@@ -26,19 +27,23 @@ function sumWeights(challenges: Challenge[], hand?: Hand): number {
   return computeSum(challenges.map((challenge) => (!hand || challenge.hand === hand ? challenge.weight : 0)));
 }
 
-export function analyzeBars(bars: Bar[]): BarAnalysis[] {
+export function* analyzeBars(bars: Bar[]): Task<BarAnalysis[]> {
   const firstIndexes = new Map<string, number>();
-  return listBarOnsets(bars).map((barOnsets, barIndex, allBars) => {
-    function getFirstIndex(signature: string): number {
-      const firstIndex = firstIndexes.get(signature) ?? barIndex;
-      firstIndexes.set(signature, firstIndex);
-      return firstIndex;
-    }
+  const analyses: BarAnalysis[] = [];
+
+  function getFirstIndex(signature: string): number {
+    const firstIndex = firstIndexes.get(signature) ?? analyses.length;
+    firstIndexes.set(signature, firstIndex);
+    return firstIndex;
+  }
+
+  for (const barOnsets of yield* collectBarOnsets(bars)) {
+    yield;
     const { R, L } = barOnsets.onsets;
     const rightIndex = getFirstIndex(`R ${formatNotes(R)}`);
     const leftIndex = getFirstIndex(`L ${formatNotes(L)}`);
-    const challenges = findChallenges(barOnsets, allBars[barIndex - 1]);
-    return {
+    const challenges = findChallenges(barOnsets, analyses.at(-1));
+    analyses.push({
       ...barOnsets,
       challenges,
       difficulty: {
@@ -52,6 +57,7 @@ export function analyzeBars(bars: Bar[]): BarAnalysis[] {
         both: getFirstIndex(`both ${rightIndex} ${leftIndex}`),
       },
       firstRhythmOccurrence: getFirstIndex(`rhythm ${formatRhythm(R)} | ${formatRhythm(L)}`),
-    };
-  });
+    });
+  }
+  return analyses;
 }

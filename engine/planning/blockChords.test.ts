@@ -62,3 +62,11 @@ it('does not change the score that it is given', () => {
   blockChords(score, FIRST_BAR, ['L']);
   expect(JSON.stringify(score)).toBe(before);
 });
+
+it('leaves a tune that leaps and then steps as written', () => {
+  expect(listBlockedOnsets('meter: 3/8\nR: D5/8. F4/16 E5 D |')).toEqual(['D5', 'F4', 'E5', 'D5']);
+});
+
+it('blocks a seventh chord', () => {
+  expect(listBlockedOnsets('meter: 2/4\nR: G4/8 B D5 F |')).toEqual(['G4 B4 D5 F5']);
+});

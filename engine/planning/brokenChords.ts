@@ -5,7 +5,7 @@ import type { Bar, Chord, Hand, NoteValue, ScoreNote } from '@/types/score';
 
 import { listHandChords } from './onsets';
 
-const MAX_HAND_SEMITONES = 12;
+const OCTAVE_SEMITONES = 12;
 const MAX_CHORD_NOTE_COUNT = 5;
 const BLOCK_VALUES: NoteValue[] = [1, 2, 4, 8];
 
@@ -45,10 +45,12 @@ function listDistinctNotes(chords: Chord[]): ScoreNote[] {
   return [...notes.values()].sort((first, second) => first.pitch - second.pitch);
 }
 
-/** A scale fragment is not a chord: at most one pair of neighbours is a tone apart, and none a semitone. */
+/** A scale fragment is not a chord, in any inversion: at most one interval is a second, and none a semitone. */
 function isChordShape(notes: ScoreNote[]): boolean {
   const gaps = notes.slice(1).map(({ pitch }, index) => pitch - notes[index].pitch);
-  return notes.length >= 3 && !gaps.includes(1) && gaps.filter((gap) => gap === 2).length <= 1;
+  const octaveGap = OCTAVE_SEMITONES - computeSum(gaps);
+  const secondCount = [...gaps, octaveGap].filter((gap) => gap === 1 || gap === 2).length;
+  return notes.length >= 3 && !gaps.includes(1) && secondCount <= 1;
 }
 
 /** Two notes that enter one after the other and are held together, as in a prelude's left hand. */
@@ -88,7 +90,7 @@ function findInWindow(chords: Chord[], window: TickWindow, beatTicks: number): B
   const notes = listDistinctNotes(sounding);
   const heldNotes = listDistinctNotes(overlapping);
   const span = heldNotes[heldNotes.length - 1].pitch - heldNotes[0].pitch;
-  if (span > MAX_HAND_SEMITONES || heldNotes.length > MAX_CHORD_NOTE_COUNT) return undefined;
+  if (span > OCTAVE_SEMITONES || heldNotes.length > MAX_CHORD_NOTE_COUNT) return undefined;
   const isMostlySingleNotes = sounding.filter((chord) => chord.notes.length > 1).length * 2 < sounding.length;
   const isFigure = onsetTicks.length >= 3 && isMostlySingleNotes && isChordShape(notes);
   if (!(isFigure || isHeldPair(notes, sounding, window)) || !isSelfContained(sources)) return undefined;

@@ -1,6 +1,7 @@
-import { buildExpectedNotes } from '@/engine/playback/expectedNotes';
+import { collectExpectedNotes } from '@/engine/playback/expectedNotes';
 import { buildPlayedBars } from '@/engine/playback/playedBars';
 import type { Bar, Chord, Hand } from '@/types/score';
+import type { Task } from '@/types/task';
 import type { ExpectedNote } from '@/types/timeline';
 
 export const HANDS: readonly Hand[] = ['R', 'L'];
@@ -39,13 +40,13 @@ function addNote(onsets: Onset[], note: ExpectedNote): void {
 }
 
 /** The required key presses of every bar, in written order. */
-export function listBarOnsets(bars: Bar[]): BarOnsets[] {
+export function* collectBarOnsets(bars: Bar[]): Task<BarOnsets[]> {
   const barOrder = bars.map(({ index }) => index);
   const playedBars = buildPlayedBars(bars, barOrder);
   const result = playedBars.map(({ barIndex, startMs, durationMs }): BarOnsets => {
     return { bar: bars[barIndex], startMs, durationMs, onsets: { R: [], L: [] }, hasNotes: false };
   });
-  for (const note of buildExpectedNotes(bars, playedBars)) {
+  for (const note of yield* collectExpectedNotes(bars, playedBars)) {
     if (note.role !== 'required') continue;
     addNote(result[note.barIndex].onsets[note.hand], note);
     result[note.barIndex].hasNotes = true;

@@ -5,7 +5,7 @@ import { getBarOrder } from '@/engine/playback/barOrder';
 import { listChapterExercises, outlineNotation } from '@/test/fixtures/planFixture';
 
 import { getExerciseRange } from './exercises';
-import { outlinePlan } from './outlinePlan';
+import { outlinePlan, preparePlanOutline } from './outlinePlan';
 
 const EASY_RIGHT = 'R: C4/2 D | E F | G F | E/1 |\n';
 const EASY_LEFT = 'L: C3/1 | C | D | C |\n';
@@ -170,4 +170,9 @@ describe('failures', () => {
   it('accepts a wide chord that is arpeggiated', () => {
     expect(outlinePlan(compileNotation('R: [C2 C4 C6]/1+arpeggio |')).failureReason).toBeUndefined();
   });
+});
+
+it('can be paused at least once for each bar', () => {
+  const score = compileNotation(EASY_RIGHT.repeat(25));
+  expect([...preparePlanOutline(score)].length).toBeGreaterThanOrEqual(100);
 });

@@ -1,7 +1,9 @@
 import { computeMedian } from '@/engine/math/statistics';
 import { describePassageBars } from '@/engine/progress/progressText';
+import { drainTask } from '@/engine/tasks/runTask';
 import type { Exercise, PlanOutline } from '@/types/plan';
 import type { BarRange, Score } from '@/types/score';
+import type { Task } from '@/types/task';
 
 import { analyzeBars, type BarAnalysis } from './analyzeBars';
 import { findBoundaries } from './boundaries';
@@ -24,35 +26,29 @@ function describeRepetition(score: Score, phrase: BarAnalysis[], bars: BarAnalys
 }
 
 /** A short last ending is practised from the phrase that leads into it, skipping the earlier ending. */
-function isShortEnding(phrase: BarAnalysis[], previousPhrase: BarAnalysis[] | undefined): boolean {
-  if (!previousPhrase || previousPhrase[0].bar.volta || !previousPhrase.at(-1)?.bar.volta) return false;
+function isShortEnding(phrase: BarAnalysis[], previousPhrase: BarAnalysis[]): boolean {
+  if (previousPhrase[0].bar.volta || !previousPhrase.at(-1)?.bar.volta) return false;
   return phrase.length <= MAX_SHORT_ENDING_BAR_COUNT && phrase.every(({ bar }) => bar.volta);
 }
 
-function createPhraseChapters(score: Score, bars: BarAnalysis[], phrases: BarRange[]): Exercise[][] {
-  const soundingBars = bars.filter(({ hasNotes }) => hasNotes);
-  const typicalDifficulty = computeMedian(soundingBars.map(({ difficulty }) => difficulty.total));
-  return phrases.map((range, index) => {
-    const phrase = sliceBars(bars, range);
-    const previousPhrase = index > 0 ? sliceBars(bars, phrases[index - 1]) : undefined;
-    if (isShortEnding(phrase, previousPhrase)) {
-      const extendedRange = { ...range, firstBarIndex: phrases[index - 1].firstBarIndex };
-      return [
-        createExercise(
-          extendedRange,
-          'as_written',
-          'The same phrase again, this time with the second ending.',
-        ),
-      ];
-    }
-    if (listNewBars(phrase, 'both').length === 0) {
-      return [createExercise(range, 'as_written', describeRepetition(score, phrase, bars))];
-    }
-    const drills = chooseDrills(phrase, typicalDifficulty, index === 0);
-    const reason =
-      drills.length > 0 ? 'Now play it as written, at full tempo.' : 'Nothing here needs a drill.';
-    return [...drills, createExercise(range, 'as_written', reason)];
-  });
+function createPhraseChapter(
+  score: Score,
+  bars: BarAnalysis[],
+  [previousRange, range]: [BarRange | undefined, BarRange],
+  typicalDifficulty: number,
+): Exercise[] {
+  const phrase = sliceBars(bars, range);
+  if (previousRange && isShortEnding(phrase, sliceBars(bars, previousRange))) {
+    const extendedRange = { ...range, firstBarIndex: previousRange.firstBarIndex };
+    const reason = 'The same phrase again, this time with the second ending.';
+    return [createExercise(extendedRange, 'as_written', reason)];
+  }
+  if (listNewBars(phrase, 'both').length === 0) {
+    return [createExercise(range, 'as_written', describeRepetition(score, phrase, bars))];
+  }
+  const drills = chooseDrills(phrase, typicalDifficulty, previousRange === undefined);
+  const reason = drills.length > 0 ? 'Now play it as written, at full tempo.' : 'Nothing here needs a drill.';
+  return [...drills, createExercise(range, 'as_written', reason)];
 }
 
 function createJoiningExercise(score: Score, phrases: BarRange[], join: Join): Exercise {
@@ -81,21 +77,30 @@ function isUsefulJoin(join: Exercise, previousChapter: Exercise[], bars: BarAnal
 }
 
 /** Reads the whole score and returns the chapters in the order that they are practised. */
-export function outlinePlan(score: Score): PlanOutline {
-  const bars = analyzeBars(score.bars);
+export function* preparePlanOutline(score: Score): Task<PlanOutline> {
+  const bars = yield* analyzeBars(score.bars);
   const soundingBars = bars.filter(({ hasNotes }) => hasNotes);
   if (soundingBars.length === 0) return { failureReason: 'no_notes' };
-  if (!isPlayable(soundingBars)) return { failureReason: 'too_complex' };
+  if (!(yield* isPlayable(soundingBars))) return { failureReason: 'too_complex' };
 
+  const typicalDifficulty = computeMedian(soundingBars.map(({ difficulty }) => difficulty.total));
   const boundaries = findBoundaries(bars);
+  yield;
   const phrases = findPhrases(bars, boundaries);
   const joins = findJoins(phrases, boundaries);
-  const chapters = createPhraseChapters(score, bars, phrases).flatMap((chapter, phraseIndex) => {
+  const chapters: Exercise[][] = [];
+  for (const [phraseIndex, range] of phrases.entries()) {
+    yield;
+    const chapter = createPhraseChapter(score, bars, [phrases[phraseIndex - 1], range], typicalDifficulty);
     const joiningExercises = joins
       .filter(({ lastPhraseIndex }) => lastPhraseIndex === phraseIndex)
       .map((join) => createJoiningExercise(score, phrases, join))
       .filter((exercise) => isUsefulJoin(exercise, chapter, bars));
-    return [chapter, ...joiningExercises.map((exercise) => [exercise])];
-  });
+    chapters.push(chapter, ...joiningExercises.map((exercise) => [exercise]));
+  }
   return { chapters };
+}
+
+export function outlinePlan(score: Score): PlanOutline {
+  return drainTask(preparePlanOutline(score));
 }

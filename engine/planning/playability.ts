@@ -1,3 +1,5 @@
+import type { Task } from '@/types/task';
+
 import type { BarOnsets } from './onsets';
 
 const MAX_KEY_COUNT = 10;
@@ -24,7 +26,11 @@ function isBarPlayable({ onsets }: BarOnsets): boolean {
 }
 
 /** Whether two hands can strike the notes, however the file divides them between the hands. */
-export function isPlayable(soundingBars: BarOnsets[]): boolean {
-  const unplayableCount = soundingBars.filter((bar) => !isBarPlayable(bar)).length;
+export function* isPlayable(soundingBars: BarOnsets[]): Task<boolean> {
+  let unplayableCount = 0;
+  for (const bar of soundingBars) {
+    yield;
+    if (!isBarPlayable(bar)) unplayableCount++;
+  }
   return unplayableCount <= soundingBars.length * MAX_UNPLAYABLE_BAR_RATIO;
 }

@@ -1,8 +1,8 @@
 import { ImportError } from '@/engine/parsing/importError';
 import { checkLimit } from '@/engine/parsing/limits';
 import { readScoreSource } from '@/engine/parsing/readScore';
-import type { PickedFile } from '@/types/files';
 import { runInSlices } from '@/hooks/runInSlices';
+import type { PickedFile } from '@/types/files';
 import type { ImportState, ScoreSource } from '@/types/importing';
 import type { ImportedPiece } from '@/types/pieces';
 import type { Services } from '@/types/services';

@@ -1,9 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
-import { outlinePlan } from '@/engine/planning/outlinePlan';
+import { preparePlanOutline } from '@/engine/planning/outlinePlan';
 import { requestPlan } from '@/engine/planning/requestPlan';
 import { StorageError } from '@/engine/store/StorageError';
+import { runInSlices } from '@/hooks/runInSlices';
 import { getScoreQuery } from '@/hooks/storage/usePieces';
 import type { Plan, PlanOutline } from '@/types/plan';
 import type { AppStorage } from '@/types/storage';
@@ -39,12 +40,12 @@ export function usePlanRequest(pieceId: string, isOutlineNeeded: boolean): PlanR
   const outlineQuery = {
     // Under the score's key, so that a change of tempo discards the outline too.
     queryKey: ['score', pieceId, 'outline'],
-    async queryFn(): Promise<PlanOutline> {
+    async queryFn({ signal }: { signal: AbortSignal }): Promise<PlanOutline> {
       try {
         const score = await queryClient.fetchQuery(getScoreQuery(storage, pieceId));
-        // A long piece holds the thread while it is read, so the loading state is drawn first.
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        return outlinePlan(score);
+        const outline = await runInSlices(preparePlanOutline(score), clock, signal);
+        if (!outline) throw new Error(`the outline of pieceId ${pieceId} was aborted`);
+        return outline;
       } catch (error) {
         if (error instanceof StorageError && error.code === 'unreadable')
           return { failureReason: 'unreadable' };

@@ -2,12 +2,13 @@
 import { createScrollingLayout } from '@/engine/engraving/scrollingLayout';
 import { ImportError } from '@/engine/parsing/importError';
 import { getExerciseHands, getExerciseMusic, getExerciseRange } from '@/engine/planning/exercises';
-import { listBarOnsets } from '@/engine/planning/onsets';
+import { collectBarOnsets } from '@/engine/planning/onsets';
 import { outlinePlan } from '@/engine/planning/outlinePlan';
 import { listChapters } from '@/engine/planning/planProgress';
 import { requestPlan } from '@/engine/planning/requestPlan';
 import { getBarOrder } from '@/engine/playback/barOrder';
 import { buildTimeline } from '@/engine/playback/buildTimeline';
+import { drainTask } from '@/engine/tasks/runTask';
 import { readScoreFile } from '@/scripts/inspect/scoreFiles';
 import type { Passage, Plan } from '@/types/plan';
 import type { Score } from '@/types/score';
@@ -33,7 +34,7 @@ function listPlanFaults(score: Score, plan: Plan): string[] {
   const coveredIndexes = new Set(
     finalPassages.flatMap((passage) => (passage.scope ? [] : getBarOrder(score, getExerciseRange(passage)))),
   );
-  const uncoveredBars = listBarOnsets(score.bars).filter(
+  const uncoveredBars = drainTask(collectBarOnsets(score.bars)).filter(
     ({ bar, hasNotes }) => hasNotes && !coveredIndexes.has(bar.index),
   );
   return [
