@@ -46,7 +46,7 @@ export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewPr
               />
               <View style={styles.fill}>
                 <AppText variant={isTablet ? 'section' : 'label'}>{title}</AppText>
-                {isTablet && (
+                {isTablet && !isLargeText && (
                   <AppText variant="caption" color={Colors.mutedText}>
                     {summary}
                   </AppText>

@@ -36,7 +36,8 @@ export function PreviewView({
   onStart,
   onBack,
 }: PreviewViewProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const isStacked = isLargeText && (!isTablet || isPortrait);
   const { meter, quarterBpm } = piece.score.bars[0];
   const tempoText = `${Math.round(convertToBeatBpm(quarterBpm, meter))} bpm`;
   const facts = [
@@ -53,7 +54,7 @@ export function PreviewView({
     <ScreenHeader title="Look it through" subtitle={`Sight reading · Level ${level}`} onBack={onBack}>
       <ProgressBar fraction={remainingSeconds / durationSeconds} style={styles.countdown} />
       <AppText variant="label" style={styles.seconds}>{`${remainingSeconds} s`}</AppText>
-      <Button label="I'm ready" icon="play" onPress={onStart} />
+      <Button label="I’m ready" icon="play" onPress={onStart} />
     </ScreenHeader>
   );
   return (
@@ -62,12 +63,9 @@ export function PreviewView({
         <Card variant="score" style={styles.score}>
           <PreviewScore score={piece.score} />
         </Card>
-        <View style={[spacing, !isLargeText && styles.row]}>
+        <View style={[spacing, !isStacked && styles.row]}>
           {facts.map(({ icon, title, subtitle }) => (
-            <Card
-              key={icon}
-              style={[styles.fact, isTablet && styles.tabletFact, !isLargeText && styles.fill]}
-            >
+            <Card key={icon} style={[styles.fact, isTablet && styles.tabletFact, !isStacked && styles.fill]}>
               <ListRow title={title} subtitle={subtitle} leading={<IconWell icon={icon} size={36} />} />
             </Card>
           ))}

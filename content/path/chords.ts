@@ -52,7 +52,7 @@ export const CHORDS = defineChapter({
       title: 'The G chord',
       summary: 'The chord that leads back home.',
       paragraphs: [
-        'The G major chord is G, B and D. Its notes can come in any order, so there is no need to jump: from the left hand’s C chord, keep the thumb on G and move the other two fingers down one key, to B and D.',
+        'The G major chord is G, B and D. Its notes can come in any order, so there is no need to jump: from the left hand’s C chord, keep the thumb on G and move the other two fingers down one white key, to B and D.',
         'Hear how it leans back towards C. Countless songs end with that pair.',
       ],
       picture: {
@@ -73,7 +73,7 @@ export const CHORDS = defineChapter({
       title: 'The F chord',
       summary: 'The third of the three great chords.',
       paragraphs: [
-        'The F major chord is F, A and C. This time finger 5 stays on C. Finger 2 is already over F, and the thumb reaches up one key to A, on the top line of the bass staff.',
+        'The F major chord is F, A and C. This time finger 5 stays on C. Finger 2 is already over F, and the thumb reaches up one white key to A, on the top line of the bass staff.',
         'F followed by C is the gentle “Amen” at the end of a hymn.',
       ],
       picture: {
@@ -99,7 +99,7 @@ export const CHORDS = defineChapter({
       ],
       picture: {
         view: 'staff',
-        caption: 'Each chord holds the main note of its bar.',
+        caption: 'Each chord contains the tune’s note above it.',
         isMeterVisible: true,
         notation: 'R: F4-4/4 F F/2 | E-3/4 E E/2\nL: [C3 F A]/1 | [C E G]',
       },
@@ -138,7 +138,7 @@ export const CHORDS = defineChapter({
       title: 'Minor chords',
       summary: 'The same shape with a darker sound.',
       paragraphs: [
-        'Slide the right hand’s C chord up one key, to D, F and A, and the mood clouds over. This is D minor. One more step gives E minor: E, G and B.',
+        'Slide the right hand’s C chord up one white key, to D, F and A, and the mood clouds over. This is D minor. One more step gives E minor: E, G and B.',
         'In minor chords the middle note is one key closer to the root, counting black keys too. On the staff, A is in the space above G, and B is on the middle line.',
       ],
       picture: {

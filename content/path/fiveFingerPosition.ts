@@ -11,7 +11,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       summary: 'How five lines show which key to play.',
       paragraphs: [
         'Music is written on a staff of five lines. The higher a note sits, the further right its key is.',
-        'The treble clef curls around the line for G. Middle C has a little line of its own below the staff, and D, E and F climb between them: space, line, space. The bold numbers are fingers.',
+        'The sign at the start, the treble clef, curls around the line for G. Middle C has its own little line below the staff, and D, E and F climb from it to G. The bold numbers are fingers.',
       ],
       picture: {
         view: 'both',

@@ -10,8 +10,8 @@ export const KEY_SIGNATURES = defineChapter({
       title: 'Sharps',
       summary: 'One key higher.',
       paragraphs: [
-        'From any key to its very next neighbour, black or white, is a semitone. A sharp, ♯, raises a note by a semitone, so F♯ is the black key just right of F.',
-        'The sign stands before the note and lasts to the end of the bar, unless a natural, ♮, cancels it. Slide your hand forward a little to reach the black keys.',
+        'From any key to its very next neighbour, black or white, is a semitone. The sharp sign, ♯, raises a note by a semitone, so F♯ is the black key just right of F.',
+        'It stands before the note and lasts to the end of the bar, unless the natural sign, ♮, cancels it. Slide your hand forward a little to reach the black keys.',
       ],
       picture: {
         view: 'both',
@@ -31,8 +31,8 @@ export const KEY_SIGNATURES = defineChapter({
       title: 'G major',
       summary: 'One sharp, written once.',
       paragraphs: [
-        'Play a scale from G on white keys and the seventh note sounds wrong. It needs F♯. Music built on this scale is in the key of G major.',
-        'Instead of marking each one, a key signature puts a single sharp on the F line after the clef. It makes every F sharp, high or low, for the whole piece.',
+        'Play a scale from G on white keys and the seventh note sounds wrong. It needs F♯. Music built on this scale is said to be “in the key of” G major.',
+        'Instead of marking each one, a key signature puts a single sharp on the F line after the clef. It turns every F, high or low, into F♯ for the whole piece.',
       ],
       picture: {
         view: 'both',
@@ -53,7 +53,7 @@ export const KEY_SIGNATURES = defineChapter({
       title: 'Flats',
       summary: 'One key lower.',
       paragraphs: [
-        'A flat, ♭, lowers a note by a semitone, so E♭ is the black key just left of E. Like a sharp, it lasts until the bar line.',
+        'The flat sign, ♭, lowers a note by a semitone, so E♭ is the black key just left of E. Like the sharp sign, it lasts until the bar line.',
         'Every black key has two names: E♭ is the same key as D♯. Flatten the E of a C chord and major turns into minor, which gives this tune its blue colour.',
       ],
       picture: {

@@ -116,7 +116,7 @@ export const SCALES = defineChapter({
       summary: 'The same keys with a different home.',
       paragraphs: [
         'Play the white keys from A to A and you have the natural minor scale. The notes are those of C major, but with A as home they sound wistful.',
-        'The left hand keeps its usual fingering. Start with finger 5 on the A in the lowest space of the bass staff, two keys below C3.',
+        'The left hand keeps its usual fingering. Start with finger 5 on the A in the lowest space of the bass staff, two white keys below C3.',
       ],
       picture: {
         view: 'both',

@@ -11,7 +11,7 @@ const FIRST_LEVEL_METERS: MeterName[] = [...new Array<MeterName>(19).fill('4/4')
 export const SIGHT_READING_LEVELS: SightReadingLevel[] = [
   {
     title: 'First steps',
-    summary: 'One hand, from C to G, in half and quarter notes.',
+    summary: 'One hand, from C to G, in crotchets and minims.',
     keys: ['C'],
     meters: FIRST_LEVEL_METERS,
     rhythms: {
@@ -28,7 +28,7 @@ export const SIGHT_READING_LEVELS: SightReadingLevel[] = [
   },
   {
     title: 'Hands take turns',
-    summary: 'Any five-finger position. Adds 3/4, dotted halves, paired eighths and rests.',
+    summary: 'Any five-finger position. Adds 3/4, dotted minims, paired quavers and rests.',
     keys: ['G', 'F', 'Am'],
     meters: ['4/4', '4/4', '3/4', '3/4', '2/4'],
     rhythms: {
@@ -50,7 +50,7 @@ export const SIGHT_READING_LEVELS: SightReadingLevel[] = [
   },
   {
     title: 'Hands together',
-    summary: 'Both hands in five-finger position. Adds dotted quarters and ties.',
+    summary: 'Both hands in five-finger position. Adds dotted crotchets and ties.',
     keys: ['D', 'Dm', 'Em'],
     meters: ['4/4', '4/4', '4/4', '3/4', '3/4', '2/4'],
     rhythms: {
@@ -72,7 +72,7 @@ export const SIGHT_READING_LEVELS: SightReadingLevel[] = [
   },
   {
     title: 'On the move',
-    summary: 'The hand shifts position. Adds 3/8, sixteenths and two-note chords.',
+    summary: 'The hand shifts position. Adds 3/8, semiquavers and two-note chords.',
     keys: ['A', 'Bb', 'Gm'],
     meters: ['4/4', '4/4', '3/4', '3/4', '2/4', '3/8', '3/8'],
     rhythms: {

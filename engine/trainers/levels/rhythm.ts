@@ -62,24 +62,24 @@ export const RHYTHM_TRAINER: Trainer = {
   title: 'Rhythm',
   summary: 'Read a bar and tap it in time',
   levels: [
-    defineRhythmLevel('Whole, half and quarter notes', 150, {
+    defineRhythmLevel('Crotchets, minims and semibreves', 150, {
       '4/4': ['4 4 4 4 | 2 2 | 2 4 4 | 4 4 2 | 4 2 4 | 1', '4 r4 4 4 | 4 4 r4 4 | 4 4 4 r4 | 4 r4 2'],
     }),
-    defineRhythmLevel('Eighth notes and 3/4', 130, {
+    defineRhythmLevel('Quavers and 3/4', 130, {
       '4/4': [
         '4 8 8 4 4 | 8 8 4 8 8 4 | 4 4 8 8 4 | 2 8 8 4 | 8 8 8 8 2',
         '4 8 8 r4 4 | 8 8 r4 8 8 4 | 2. 8 8 | r4 4 8 8 4',
       ],
       '3/4': ['2 4 | 4 8 8 4 | 8 8 4 4 | 2 8 8 | 4 r4 8 8'],
     }),
-    defineRhythmLevel('Dotted notes, ties and eighth rests', 110, {
+    defineRhythmLevel('Dotted notes, ties and quaver rests', 110, {
       '4/4': [
         '4. 8 4 4 | 4 4 4. 8 | 4. 8 4. 8 | 4. 8 2 | 8 8 4 4. 8',
         '4 r8 8 4 4 | 4 4 r8 8 4 | 2~ 8 8 4 | 4 4~ 8 8 8 8',
       ],
       '3/4': ['4. 8 4 | 4 4. 8 | 4. 8 8 8 | 4 r8 8 4 | 2~ 8 8'],
     }),
-    defineRhythmLevel('Sixteenth notes and 6/8', 90, {
+    defineRhythmLevel('Semiquavers and 6/8', 90, {
       '4/4': [
         '4 16 16 16 16 4 4 | 8 16 16 4 8 8 4 | 16 16 8 4 16 16 8 4 | 4 8. 16 4 4',
         '8. 16 8. 16 2 | 8 8 8 16 16 4 4',
