@@ -51,7 +51,7 @@ export interface PitchPosition {
   ledgerLineYs: number[];
 }
 
-export type InkKind =
+export type ElementKind =
   | 'notehead'
   | 'accidental'
   | 'dot'
@@ -83,16 +83,16 @@ export type InkKind =
   | 'repeatDot';
 
 /** Shared by the boxes of one chord or one mark. */
-export interface InkSource {
-  /** Absent for a mark between the staves and for ink that crosses from one staff to the other. */
+export interface ElementSource {
+  /** Absent for a mark between the staves and for an element that crosses from one staff to the other. */
   staff?: StaffIndex;
   voiceId?: number;
 }
 
 /** The bounding box of a glyph, or of one slice of a curve or sloped line. */
-export interface InkBox extends Bounds {
-  kind: InkKind;
-  source: InkSource;
+export interface ElementBox extends Bounds {
+  kind: ElementKind;
+  source: ElementSource;
 }
 
 /** One bar, with x = 0 at its left bar line. */
@@ -100,7 +100,7 @@ export interface EngravedBar {
   barIndex: number;
   /** The distance to the next bar. */
   width: number;
-  /** Encloses all ink. Text and ties can reach left of 0 and right of `width`. */
+  /** Encloses every element. Text and ties can reach left of 0 and right of `width`. */
   bounds: Bounds;
   /** Staff lines, bar lines, signatures, text and every other mark that belongs to neither hand. */
   staffPath: string;
@@ -111,7 +111,7 @@ export interface EngravedBar {
   fingeringPaths: Record<Hand, string>;
   noteheads: EngravedNotehead[];
   /** Everything drawn except staff lines and bar lines. */
-  inkBoxes: InkBox[];
+  elementBoxes: ElementBox[];
   /** The notehead centre of each onset, ascending. The last point is `durationTicks` at `width`. */
   tickPoints: TickPoint[];
   /** Where a key pressed at `tick` would be written, under the clef and ottava in force. */
@@ -169,12 +169,6 @@ export interface WrappedLayout {
   getSystem(systemIndex: number): EngravedSystem;
   /** `getSystem` in steps that are short enough to run between frames. */
   prepareSystem(systemIndex: number): Task<EngravedSystem>;
-}
-
-/** A symbol for use outside a score, with y = 0 on the staff line or space that it refers to. */
-export interface MusicSymbol {
-  path: string;
-  bounds: Bounds;
 }
 
 /**

@@ -1,6 +1,6 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { Bar, BarRange, ScoreExcerpt } from '@/types/score';
 
-import { getOrCreate } from './getOrCreate';
 import { measureBar } from './measure/measureBar';
 import type { MeasuredBar } from './measure/model';
 import { createShapeCache } from './vexflow/shapeCache';

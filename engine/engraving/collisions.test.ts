@@ -1,12 +1,12 @@
 import { engraveBar, listCollisions } from '@/test/harness/engraving';
-import type { InkBox, InkKind } from '@/types/engraving';
+import type { ElementBox, ElementKind } from '@/types/engraving';
 
-function createBox(kind: InkKind, left: number, source = {}): InkBox {
+function createBox(kind: ElementKind, left: number, source = {}): ElementBox {
   return { kind, source, left, right: left + 100, top: 0, bottom: 100 };
 }
 
-function createBar(inkBoxes: InkBox[]) {
-  return { ...engraveBar('R: C5/1'), width: 1000, inkBoxes };
+function createBar(elementBoxes: ElementBox[]) {
+  return { ...engraveBar('R: C5/1'), width: 1000, elementBoxes };
 }
 
 it('reports two overlapping marks', () => {

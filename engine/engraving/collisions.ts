@@ -1,10 +1,10 @@
-import type { InkBox, InkKind, InkSource, PositionedBar } from '@/types/engraving';
+import type { ElementBox, ElementKind, ElementSource, PositionedBar } from '@/types/engraving';
 
 /** Overlaps shallower than this are boxes that touch, such as the two heads of a second. */
 const TOLERANCE = 15;
 
 /** Lines that join notes. Printed music lets these cross each other, but not a symbol. */
-const LINE_KINDS = new Set<InkKind>([
+const LINE_KINDS = new Set<ElementKind>([
   'stem',
   'flag',
   'beam',
@@ -17,17 +17,17 @@ const LINE_KINDS = new Set<InkKind>([
 
 export interface Collision {
   barIndex: number;
-  first: InkBox;
-  second: InkBox;
+  first: ElementBox;
+  second: ElementBox;
 }
 
-function isOverlapping(first: InkBox, second: InkBox): boolean {
+function isOverlapping(first: ElementBox, second: ElementBox): boolean {
   const depthX = Math.min(first.right - second.left, second.right - first.left);
   const depthY = Math.min(first.bottom - second.top, second.bottom - first.top);
   return depthX > TOLERANCE && depthY > TOLERANCE;
 }
 
-function isIntended(first: InkBox, second: InkBox): boolean {
+function isIntended(first: ElementBox, second: ElementBox): boolean {
   if (first.source === second.source) return true;
   if (LINE_KINDS.has(first.kind) && LINE_KINDS.has(second.kind)) return true;
   const isSharedHead =
@@ -43,14 +43,14 @@ function isIntended(first: InkBox, second: InkBox): boolean {
 export function findCollisions(bars: readonly PositionedBar[]): Collision[] {
   const entries = bars
     .flatMap(({ x, bar }) =>
-      bar.inkBoxes.map((box) => ({
+      bar.elementBoxes.map((box) => ({
         barIndex: bar.barIndex,
         box: { ...box, left: box.left + x, right: box.right + x },
       })),
     )
     .sort((first, second) => first.box.left - second.box.left);
   const collisions: Collision[] = [];
-  const reportedPartners = new Map<InkSource, InkSource[]>();
+  const reportedPartners = new Map<ElementSource, ElementSource[]>();
   entries.forEach(({ barIndex, box: first }, index) => {
     for (let next = index + 1; next < entries.length && entries[next].box.left < first.right; next++) {
       const second = entries[next].box;

@@ -7,10 +7,7 @@ import { computeBounds } from './draw/header';
 import { getSystemBottom } from './draw/staves';
 import { getLedgerPositions, getStaffPosition } from './staffPositions';
 import { getTickX } from './tickPoints';
-import { MIDDLE_POSITION, STAFF_SPACE } from './units';
-
-/** Covers the thickness of the outer staff lines. */
-const EDGE_MARGIN = 10;
+import { MIDDLE_POSITION, STAFF_EDGE_MARGIN, STAFF_SPACE } from './units';
 
 /** On the staff of `hand`, or without one on the staff that needs fewer ledger lines. */
 function locatePitch(
@@ -38,17 +35,17 @@ function locatePitch(
 export function createEngravedBar(canvas: BarCanvas): EngravedBar {
   const { measured, paths, width, boxes } = canvas;
   const left = measured.bar.isRepeatStart ? -STAFF_SPACE / 2 : 0;
-  const bottom = getSystemBottom(canvas.staffTops) + EDGE_MARGIN;
+  const bottom = getSystemBottom(canvas.staffTops) + STAFF_EDGE_MARGIN;
   return {
     barIndex: measured.bar.index,
     width,
-    bounds: computeBounds(boxes, { left, top: -EDGE_MARGIN, right: width, bottom }),
+    bounds: computeBounds(boxes, { left, top: -STAFF_EDGE_MARGIN, right: width, bottom }),
     staffPath: paths.staff,
     barNumberPath: paths.barNumber,
     handPaths: { L: paths.L, R: paths.R },
     fingeringPaths: { L: paths.fingeringL, R: paths.fingeringR },
     noteheads: canvas.noteheads,
-    inkBoxes: boxes,
+    elementBoxes: boxes,
     tickPoints: canvas.tickPoints,
     getPitchPosition: (tick, pitch, hand) => locatePitch(canvas, tick, pitch, hand),
     isFallback: canvas.isFallback,

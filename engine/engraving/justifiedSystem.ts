@@ -1,3 +1,4 @@
+import { listIntegers } from '@/engine/math/integers';
 import { computeSum } from '@/engine/math/statistics';
 import type { EngravedSystem, EngravingOptions, PositionedBar } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
@@ -74,7 +75,7 @@ function spaceBars(
   return spacings;
 }
 
-/** Draws at an estimated staff distance, and again further apart if the ink between the staves does not fit. */
+/** Draws at an estimated staff distance, and again further apart if the elements between the staves do not fit. */
 function* drawBars(
   { source, range, options }: SystemRequest,
   barIndexes: number[],
@@ -104,10 +105,7 @@ function* drawBars(
 
 function* engraveAtStaffSpace(request: SystemRequest): Task<EngravedSystem> {
   const { source, range, options } = request;
-  const barIndexes = Array.from(
-    { length: range.lastBarIndex - range.firstBarIndex + 1 },
-    (_, index) => range.firstBarIndex + index,
-  );
+  const barIndexes = listIntegers(range.firstBarIndex, range.lastBarIndex);
   const { clefs, key, number } = source.getBar(range.firstBarIndex);
   for (const barIndex of barIndexes) {
     source.getMeasuredBar(barIndex);

@@ -61,7 +61,7 @@ it('moves the staves apart for notes on ledger lines between them', () => {
   expect(createLayout('R: F3/1\nL: G4/1').staffTops).toEqual([0, 1300]);
 });
 
-it('keeps each hand’s ink in its own path', () => {
+it('keeps each hand’s elements in its own path', () => {
   expect(engraveBar('R: C5/1\nL: C3/2 D').handPaths).toEqual({ R: '', L: expect.stringMatching(/^M/) });
 });
 

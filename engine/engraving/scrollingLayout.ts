@@ -1,9 +1,9 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { EngravedHeader, EngravingOptions, ScrollingLayout } from '@/types/engraving';
 import type { Bar, ScoreExcerpt, StaffIndex } from '@/types/score';
 
 import { createBarSource } from './barSource';
 import { engraveHeader } from './draw/header';
-import { getOrCreate } from './getOrCreate';
 import { createBarFrame } from './measure/barFrame';
 import { estimateStaffGap } from './measure/estimates';
 import { getTotalLength } from './measure/springs';

@@ -1,10 +1,10 @@
-import { getDiatonicIndex } from '@/engine/theory/pitch';
+import { getDiatonicIndex, STEPS } from '@/engine/theory/pitch';
 import type { Bar, BarPosition, Clef, Spelling, StaffIndex } from '@/types/score';
 
 import { BOTTOM_POSITION } from './units';
 
 /** The diatonic index of the note on the top line. */
-const TOP_LINE_INDEXES: Record<Clef, number> = {
+export const TOP_LINE_INDEXES: Record<Clef, number> = {
   treble: 38,
   treble_8va: 45,
   treble_8vb: 31,
@@ -39,10 +39,14 @@ export function getOctaveShift(bar: Bar, staff: StaffIndex, tick: number): numbe
   return 0;
 }
 
+/** The diatonic index at which a note is written, under the ottava in force at `tick`. */
+export function getWrittenIndex(bar: Bar, staff: StaffIndex, tick: number, spelling: Spelling): number {
+  return getDiatonicIndex(spelling) - STEPS.length * getOctaveShift(bar, staff, tick);
+}
+
 /** Half spaces below the top line, under the clef and ottava in force at `tick`. */
 export function getStaffPosition(bar: Bar, staff: StaffIndex, tick: number, spelling: Spelling): number {
-  const writtenIndex = getDiatonicIndex(spelling) - 7 * getOctaveShift(bar, staff, tick);
-  return TOP_LINE_INDEXES[getClefAt(bar, staff, tick)] - writtenIndex;
+  return TOP_LINE_INDEXES[getClefAt(bar, staff, tick)] - getWrittenIndex(bar, staff, tick, spelling);
 }
 
 export function needsLedgerLines(position: number): boolean {

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { EngravedBar, EngravingOptions } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
 import type { Task } from '@/types/task';
@@ -12,7 +13,6 @@ import { drawEndBarline, drawStaves } from './draw/staves';
 import { drawFreeStems } from './draw/stems';
 import { drawTremolos } from './draw/tremolos';
 import { createEngravedBar } from './engravedBar';
-import { getOrCreate } from './getOrCreate';
 import { drawArticulations } from './marks/articulations';
 import { drawDynamics, drawHairpins } from './marks/dynamics';
 import { drawBarNumber, drawJumpMarks, drawVoltas } from './marks/navigationMarks';
@@ -28,7 +28,7 @@ import type { BarFrame } from './measure/barFrame';
 import { measureFallbackBar } from './measure/measureBar';
 import type { MeasuredBar } from './measure/model';
 
-/** From the notes outwards: each stage avoids the ink of the stages before it. */
+/** From the notes outwards: each stage avoids the elements of the stages before it. */
 const MARK_STAGES: ((context: StageContext) => void)[] = [
   drawTies,
   drawSlurs,

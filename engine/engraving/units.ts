@@ -10,9 +10,12 @@ export const BOTTOM_POSITION = 8;
 /** The size of grace and cue notes. */
 export const SMALL_NOTE_SCALE = 2 / 3;
 
+export const NOTEHEAD_HALF_WIDTH = 59;
 export const STEM_THICKNESS = 12;
 export const LINE_THICKNESS = 13;
 export const LEDGER_EXTENSION = 32;
+/** Added to the bounds of a staff, to cover the thickness of its outer lines. */
+export const STAFF_EDGE_MARGIN = 10;
 
 /** The sign of a y offset. */
 export type Direction = -1 | 1;

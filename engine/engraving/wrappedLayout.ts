@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { findLowerBound } from '@/engine/math/search';
 import { drainTask } from '@/engine/tasks/runTask';
 import type { EngravedSystem, EngravingOptions, WrappedLayout } from '@/types/engraving';
@@ -5,7 +6,6 @@ import type { ScoreExcerpt } from '@/types/score';
 import type { Task } from '@/types/task';
 
 import { createBarSource } from './barSource';
-import { getOrCreate } from './getOrCreate';
 import { engraveSystem } from './justifiedSystem';
 import { fillSystem, findSystemRanges } from './systemBreaks';
 import { STAFF_SPACE } from './units';

@@ -1,4 +1,4 @@
-import { getOrCreate } from '@/engine/engraving/getOrCreate';
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { Bar, Finger, Hand } from '@/types/score';
 
 import { optimizeSteps } from './optimizeSteps';

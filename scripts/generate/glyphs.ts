@@ -4,6 +4,7 @@ import path from 'node:path';
 import { type Font, parse, type PathCommand } from 'opentype.js';
 
 import { SMALL_NOTE_SCALE, STAFF_HEIGHT } from '@/engine/engraving/units';
+import { listIntegers } from '@/engine/math/integers';
 import type { Glyph } from '@/types/engraving';
 
 type CodePoints = Record<string, number>;
@@ -66,14 +67,29 @@ const METRONOME_CODE_POINTS = {
   dot: 0xecb7,
 };
 const TEXT_ACCIDENTAL_CODE_POINTS = listCodePoints(0xed60, '♭ ♮ ♯');
+const ARPEGGIO_CODE_POINT = 0xeaa9;
 const DIGITS = '0 1 2 3 4 5 6 7 8 9';
+
+/** In engraving units. A full-size glyph has an em of `STAFF_HEIGHT`, as SMuFL defines it. */
+const EM_SIZES = {
+  smallClef: STAFF_HEIGHT * 0.72,
+  reducedSign: STAFF_HEIGHT * 0.78,
+  dynamic: 370,
+  tuplet: 300,
+  metronome: 270,
+  textAccidental: 220,
+  bold: 205,
+  italic: 200,
+  fingering: 170,
+  barNumber: 140,
+};
 
 function listCharacters(characters: string[]): CodePoints {
   return Object.fromEntries(characters.map((character) => [character, character.charCodeAt(0)]));
 }
 
 function listCharacterRange(first: number, last: number): string[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => String.fromCharCode(first + index));
+  return listIntegers(first, last).map((charCode) => String.fromCharCode(charCode));
 }
 
 /** ASCII, Latin-1, Latin Extended-A and typographic punctuation. */
@@ -143,30 +159,29 @@ const bravura = loadFont('bravura/bravura.otf');
 const italic = loadFont('edwin/edwin-italic.otf');
 const bold = loadFont('edwin/edwin-bold.otf');
 const digitCodePoints = listCharacters(DIGITS.split(' '));
-const textAccidentals = extractGlyphs(bravura, TEXT_ACCIDENTAL_CODE_POINTS, 220);
+const textAccidentals = extractGlyphs(bravura, TEXT_ACCIDENTAL_CODE_POINTS, EM_SIZES.textAccidental);
 
-// SMuFL defines the em as the height of a staff.
 writeModule('noteGlyphs.ts', {
   NOTE_CODE_POINTS,
   NOTE_GLYPHS: extractGlyphs(bravura, NOTE_CODE_POINTS, STAFF_HEIGHT),
   SMALL_NOTE_GLYPHS: extractGlyphs(bravura, NOTE_CODE_POINTS, STAFF_HEIGHT * SMALL_NOTE_SCALE),
   CLEF_GLYPHS: extractGlyphs(bravura, CLEF_CODE_POINTS, STAFF_HEIGHT),
-  SMALL_CLEF_GLYPHS: extractGlyphs(bravura, CLEF_CODE_POINTS, STAFF_HEIGHT * 0.72),
+  SMALL_CLEF_GLYPHS: extractGlyphs(bravura, CLEF_CODE_POINTS, EM_SIZES.smallClef),
 });
 writeModule('markGlyphs.ts', {
   SIGN_GLYPHS: {
     ...extractGlyphs(bravura, SIGN_CODE_POINTS, STAFF_HEIGHT),
-    ...extractGlyphs(bravura, REDUCED_SIGN_CODE_POINTS, STAFF_HEIGHT * 0.78),
-    arpeggio: extractGlyph(bravura, 0xeaa9, STAFF_HEIGHT, true),
+    ...extractGlyphs(bravura, REDUCED_SIGN_CODE_POINTS, EM_SIZES.reducedSign),
+    arpeggio: extractGlyph(bravura, ARPEGGIO_CODE_POINT, STAFF_HEIGHT, true),
   },
-  METRONOME_GLYPHS: extractGlyphs(bravura, METRONOME_CODE_POINTS, 270),
+  METRONOME_GLYPHS: extractGlyphs(bravura, METRONOME_CODE_POINTS, EM_SIZES.metronome),
   FONTS: {
     meter: extractGlyphs(bravura, listCodePoints(0xe080, DIGITS), STAFF_HEIGHT),
-    tuplet: extractGlyphs(bravura, listCodePoints(0xe880, DIGITS), 300),
-    dynamic: extractGlyphs(bravura, listCodePoints(0xe520, 'p m f r s z n'), 370),
-    fingering: extractGlyphs(bold, digitCodePoints, 170),
-    barNumber: extractGlyphs(italic, digitCodePoints, 140),
-    italic: { ...extractGlyphs(italic, TEXT_CODE_POINTS, 200), ...textAccidentals },
-    bold: { ...extractGlyphs(bold, TEXT_CODE_POINTS, 205), ...textAccidentals },
+    tuplet: extractGlyphs(bravura, listCodePoints(0xe880, DIGITS), EM_SIZES.tuplet),
+    dynamic: extractGlyphs(bravura, listCodePoints(0xe520, 'p m f r s z n'), EM_SIZES.dynamic),
+    fingering: extractGlyphs(bold, digitCodePoints, EM_SIZES.fingering),
+    barNumber: extractGlyphs(italic, digitCodePoints, EM_SIZES.barNumber),
+    italic: { ...extractGlyphs(italic, TEXT_CODE_POINTS, EM_SIZES.italic), ...textAccidentals },
+    bold: { ...extractGlyphs(bold, TEXT_CODE_POINTS, EM_SIZES.bold), ...textAccidentals },
   },
 });

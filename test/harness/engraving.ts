@@ -2,7 +2,7 @@ import { findCollisions } from '@/engine/engraving/collisions';
 import { createScrollingLayout } from '@/engine/engraving/scrollingLayout';
 import { createWrappedLayout } from '@/engine/engraving/wrappedLayout';
 import { compileNotation } from '@/engine/notation/compileNotation';
-import type { Bounds, EngravedBar, EngravingOptions, InkBox, InkKind } from '@/types/engraving';
+import type { Bounds, ElementBox, ElementKind, EngravedBar, EngravingOptions } from '@/types/engraving';
 import type { Chord, ScoreExcerpt } from '@/types/score';
 
 /** One point is ten engraving units. */
@@ -43,16 +43,16 @@ export function compileWithChord(text: string, changes: Partial<Chord>) {
 }
 
 /** From left to right, then from top to bottom. */
-export function getBoxes(bar: EngravedBar, kind: InkKind): InkBox[] {
-  return bar.inkBoxes
+export function getBoxes(bar: EngravedBar, kind: ElementKind): ElementBox[] {
+  return bar.elementBoxes
     .filter((box) => box.kind === kind)
     .sort((first, second) => first.left - second.left || first.top - second.top);
 }
 
-/** The box around all ink of one kind. */
-export function getExtent(bar: EngravedBar, kind: InkKind): Bounds {
+/** The box around all elements of one kind. */
+export function getExtent(bar: EngravedBar, kind: ElementKind): Bounds {
   const boxes = getBoxes(bar, kind);
-  if (boxes.length === 0) throw new Error(`bar ${bar.barIndex} has no ink of kind ${kind}`);
+  if (boxes.length === 0) throw new Error(`bar ${bar.barIndex} has no element of kind ${kind}`);
   return {
     left: Math.min(...boxes.map(({ left }) => left)),
     top: Math.min(...boxes.map(({ top }) => top)),

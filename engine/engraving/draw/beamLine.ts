@@ -28,6 +28,7 @@ const MAXIMUM_RISE = 1.5 * STAFF_SPACE;
 const BEAM_GRID = STAFF_SPACE / 4;
 const OBSTACLE_CLEARANCE = 30;
 const MAXIMUM_OBSTACLE_SHIFT = 3 * STAFF_SPACE;
+const KNEE_SLOPE_STEP_COUNT = 3;
 
 function getNearHeadY(canvas: BarCanvas, { layout }: PlacedChord): number {
   return getHeadY(canvas, getOuterHead(layout, layout.direction));
@@ -144,8 +145,12 @@ function createKneeLine(canvas: BarCanvas, group: PlacedChord[], startX: number,
   const slopeSign = Math.sign(getNearHeadY(canvas, group[group.length - 1]) - getNearHeadY(canvas, group[0]));
   let slope = 0;
   let range = getKneeRange(canvas, group, slope);
-  for (let step = 1; step <= 3 && range.maximum - range.minimum < 2 * STAFF_SPACE; step++) {
-    const steeperSlope = (slopeSign * MAXIMUM_KNEE_SLOPE * step) / 3;
+  for (
+    let step = 1;
+    step <= KNEE_SLOPE_STEP_COUNT && range.maximum - range.minimum < 2 * STAFF_SPACE;
+    step++
+  ) {
+    const steeperSlope = (slopeSign * MAXIMUM_KNEE_SLOPE * step) / KNEE_SLOPE_STEP_COUNT;
     const steeperRange = getKneeRange(canvas, group, steeperSlope);
     if (steeperRange.maximum - steeperRange.minimum <= range.maximum - range.minimum) break;
     [slope, range] = [steeperSlope, steeperRange];

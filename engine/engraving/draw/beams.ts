@@ -6,15 +6,17 @@ import { BEAM_DISTANCE, BEAM_THICKNESS, createBeamLine } from './beamLine';
 import {
   type BarCanvas,
   drawSegment,
+  type DrawTarget,
   getPlacedChord,
   getSegmentY,
-  type Pen,
   type PlacedChord,
 } from './canvas';
 import { drawGraceSlash, drawStem, getNoteScale } from './stems';
 import type { BeamedValue, BeamStroke } from '../vexflow/beamShapes';
 
 const HOOK_LENGTH = 115;
+/** A stem ends this far inside its beam, so that its corner does not show on a slope. */
+const STEM_INSET = 3;
 
 function countBeams({ layout }: PlacedChord): number {
   return getBeamCount(layout.chord.value);
@@ -47,7 +49,7 @@ function drawBeamGroup(canvas: BarCanvas, group: PlacedChord[]): void {
   const [first] = group;
   const stackDirection = first.layout.direction;
   const isCrossStaff = group.some(({ layout }) => layout.heads.some(({ staff }) => staff !== first.staff));
-  const pen: Pen = {
+  const target: DrawTarget = {
     layer: first.layer,
     voiceId: first.voiceId,
     staff: isCrossStaff ? undefined : first.staff,
@@ -62,15 +64,15 @@ function drawBeamGroup(canvas: BarCanvas, group: PlacedChord[]): void {
     const tipY =
       getSegmentY(line, placed.stemX + STEM_THICKNESS / 2) +
       farLevel * levelOffset +
-      direction * (thickness / 2 - 3);
-    drawStem(canvas, placed, tipY, isCrossStaff ? pen : placed);
+      direction * (thickness / 2 - STEM_INSET);
+    drawStem(canvas, placed, tipY, isCrossStaff ? target : placed);
   }
   for (const stroke of canvas.measured.shapes.getBeamStrokes(group.map(describeValue))) {
     const { level } = stroke;
     const [startX, endX] = getStrokeExtent(group, stroke);
     const startY = getSegmentY(line, startX) + level * levelOffset;
     const endY = getSegmentY(line, endX) + level * levelOffset;
-    drawSegment(canvas, pen, 'beam', { startX, startY, endX, endY }, thickness);
+    drawSegment(canvas, target, 'beam', { startX, startY, endX, endY }, thickness);
   }
   if (first.layout.chord.grace === 'slashed') drawGraceSlash(canvas, first);
 }

@@ -1,25 +1,33 @@
-import type { EngravedNotehead, Glyph, InkBox, InkKind, InkSource, TickPoint } from '@/types/engraving';
+import type {
+  ElementBox,
+  ElementKind,
+  ElementSource,
+  EngravedNotehead,
+  Glyph,
+  TickPoint,
+} from '@/types/engraving';
 import type { Hand, StaffIndex } from '@/types/score';
 
 import type { BarFrame } from '../measure/barFrame';
 import { getBottomHead, getTopHead } from '../measure/chordLayouts';
 import type { ChordLayout, HeadLayout, MeasuredBar } from '../measure/model';
 import { getSpringLength } from '../measure/springs';
-import { type Direction, POSITION_HEIGHT, STAFF_HEIGHT, UP } from '../units';
+import { type Direction, NOTEHEAD_HALF_WIDTH, POSITION_HEIGHT, STAFF_HEIGHT, UP } from '../units';
 import { formatBand, formatGlyph, formatRectangle } from './shapes';
 
-/** Sloped ink is recorded as boxes of about this width. */
+/** A sloped line is recorded as boxes of about this width. */
 export const SLICE_WIDTH = 110;
-const NOTEHEAD_CENTER = 59;
+/** A flatter line needs fewer boxes: at most one for each rise of this height. */
+const SLICE_RISE = 20;
 
 export type Layer = 'staff' | 'barNumber' | Hand | `fingering${Hand}`;
 
-/** Says which path receives a shape, and whom its boxes belong to. */
-export interface Pen extends InkSource {
+/** The path that receives a shape, and the source of its boxes. */
+export interface DrawTarget extends ElementSource {
   layer: Layer;
 }
 
-export interface PlacedChord extends Pen {
+export interface PlacedChord extends DrawTarget {
   layout: ChordLayout;
   staff: StaffIndex;
   /** The left edge of the noteheads or the rest. */
@@ -45,7 +53,7 @@ export interface BarCanvas {
   chords: Map<ChordLayout, PlacedChord>;
   paths: Record<Layer, string>;
   noteheads: EngravedNotehead[];
-  boxes: InkBox[];
+  boxes: ElementBox[];
   /** How much further apart the staves would need to be for everything between them to fit. */
   missingGap: number;
   isFallback: boolean;
@@ -93,7 +101,7 @@ export function createCanvas(
 
   const tickPoints: TickPoint[] = [];
   columns.forEach(({ tick }, index) => {
-    if (tick < bar.durationTicks) tickPoints.push({ tick, x: columnXs[index] + NOTEHEAD_CENTER });
+    if (tick < bar.durationTicks) tickPoints.push({ tick, x: columnXs[index] + NOTEHEAD_HALF_WIDTH });
   });
   tickPoints.push({ tick: bar.durationTicks, x: width });
 
@@ -137,7 +145,13 @@ export function getPlacedChord(canvas: BarCanvas, layout: ChordLayout): PlacedCh
   return placed;
 }
 
-export function createGlyphBox(source: InkSource, kind: InkKind, glyph: Glyph, x: number, y: number): InkBox {
+export function createGlyphBox(
+  source: ElementSource,
+  kind: ElementKind,
+  glyph: Glyph,
+  x: number,
+  y: number,
+): ElementBox {
   return {
     kind,
     source,
@@ -150,27 +164,27 @@ export function createGlyphBox(source: InkSource, kind: InkKind, glyph: Glyph, x
 
 export function drawGlyph(
   canvas: BarCanvas,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   glyph: Glyph,
   x: number,
   y: number,
 ): void {
-  canvas.paths[pen.layer] += formatGlyph(glyph, x, y);
-  canvas.boxes.push(createGlyphBox(pen, kind, glyph, x, y));
+  canvas.paths[target.layer] += formatGlyph(glyph, x, y);
+  canvas.boxes.push(createGlyphBox(target, kind, glyph, x, y));
 }
 
 export function drawRectangle(
   canvas: BarCanvas,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   left: number,
   top: number,
   width: number,
   height: number,
 ): void {
-  canvas.paths[pen.layer] += formatRectangle(left, top, width, height);
-  canvas.boxes.push({ kind, source: pen, left, top, right: left + width, bottom: top + height });
+  canvas.paths[target.layer] += formatRectangle(left, top, width, height);
+  canvas.boxes.push({ kind, source: target, left, top, right: left + width, bottom: top + height });
 }
 
 /** The centre line of a straight stroke, from left to right. */
@@ -187,16 +201,16 @@ export function getSegmentY({ startX, startY, endX, endY }: Segment, x: number):
 
 export function drawSegment(
   canvas: BarCanvas,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   segment: Segment,
   thickness: number,
 ): void {
   const { startX, startY, endX, endY } = segment;
-  canvas.paths[pen.layer] += formatBand(startX, startY, endX, endY, thickness);
+  canvas.paths[target.layer] += formatBand(startX, startY, endX, endY, thickness);
   const sliceCount = Math.max(
     1,
-    Math.ceil(Math.min((endX - startX) / SLICE_WIDTH, Math.abs(endY - startY) / 20)),
+    Math.ceil(Math.min((endX - startX) / SLICE_WIDTH, Math.abs(endY - startY) / SLICE_RISE)),
   );
   const sliceWidth = (endX - startX) / sliceCount;
   const sliceRise = (endY - startY) / sliceCount;
@@ -206,7 +220,7 @@ export function drawSegment(
     const top = Math.min(y, y + sliceRise) - thickness / 2;
     canvas.boxes.push({
       kind,
-      source: pen,
+      source: target,
       left,
       top,
       right: left + sliceWidth,

@@ -1,6 +1,6 @@
-import type { InkBox, InkKind } from '@/types/engraving';
+import type { ElementBox, ElementKind } from '@/types/engraving';
 
-import { type BarCanvas, type Pen, SLICE_WIDTH } from './canvas';
+import { type BarCanvas, type DrawTarget, SLICE_WIDTH } from './canvas';
 import { forEachRegionPart, type Region } from './region';
 import { roundCoordinate } from './shapes';
 
@@ -11,7 +11,7 @@ const MAXIMUM_SLICE_COUNT = 48;
 const INTERRUPTION_GAP = 14;
 const SHORTEST_PIECE = 30;
 
-const SYMBOL_KINDS = new Set<InkKind>([
+const SYMBOL_KINDS = new Set<ElementKind>([
   'notehead',
   'accidental',
   'dot',
@@ -91,8 +91,8 @@ function formatCurve(curve: Curve, from: number, to: number, offsetX: number): s
 
 function addCurveBoxes(
   canvas: BarCanvas,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   { xs, ys }: Curve,
   from: number,
   to: number,
@@ -108,13 +108,13 @@ function addCurveBoxes(
     const rightY = evaluateCubic(ys, t);
     const top = Math.min(leftY, rightY) - 2 * END_HALF_THICKNESS;
     const bottom = Math.max(leftY, rightY) + 2 * END_HALF_THICKNESS;
-    canvas.boxes.push({ kind, source: pen, left, top, right, bottom });
+    canvas.boxes.push({ kind, source: target, left, top, right, bottom });
     left = right;
     leftY = rightY;
   }
 }
 
-function isCrossingBox({ xs, ys }: Curve, box: InkBox): boolean {
+function isCrossingBox({ xs, ys }: Curve, box: ElementBox): boolean {
   if (box.right <= xs[0] || box.left >= xs[3]) return false;
   const leftY = evaluateCubic(ys, findParameter(xs, box.left));
   const rightY = evaluateCubic(ys, findParameter(xs, box.right));
@@ -122,7 +122,7 @@ function isCrossingBox({ xs, ys }: Curve, box: InkBox): boolean {
 }
 
 /** The noteheads, accidentals and other symbols among `boxes` that the curve runs through, from left to right. */
-export function findCrossedSymbols(curve: Curve, boxes: readonly InkBox[]): InkBox[] {
+export function findCrossedSymbols(curve: Curve, boxes: readonly ElementBox[]): ElementBox[] {
   const top = Math.min(...curve.ys);
   const bottom = Math.max(...curve.ys);
   return boxes
@@ -136,18 +136,18 @@ export function findCrossedSymbols(curve: Curve, boxes: readonly InkBox[]): InkB
 /** Draws a tapered curve, cut at the bar lines. It is interrupted at each of `crossedSymbols`, as in print. */
 export function drawCurve(
   region: Region,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   curve: Curve,
-  crossedSymbols: readonly InkBox[],
+  crossedSymbols: readonly ElementBox[],
 ): void {
   function drawPiece(pieceLeft: number, pieceRight: number): void {
     if (pieceRight - pieceLeft < SHORTEST_PIECE) return;
     forEachRegionPart(region, pieceLeft, pieceRight, (canvas, barX, left, right) => {
       const from = findParameter(curve.xs, left);
       const to = findParameter(curve.xs, right);
-      canvas.paths[pen.layer] += formatCurve(curve, from, to, -barX);
-      addCurveBoxes(canvas, pen, kind, curve, from, to, -barX);
+      canvas.paths[target.layer] += formatCurve(curve, from, to, -barX);
+      addCurveBoxes(canvas, target, kind, curve, from, to, -barX);
     });
   }
 

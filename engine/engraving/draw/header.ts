@@ -3,6 +3,7 @@ import type { Bounds, EngravedHeader } from '@/types/engraving';
 import type { Clef } from '@/types/score';
 
 import { shapeText } from '../glyphRuns';
+import { STAFF_EDGE_MARGIN } from '../units';
 import { createGlyphBox, getPositionY } from './canvas';
 import { formatGlyph } from './shapes';
 import { formatBarline, formatStaffLines, getSystemBottom } from './staves';
@@ -74,6 +75,11 @@ export function engraveHeader(
   return {
     width,
     path,
-    bounds: computeBounds(boxes, { left: 0, top: -10, right: width, bottom: bottom + 10 }),
+    bounds: computeBounds(boxes, {
+      left: 0,
+      top: -STAFF_EDGE_MARGIN,
+      right: width,
+      bottom: bottom + STAFF_EDGE_MARGIN,
+    }),
   };
 }

@@ -11,10 +11,10 @@ import {
   createGlyphBox,
   drawGlyph,
   drawRectangle,
+  type DrawTarget,
   extendChord,
   getHeadY,
   getPositionY,
-  type Pen,
   type PlacedChord,
 } from './canvas';
 import { formatGlyph } from './shapes';
@@ -22,19 +22,31 @@ import { formatGlyph } from './shapes';
 const LEDGER_THICKNESS = 15;
 const ARPEGGIO_OVERHANG = 60;
 
-export function drawDots(canvas: BarCanvas, placed: PlacedChord, pen: Pen, x: number, y: number): void {
+export function drawDots(
+  canvas: BarCanvas,
+  placed: PlacedChord,
+  target: DrawTarget,
+  x: number,
+  y: number,
+): void {
   const { chord, isSmall } = placed.layout;
   for (let index = 0; index < (chord.dotCount ?? 0); index++) {
-    drawGlyph(canvas, pen, 'dot', getNoteGlyph('dot', isSmall), x + index * DOT_ADVANCE, y);
+    drawGlyph(canvas, target, 'dot', getNoteGlyph('dot', isSmall), x + index * DOT_ADVANCE, y);
   }
 }
 
-export function drawLedgerLine(canvas: BarCanvas, placed: PlacedChord, pen: Pen, x: number, y: number): void {
+export function drawLedgerLine(
+  canvas: BarCanvas,
+  placed: PlacedChord,
+  target: DrawTarget,
+  x: number,
+  y: number,
+): void {
   const { headWidth, isSmall } = placed.layout;
   const extension = isSmall ? LEDGER_EXTENSION * SMALL_NOTE_SCALE : LEDGER_EXTENSION;
   drawRectangle(
     canvas,
-    pen,
+    target,
     'ledgerLine',
     x - extension,
     y - LEDGER_THICKNESS / 2,
@@ -56,7 +68,7 @@ function hasCoveringHead(heads: HeadLayout[], head: HeadLayout): boolean {
 function drawHead(canvas: BarCanvas, placed: PlacedChord, head: HeadLayout): void {
   const { chord, hand, heads, isSmall, voiceId, dotX } = placed.layout;
   const { glyph, note, staff } = head;
-  const pen: Pen = staff === placed.staff ? placed : { layer: hand, staff, voiceId };
+  const target: DrawTarget = staff === placed.staff ? placed : { layer: hand, staff, voiceId };
   const x = placed.x + head.offsetX;
   const y = getHeadY(canvas, head);
   canvas.noteheads.push({
@@ -69,17 +81,24 @@ function drawHead(canvas: BarCanvas, placed: PlacedChord, head: HeadLayout): voi
     centerX: x + glyph.right / 2,
     centerY: y,
   });
-  canvas.boxes.push(createGlyphBox(pen, 'notehead', glyph, x, y));
+  canvas.boxes.push(createGlyphBox(target, 'notehead', glyph, x, y));
   extendChord(placed, y + glyph.top);
   extendChord(placed, y + glyph.bottom);
 
-  if (head.accidental) drawGlyph(canvas, pen, 'accidental', head.accidental, placed.x + head.accidentalX, y);
+  if (head.accidental)
+    drawGlyph(canvas, target, 'accidental', head.accidental, placed.x + head.accidentalX, y);
   if (head.dotPosition !== undefined) {
-    drawDots(canvas, placed, pen, placed.x + dotX, getPositionY(canvas.staffTops, staff, head.dotPosition));
+    drawDots(
+      canvas,
+      placed,
+      target,
+      placed.x + dotX,
+      getPositionY(canvas.staffTops, staff, head.dotPosition),
+    );
   }
   if (needsLedgerLines(head.position) && !hasCoveringHead(heads, head)) {
     for (const position of getLedgerPositions(head.position)) {
-      drawLedgerLine(canvas, placed, pen, x, getPositionY(canvas.staffTops, staff, position));
+      drawLedgerLine(canvas, placed, target, x, getPositionY(canvas.staffTops, staff, position));
     }
   }
 }
@@ -89,7 +108,10 @@ function drawArpeggios(canvas: BarCanvas): void {
   canvas.measured.columns.forEach(({ arpeggios }, columnIndex) => {
     for (const { heads, hand, offsetX } of arpeggios) {
       const [topHead, bottomHead] = [heads[0], heads[heads.length - 1]];
-      const pen: Pen = { layer: hand, staff: topHead.staff === bottomHead.staff ? topHead.staff : undefined };
+      const target: DrawTarget = {
+        layer: hand,
+        staff: topHead.staff === bottomHead.staff ? topHead.staff : undefined,
+      };
       const top = getHeadY(canvas, topHead) - ARPEGGIO_OVERHANG;
       const x = canvas.columnXs[columnIndex] + offsetX - glyph.left;
       for (
@@ -97,7 +119,7 @@ function drawArpeggios(canvas: BarCanvas): void {
         y - STAFF_SPACE / 2 > top;
         y -= glyph.advance
       ) {
-        drawGlyph(canvas, pen, 'arpeggio', glyph, x, y);
+        drawGlyph(canvas, target, 'arpeggio', glyph, x, y);
       }
     }
   });

@@ -1,6 +1,6 @@
-/** Finds heights at which a mark clears the ink drawn before it. */
+/** Finds heights at which a mark clears the elements drawn before it. */
 import { clampValue } from '@/engine/math/statistics';
-import type { InkBox } from '@/types/engraving';
+import type { ElementBox } from '@/types/engraving';
 import type { StaffIndex } from '@/types/score';
 
 import { type Direction, DOWN, STAFF_HEIGHT, UP } from '../units';
@@ -10,8 +10,8 @@ export const MARK_PADDING = 36;
 /** The least distance between a staff and a mark in the gap between the staves. */
 const GAP_MARGIN = 70;
 
-export function selectBoxes(boxes: readonly InkBox[], left: number, right: number): InkBox[] {
-  const selected: InkBox[] = [];
+export function selectBoxes(boxes: readonly ElementBox[], left: number, right: number): ElementBox[] {
+  const selected: ElementBox[] = [];
   for (const box of boxes) {
     if (box.right > left && box.left < right) selected.push(box);
   }
@@ -22,9 +22,9 @@ export function isFacingOtherStaff(staffTops: number[], staff: StaffIndex, direc
   return staffTops.length === 2 && direction === (staff === 0 ? DOWN : UP);
 }
 
-/** The skyline: the outermost y of the staff and its ink. */
+/** The skyline: the outermost y of the staff and its elements. */
 function findSkylineY(
-  boxes: readonly InkBox[],
+  boxes: readonly ElementBox[],
   staffTops: number[],
   staff: StaffIndex,
   direction: Direction,
@@ -40,7 +40,7 @@ function findSkylineY(
 
 /** Moves a mark from `top` in `direction` until it is `padding` clear of every box, and returns its new top. */
 export function findFreeTop(
-  boxes: readonly InkBox[],
+  boxes: readonly ElementBox[],
   top: number,
   height: number,
   direction: Direction,
@@ -66,7 +66,7 @@ export function getTopFromEdge(y: number, height: number, direction: Direction):
 
 /** The top of a mark beyond the skyline and at least `staffDistance` from the staff. */
 export function placeOutsideStaff(
-  boxes: readonly InkBox[],
+  boxes: readonly ElementBox[],
   staffTops: number[],
   staff: StaffIndex,
   direction: Direction,
@@ -90,7 +90,7 @@ export type GapPlacement = { top: number } | { missingGap: number };
 
 /** The free top nearest to `preferredTop` between the staves, or how much wider the gap would need to be. */
 export function placeBetweenStaves(
-  boxes: readonly InkBox[],
+  boxes: readonly ElementBox[],
   staffTops: number[],
   height: number,
   preferredTop: number,

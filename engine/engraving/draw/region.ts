@@ -1,4 +1,4 @@
-import type { EngravingOptions, Glyph, InkBox, InkKind } from '@/types/engraving';
+import type { ElementBox, ElementKind, EngravingOptions, Glyph } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
 
 import type { BarSource } from '../barSource';
@@ -8,12 +8,12 @@ import {
   drawGlyph,
   drawRectangle,
   drawSegment,
+  type DrawTarget,
   getSegmentY,
-  type Pen,
   type Segment,
 } from './canvas';
 
-/** Consecutive bars of one system, with x = 0 at the left edge of the first. Each bar keeps its own ink. */
+/** Consecutive bars of one system, with x = 0 at the left edge of the first. Each bar keeps its own elements. */
 export interface Region extends BarRange {
   bars: { canvas: BarCanvas; x: number }[];
   staffTops: number[];
@@ -58,13 +58,13 @@ export function findRegionBar(region: Region, barIndex: number): Region['bars'][
   return region.bars[barIndex - region.firstBarIndex];
 }
 
-function shiftBox({ kind, source, left, top, right, bottom }: InkBox, offsetX: number): InkBox {
+function shiftBox({ kind, source, left, top, right, bottom }: ElementBox, offsetX: number): ElementBox {
   return { kind, source, left: left + offsetX, top, right: right + offsetX, bottom };
 }
 
 /** The boxes that overlap `left` to `right`, in the region's coordinates. */
-export function getRegionBoxes(region: Region, left: number, right: number): InkBox[] {
-  const boxes: InkBox[] = [];
+export function getRegionBoxes(region: Region, left: number, right: number): ElementBox[] {
+  const boxes: ElementBox[] = [];
   for (const { canvas, x } of region.bars) {
     if (x >= right + canvas.width || x + 2 * canvas.width <= left) continue;
     for (const box of canvas.boxes) {
@@ -95,16 +95,16 @@ export function forEachRegionPart(
 /** Draws in `ownerBar`, by default the bar at `x`. Other bars that the glyph reaches record it as an obstacle. */
 export function drawRegionGlyph(
   region: Region,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   glyph: Glyph,
   x: number,
   y: number,
   ownerBar: Region['bars'][number] = getBarAtX(region, x),
 ): void {
-  drawGlyph(ownerBar.canvas, pen, kind, glyph, x - ownerBar.x, y);
+  drawGlyph(ownerBar.canvas, target, kind, glyph, x - ownerBar.x, y);
   if (region.bars.length === 1) return;
-  const box = createGlyphBox(pen, kind, glyph, x, y);
+  const box = createGlyphBox(target, kind, glyph, x, y);
   forEachRegionPart(region, box.left, box.right, (canvas, barX, left, right) => {
     if (canvas !== ownerBar.canvas) canvas.boxes.push({ ...box, left: left - barX, right: right - barX });
   });
@@ -112,28 +112,28 @@ export function drawRegionGlyph(
 
 export function drawRegionSegment(
   region: Region,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   segment: Segment,
   thickness: number,
 ): void {
   forEachRegionPart(region, segment.startX, segment.endX, (canvas, barX, left, right) => {
     const startY = getSegmentY(segment, left);
     const endY = getSegmentY(segment, right);
-    drawSegment(canvas, pen, kind, { startX: left - barX, startY, endX: right - barX, endY }, thickness);
+    drawSegment(canvas, target, kind, { startX: left - barX, startY, endX: right - barX, endY }, thickness);
   });
 }
 
 export function drawRegionRectangle(
   region: Region,
-  pen: Pen,
-  kind: InkKind,
+  target: DrawTarget,
+  kind: ElementKind,
   left: number,
   top: number,
   width: number,
   height: number,
 ): void {
   forEachRegionPart(region, left, left + width, (canvas, barX, partLeft, partRight) => {
-    drawRectangle(canvas, pen, kind, partLeft - barX, top, partRight - partLeft, height);
+    drawRectangle(canvas, target, kind, partLeft - barX, top, partRight - partLeft, height);
   });
 }

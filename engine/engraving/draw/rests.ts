@@ -16,6 +16,8 @@ import { drawDots, drawLedgerLine } from './noteheads';
 import { findFreeTop, selectBoxes } from './placement';
 
 const REST_PADDING = 22;
+/** A rest leaves its voice's side only when the other side is this much nearer. */
+const SIDE_BIAS = 3.5 * STAFF_SPACE;
 
 function isSimultaneous(first: ChordLayout, second: ChordLayout): boolean {
   return (
@@ -66,8 +68,7 @@ function drawRest(canvas: BarCanvas, placed: PlacedChord): void {
   const [upperY, lowerY] = ([UP, DOWN] as const).map((direction) =>
     findFreeY(canvas, glyph, placed.x, preferredY, direction),
   );
-  // A rest leaves its own side only to stay much nearer the staff.
-  const isUpper = preferredY - upperY + (side ?? 0) * 3.5 * STAFF_SPACE <= lowerY - preferredY;
+  const isUpper = preferredY - upperY + (side ?? 0) * SIDE_BIAS <= lowerY - preferredY;
   const y = isUpper ? upperY : lowerY;
 
   drawGlyph(canvas, placed, 'rest', glyph, placed.x, y);

@@ -4,7 +4,7 @@ import type { StaffIndex } from '@/types/score';
 import { BARLINE_WIDTHS, type BarlineStyle, REPEAT_START_GAP } from '../measure/barFrame';
 import { CLEF_POSITIONS, type SignatureRun } from '../measure/signatures';
 import { STAFF_HEIGHT, STAFF_SPACE } from '../units';
-import { type BarCanvas, drawGlyph, getPositionY, type Pen } from './canvas';
+import { type BarCanvas, drawGlyph, type DrawTarget, getPositionY } from './canvas';
 import { formatRectangle } from './shapes';
 
 const STAFF_LINE_THICKNESS = 10;
@@ -13,7 +13,7 @@ const THICK_BARLINE = 50;
 const DASH_LENGTH = 55;
 const REPEAT_DOT_POSITIONS = [3, 5];
 
-function createStaffPen(staff: StaffIndex): Pen {
+function createStaffTarget(staff: StaffIndex): DrawTarget {
   return { layer: 'staff', staff };
 }
 
@@ -61,7 +61,7 @@ function drawRepeatDots(canvas: BarCanvas, x: number): void {
     for (const position of REPEAT_DOT_POSITIONS) {
       drawGlyph(
         canvas,
-        createStaffPen(staff),
+        createStaffTarget(staff),
         'repeatDot',
         NOTE_GLYPHS.dot,
         x,
@@ -85,7 +85,7 @@ function drawSignatureRun(canvas: BarCanvas, run: SignatureRun, left: number): v
   for (const { kind, glyph, staff, position, x } of run.glyphs) {
     drawGlyph(
       canvas,
-      createStaffPen(staff),
+      createStaffTarget(staff),
       kind,
       glyph,
       left + x,
@@ -109,7 +109,7 @@ export function drawStaves(canvas: BarCanvas, isAfterBar: boolean): void {
     for (const { change, offsetX } of column.clefs) {
       const y = getPositionY(staffTops, change.staff, CLEF_POSITIONS[change.clef]);
       const x = canvas.columnXs[columnIndex] + offsetX;
-      drawGlyph(canvas, createStaffPen(change.staff), 'clef', SMALL_CLEF_GLYPHS[change.clef], x, y);
+      drawGlyph(canvas, createStaffTarget(change.staff), 'clef', SMALL_CLEF_GLYPHS[change.clef], x, y);
     }
   });
 }

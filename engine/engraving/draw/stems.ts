@@ -6,11 +6,11 @@ import {
   drawGlyph,
   drawRectangle,
   drawSegment,
+  type DrawTarget,
   extendChord,
   getHeadY,
   getOuterHead,
   getPositionY,
-  type Pen,
   type PlacedChord,
 } from './canvas';
 
@@ -21,6 +21,8 @@ const STEM_SHORTENING_PER_POSITION = 16;
 /** From the centre of a notehead to where the stem meets its edge. */
 const STEM_ATTACHMENT = 17;
 const TREMOLO_STROKE_DISTANCE = 70;
+/** The slash of a grace note: its ends from the stem's left edge, and from its tip towards the notehead. */
+const GRACE_SLASH = { left: -45, right: 85, leftDepth: 155, rightDepth: 55, thickness: 15 };
 
 export function getNoteScale({ layout }: PlacedChord): number {
   return layout.isSmall ? SMALL_NOTE_SCALE : 1;
@@ -33,15 +35,15 @@ export function getTremoloExtension({ layout }: PlacedChord): number {
   return Math.max(0, tremolo.strokeCount - (value >= 8 ? 0.5 : 2)) * TREMOLO_STROKE_DISTANCE;
 }
 
-/** `pen` is the chord itself unless the stem crosses between the staves. */
-export function drawStem(canvas: BarCanvas, placed: PlacedChord, tipY: number, pen: Pen): void {
+/** `target` is the chord itself unless the stem crosses between the staves. */
+export function drawStem(canvas: BarCanvas, placed: PlacedChord, tipY: number, target: DrawTarget): void {
   const { direction } = placed.layout;
   const baseY =
     getHeadY(canvas, getOuterHead(placed.layout, reverseDirection(direction))) +
     direction * STEM_ATTACHMENT * getNoteScale(placed);
   drawRectangle(
     canvas,
-    pen,
+    target,
     'stem',
     placed.stemX,
     Math.min(baseY, tipY),
@@ -71,21 +73,22 @@ function getFreeTipY(canvas: BarCanvas, placed: PlacedChord): number {
 
 export function drawGraceSlash(canvas: BarCanvas, placed: PlacedChord): void {
   const { stemX, stemTipY, layout } = placed;
-  const startY = stemTipY - layout.direction * 155;
-  const endY = stemTipY - layout.direction * 55;
-  drawSegment(canvas, placed, 'flag', { startX: stemX - 45, startY, endX: stemX + 85, endY }, 15);
+  const startY = stemTipY - layout.direction * GRACE_SLASH.leftDepth;
+  const endY = stemTipY - layout.direction * GRACE_SLASH.rightDepth;
+  const segment = { startX: stemX + GRACE_SLASH.left, startY, endX: stemX + GRACE_SLASH.right, endY };
+  drawSegment(canvas, placed, 'flag', segment, GRACE_SLASH.thickness);
 }
 
 function drawFreeStem(canvas: BarCanvas, placed: PlacedChord): void {
   const { layout } = placed;
   const { chord, direction, heads, shape } = layout;
   const isCrossStaff = heads[0].staff !== heads[heads.length - 1].staff;
-  const pen: Pen = isCrossStaff ? { layer: placed.layer, voiceId: placed.voiceId } : placed;
+  const target: DrawTarget = isCrossStaff ? { layer: placed.layer, voiceId: placed.voiceId } : placed;
   const tipY = getFreeTipY(canvas, placed);
-  drawStem(canvas, placed, tipY, pen);
+  drawStem(canvas, placed, tipY, target);
   if (!hasFlag(layout)) return;
   const flag = getFlagGlyph(chord.value, direction, layout.isSmall);
-  drawGlyph(canvas, pen, 'flag', flag, placed.stemX, tipY + shape.flagOffsetY - flag.top);
+  drawGlyph(canvas, target, 'flag', flag, placed.stemX, tipY + shape.flagOffsetY - flag.top);
   if (chord.grace === 'slashed') drawGraceSlash(canvas, placed);
 }
 

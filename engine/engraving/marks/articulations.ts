@@ -4,12 +4,12 @@ import type { Articulation } from '@/types/score';
 import {
   type BarCanvas,
   drawGlyph,
+  type DrawTarget,
   extendChord,
   getCenterX,
   getOuterHead,
   getOuterY,
   getStaffEdgeY,
-  type Pen,
   type PlacedChord,
 } from '../draw/canvas';
 import { findFreeTop, getTopFromEdge, selectBoxes } from '../draw/placement';
@@ -70,8 +70,8 @@ function drawArticulation(canvas: BarCanvas, placed: PlacedChord, articulation: 
     ARTICULATION_PADDING,
   );
 
-  const pen: Pen = { layer: placed.layer, staff, voiceId: placed.voiceId };
-  drawGlyph(canvas, pen, 'articulation', glyph, x, top - glyph.top);
+  const target: DrawTarget = { layer: placed.layer, staff, voiceId: placed.voiceId };
+  drawGlyph(canvas, target, 'articulation', glyph, x, top - glyph.top);
   extendChord(placed, top);
   extendChord(placed, top + height);
 }

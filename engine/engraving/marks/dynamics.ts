@@ -1,5 +1,5 @@
 import { clampValue } from '@/engine/math/statistics';
-import type { InkBox } from '@/types/engraving';
+import type { ElementBox } from '@/types/engraving';
 import type { DynamicMark, HairpinSpan } from '@/types/score';
 
 import { type BarCanvas, drawGlyph } from '../draw/canvas';
@@ -8,7 +8,7 @@ import { drawRegionSegment, getRegionBoxes, type Region, type StageContext } fro
 import { hasGlyphs, shapeText } from '../glyphRuns';
 import { getTickX } from '../tickPoints';
 import { DOWN, LINE_THICKNESS, STAFF_HEIGHT, UP } from '../units';
-import { placeExpression } from './expressionPlacement';
+import { getExpressionDirection, placeExpression } from './expressionPlacement';
 import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
 
 /** From the baseline of a dynamic or word to the middle of its small letters. */
@@ -19,6 +19,8 @@ const HAIRPIN_GAP = 55;
 const SHORTEST_HAIRPIN = 170;
 /** A dynamic within this distance of a hairpin's end belongs to that end. */
 const HAIRPIN_REACH = 130;
+/** The fraction of a hairpin that is taken to lie on the other side of a system break. */
+const BREAK_FRACTION = 0.3;
 
 function drawDynamic(canvas: BarCanvas, mark: DynamicMark): void {
   const glyph = shapeText(mark.text, hasGlyphs(mark.text, 'dynamic') ? 'dynamic' : 'italic');
@@ -29,13 +31,13 @@ function drawDynamic(canvas: BarCanvas, mark: DynamicMark): void {
     Math.max(BAR_LINE_GAP - glyph.left, canvas.notesRight - BAR_LINE_GAP - glyph.right),
   );
   const boxes = selectBoxes(canvas.boxes, x + glyph.left - BAR_LINE_GAP, x + glyph.right + BAR_LINE_GAP);
-  const { pen, top } = placeExpression(canvas, boxes, {
+  const { target, top } = placeExpression(canvas, boxes, {
     staff: mark.staff,
     placement: mark.placement,
     height: glyph.bottom - glyph.top,
     centerOffset: -glyph.top - LETTER_CENTER,
   });
-  drawGlyph(canvas, pen, 'dynamic', glyph, x, top - glyph.top);
+  drawGlyph(canvas, target, 'dynamic', glyph, x, top - glyph.top);
 }
 
 /** A dynamic that the file gives for both staves is drawn once. */
@@ -49,11 +51,11 @@ export function drawDynamics({ canvas, claimMark }: StageContext): void {
 
 /** Whether `box` is on the same side of the same staff as marks with this `staff` and `placement`. */
 export function isInSameRow(
-  box: InkBox,
+  box: ElementBox,
   staffTops: number[],
   { staff, placement }: Pick<HairpinSpan, 'staff' | 'placement'>,
 ): boolean {
-  const direction = (placement ?? (staff === 0 ? 'below' : 'above')) === 'above' ? UP : DOWN;
+  const direction = getExpressionDirection(staff, placement);
   if (isFacingOtherStaff(staffTops, staff, direction))
     return box.top > STAFF_HEIGHT && box.bottom < staffTops[1];
   return direction === UP ? box.bottom < 0 : box.top > staffTops[staff] + STAFF_HEIGHT;
@@ -61,8 +63,8 @@ export function isInSameRow(
 
 /** The openings at the two ends. A hairpin that continues on another system is part open at the break. */
 function getOpenings(region: Region, span: HairpinSpan): [number, number] {
-  const startFraction = span.start.barIndex < region.firstBarIndex ? 0.3 : 0;
-  const endFraction = isEndInRegion(region, span) ? 1 : 0.7;
+  const startFraction = span.start.barIndex < region.firstBarIndex ? BREAK_FRACTION : 0;
+  const endFraction = isEndInRegion(region, span) ? 1 : 1 - BREAK_FRACTION;
   const isCrescendo = span.kind === 'crescendo';
   return [
     (isCrescendo ? startFraction : 1 - startFraction) * HAIRPIN_OPENING,
@@ -74,7 +76,7 @@ function getOpenings(region: Region, span: HairpinSpan): [number, number] {
 function findHairpinExtent(
   region: Region,
   span: HairpinSpan,
-): { left: number; right: number; neighbour?: InkBox } {
+): { left: number; right: number; neighbor?: ElementBox } {
   const fullLeft = (findPositionX(region, span.start) ?? region.notesLeft + 2 * HAIRPIN_GAP) - HAIRPIN_GAP;
   const endX = findPositionX(region, span.end);
   const fullRight =
@@ -88,7 +90,7 @@ function findHairpinExtent(
     .sort((first, second) => first.left - second.left);
 
   let [left, right] = [fullLeft, fullRight];
-  let neighbour: InkBox | undefined;
+  let neighbor: ElementBox | undefined;
   for (const box of rowBoxes) {
     if (box.left < left + HAIRPIN_REACH && box.right + HAIRPIN_GAP + SHORTEST_HAIRPIN / 2 <= right) {
       left = Math.max(left, box.right + HAIRPIN_GAP);
@@ -97,16 +99,16 @@ function findHairpinExtent(
     } else {
       continue;
     }
-    neighbour ??= box;
+    neighbor ??= box;
   }
-  return { left, right: neighbour ? right : Math.max(right, left + SHORTEST_HAIRPIN), neighbour };
+  return { left, right: neighbor ? right : Math.max(right, left + SHORTEST_HAIRPIN), neighbor };
 }
 
 function drawHairpin(canvas: BarCanvas, region: Region, span: HairpinSpan): void {
-  const { left, right, neighbour } = findHairpinExtent(region, span);
+  const { left, right, neighbor } = findHairpinExtent(region, span);
   const isStubAfterBreak = span.start.barIndex < region.firstBarIndex && right - left <= SHORTEST_HAIRPIN;
   if (isStubAfterBreak) return;
-  const { pen, top } = placeExpression(
+  const { target, top } = placeExpression(
     canvas,
     getRegionBoxes(region, left - MARK_PADDING / 2, right + MARK_PADDING / 2),
     {
@@ -114,7 +116,7 @@ function drawHairpin(canvas: BarCanvas, region: Region, span: HairpinSpan): void
       placement: span.placement,
       height: HAIRPIN_OPENING + LINE_THICKNESS,
       centerOffset: (HAIRPIN_OPENING + LINE_THICKNESS) / 2,
-      preferredCenterY: neighbour && (neighbour.top + neighbour.bottom) / 2,
+      preferredCenterY: neighbor && (neighbor.top + neighbor.bottom) / 2,
     },
   );
   const centerY = top + (HAIRPIN_OPENING + LINE_THICKNESS) / 2;
@@ -126,7 +128,7 @@ function drawHairpin(canvas: BarCanvas, region: Region, span: HairpinSpan): void
       endX: right,
       endY: centerY + (sign * endOpening) / 2,
     };
-    drawRegionSegment(region, pen, 'hairpin', segment, LINE_THICKNESS);
+    drawRegionSegment(region, target, 'hairpin', segment, LINE_THICKNESS);
   }
 }
 

@@ -1,7 +1,7 @@
-import type { InkBox } from '@/types/engraving';
+import type { ElementBox } from '@/types/engraving';
 import type { Placement, StaffIndex } from '@/types/score';
 
-import type { BarCanvas, Pen } from '../draw/canvas';
+import type { BarCanvas, DrawTarget } from '../draw/canvas';
 import { getGapCenterY, isFacingOtherStaff, placeBetweenStaves, placeOutsideStaff } from '../draw/placement';
 import { type Direction, DOWN, UP } from '../units';
 
@@ -19,29 +19,35 @@ export interface ExpressionRequest {
   preferredCenterY?: number;
 }
 
+/** The side of `staff` that the file asks for, or else the side that faces the other staff. */
+export function getExpressionDirection(staff: StaffIndex, placement: Placement | undefined): Direction {
+  if (placement) return placement === 'above' ? UP : DOWN;
+  return staff === 0 ? DOWN : UP;
+}
+
 /**
  * Places a dynamic, hairpin or word. They belong between the staves unless the file puts them outside. One that
- * does not fit there goes outside, and records the missing room on `canvas`.
+ * does not fit there goes outside, and records the missing gap on `canvas`.
  */
 export function placeExpression(
   canvas: BarCanvas,
-  boxes: InkBox[],
+  boxes: ElementBox[],
   request: ExpressionRequest,
-): { pen: Pen; top: number } {
+): { target: DrawTarget; top: number } {
   const { staffTops } = canvas;
   const { staff, placement, height, centerOffset } = request;
-  let direction: Direction = (placement ?? (staff === 0 ? 'below' : 'above')) === 'above' ? UP : DOWN;
+  let direction = getExpressionDirection(staff, placement);
   if (isFacingOtherStaff(staffTops, staff, direction)) {
     const centerY = request.preferredCenterY ?? getGapCenterY(staffTops);
     const result = placeBetweenStaves(boxes, staffTops, height, centerY - centerOffset);
-    if ('top' in result) return { pen: { layer: 'staff' }, top: result.top };
+    if ('top' in result) return { target: { layer: 'staff' }, top: result.top };
     canvas.missingGap = Math.max(canvas.missingGap, result.missingGap);
     direction = staff === 0 ? UP : DOWN;
   }
   const nearOffset = direction === UP ? height - centerOffset : centerOffset;
   const distance = Math.max(MINIMUM_STAFF_DISTANCE, OUTSIDE_CENTER_DISTANCE - nearOffset);
   return {
-    pen: { layer: 'staff', staff },
+    target: { layer: 'staff', staff },
     top: placeOutsideStaff(boxes, staffTops, staff, direction, height, distance),
   };
 }

@@ -3,7 +3,7 @@ import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { Glyph } from '@/types/engraving';
 import type { Bar } from '@/types/score';
 
-import { type BarCanvas, drawGlyph, type Pen } from '../draw/canvas';
+import { type BarCanvas, drawGlyph, type DrawTarget } from '../draw/canvas';
 import { findFreeTop, placeOutsideStaff, selectBoxes } from '../draw/placement';
 import { drawRegionGlyph, drawRegionRectangle, getRegionBoxes, type StageContext } from '../draw/region';
 import { joinGlyphs, shapeText } from '../glyphRuns';
@@ -15,7 +15,7 @@ const VOLTA_HEIGHT = 210;
 const VOLTA_INSET = 20;
 const VOLTA_LABEL_INSET = 55;
 
-function createUpperPen(): Pen {
+function createUpperStaffTarget(): DrawTarget {
   return { layer: 'staff', staff: 0 };
 }
 
@@ -34,7 +34,7 @@ function drawStartSign(canvas: BarCanvas, glyph: Glyph): void {
   const x = canvas.frame.leadingWidth;
   const boxes = selectBoxes(canvas.boxes, x + glyph.left, x + glyph.right);
   const top = placeOutsideStaff(boxes, canvas.staffTops, 0, UP, glyph.bottom - glyph.top, SIGN_DISTANCE);
-  drawGlyph(canvas, createUpperPen(), 'text', glyph, x, top - glyph.top);
+  drawGlyph(canvas, createUpperStaffTarget(), 'text', glyph, x, top - glyph.top);
 }
 
 /** Ends at the bar line, and reaches back into the previous bar when it is wider than this one. */
@@ -46,7 +46,7 @@ function drawEndWords({ canvas, getRegion }: StageContext, glyph: Glyph): void {
   const top = placeOutsideStaff(boxes, canvas.staffTops, 0, UP, glyph.bottom - glyph.top, SIGN_DISTANCE);
   drawRegionGlyph(
     region,
-    createUpperPen(),
+    createUpperStaffTarget(),
     'text',
     glyph,
     x,
@@ -71,15 +71,15 @@ function drawVoltaBracket(context: StageContext, bars: Bar[], top: number): void
   const region = context.getRegion(bars[0].index, bars[bars.length - 1].index);
   const { canvas, x } = region.bars[region.bars.length - 1];
   const right = x + canvas.width - canvas.frame.courtesy.width - VOLTA_INSET;
-  const pen = createUpperPen();
+  const target = createUpperStaffTarget();
   const { isStart, passes = [] } = bars[0].volta ?? {};
-  drawRegionRectangle(region, pen, 'volta', VOLTA_INSET, top, right - VOLTA_INSET, LINE_THICKNESS);
+  drawRegionRectangle(region, target, 'volta', VOLTA_INSET, top, right - VOLTA_INSET, LINE_THICKNESS);
   if (isStart) {
     const label = shapeText(passes.map((pass) => `${pass}.`).join(' '), 'bold');
-    drawRegionRectangle(region, pen, 'volta', VOLTA_INSET, top, LINE_THICKNESS, VOLTA_HEIGHT);
+    drawRegionRectangle(region, target, 'volta', VOLTA_INSET, top, LINE_THICKNESS, VOLTA_HEIGHT);
     drawRegionGlyph(
       region,
-      pen,
+      target,
       'volta',
       label,
       VOLTA_INSET + VOLTA_LABEL_INSET,
@@ -87,7 +87,7 @@ function drawVoltaBracket(context: StageContext, bars: Bar[], top: number): void
     );
   }
   if (bars[bars.length - 1].volta?.end === 'closed') {
-    drawRegionRectangle(region, pen, 'volta', right - LINE_THICKNESS, top, LINE_THICKNESS, VOLTA_HEIGHT);
+    drawRegionRectangle(region, target, 'volta', right - LINE_THICKNESS, top, LINE_THICKNESS, VOLTA_HEIGHT);
   }
 }
 

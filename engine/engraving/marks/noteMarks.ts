@@ -1,6 +1,6 @@
 /** Fingering, ornaments and fermatas: marks that stand over one chord, outside the staff. */
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
-import type { Glyph, InkKind } from '@/types/engraving';
+import type { ElementKind, Glyph } from '@/types/engraving';
 
 import {
   type BarCanvas,
@@ -26,7 +26,7 @@ function drawOverChord(
   canvas: BarCanvas,
   placed: PlacedChord,
   layer: Layer,
-  kind: InkKind,
+  kind: ElementKind,
   glyph: Glyph,
   direction: Direction,
 ): void {
@@ -51,7 +51,7 @@ function drawOverChord(
   drawGlyph(canvas, { layer, staff }, kind, glyph, x, top - glyph.top);
 }
 
-function startsAlone(canvas: BarCanvas, { layout }: PlacedChord): boolean {
+function isOnlyChordOfHand(canvas: BarCanvas, { layout }: PlacedChord): boolean {
   const { chords } = canvas.measured.columns[layout.columnIndex];
   return chords.every((other) => other === layout || other.hand !== layout.hand || other.heads.length === 0);
 }
@@ -69,7 +69,7 @@ function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
   if (digits.length === 0) return;
   const glyph = digits.length === 1 ? digits[0] : stackGlyphs(digits, FINGER_LINE_HEIGHT);
   const handDirection = hand === 'R' ? UP : DOWN;
-  const direction = !side || (digits.length > 1 && startsAlone(canvas, placed)) ? handDirection : side;
+  const direction = !side || (digits.length > 1 && isOnlyChordOfHand(canvas, placed)) ? handDirection : side;
   drawOverChord(canvas, placed, `fingering${hand}`, 'fingering', glyph, direction);
 }
 

@@ -2,7 +2,7 @@ import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { Glyph } from '@/types/engraving';
 import type { OttavaSpan } from '@/types/score';
 
-import type { Pen } from '../draw/canvas';
+import type { DrawTarget } from '../draw/canvas';
 import { placeOutsideStaff } from '../draw/placement';
 import {
   drawRegionGlyph,
@@ -56,18 +56,18 @@ function drawOttava(region: Region, span: OttavaSpan): void {
   const height = label.bottom - label.top;
   const boxes = getRegionBoxes(region, left, Math.max(right, left + label.right));
   const top = placeOutsideStaff(boxes, region.staffTops, span.staff, direction, height, STAFF_DISTANCE);
-  const pen: Pen = { layer: 'staff', staff: span.staff };
-  drawRegionGlyph(region, pen, 'ottava', label, left, top - label.top);
+  const target: DrawTarget = { layer: 'staff', staff: span.staff };
+  drawRegionGlyph(region, target, 'ottava', label, left, top - label.top);
 
   const lineLeft = left + label.right + NOTE_OVERHANG;
   if (right - lineLeft < DASH_LENGTH) return;
   const lineTop = direction === UP ? top + NOTE_OVERHANG : top + height - 2 * LINE_THICKNESS;
   for (let x = right - DASH_LENGTH; x >= lineLeft; x -= DASH_PERIOD) {
-    drawRegionRectangle(region, pen, 'ottava', x, lineTop, DASH_LENGTH, LINE_THICKNESS);
+    drawRegionRectangle(region, target, 'ottava', x, lineTop, DASH_LENGTH, LINE_THICKNESS);
   }
   if (!hasEnd) return;
   const hookTop = direction === UP ? lineTop : lineTop + LINE_THICKNESS - HOOK_HEIGHT;
-  drawRegionRectangle(region, pen, 'ottava', right - LINE_THICKNESS, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
+  drawRegionRectangle(region, target, 'ottava', right - LINE_THICKNESS, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
 }
 
 export function drawOttavas(context: StageContext): void {

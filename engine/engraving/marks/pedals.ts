@@ -1,16 +1,15 @@
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { PedalSpan } from '@/types/score';
 
-import type { Pen } from '../draw/canvas';
+import type { DrawTarget } from '../draw/canvas';
 import { MARK_PADDING } from '../draw/placement';
 import { drawRegionGlyph, drawRegionRectangle, type Region, type StageContext } from '../draw/region';
 import { getSystemBottom } from '../draw/staves';
-import { LINE_THICKNESS } from '../units';
+import { LINE_THICKNESS, NOTEHEAD_HALF_WIDTH } from '../units';
 import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
 
 const STAFF_DISTANCE = 110;
 const HOOK_HEIGHT = 95;
-const HEAD_HALF_WIDTH = 59;
 const RELEASE_GAP = 45;
 const ROW_BAR_COUNT = 4;
 const { pedalDown, pedalUp } = SIGN_GLYPHS;
@@ -36,34 +35,34 @@ function findNextPressX(region: Region, span: PedalSpan): number {
         (start.barIndex > span.start.barIndex ||
           (start.barIndex === span.start.barIndex && start.tick > span.start.tick)),
     )
-    .map(({ start }) => (findPositionX(region, start) ?? Infinity) - HEAD_HALF_WIDTH);
+    .map(({ start }) => (findPositionX(region, start) ?? Infinity) - NOTEHEAD_HALF_WIDTH);
   return Math.min(region.notesRight + RELEASE_GAP, ...startXs);
 }
 
 /** `rowRegion` is the region whose pedal marks share one height. */
 function drawPedal(region: Region, rowRegion: Region, span: PedalSpan): void {
   const staff = region.staffTops.length === 2 ? 1 : 0;
-  const pen: Pen = { layer: 'staff', staff };
+  const target: DrawTarget = { layer: 'staff', staff };
   const pressX = findPositionX(region, span.start);
   const hasRelease = isEndInRegion(region, span);
-  const left = pressX === undefined ? region.notesLeft : pressX - HEAD_HALF_WIDTH;
+  const left = pressX === undefined ? region.notesLeft : pressX - NOTEHEAD_HALF_WIDTH;
   const releaseX = Math.min(
     region.notesRight,
-    (findPositionX(region, span.end) ?? Infinity) - HEAD_HALF_WIDTH,
+    (findPositionX(region, span.end) ?? Infinity) - NOTEHEAD_HALF_WIDTH,
   );
   const right = hasRelease ? releaseX - RELEASE_GAP : region.notesRight;
   const height = -pedalDown.top;
   const top = findRowTop(rowRegion);
 
   // A press too short for its sign is shown as a line.
-  const signRoom = findNextPressX(region, span) - RELEASE_GAP / 2 - left;
-  if (span.style === 'sign' && (pressX === undefined || signRoom >= pedalDown.right)) {
+  const availableWidth = findNextPressX(region, span) - RELEASE_GAP / 2 - left;
+  if (span.style === 'sign' && (pressX === undefined || availableWidth >= pedalDown.right)) {
     const signWidth = pressX === undefined ? 0 : pedalDown.right + RELEASE_GAP / 2;
-    if (pressX !== undefined) drawRegionGlyph(region, pen, 'pedal', pedalDown, left, top + height);
-    if (hasRelease && signRoom >= signWidth + pedalUp.right) {
+    if (pressX !== undefined) drawRegionGlyph(region, target, 'pedal', pedalDown, left, top + height);
+    if (hasRelease && availableWidth >= signWidth + pedalUp.right) {
       drawRegionGlyph(
         region,
-        pen,
+        target,
         'pedal',
         pedalUp,
         Math.max(left + signWidth, right - pedalUp.right),
@@ -73,12 +72,13 @@ function drawPedal(region: Region, rowRegion: Region, span: PedalSpan): void {
     return;
   }
   const width = Math.max(right - left, RELEASE_GAP);
-  drawRegionRectangle(region, pen, 'pedal', left, top + HOOK_HEIGHT, width, LINE_THICKNESS);
-  if (pressX !== undefined) drawRegionRectangle(region, pen, 'pedal', left, top, LINE_THICKNESS, HOOK_HEIGHT);
+  drawRegionRectangle(region, target, 'pedal', left, top + HOOK_HEIGHT, width, LINE_THICKNESS);
+  if (pressX !== undefined)
+    drawRegionRectangle(region, target, 'pedal', left, top, LINE_THICKNESS, HOOK_HEIGHT);
   if (hasRelease)
     drawRegionRectangle(
       region,
-      pen,
+      target,
       'pedal',
       left + width - LINE_THICKNESS,
       top,

@@ -1,13 +1,23 @@
 import type { ChordPosition } from '@/types/score';
 
-import { getCenterX, getHeadY, getOuterY, getStaffEdgeY, type PlacedChord } from '../draw/canvas';
+import {
+  getCenterX,
+  getHeadY,
+  getOuterHead,
+  getOuterY,
+  getStaffEdgeY,
+  type PlacedChord,
+} from '../draw/canvas';
 import { findRegionBar, type Region } from '../draw/region';
 import type { ChordLayout } from '../measure/model';
-import { type Direction, STEM_THICKNESS, UP } from '../units';
+import { type Direction, STEM_THICKNESS } from '../units';
 
 export const NOTE_GAP = 42;
 /** How far beyond the staff a slur is when it leaves or enters a system. */
 const BREAK_DISTANCE = 90;
+/** From the centre of a notehead, or from a stem, towards the slur's other end. */
+const HEAD_INSET = 12;
+const STEM_INSET = NOTE_GAP * 0.75;
 
 export interface SlurEnd {
   placed: PlacedChord;
@@ -43,7 +53,7 @@ export function getAnchor(
   if (!layout.hasStem || layout.direction !== direction) {
     const isTied = layout.heads.some(({ note }) => (inward > 0 ? note.isTieStart : note.isTieStop));
     return {
-      x: barX + getCenterX(placed) + (isTied ? 0 : inward * 12),
+      x: barX + getCenterX(placed) + (isTied ? 0 : inward * HEAD_INSET),
       y: y + (isTied ? direction * NOTE_GAP : 0),
     };
   }
@@ -57,11 +67,11 @@ export function getAnchor(
   if (!other || !(isStemFree || isAfterGrace)) return { x: stemX, y };
 
   // Beside a free stem, the end slides towards the notehead to come level with the other end.
-  const outerHead = layout.heads[direction === UP ? 0 : layout.heads.length - 1];
+  const outerHead = getOuterHead(layout, direction);
   const headDistance = direction * getHeadY(region.bars[0].canvas, outerHead) + 2 * NOTE_GAP;
   const otherDistance = direction * getOuterY(other.placed, direction) + NOTE_GAP;
   const distance = Math.max(headDistance, Math.min(direction * y, otherDistance));
-  return { x: stemX + (distance < direction * y ? inward * NOTE_GAP * 0.75 : 0), y: direction * distance };
+  return { x: stemX + (distance < direction * y ? inward * STEM_INSET : 0), y: direction * distance };
 }
 
 /** Where a slur meets the edge of the system: just outside the staff, or level with the nearest note. */

@@ -1,19 +1,28 @@
-/** Shapes a slur around the ink beneath it. */
+/** Shapes a slur around the elements beneath it. */
 import { clampValue } from '@/engine/math/statistics';
-import type { InkBox } from '@/types/engraving';
+import type { ElementBox } from '@/types/engraving';
 
 import type { Segment } from '../draw/canvas';
 import { createCurveXs, type Cubic, type Curve, findParameter } from '../draw/curves';
 import { type Direction, UP } from '../units';
 
 const CLEARANCE = 42;
-/** The reluctance of the ends to leave their notes: the share of a correction that they take beside the arch. */
+/** The weight of the ends in a correction, relative to the control points. It is small so that they stay at their notes. */
 const END_WEIGHT = 0.07;
 const MAXIMUM_CORRECTION_COUNT = 12;
 const MAXIMUM_SLOPE = 1;
 const MAXIMUM_SLOPE_LIFT = 250;
-/** Ink this far outside the slur is left there. */
+/** An element this far outside the slur does not affect it. */
 const NEAR_DISTANCE = 25;
+/** The share of `CLEARANCE` at the ends, and its growth per fraction of the slur's length. */
+const CLEARANCE_TAPER = { endShare: 0.3, slope: 5 };
+/** Keeps the arch nearly symmetrical: the lower control point has at least this share of the other's height. */
+const MINIMUM_HEIGHT_RATIO = 0.6;
+/** The fraction of the length from each end to its control point. It falls with length, which flattens the arch. */
+const SHOULDER = { minimum: 0.17, maximum: 0.3, falloffLength: 25_000 };
+/** The height of the control points without obstacles, and the most that obstacles may raise them to. */
+const NATURAL_HEIGHT = { base: 38, perLength: 0.11, minimum: 50, maximum: 230 };
+const HEIGHT_LIMIT = { base: 60, perLength: 0.3, maximum: 620 };
 
 /** A point that the slur must pass beyond. Distances are along the slur's direction, from its baseline. */
 interface Constraint {
@@ -46,20 +55,21 @@ function createConstraint(
   baseline: Segment,
   xs: Cubic,
   direction: Direction,
-  box: InkBox,
+  box: ElementBox,
   x: number,
 ): Constraint {
   const t = findParameter(xs, x);
   const fraction = (x - baseline.startX) / (baseline.endX - baseline.startX);
   const baseY = baseline.startY + (baseline.endY - baseline.startY) * fraction;
   const outerDistance = direction * ((direction === UP ? box.top : box.bottom) - baseY);
+  // The clearance tapers, so that the ends stay close to their own notes.
+  const taper = CLEARANCE_TAPER.endShare + CLEARANCE_TAPER.slope * Math.min(fraction, 1 - fraction);
   return {
     firstWeight: 3 * t * (1 - t) * (1 - t),
     secondWeight: 3 * t * t * (1 - t),
     fraction,
     innerDistance: outerDistance - (box.bottom - box.top),
-    // The clearance tapers, so that the ends stay close to their own notes.
-    outerDistance: outerDistance + CLEARANCE * Math.min(1, 0.3 + 5 * Math.min(fraction, 1 - fraction)),
+    outerDistance: outerDistance + CLEARANCE * Math.min(1, taper),
   };
 }
 
@@ -72,8 +82,8 @@ function correctShape(shape: Shape, constraint: Constraint, maximumHeight: numbe
     (firstWeight ** 2 + secondWeight ** 2 + END_WEIGHT * liftNorm);
   const firstHeight = Math.min(maximumHeight, shape.firstHeight + step * firstWeight);
   const secondHeight = Math.min(maximumHeight, shape.secondHeight + step * secondWeight);
-  shape.firstHeight = Math.max(firstHeight, 0.6 * secondHeight);
-  shape.secondHeight = Math.max(secondHeight, 0.6 * firstHeight);
+  shape.firstHeight = Math.max(firstHeight, MINIMUM_HEIGHT_RATIO * secondHeight);
+  shape.secondHeight = Math.max(secondHeight, MINIMUM_HEIGHT_RATIO * firstHeight);
   const liftStep = Math.max(0, outerDistance - getDistance(shape, constraint)) / liftNorm;
   shape.startLift += liftStep * (1 - fraction);
   shape.endLift += liftStep * fraction;
@@ -108,13 +118,13 @@ function limitSlope({ startX, startY, endX, endY }: Segment, direction: Directio
 export function fitSlur(
   ends: Segment,
   direction: Direction,
-  boxes: InkBox[],
-  isRequired: (box: InkBox) => boolean,
+  boxes: ElementBox[],
+  isRequired: (box: ElementBox) => boolean,
 ): Curve {
   const baseline = limitSlope(ends, direction);
   const { startX, startY, endX, endY } = baseline;
   const length = endX - startX;
-  const shoulder = length * clampValue(0.3 - length / 25_000, 0.17, 0.3);
+  const shoulder = length * Math.max(SHOULDER.minimum, SHOULDER.maximum - length / SHOULDER.falloffLength);
   const xs = createCurveXs(startX, endX, shoulder);
 
   const obstacles: Obstacle[] = [];
@@ -131,8 +141,13 @@ export function fitSlur(
     obstacles.push({ corners, isRequired: isRequired(box) });
   }
 
-  const height = clampValue(38 + 0.11 * Math.hypot(length, endY - startY), 50, 230);
-  const maximumHeight = Math.max(height, Math.min(620, 60 + length * 0.3));
+  const { base, perLength, minimum, maximum } = NATURAL_HEIGHT;
+  const height = clampValue(base + perLength * Math.hypot(length, endY - startY), minimum, maximum);
+  const maximumHeight = clampValue(
+    HEIGHT_LIMIT.base + length * HEIGHT_LIMIT.perLength,
+    height,
+    HEIGHT_LIMIT.maximum,
+  );
   const shape: Shape = { startLift: 0, firstHeight: height, secondHeight: height, endLift: 0 };
   for (let count = 0; count < MAXIMUM_CORRECTION_COUNT; count++) {
     const worst = findWorstConstraint(shape, obstacles);

@@ -1,8 +1,9 @@
-import type { InkBox } from '@/types/engraving';
+import { listIntegers } from '@/engine/math/integers';
+import type { ElementBox } from '@/types/engraving';
 import type { ChordSpan, Span } from '@/types/score';
 
 import type { BarSource } from '../barSource';
-import { getHeadY, type Pen, type PlacedChord } from '../draw/canvas';
+import { type DrawTarget, getHeadY, type PlacedChord } from '../draw/canvas';
 import { type Curve, drawCurve, findCrossedSymbols } from '../draw/curves';
 import {
   drawRegionSegment,
@@ -19,11 +20,12 @@ import { claimSpanRegion, MAXIMUM_SPAN_BAR_COUNT } from './spanRegions';
 
 const SHORTEST_SLUR = 90;
 const GLISSANDO_GAP = 40;
+const GLISSANDO_THICKNESS = LINE_THICKNESS + 3;
 
 /** The slur's chords, which are the same whichever system is being drawn. A very long slur is read in part. */
 function listSlurChords(source: BarSource, { start, end }: ChordSpan): ChordLayout[] {
   const leadingCount = Math.min(MAXIMUM_SPAN_BAR_COUNT, end.barIndex - start.barIndex);
-  const leadingIndexes = Array.from({ length: leadingCount }, (_, index) => start.barIndex + index);
+  const leadingIndexes = listIntegers(start.barIndex, start.barIndex + leadingCount - 1);
   const barIndexes = [...leadingIndexes, end.barIndex].filter((barIndex) => source.findBar(barIndex));
   return barIndexes.flatMap((barIndex) =>
     source.getMeasuredBar(barIndex).chords.filter((layout) => {
@@ -62,7 +64,7 @@ interface Slur {
   isCrossStaff: boolean;
 }
 
-function isObstacle({ first, last, isGraceSlur, isCrossStaff }: Slur, { kind, source }: InkBox): boolean {
+function isObstacle({ first, last, isGraceSlur, isCrossStaff }: Slur, { kind, source }: ElementBox): boolean {
   if (kind === 'ledgerLine' || (isGraceSlur && kind !== 'notehead' && kind !== 'accidental')) return false;
   if (source === first || source === last) return kind !== 'stem' && kind !== 'beam';
   if (source.voiceId === first.voiceId) return true;
@@ -70,11 +72,11 @@ function isObstacle({ first, last, isGraceSlur, isCrossStaff }: Slur, { kind, so
   return kind !== 'stem' && (isCrossStaff || source.staff === first.staff);
 }
 
-function isUnderSlur({ first, isGraceSlur }: Slur, { kind, source }: InkBox): boolean {
+function isUnderSlur({ first, isGraceSlur }: Slur, { kind, source }: ElementBox): boolean {
   return !isGraceSlur && source.voiceId === first.voiceId && kind !== 'slur' && kind !== 'rest';
 }
 
-function shapeSlur(slur: Slur, direction: Direction): { curve: Curve; crossedSymbols: InkBox[] } {
+function shapeSlur(slur: Slur, direction: Direction): { curve: Curve; crossedSymbols: ElementBox[] } {
   const { region, start, end, first, last } = slur;
   const from = start
     ? getAnchor(region, start, end, direction, 1)
@@ -111,12 +113,12 @@ function drawSlur(source: BarSource, region: Region, span: ChordSpan): void {
   const slur = { region, start, end, first, last, isGraceSlur, isCrossStaff };
   const direction = isGraceSlur ? reverseDirection(first.layout.direction) : getSlurDirection(span, chords);
   const { curve, crossedSymbols } = shapeSlur(slur, direction);
-  const pen: Pen = {
+  const target: DrawTarget = {
     layer: first.layer,
     staff: isCrossStaff ? undefined : first.staff,
     voiceId: first.voiceId,
   };
-  drawCurve(region, pen, 'slur', curve, crossedSymbols);
+  drawCurve(region, target, 'slur', curve, crossedSymbols);
 }
 
 function drawGlissando(region: Region, span: ChordSpan): void {
@@ -137,7 +139,7 @@ function drawGlissando(region: Region, span: ChordSpan): void {
     { layer: placed.layer, staff: placed.staff },
     'glissando',
     segment,
-    LINE_THICKNESS + 3,
+    GLISSANDO_THICKNESS,
   );
 }
 

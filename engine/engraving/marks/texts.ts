@@ -12,13 +12,12 @@ import {
 } from '../draw/region';
 import { createSpacer, joinGlyphs, shapeLines, shapeText, stackGlyphs } from '../glyphRuns';
 import { getTickX } from '../tickPoints';
-import { UP } from '../units';
+import { NOTEHEAD_HALF_WIDTH, UP } from '../units';
 import { isInSameRow, LETTER_CENTER } from './dynamics';
 import { placeExpression } from './expressionPlacement';
 
 const LINE_HEIGHT = 215;
 const WORD_GAP = 55;
-const HEAD_HALF_WIDTH = 59;
 const TEMPO_STAFF_DISTANCE = 200;
 /** In a scrolling system, text wraps at the end of this many further bars. */
 const OVERFLOW_BAR_COUNT = 2;
@@ -51,7 +50,7 @@ function shapeMark(mark: TextMark, maximumWidth: number): Glyph | undefined {
 
 /** Words start at their note, or after a dynamic that stands there. */
 function getPreferredX({ canvas }: StageContext, mark: TextMark): number {
-  const x = getTickX(canvas.tickPoints, mark.tick) - HEAD_HALF_WIDTH;
+  const x = getTickX(canvas.tickPoints, mark.tick) - NOTEHEAD_HALF_WIDTH;
   if (mark.kind === 'tempo') return mark.tick === 0 && canvas.frame.opening.width > 0 ? WORD_GAP : x;
   const dynamics = selectBoxes(canvas.boxes, x - WORD_GAP, x + 3 * WORD_GAP).filter(
     (box) => box.kind === 'dynamic' && isInSameRow(box, canvas.staffTops, mark),
@@ -83,10 +82,10 @@ function drawTextMark(context: StageContext, mark: TextMark): void {
   const x = Math.max(0, Math.min(ownerBar.x + localX, regionRight - glyph.right - WORD_GAP / 2));
   const boxes = getRegionBoxes(region, x + glyph.left - WORD_GAP / 2, x + glyph.right + WORD_GAP / 2);
   const height = glyph.bottom - glyph.top;
-  const { pen, top } =
+  const { target, top } =
     mark.kind === 'tempo'
       ? {
-          pen: { layer: 'staff', staff: 0 } as const,
+          target: { layer: 'staff', staff: 0 } as const,
           top: placeOutsideStaff(boxes, canvas.staffTops, 0, UP, height, TEMPO_STAFF_DISTANCE - glyph.bottom),
         }
       : placeExpression(canvas, boxes, {
@@ -95,7 +94,7 @@ function drawTextMark(context: StageContext, mark: TextMark): void {
           height,
           centerOffset: -glyph.top - LETTER_CENTER,
         });
-  drawRegionGlyph(region, pen, 'text', glyph, x, top - glyph.top, ownerBar);
+  drawRegionGlyph(region, target, 'text', glyph, x, top - glyph.top, ownerBar);
 }
 
 /** Words that the file gives for both staves are drawn once. */

@@ -1,8 +1,8 @@
 /** Shapes one tie. VexFlow draws a tie whole, and each bar here must hold its own part. */
 import { clampValue } from '@/engine/math/statistics';
-import type { InkBox } from '@/types/engraving';
+import type { ElementBox } from '@/types/engraving';
 
-import { getHeadY, type Pen, type PlacedChord } from '../draw/canvas';
+import { type DrawTarget, getHeadY, getOuterHead, type PlacedChord } from '../draw/canvas';
 import { createCurveXs, type Curve, drawCurve, findCrossedSymbols } from '../draw/curves';
 import { getRegionBoxes, type Region } from '../draw/region';
 import { hasFlag } from '../measure/chordLayouts';
@@ -19,6 +19,13 @@ const HEIGHT_FACTORS = [1, 0.5, 1.6];
 /** The length of a tie whose other note is not on this system, at its start, or anywhere. */
 const INCOMING_TIE_LENGTH = 170;
 const LOOSE_TIE_LENGTH = 220;
+/** As fractions of the notehead's width: where a tie over the heads starts and stops, and the width of a flag. */
+const OUTER_START_FRACTION = 0.7;
+const OUTER_STOP_FRACTION = 0.3;
+const FLAG_WIDTH_FRACTION = 0.6;
+/** The height of the control points grows with the tie's length, within limits. */
+const ARCH = { base: 30, perLength: 0.09, minimum: 35, innerMaximum: 75, outerMaximum: 105 };
+const SHOULDER_FRACTION = 0.22;
 
 export interface TieEnd {
   placed: PlacedChord;
@@ -40,7 +47,7 @@ function getTieDirection({ placed: { layout }, head }: TieEnd): Direction {
 
 /** Whether the tie can start over the notehead, because no stem, dot or other head is on that side. */
 function isOuterEnd({ placed: { layout }, head }: TieEnd, direction: Direction): boolean {
-  const isOuterHead = head === layout.heads[direction === UP ? 0 : layout.heads.length - 1];
+  const isOuterHead = head === getOuterHead(layout, direction);
   return isOuterHead && !(layout.hasStem && layout.direction === direction) && !layout.chord.articulations;
 }
 
@@ -49,9 +56,11 @@ function getStartX(end: TieEnd, isOuter: boolean, direction: Direction): number 
   const { dotPosition, position, offsetX } = end.head;
   const isTowardsDot = dotPosition !== undefined && direction * (dotPosition - position) >= (isOuter ? 1 : 0);
   if (isTowardsDot) return getEndX(end) + layout.dotX + (layout.chord.dotCount ?? 0) * DOT_ADVANCE;
-  if (isOuter) return getEndX(end) + offsetX + layout.headWidth * 0.7;
+  if (isOuter) return getEndX(end) + offsetX + layout.headWidth * OUTER_START_FRACTION;
   const flagWidth =
-    hasFlag(layout) && layout.direction === UP && direction === UP ? layout.headWidth * 0.6 : 0;
+    hasFlag(layout) && layout.direction === UP && direction === UP
+      ? layout.headWidth * FLAG_WIDTH_FRACTION
+      : 0;
   const rightmostOffset = Math.max(
     ...layout.heads.map((head) => (Math.abs(head.rank - end.head.rank) <= 1 ? head.offsetX : 0)),
   );
@@ -61,16 +70,16 @@ function getStartX(end: TieEnd, isOuter: boolean, direction: Direction): number 
 function getStopX(end: TieEnd, isOuter: boolean): number {
   const { head, placed } = end;
   if (head.accidental) return getEndX(end) + head.accidentalX - HEAD_GAP;
-  return getEndX(end) + head.offsetX + (isOuter ? placed.layout.headWidth * 0.3 : -HEAD_GAP);
+  return getEndX(end) + head.offsetX + (isOuter ? placed.layout.headWidth * OUTER_STOP_FRACTION : -HEAD_GAP);
 }
 
-function isObstacle({ kind }: InkBox): boolean {
+function isObstacle({ kind }: ElementBox): boolean {
   return kind === 'notehead' || kind === 'accidental' || kind === 'dot';
 }
 
 /** Shortens the tie to pass the heads, dots and accidentals that stand just beside its notes. */
 function trimTie(
-  boxes: InkBox[],
+  boxes: ElementBox[],
   left: number,
   right: number,
   top: number,
@@ -98,7 +107,7 @@ interface TieRequest {
   start: TieEnd | undefined;
   stop: TieEnd | undefined;
   systemEndX: number | undefined;
-  boxes: InkBox[];
+  boxes: ElementBox[];
 }
 
 function createTieCurve(
@@ -130,15 +139,17 @@ function createTieCurve(
   );
 
   const length = right - left;
-  const height = direction * heightFactor * clampValue(30 + length * 0.09, 35, isOuter ? 105 : 75);
+  const maximumHeight = isOuter ? ARCH.outerMaximum : ARCH.innerMaximum;
+  const height =
+    direction * heightFactor * clampValue(ARCH.base + length * ARCH.perLength, ARCH.minimum, maximumHeight);
   return {
-    xs: createCurveXs(left, right, length * 0.22),
+    xs: createCurveXs(left, right, length * SHOULDER_FRACTION),
     ys: [startY, startY + height, endY + height, endY],
   };
 }
 
 /** The usual shape, or else the height and side that cross the fewest symbols. A chord's ties keep their sides. */
-function chooseTieCurve(request: TieRequest): { curve: Curve; crossedSymbols: InkBox[] } {
+function chooseTieCurve(request: TieRequest): { curve: Curve; crossedSymbols: ElementBox[] } {
   const direction = getTieDirection(request.anchor);
   const curve = createTieCurve(request, direction, 1);
   let best = { curve, crossedSymbols: findCrossedSymbols(curve, request.boxes) };
@@ -170,6 +181,10 @@ export function drawTie(
     stop ? getEndX(stop) + stop.placed.layout.headWidth : Infinity,
   );
   const { curve, crossedSymbols } = chooseTieCurve({ region, anchor, start, stop, systemEndX, boxes });
-  const pen: Pen = { layer: anchor.placed.layer, staff: anchor.head.staff, voiceId: anchor.placed.voiceId };
-  drawCurve(region, pen, 'tie', curve, crossedSymbols);
+  const target: DrawTarget = {
+    layer: anchor.placed.layer,
+    staff: anchor.head.staff,
+    voiceId: anchor.placed.voiceId,
+  };
+  drawCurve(region, target, 'tie', curve, crossedSymbols);
 }

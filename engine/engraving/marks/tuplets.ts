@@ -5,11 +5,11 @@ import {
   type BarCanvas,
   drawGlyph,
   drawRectangle,
+  type DrawTarget,
   getCenterX,
   getOuterY,
   getSegmentY,
   getStaffEdgeY,
-  type Pen,
   type PlacedChord,
 } from '../draw/canvas';
 import { findFreeTop, getTopFromEdge, selectBoxes } from '../draw/placement';
@@ -61,20 +61,20 @@ function drawTuplet(canvas: BarCanvas, group: PlacedChord[], tuplet: Tuplet): vo
     NUMBER_GAP * 0.75,
   );
 
-  const pen: Pen = {
+  const target: DrawTarget = {
     layer: first.layer,
     staff: isOnOneStaff ? first.staff : undefined,
     voiceId: first.voiceId,
   };
-  drawGlyph(canvas, pen, 'tuplet', glyph, x, top - glyph.top);
+  drawGlyph(canvas, target, 'tuplet', glyph, x, top - glyph.top);
   if (!hasBracket) return;
   const lineTop = top + (height - LINE_THICKNESS) / 2;
   const armLength = Math.max(LINE_THICKNESS, x - NUMBER_GAP - left);
   const hookTop = direction === UP ? lineTop : lineTop + LINE_THICKNESS - HOOK_HEIGHT;
-  drawRectangle(canvas, pen, 'tuplet', left, lineTop, armLength, LINE_THICKNESS);
-  drawRectangle(canvas, pen, 'tuplet', right - armLength, lineTop, armLength, LINE_THICKNESS);
-  drawRectangle(canvas, pen, 'tuplet', left, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
-  drawRectangle(canvas, pen, 'tuplet', right - LINE_THICKNESS, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
+  drawRectangle(canvas, target, 'tuplet', left, lineTop, armLength, LINE_THICKNESS);
+  drawRectangle(canvas, target, 'tuplet', right - armLength, lineTop, armLength, LINE_THICKNESS);
+  drawRectangle(canvas, target, 'tuplet', left, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
+  drawRectangle(canvas, target, 'tuplet', right - LINE_THICKNESS, hookTop, LINE_THICKNESS, HOOK_HEIGHT);
 }
 
 /**

@@ -1,10 +1,10 @@
-import { getDiatonicIndex, getKeyAlter } from '@/engine/theory/pitch';
+import { getKeyAlter } from '@/engine/theory/pitch';
 import type { Glyph } from '@/types/engraving';
 import type { Bar } from '@/types/score';
 
 import { joinGlyphs } from '../glyphRuns';
 import { getAccidentalGlyph, getNoteGlyph } from '../noteGlyphs';
-import { getOctaveShift, needsLedgerLines } from '../staffPositions';
+import { getWrittenIndex, needsLedgerLines } from '../staffPositions';
 import { LEDGER_EXTENSION } from '../units';
 import type { ChordLayout, HeadLayout } from './model';
 import type { ShapeCache } from '../vexflow/shapeCache';
@@ -32,7 +32,7 @@ export function assignAccidentals(bar: Bar, layouts: ChordLayout[], state: Accid
       const { spelling, isTieStop, accidental } = head.note;
       // A tied note carries its alteration without establishing it for the rest of the bar.
       if (isTieStop && !accidental) continue;
-      const writtenIndex = getDiatonicIndex(spelling) - 7 * getOctaveShift(bar, head.staff, chord.tick);
+      const writtenIndex = getWrittenIndex(bar, head.staff, chord.tick, spelling);
       const stateKey = writtenIndex * 2 + head.staff;
       const currentAlter = state.get(stateKey) ?? getKeyAlter(spelling.step, bar.key.fifths);
       if (spelling.alter === currentAlter && !accidental) continue;

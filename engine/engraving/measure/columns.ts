@@ -1,4 +1,5 @@
 import { SMALL_CLEF_GLYPHS } from '@/assets/generated/noteGlyphs';
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { Bar } from '@/types/score';
 
 import { getFlagGlyph } from '../noteGlyphs';
@@ -14,11 +15,18 @@ import type { ShapeCache } from '../vexflow/shapeCache';
 const GRACE_GAP = 42;
 const CLEF_GAP = 55;
 const ARPEGGIO_WIDTH = 85;
+/** The rest of a ledger line may reach into the gap between columns. */
+const LEDGER_OVERHANG = LEDGER_EXTENSION * 0.75;
 
 type Extents = Pick<Column, 'leftExtents' | 'rightExtents'>;
 
 function createExtents(): Extents {
   return { leftExtents: [-Infinity, -Infinity], rightExtents: [-Infinity, -Infinity] };
+}
+
+function createColumn(tick: number): Column {
+  const { leftExtents, rightExtents } = createExtents();
+  return { tick, chords: [], clefs: [], arpeggios: [], leftExtents, rightExtents };
 }
 
 function extendByChord({ leftExtents, rightExtents }: Extents, layout: ChordLayout): void {
@@ -38,7 +46,7 @@ function extendByChord({ leftExtents, rightExtents }: Extents, layout: ChordLayo
     rightExtents[chord.staff] = Math.max(rightExtents[chord.staff], right);
   }
   for (const head of heads) {
-    const overhang = needsLedgerLines(head.position) ? LEDGER_EXTENSION * 0.75 : 0;
+    const overhang = needsLedgerLines(head.position) ? LEDGER_OVERHANG : 0;
     const headLeft = head.accidental ? head.accidentalX : head.offsetX - overhang;
     const headRight = Math.max(right, head.offsetX + headWidth + overhang);
     leftExtents[head.staff] = Math.max(leftExtents[head.staff], -offsetX - headLeft);
@@ -46,7 +54,7 @@ function extendByChord({ leftExtents, rightExtents }: Extents, layout: ChordLayo
   }
 }
 
-/** Arranges chords that are drawn at one x, and adds their ink to `extents`. */
+/** Arranges chords that are drawn at one x, and adds their widths to `extents`. */
 function arrangeChords(layouts: ChordLayout[], extents: Extents, shapes: ShapeCache): void {
   const noteLayouts = layouts.filter((layout) => layout.heads.length > 0);
   assignVoiceOffsets(noteLayouts);
@@ -127,13 +135,7 @@ function arrangeColumn(bar: Bar, column: Column, accidentalState: AccidentalStat
 export function createColumns(bar: Bar, layouts: ChordLayout[], shapes: ShapeCache): Column[] {
   const columnsByTick = new Map<number, Column>();
   function getColumn(tick: number): Column {
-    let column = columnsByTick.get(tick);
-    if (!column) {
-      const { leftExtents, rightExtents } = createExtents();
-      column = { tick, chords: [], clefs: [], arpeggios: [], leftExtents, rightExtents };
-      columnsByTick.set(tick, column);
-    }
-    return column;
+    return getOrCreate(columnsByTick, tick, createColumn);
   }
 
   getColumn(0);

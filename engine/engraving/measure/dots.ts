@@ -7,13 +7,13 @@ export const DOT_GAP = 38;
 export const DOT_ADVANCE = 62;
 const FLAG_WIDTH = 78;
 /** Heads further than this many positions from a dotted chord do not push its dots to the right. */
-const NEIGHBOUR_POSITIONS = 2;
+const NEIGHBOR_POSITIONS = 2;
 
 function getDotLeft(layout: ChordLayout, layouts: ChordLayout[]): number {
   let right = 0;
   for (const other of layouts) {
     for (const head of other.heads) {
-      const isNear = layout.heads.some(({ rank }) => Math.abs(rank - head.rank) <= NEIGHBOUR_POSITIONS);
+      const isNear = layout.heads.some(({ rank }) => Math.abs(rank - head.rank) <= NEIGHBOR_POSITIONS);
       if (isNear || (other.offsetX > layout.offsetX && head.staff === getTopHead(layout).staff)) {
         right = Math.max(right, other.offsetX + head.offsetX + other.headWidth);
       }

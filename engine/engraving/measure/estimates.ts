@@ -19,7 +19,7 @@ const MAXIMUM_ESTIMATED_GAP = 1200;
 /** How far a stem, or a head with its accidental, reaches from the head's centre. */
 const STEM_POSITIONS = 7;
 const HEAD_POSITIONS = 2;
-const INK_CLEARANCE = 100;
+const ELEMENT_CLEARANCE = 100;
 const DYNAMIC_HEIGHT = 200;
 
 /** The width that a chord adds to a plain notehead's. */
@@ -54,8 +54,8 @@ export function estimateBarWidth(bar: Bar): number {
   const ticks = Float64Array.from(extraWidthsByTick.keys()).sort();
   for (let index = 0; index < ticks.length; index++) {
     const nextTick = ticks[index + 1] ?? bar.durationTicks;
-    const inkWidth = HEAD_WIDTH + (extraWidthsByTick.get(nextTick) ?? 0);
-    width += Math.max(inkWidth, getDurationSpace(Math.max(0, nextTick - ticks[index])) || 0);
+    const symbolWidth = HEAD_WIDTH + (extraWidthsByTick.get(nextTick) ?? 0);
+    width += Math.max(symbolWidth, getDurationSpace(Math.max(0, nextTick - ticks[index])) || 0);
   }
   return width;
 }
@@ -97,7 +97,7 @@ function estimateBarGap(bar: Bar): number {
     const hasDynamic =
       hasHairpin || bar.marks?.some(({ kind, tick }) => kind !== 'tempo' && getQuarterIndex(tick) === index);
     const overhang = (upperOverhangs[index] ?? 0) + (lowerOverhangs[index] ?? 0);
-    gap = Math.max(gap, overhang * POSITION_HEIGHT + INK_CLEARANCE + (hasDynamic ? DYNAMIC_HEIGHT : 0));
+    gap = Math.max(gap, overhang * POSITION_HEIGHT + ELEMENT_CLEARANCE + (hasDynamic ? DYNAMIC_HEIGHT : 0));
   }
   return gap;
 }

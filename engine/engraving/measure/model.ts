@@ -51,7 +51,7 @@ export interface ChordLayout {
 export interface Column {
   tick: number;
   chords: ChordLayout[];
-  /** How far the ink of each staff reaches from the column's x. `-Infinity` for an empty staff. */
+  /** How far the elements of each staff reach from the column's x. `-Infinity` for an empty staff. */
   leftExtents: number[];
   rightExtents: number[];
   clefs: { change: ClefChange; offsetX: number }[];

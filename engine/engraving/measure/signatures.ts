@@ -1,13 +1,13 @@
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
 import { CLEF_GLYPHS, NOTE_GLYPHS, SMALL_CLEF_GLYPHS } from '@/assets/generated/noteGlyphs';
-import type { Glyph, InkKind } from '@/types/engraving';
+import type { ElementKind, Glyph } from '@/types/engraving';
 import type { Clef, Meter, StaffIndex } from '@/types/score';
 
 import { shapeText } from '../glyphRuns';
 import { MIDDLE_POSITION } from '../units';
 
 interface SignatureGlyph {
-  kind: InkKind;
+  kind: ElementKind;
   glyph: Glyph;
   staff: StaffIndex;
   position: number;

@@ -10,10 +10,13 @@ const BAR_LINE_GAP = 70;
 const COLUMN_GAP = 34;
 /** Leaves room for a visible tie after the note. */
 const TIE_LENGTH = 110;
+/** The space after a note is a power of its length in quarter notes, so doubling the length adds about half. */
+const DURATION_SPACE = { base: 90, perQuarter: 280, exponent: 0.65 };
 
 /** The natural distance from a note of this length to the next: 3.7 staff spaces for a quarter note. */
 export function getDurationSpace(durationTicks: number): number {
-  return 90 + 280 * (durationTicks / TICKS_PER_QUARTER) ** 0.65;
+  const { base, perQuarter, exponent } = DURATION_SPACE;
+  return base + perQuarter * (durationTicks / TICKS_PER_QUARTER) ** exponent;
 }
 
 export function getSpringLength(spring: Spring, stretch: number): number {
@@ -52,7 +55,7 @@ function getTrailingGap({ chords }: Column, staff: number): number {
   return COLUMN_GAP;
 }
 
-/** The minimums keep the ink of each staff apart at `MINIMUM_STRETCH`, and therefore at any greater stretch. */
+/** The minimums keep the elements of each staff apart at `MINIMUM_STRETCH`, and therefore at any greater stretch. */
 export function createSprings(bar: Bar, columns: Column[]): Spring[] {
   const naturals = [BAR_START_SPACE * 0.75, ...getNaturalSpaces(bar, columns)];
   const freeXs = [BAR_LINE_GAP, BAR_LINE_GAP];

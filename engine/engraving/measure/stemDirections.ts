@@ -9,6 +9,8 @@ import type { ChordLayout } from './model';
 const MINIMUM_KNEE_POSITIONS = 11;
 /** Ranks a voice by its written stems before its pitch. */
 const STEM_RANK_WEIGHT = 20;
+/** Beyond the rank of any voice with notes. */
+const REST_VOICE_RANK = 1000;
 
 /** Smaller for an upper voice. A voice of rests is the upper voice when it is listed first. */
 function getVoiceRank(layouts: ChordLayout[], voiceIndex: number): number {
@@ -19,7 +21,7 @@ function getVoiceRank(layouts: ChordLayout[], voiceIndex: number): number {
     ranks.push(heads[0].position + stemSign * STEM_RANK_WEIGHT);
   }
   if (ranks.length > 0) return computeMean(ranks);
-  return voiceIndex === 0 ? -1000 : 1000 + voiceIndex;
+  return voiceIndex === 0 ? -REST_VOICE_RANK : REST_VOICE_RANK + voiceIndex;
 }
 
 function isSoundingDuring(layouts: ChordLayout[], { chord }: ChordLayout): boolean {
@@ -64,7 +66,7 @@ function getDefaultDirection(group: ChordLayout[]): Direction {
   return group[0].chord.grace || topPosition + bottomPosition > 2 * MIDDLE_POSITION ? UP : DOWN;
 }
 
-function hasRoomForKnee(group: ChordLayout[]): boolean {
+function canUseKneedBeam(group: ChordLayout[]): boolean {
   let lowestDownRank = -Infinity;
   let highestUpRank = Infinity;
   for (const layout of group) {
@@ -81,7 +83,7 @@ function assignGroupDirections(group: ChordLayout[]): void {
     const inwardDirection = getTopHead(layout).staff === 0 ? DOWN : UP;
     layout.direction = getWrittenDirection(layout) ?? (isCrossStaff ? inwardDirection : defaultDirection);
   }
-  const isUniform = !hasRoomForKnee(group);
+  const isUniform = !canUseKneedBeam(group);
   const isSharingStaff = group.some((layout) => layout.side);
   for (const layout of group) {
     if (isUniform) layout.direction = defaultDirection;

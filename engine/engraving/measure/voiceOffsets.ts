@@ -115,15 +115,15 @@ export function assignVoiceOffsets(layouts: ChordLayout[]): void {
   );
   for (let index = 1; index < ordered.length; index++) {
     const layout = ordered[index];
-    const neighbours = ordered
+    const neighbors = ordered
       .slice(0, index)
       .map((other) => ({ other, offset: getVoiceOffset(other, layout) }));
-    for (const { other, offset } of neighbours) {
+    for (const { other, offset } of neighbors) {
       if (offset > 0) layout.offsetX = Math.max(layout.offsetX, other.offsetX + offset);
       if (offset < 0) layout.offsetX = Math.min(layout.offsetX, other.offsetX + offset);
     }
     // With three or more voices, clearing one neighbour can move the chord onto another.
-    while (index > 1 && neighbours.some(({ other, offset }) => isOverlapping(other, layout, offset))) {
+    while (index > 1 && neighbors.some(({ other, offset }) => isOverlapping(other, layout, offset))) {
       layout.offsetX += STEM_CLEARANCE;
     }
   }

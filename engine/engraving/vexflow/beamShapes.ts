@@ -1,10 +1,10 @@
 /** VexFlow's layout of a beam whose stems all point one way, in engraving units. */
 import { Beam, type StaveNote, Stem } from 'vexflow/core';
 
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { findLowerBound } from '@/engine/math/search';
 import type { NoteValue } from '@/types/score';
 
-import { getOrCreate } from '../getOrCreate';
 import { getBeamCount } from '../noteGlyphs';
 import { type Direction, DOWN, MIDDLE_POSITION, POSITION_HEIGHT, STAFF_SPACE } from '../units';
 import { convertFromPixels, createNote, createStave, UNITS_PER_PIXEL } from './notes';
@@ -47,7 +47,7 @@ export interface BeamStroke {
 export type NotePool = Map<string, StaveNote>;
 
 /** The pooled note for stem `index` of a beam. Each has a staff of its own, and is moved by moving that staff. */
-function placeNote(
+function getPositionedNote(
   pool: NotePool,
   index: number,
   value: NoteValue,
@@ -69,7 +69,7 @@ export function layOutBeamSlant(
   maximumSlope: number,
   pool: NotePool,
 ): BeamSlant {
-  const notes = stems.map((stem, index) => placeNote(pool, index, 8, direction, stem));
+  const notes = stems.map((stem, index) => getPositionedNote(pool, index, 8, direction, stem));
   const beam = new Beam(notes);
   const limit = Math.sign(stems[stems.length - 1].position - stems[0].position) * maximumSlope;
   beam.renderOptions.minSlope = Math.min(0, limit);
@@ -86,7 +86,11 @@ export function layOutBeamStrokes(values: readonly BeamedValue[], pool: NotePool
   // Stems this far apart cannot be confused with the end of a hook.
   const stemDistance = 5 * STAFF_SPACE;
   const notes = values.map(({ value }, index) =>
-    placeNote(pool, index, value, DOWN, { x: index * stemDistance, position: 0, length: stemDistance }),
+    getPositionedNote(pool, index, value, DOWN, {
+      x: index * stemDistance,
+      position: 0,
+      length: stemDistance,
+    }),
   );
   const beam = new Beam(notes);
   beam.breakSecondaryAt(values.flatMap(({ isBreakAfter }, index) => (isBreakAfter ? [index] : [])));

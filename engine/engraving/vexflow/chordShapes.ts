@@ -45,7 +45,7 @@ export function layOutChord(request: NoteRequest): ChordShape {
   };
 }
 
-function getInkCenterY(dot: Dot): number {
+function getDotCenterY(dot: Dot): number {
   const bounds = dot.getInkBounds();
   return convertFromPixels(bounds.getY() + bounds.getH() / 2);
 }
@@ -56,7 +56,7 @@ export function layOutRest(value: NoteValue): RestShape {
   note.addModifier(dot, 0);
   formatModifiers(note);
   const y = convertFromPixels(note.getYs()[0]);
-  return { position: y / POSITION_HEIGHT, dotOffsetY: getInkCenterY(dot) - y };
+  return { position: y / POSITION_HEIGHT, dotOffsetY: getDotCenterY(dot) - y };
 }
 
 /** The number of positions from each head down to its dot. */
@@ -65,7 +65,7 @@ export function layOutDots(positions: readonly number[]): number[] {
   Dot.buildAndAttach([note], { all: true });
   formatModifiers(note);
   return Dot.getDots(note).map(
-    (dot, index) => Math.round(getInkCenterY(dot) / POSITION_HEIGHT) - positions[index],
+    (dot, index) => Math.round(getDotCenterY(dot) / POSITION_HEIGHT) - positions[index],
   );
 }
 

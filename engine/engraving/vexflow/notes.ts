@@ -7,13 +7,14 @@ import type { Glyph } from '@/types/engraving';
 import type { NoteValue } from '@/types/score';
 
 import { joinGlyphs } from '../glyphRuns';
+import { TOP_LINE_INDEXES } from '../staffPositions';
 import { type Direction, STAFF_SPACE, STEM_THICKNESS } from '../units';
 
 /** VexFlow's staff space is 10 pixels. */
 export const UNITS_PER_PIXEL = STAFF_SPACE / 10;
 const FULL_FONT_SIZE_PT = 30;
 /** The diatonic index of the top line of the treble staff, on which every note is built. */
-const TOP_LINE_INDEX = 38;
+const TOP_LINE_INDEX = TOP_LINE_INDEXES.treble;
 
 const GLYPH_NAMES = new Map(
   Object.entries(NOTE_CODE_POINTS).map(([name, codePoint]) => [String.fromCodePoint(codePoint), name]),
@@ -58,7 +59,7 @@ export function convertFromPixels(pixels: number): number {
   return Math.round(pixels * UNITS_PER_PIXEL);
 }
 
-function formatKey(position: number): string {
+function formatVexFlowKey(position: number): string {
   const octave = Math.floor((TOP_LINE_INDEX - position) / STEPS.length);
   return `${STEPS[TOP_LINE_INDEX - position - octave * STEPS.length]}/${octave}`;
 }
@@ -67,7 +68,7 @@ function formatKey(position: number): string {
 export function createNote({ positions, value, direction, isSmall }: NoteRequest): StaveNote {
   const isRest = positions.length === 0;
   const note = new (isSmall ? GraceNote : StaveNote)({
-    keys: isRest ? ['r/4'] : positions.map(formatKey),
+    keys: isRest ? ['r/4'] : positions.map(formatVexFlowKey),
     duration: `${value === 0.5 ? '1/2' : value}`,
     type: isRest ? 'r' : 'n',
     stemDirection: -direction,

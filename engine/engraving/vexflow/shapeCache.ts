@@ -2,9 +2,9 @@
  * VexFlow takes about 0.3 ms to build one note without a JIT. Its results do not depend on where a chord or beam
  * stands, so each request is reduced to what does matter, and VexFlow runs once per distinct shape.
  */
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { NoteValue } from '@/types/score';
 
-import { getOrCreate } from '../getOrCreate';
 import { type Direction, MIDDLE_POSITION, UP } from '../units';
 import {
   type BeamedValue,
