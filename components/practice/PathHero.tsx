@@ -19,7 +19,7 @@ interface PathHeroProps {
 }
 
 export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargeText } = useLayout();
   const { currentUnit, unitCount, passedCount } = summary;
   const position = currentUnit
     ? `Unit ${currentUnit.id} of ${unitCount}`
@@ -27,7 +27,7 @@ export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard]}>
       <Pill label="Beginner path" tone="hero" style={styles.pill} />
-      {isTablet && currentUnit && (
+      {isTablet && !isPortrait && currentUnit && (
         <Card variant="score" style={styles.preview}>
           <UnitPreview unit={currentUnit} />
         </Card>

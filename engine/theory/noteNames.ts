@@ -9,7 +9,7 @@ import { formatNoteName, formatSpelling, getPitch } from './pitch';
 /** A note as the text notation writes it, such as "F#4" or "Bb3". */
 export type NoteName = string;
 
-export type ScaleType = 'major' | 'minor' | 'harmonic minor';
+type ScaleType = 'major' | 'minor' | 'harmonic minor';
 export type ChordType = 'M' | 'm' | 'dim' | 'aug' | '7' | 'maj7' | 'm7' | 'm7b5';
 
 function parseNoteName(name: NoteName): Spelling {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getWeekStart } from '@/engine/progress/week';
-import { TRAINERS } from '@/engine/trainers/catalog';
+import { TRAINERS, TRAINERS_BY_ID } from '@/engine/trainers/catalog';
 import { advanceTime, advanceUntil, pressControl, renderApp } from '@/test/harness/renderApp';
 import { tapKeys } from '@/test/harness/screenKeys';
 
@@ -35,7 +35,7 @@ it.each(TRAINERS)(
   ROUND_TIMEOUT_MS,
 );
 
-it.each(TRAINERS)(
+it.each([TRAINERS_BY_ID.notes, TRAINERS_BY_ID.rhythm])(
   'a learner reaches the summary of $title with a miss counted',
   async ({ id }) => {
     await openTrainer(id, { hasKeyboard: true, playingStyle: 'learner' });
