@@ -19,7 +19,7 @@ const REACTION_TIME_MS = 500;
 const HOLD_TIME_MS = 200;
 const VELOCITY = 74;
 /** In untimed practice, the learner tries a neighbouring key before one chord in this many. */
-const LEARNER_SLIP_PERIOD = 6;
+const LEARNER_FAULT_PERIOD = 6;
 
 function createChordEvents(chords: number[][], startMs: number): InputEvent[] {
   return chords.flatMap((pitches, index) => {
@@ -48,7 +48,7 @@ export function createSimulatedPianist(midi: FakeMidi, clock: Clock): SimulatedP
     }
     if (expectation.kind === 'untimed') {
       const chords = expectation.chords.flatMap((pitches) =>
-        style === 'learner' && ++chordCount % LEARNER_SLIP_PERIOD === 0
+        style === 'learner' && ++chordCount % LEARNER_FAULT_PERIOD === 0
           ? [[Math.max(...pitches) + 1], pitches]
           : [pitches],
       );

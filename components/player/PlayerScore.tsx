@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollingScore } from '@/components/score/ScrollingScore';
 import { WrappedScore } from '@/components/score/WrappedScore';
 import { useLayout } from '@/components/ui/useLayout';
-import { getOtherHand } from '@/engine/playback/tools';
+import { getOtherHand } from '@/engine/score/hands';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import type { SessionModel } from './sessionModel';

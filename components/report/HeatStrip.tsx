@@ -6,7 +6,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
-import { buildHeatColumns, countBars, getZoomedRange, type HeatColumn } from '@/engine/grading/heatColumns';
+import { buildHeatColumns, getZoomedRange, type HeatColumn } from '@/engine/grading/heatColumns';
+import { countBars } from '@/engine/score/barRange';
 import type { BarScores } from '@/types/grading';
 import type { Bar, BarRange } from '@/types/score';
 

@@ -13,6 +13,7 @@ import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { buildResultMarks } from '@/engine/grading/resultMarks';
 import { getScoreBand } from '@/engine/grading/scoreBands';
+import { isBarInRange } from '@/engine/score/barRange';
 import type { ComponentName, RunGrade } from '@/types/grading';
 import type { ReplayControls } from '@/types/runReport';
 import type { Score } from '@/types/score';
@@ -63,8 +64,7 @@ export function ResultScoreCard({
         return barScore === null ? undefined : getScoreBand(barScore);
       }
       const { practiceRange, barScores } = grade;
-      const isInRange =
-        practiceRange && barIndex >= practiceRange.firstBarIndex && barIndex <= practiceRange.lastBarIndex;
+      const isInRange = practiceRange && isBarInRange(barIndex, practiceRange);
       if (!isInRange) return undefined;
       return getScoreBand(barScores[barIndex] ?? 0) === 'weak' ? 'weak' : 'fair';
     },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { Colors } from '@/constants/colors';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import type { EngravedBar } from '@/types/engraving';
 import type { Hand } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
@@ -19,9 +20,7 @@ interface BarNotationProps extends Pick<ScoreViewProps, 'marks' | 'dimmedHand'> 
   isFaded?: boolean;
 }
 
-const HANDS: Hand[] = ['L', 'R'];
-
-/** The ink of one bar. */
+/** The notation of one bar. */
 export function BarNotation({
   bar,
   marks,
@@ -30,7 +29,7 @@ export function BarNotation({
   ...placement
 }: BarNotationProps): ReactElement {
   const getHandPath = (hand: Hand): string => bar.handPaths[hand] + bar.fingeringPaths[hand];
-  const activeHands = HANDS.filter((hand) => hand !== dimmedHand);
+  const activeHands = BOTH_HANDS.filter((hand) => hand !== dimmedHand);
   return (
     <>
       <NotationCanvas {...placement} bounds={bar.bounds} padding={MARK_PADDING} isFaded={isFaded}>

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 
+import { isBarInRange } from '@/engine/score/barRange';
 import type { BarTint, ScoreViewProps } from '@/types/scoreView';
 
 import { MountedBar } from './MountedBar';
@@ -30,7 +31,7 @@ export function PlacedBars({
   }, [placedBars, onFallbackBar]);
 
   function getTint(barIndex: number): BarTint | undefined {
-    const isInLoop = loop && barIndex >= loop.firstBarIndex && barIndex <= loop.lastBarIndex;
+    const isInLoop = loop && isBarInRange(barIndex, loop);
     return isInLoop ? 'loop' : getBarTint?.(barIndex);
   }
 

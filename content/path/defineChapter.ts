@@ -1,4 +1,5 @@
 import { compileNotation } from '@/engine/notation/compileNotation';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import type { Exercise, PathChapter, PathUnit, UnitPicture } from '@/types/path';
 import type { Bar, Hand, Score } from '@/types/score';
 
@@ -47,7 +48,7 @@ function compileLazily(notation: string, isUnmetered?: boolean): () => Score {
 
 function defineExercise(source: ExerciseSource, isNotated: boolean): Exercise {
   const { title, hint, pacing = 'timed', learnerHand, isUnmetered, notation } = source;
-  const hands: Hand[] = learnerHand ? [learnerHand] : ['L', 'R'];
+  const hands: Hand[] = learnerHand ? [learnerHand] : BOTH_HANDS;
   return { title, hint, pacing, hands, isNotated, getScore: compileLazily(notation, isUnmetered) };
 }
 

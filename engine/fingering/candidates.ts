@@ -4,6 +4,7 @@ import type { Finger } from '@/types/score';
 import type { StepNote } from './steps';
 
 export const FINGERS: readonly Finger[] = [1, 2, 3, 4, 5];
+export const FINGER_COUNT = FINGERS.length;
 
 /** Entry `n` lists every way to put `n` different fingers on `n` keys without crossing. */
 const COMBINATIONS_BY_SIZE = [0, ...FINGERS].map((size) =>
@@ -15,11 +16,11 @@ const COMBINATIONS_BY_SIZE = [0, ...FINGERS].map((size) =>
 
 /** Spreads the hand evenly between the written fingers. Neighbouring keys may share a finger. */
 function spreadFingers(notes: StepNote[]): Finger[] {
-  const listWritten = (part: StepNote[]): Finger[] => part.flatMap((note) => note.writtenFinger ?? []);
+  const listWrittenFingers = (part: StepNote[]): Finger[] => part.flatMap((note) => note.writtenFinger ?? []);
   return notes.map(({ writtenFinger }, index) => {
-    const minimum = Math.max(1, ...listWritten(notes.slice(0, index)));
-    const maximum = Math.min(5, ...listWritten(notes.slice(index + 1)));
-    const evenFinger = 1 + Math.round((4 * index) / (notes.length - 1));
+    const minimum = Math.max(1, ...listWrittenFingers(notes.slice(0, index)));
+    const maximum = Math.min(FINGER_COUNT, ...listWrittenFingers(notes.slice(index + 1)));
+    const evenFinger = 1 + Math.round(((FINGER_COUNT - 1) * index) / (notes.length - 1));
     return writtenFinger ?? FINGERS[clampValue(evenFinger, minimum, maximum) - 1];
   });
 }

@@ -1,4 +1,5 @@
 import { getOrCreate } from '@/engine/collections/getOrCreate';
+import { computeSum } from '@/engine/math/statistics';
 import type { Bar, Finger, Hand } from '@/types/score';
 
 import { optimizeSteps } from './optimizeSteps';
@@ -37,8 +38,7 @@ export function createHandFingering(bars: Bar[], hand: Hand): (barIndex: number)
   const blocks = new Map<number, Block>();
   const fingeredStepsByBlock = new Map<number, FingeredStep[][]>();
   const getBarSteps = (bar: Bar): Step[] => getOrCreate(stepsByBar, bar, () => listBarSteps(bar, hand));
-  const countSteps = (someBars: Bar[]): number =>
-    someBars.reduce((sum, bar) => sum + getBarSteps(bar).length, 0);
+  const countSteps = (someBars: Bar[]): number => computeSum(someBars.map((bar) => getBarSteps(bar).length));
   const getBlockBars = (blockIndex: number): Bar[] =>
     bars.slice(blockIndex * BLOCK_BAR_COUNT, (blockIndex + 1) * BLOCK_BAR_COUNT);
 

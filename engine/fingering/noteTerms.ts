@@ -1,4 +1,6 @@
-import type { Step } from './steps';
+import type { Hand } from '@/types/score';
+
+import { SECOND_WIDTH, type Step } from './steps';
 import weights from './weights.json';
 
 /** How many steps on each side of a note show where the hand comes from and goes to. */
@@ -10,7 +12,6 @@ const EXTENT_ROWS = [0, 1, 1, 2, 2, 3, 3, 4, 4, 5];
 const EXTENT_ROW_COUNT = 6;
 /** A key further away than this, in half white keys, is played from another hand position. */
 const MAXIMUM_REACH = 16;
-const SECOND_WIDTH = 3;
 const FIFTH_WIDTH = 8;
 const MOTION_COUNT = 8;
 const MAXIMUM_RUN_LENGTH = 5;
@@ -88,6 +89,11 @@ function listFiveFingerRows(steps: Step[], stepIndex: number, position: number):
   return inward + outward >= FIFTH_WIDTH - 1 ? [weights.fiveFingerPosition[EXTENT_ROWS[inward]]] : [];
 }
 
+/** The rows are white and black for the right hand, then white and black for the left. */
+function getKeyRowIndex(hand: Hand, isBlack: boolean): number {
+  return (hand === 'L' ? 2 : 0) + Number(isBlack);
+}
+
 function listMelodyRows(steps: Step[], stepIndex: number): number[][] {
   const [{ position, isBlack }] = steps[stepIndex].notes;
   const before = measureExtent(steps, stepIndex, -NEAR_STEP_COUNT, position);
@@ -97,7 +103,7 @@ function listMelodyRows(steps: Step[], stepIndex: number): number[][] {
   const previousMotion = classifyMotion(steps[stepIndex - 1], position);
   const nextMotion = classifyMotion(steps[stepIndex + 1], position);
   return [
-    weights.melodyKey[(steps[stepIndex].hand === 'L' ? 2 : 0) + Number(isBlack)],
+    weights.melodyKey[getKeyRowIndex(steps[stepIndex].hand, isBlack)],
     ...listFiveFingerRows(steps, stepIndex, position),
     weights.contour[previousMotion * MOTION_COUNT + nextMotion],
     weights.runBefore[classifyRun(steps, stepIndex, -1)],
@@ -122,7 +128,7 @@ export function listNoteTerms(steps: Step[], stepIndex: number): NoteTerm[] {
     const inward = Math.max(before.inward, after.inward);
     const outward = Math.max(before.outward, after.outward);
     return [
-      { costs: weights.chordKey[(hand === 'L' ? 2 : 0) + Number(isBlack)], noteIndex },
+      { costs: weights.chordKey[getKeyRowIndex(hand, isBlack)], noteIndex },
       { costs: getExtentRow(weights.chordExtent, inward, outward), noteIndex },
     ];
   });

@@ -1,13 +1,13 @@
 import type { Finger } from '@/types/score';
 
-import type { Step, StepNote } from './steps';
+import { FINGER_COUNT } from './candidates';
+import { SECOND_WIDTH, type Step, type StepNote } from './steps';
 import weights from './weights.json';
 
 /** The row of a table for each distance in half white keys. Longer distances use the last entry. */
 const DISTANCE_ROWS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 9, 10, 10, 11, 11, 12, 12, 13];
 /** The same key, a second, a third, up to a fifth, up to an octave, and more. */
 const INTERVAL_ROWS = [0, 1, 1, 2, 2, 2, 3, 3, 3, 4, 4, 4, 4, 4, 4, 5];
-const SECOND_WIDTH = 3;
 /** Time between onsets that is enough to move the hand. */
 const SLOW_INTERVAL_MS = 450;
 const OVERLAP_MS = 20;
@@ -19,7 +19,7 @@ export interface PairTerm {
   /** The index of the first note in the earlier step, and of the second note in the later step. */
   firstIndex: number;
   secondIndex: number;
-  /** 5 for the note on the thumb side and 1 for the other, so a passage costs the same in both directions. */
+  /** `FINGER_COUNT` for the note on the thumb side and 1 for the other, so a passage costs the same in both directions. */
   firstStride: number;
   secondStride: number;
 }
@@ -53,7 +53,7 @@ export function listChordTerms({ notes }: Step): PairTerm[] {
     costs: getDistanceRow(table, notes[secondIndex].position - notes[firstIndex].position),
     firstIndex,
     secondIndex,
-    firstStride: 5,
+    firstStride: FINGER_COUNT,
     secondStride: 1,
   });
   const terms: PairTerm[] = [];
@@ -80,9 +80,9 @@ function listLinkTerms(
       const rows = isInnermost || isOutermost || distance === 0 ? listRows(first, second, distance) : [];
       const isHeld = distance === 0 ? second.isTied : first.durationMs > elapsedMs + OVERLAP_MS;
       if (isHeld) rows.push(getIntervalRow(weights.heldKey, distance));
-      const firstStride = second.position < first.position ? 1 : 5;
+      const firstStride = second.position < first.position ? 1 : FINGER_COUNT;
       for (const costs of rows) {
-        terms.push({ costs, firstIndex, secondIndex, firstStride, secondStride: 5 / firstStride });
+        terms.push({ costs, firstIndex, secondIndex, firstStride, secondStride: FINGER_COUNT / firstStride });
       }
     }
   }

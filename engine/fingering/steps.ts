@@ -5,6 +5,8 @@ import type { Bar, Chord, Finger, Hand, ScoreNote } from '@/types/score';
 /** The horizontal position of each pitch class, in half white keys. */
 const KEY_POSITIONS = [0, 1, 2, 3, 4, 6, 7, 8, 9, 10, 11, 12];
 const OCTAVE_WIDTH = 14;
+/** The widest second, in half white keys. */
+export const SECOND_WIDTH = 3;
 
 export interface StepNote {
   pitch: number;

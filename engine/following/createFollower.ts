@@ -17,7 +17,7 @@ const BEAM_SIZE = 24;
 const BEAM_COST_RANGE = 18;
 /** Jumps are tried only when the last two keys together cost more than this. */
 const JUMP_SEARCH_COST = 4;
-/** A move back by this many chords or fewer corrects the follower's own reading, and is no restart. */
+/** A move back by this many chords or fewer corrects the follower's own estimate, and is no restart. */
 const MAXIMUM_CORRECTION_CHORD_COUNT = 1;
 
 export interface FollowedKey extends Pick<KeyMatch, 'kind' | 'noteIndex'> {
@@ -66,7 +66,7 @@ function findIntendedNoteIndex(
   return noteIndexes[distances.indexOf(Math.min(...distances))];
 }
 
-/** Follows a player through a timeline at the player's own tempo, by beam search over readings of the keys. */
+/** Follows a player through a timeline at the player's own tempo, by beam search over alignments of the keys. */
 export function createFollower(options: MatcherOptions): Follower {
   const { startMs = 0 } = options;
   const index = indexScore(options);
@@ -77,12 +77,12 @@ export function createFollower(options: MatcherOptions): Follower {
   let previous: { key: TimedKey; source: Hypothesis } | undefined;
 
   function searchKey(key: TimedKey): Hypothesis[] {
-    const extendAll = (sources: Hypothesis[]): Hypothesis[] =>
+    const extendHypotheses = (sources: Hypothesis[]): Hypothesis[] =>
       sources.flatMap((source) => extendHypothesis(index, source, key));
-    const continued = pruneHypotheses(extendAll(beam));
+    const continued = pruneHypotheses(extendHypotheses(beam));
     if (!previous || continued[0].cost - previous.source.cost <= JUMP_SEARCH_COST) return continued;
     const jumps = listJumps(index, previous.source, previous.key, key.pitch);
-    return pruneHypotheses([...continued, ...extendAll(jumps)]);
+    return pruneHypotheses([...continued, ...extendHypotheses(jumps)]);
   }
 
   return {

@@ -23,7 +23,7 @@ interface PlayedNote {
   previous: PlayedNote | undefined;
 }
 
-/** One reading of the keys so far. */
+/** One alignment of the keys so far with the score. */
 export interface Hypothesis {
   cost: number;
   /** The latest chord that has been started; before the first key, the one before the chord to start at. */
@@ -171,7 +171,7 @@ function insertKey(index: ScoreIndex, source: Hypothesis, { timeMs, pitch }: Tim
   );
 }
 
-/** Every reading of `key` that continues `source` without a jump. */
+/** Every alignment of `key` that continues `source` without a jump. */
 export function extendHypothesis(index: ScoreIndex, source: Hypothesis, key: TimedKey): Hypothesis[] {
   const hypotheses = [insertKey(index, source, key)];
   const lastIndex = Math.min(index.chords.length - 1, source.chordIndex + SEARCH_CHORD_COUNT);

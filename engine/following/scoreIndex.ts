@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { type AllowanceIndex, indexAllowances } from '@/engine/grading/allowances';
 import type { MatcherOptions } from '@/engine/grading/createMatcher';
 import { isEmbellished } from '@/engine/grading/noteTiming';
@@ -46,9 +47,7 @@ export function indexScore({ timeline: { notes }, hands, pitchRange, startMs }: 
     chord.noteIndexes.push(noteIndex);
     chord.pitches.push(pitch);
     chord.isEmbellished ||= isEmbellished(note);
-    const chordIndexes = chordIndexesByPitch.get(pitch);
-    if (chordIndexes) chordIndexes.push(chords.length - 1);
-    else chordIndexesByPitch.set(pitch, [chords.length - 1]);
+    getOrCreate(chordIndexesByPitch, pitch, () => []).push(chords.length - 1);
     earlierNoteCount++;
     previousBarIndex = playedBarIndex;
   });

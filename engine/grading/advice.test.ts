@@ -11,7 +11,7 @@ function editBar(barIndex, hand, edit) {
     keystroke.note.barIndex === barIndex && (!hand || keystroke.note.hand === hand) && edit(keystroke);
 }
 
-function shiftBy(offsetMs) {
+function shiftOnsets(offsetMs) {
   return ({ timeMs }) => ({ timeMs: timeMs + offsetMs });
 }
 
@@ -22,13 +22,13 @@ function getAdviceFor({ edit, pedals }) {
 const FAULTS = [
   {
     name: 'rushing',
-    edit: editBar(1, 'R', shiftBy(-110)),
+    edit: editBar(1, 'R', shiftOnsets(-110)),
     sentence: 'The right hand rushes ahead of the beat.',
   },
-  { name: 'dragging', edit: editBar(1, 'L', shiftBy(110)), sentence: 'The left hand comes in late.' },
+  { name: 'dragging', edit: editBar(1, 'L', shiftOnsets(110)), sentence: 'The left hand comes in late.' },
   {
     name: 'dragging in both hands',
-    edit: editBar(1, undefined, shiftBy(110)),
+    edit: editBar(1, undefined, shiftOnsets(110)),
     sentence: 'You drag behind the beat.',
   },
   {
@@ -106,7 +106,7 @@ it('names the weak bars by their printed numbers', () => {
   });
 });
 
-it('says that no bar is weak after one small slip', () => {
+it('says that no bar is weak after one small fault', () => {
   const edit = editBar(1, 'R', ({ pitch, timeMs }) => pitch === 69 && { timeMs: timeMs + 60 });
   expect(getAdviceFor({ edit })).toEqual({
     title: 'No weak bars',
@@ -115,7 +115,9 @@ it('says that no bar is weak after one small slip', () => {
 });
 
 it('takes the right key played 300 ms late as late, not as a wrong key', () => {
-  expect(getAdviceFor({ edit: editBar(1, 'L', shiftBy(300)) }).message).toBe('The left hand comes in late.');
+  expect(getAdviceFor({ edit: editBar(1, 'L', shiftOnsets(300)) }).message).toBe(
+    'The left hand comes in late.',
+  );
 });
 
 it('names two faults, the costlier first', () => {

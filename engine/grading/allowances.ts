@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { findLowerBound } from '@/engine/math/search';
 import type { KeyPress } from '@/types/grading';
 import type { ExpectedNote } from '@/types/timeline';
@@ -25,10 +26,9 @@ interface PitchAllowances {
 export type AllowanceIndex = Map<number, PitchAllowances>;
 
 function addAllowance(index: AllowanceIndex, pitch: number, allowance: Allowance): void {
-  const entry = index.get(pitch) ?? { allowances: [], longestMs: 0 };
+  const entry = getOrCreate(index, pitch, () => ({ allowances: [], longestMs: 0 }));
   entry.allowances.push(allowance);
   entry.longestMs = Math.max(entry.longestMs, allowance.toMs - allowance.fromMs);
-  index.set(pitch, entry);
 }
 
 function getRadiusMs(note: ExpectedNote): number {

@@ -89,7 +89,7 @@ function findRepeatedSubstitution(
 
 function diagnoseTiming(mistimedNotes: NoteFaults['mistimedNotes']): Diagnosis {
   for (const kind of ['rushing', 'dragging'] as const) {
-    const notes = mistimedNotes.filter(({ offsetMs }) => offsetMs < 0 === (kind === 'rushing'));
+    const notes = mistimedNotes.filter(({ offsetMs }) => (kind === 'rushing' ? offsetMs < 0 : offsetMs > 0));
     if (notes.length < MIN_DIRECTION_SHARE * mistimedNotes.length) continue;
     const meanOffsetMs = Math.round(computeMean(notes.map(({ offsetMs }) => offsetMs)));
     return { kind, ...getSharedHand(notes), meanOffsetMs };

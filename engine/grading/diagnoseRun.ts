@@ -1,4 +1,5 @@
 import { computeSum } from '@/engine/math/statistics';
+import { isBarInRange } from '@/engine/score/barRange';
 import type { Diagnosis } from '@/types/grading';
 import type { BarRange } from '@/types/score';
 
@@ -38,14 +39,14 @@ export function diagnoseRun(
   components: MeasuredComponent[],
   range?: BarRange,
 ): Diagnosis[] {
-  const isInRange = (_: unknown, index: number): boolean =>
-    !range || (bars[index].barIndex >= range.firstBarIndex && bars[index].barIndex <= range.lastBarIndex);
-  const noteDiagnoses = diagnoseNotes(bars.filter(isInRange), bars);
+  const isDiagnosedBar = (_: unknown, index: number): boolean =>
+    !range || isBarInRange(bars[index].barIndex, range);
+  const noteDiagnoses = diagnoseNotes(bars.filter(isDiagnosedBar), bars);
   const hasTimingFault = noteDiagnoses.some(({ diagnosis }) => TIMING_KINDS.includes(diagnosis.kind));
   const componentDiagnoses = components
     // Uneven intervals follow from mistimed notes, which say more.
     .filter(({ name }) => name !== 'evenness' || !hasTimingFault)
-    .flatMap(({ measurements }) => diagnoseComponent(measurements.filter(isInRange)));
+    .flatMap(({ measurements }) => diagnoseComponent(measurements.filter(isDiagnosedBar)));
   const ranked = [...noteDiagnoses, ...componentDiagnoses]
     .filter(({ occurrenceCount }) => range || occurrenceCount > 1)
     .sort((first, second) => second.cost - first.cost);

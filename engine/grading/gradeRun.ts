@@ -51,7 +51,7 @@ function averageByBar(bars: PerformedBar[], passScores: PassScores, barCount: nu
   return sums.map((sum, barIndex) => (counts[barIndex] > 0 ? Math.round(sum / counts[barIndex]) : null));
 }
 
-function getBarRange(playedBars: PlayedBar[]): BarRange {
+function getWrittenRange(playedBars: PlayedBar[]): BarRange {
   const barIndexes = playedBars.map(({ barIndex }) => barIndex);
   return {
     firstBarIndex: barIndexes.reduce((lowest, barIndex) => Math.min(lowest, barIndex)),
@@ -83,7 +83,7 @@ export function gradeRun(input: GradingInput): RunGrade | null {
   const { components, exclusions } = measureComponents(input, bars, keys);
   if (components.length === 0) return null;
 
-  const barRange = getBarRange(input.timeline.bars.slice(firstPlayedBarIndex));
+  const barRange = getWrittenRange(input.timeline.bars.slice(firstPlayedBarIndex));
   const lastPlayedBar = input.timeline.bars[bars.length - 1];
   const barCount = barRange.lastBarIndex + 1;
   const matchRatios = bars.map(computeMatchRatio);

@@ -1,4 +1,5 @@
 import { clampValue, computeMean } from '@/engine/math/statistics';
+import { countBars } from '@/engine/score/barRange';
 import type { BarScores } from '@/types/grading';
 import type { BarRange } from '@/types/score';
 
@@ -8,10 +9,6 @@ export interface HeatColumn extends BarRange {
   lowestScore: number | null;
   /** The bar that has `lowestScore`, or else the first bar. */
   weakestBarIndex: number;
-}
-
-export function countBars({ firstBarIndex, lastBarIndex }: BarRange): number {
-  return lastBarIndex - firstBarIndex + 1;
 }
 
 function createColumn(barScores: BarScores, firstBarIndex: number, lastBarIndex: number): HeatColumn {
@@ -45,10 +42,10 @@ export function buildHeatColumns(
 
 /** At least `minBarCount` bars of `wholeRange`, centred on `column`. */
 export function getZoomedRange(column: BarRange, wholeRange: BarRange, minBarCount: number): BarRange {
-  const barCount = Math.min(Math.max(minBarCount, countBars(column)), countBars(wholeRange));
-  const centredIndex = column.firstBarIndex - Math.floor((barCount - countBars(column)) / 2);
+  const barCount = clampValue(countBars(column), minBarCount, countBars(wholeRange));
+  const centeredIndex = column.firstBarIndex - Math.floor((barCount - countBars(column)) / 2);
   const firstBarIndex = clampValue(
-    centredIndex,
+    centeredIndex,
     wholeRange.firstBarIndex,
     wholeRange.lastBarIndex - barCount + 1,
   );

@@ -1,7 +1,6 @@
+import { PEDAL_DOWN_VALUE } from '@/engine/input/midiValues';
 import { findLowerBound } from '@/engine/math/search';
 import type { InputEvent } from '@/types/input';
-
-export const PEDAL_DOWN_VALUE = 64;
 
 /** `upMs` is `Infinity` when the pedal was still down at the end of the events. */
 export interface PedalPress {

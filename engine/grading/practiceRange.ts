@@ -1,5 +1,6 @@
 import { computeMedian } from '@/engine/math/statistics';
 import { clampTempo, TEMPO_STEP_PCT } from '@/engine/playback/tools';
+import { countBars } from '@/engine/score/barRange';
 import type { BarScores } from '@/types/grading';
 import type { BarRange } from '@/types/score';
 
@@ -16,7 +17,7 @@ function findWeakestRegion(barScores: BarScores, minimum: number): BarRange {
   let barCount = 0;
   barScores.forEach((score, barIndex) => {
     barCount = score === minimum ? Math.min(barCount + 1, MAX_BAR_COUNT) : 0;
-    if (barCount > best.lastBarIndex - best.firstBarIndex + 1) {
+    if (barCount > countBars(best)) {
       best = { firstBarIndex: barIndex - barCount + 1, lastBarIndex: barIndex };
     }
   });
@@ -31,7 +32,7 @@ export function findPracticeRange(barScores: BarScores): BarRange | undefined {
   if (scores.length === 0 || (minimum >= GOOD_SCORE && median - minimum < MIN_SCORE_DROP)) return undefined;
   const threshold = (minimum + median) / 2;
   const range = findWeakestRegion(barScores, minimum);
-  while (range.lastBarIndex - range.firstBarIndex + 1 < MAX_BAR_COUNT) {
+  while (countBars(range) < MAX_BAR_COUNT) {
     const previousScore = barScores[range.firstBarIndex - 1] ?? Infinity;
     const nextScore = barScores[range.lastBarIndex + 1] ?? Infinity;
     if (Math.min(previousScore, nextScore) >= threshold) break;

@@ -3,6 +3,7 @@ import { findLowerBound } from '@/engine/math/search';
 import { buildTimeline } from '@/engine/playback/buildTimeline';
 import { getNoteEvents, type NoteEvent } from '@/engine/playback/noteEvents';
 import { TIME_EPSILON_MS } from '@/engine/playback/timeConversion';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import type { SoundProgram } from '@/types/audio';
 import type { RunGrade } from '@/types/grading';
 import type { InputEvent } from '@/types/input';
@@ -32,8 +33,7 @@ export interface ReplayClip {
 }
 
 export function getScoredHands({ passes }: RunGrade): Hand[] {
-  const hands: Hand[] = ['L', 'R'];
-  return hands.filter((hand) =>
+  return BOTH_HANDS.filter((hand) =>
     passes.some(({ noteResults }) => noteResults.some((result) => result.hand === hand)),
   );
 }

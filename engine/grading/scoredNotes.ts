@@ -4,7 +4,7 @@ import type { PitchRange } from '@/types/input';
 import type { Hand } from '@/types/score';
 import type { ExpectedNote } from '@/types/timeline';
 
-/** The part of a timeline that the player answers for. */
+/** The part of a timeline that is scored. */
 export interface ScoringScope {
   hands: Hand[];
   pitchRange: PitchRange;

@@ -1,3 +1,4 @@
+import { listIntegers } from '@/engine/math/integers';
 import { clampValue } from '@/engine/math/statistics';
 import { isBlackKey, isInRange, PIANO_RANGE } from '@/engine/theory/pitch';
 import type { PitchRange } from '@/types/input';
@@ -6,7 +7,7 @@ const MIN_PLAYABLE_WHITE_KEY_WIDTH = 34;
 const PREFERRED_WHITE_KEY_WIDTH = 44;
 
 export function listPitches({ lowestPitch, highestPitch }: PitchRange): number[] {
-  return Array.from({ length: highestPitch - lowestPitch + 1 }, (_, index) => lowestPitch + index);
+  return listIntegers(lowestPitch, highestPitch);
 }
 
 const PIANO_WHITE_PITCHES = listPitches(PIANO_RANGE).filter((pitch) => !isBlackKey(pitch));

@@ -1,8 +1,9 @@
 import { findLowerBound } from '@/engine/math/search';
+import { MS_PER_MINUTE } from '@/engine/math/time';
 import type { ClickAccent, SoundEvent, SoundProgram } from '@/types/audio';
 import type { MetronomeBeat, MetronomeSettings } from '@/types/metronome';
 
-import { canSwing, changeMeter, clampBpm, MAX_BPM } from './settings';
+import { canSwing, changeMeter, clampBpm, MAX_BPM, STRAIGHT_SWING_PCT } from './settings';
 
 export interface MetronomeProgram extends SoundProgram {
   /** Applies from the first beat that has not been read; a new meter starts on the next bar line. */
@@ -20,7 +21,7 @@ function getClicks({ timeMs, durationMs, beatIndex, settings, isSilent }: Metron
   if (isSilent) return [];
   const clickCount =
     settings.subdivision === 1 ? 1 : Math.round(settings.subdivision * getBeatRatio(settings, beatIndex));
-  const swingShift = canSwing(settings) ? settings.swingPct / 50 - 1 : 0;
+  const swingShift = canSwing(settings) ? settings.swingPct / STRAIGHT_SWING_PCT - 1 : 0;
   const beatAccent: ClickAccent = beatIndex === 0 ? 'downbeat' : 'beat';
   return Array.from({ length: clickCount }, (_, clickIndex) => ({
     kind: 'click',
@@ -60,7 +61,7 @@ export function createMetronomeProgram(initialSettings: MetronomeSettings): Metr
       ? changeMeter(settings, previous.settings.meter, previous.settings.beatGroups)
       : settings;
     const beatIndex = isMidBar ? previous.beatIndex + 1 : 0;
-    const durationMs = (60_000 / bpm) * getBeatRatio(beatSettings, beatIndex);
+    const durationMs = (MS_PER_MINUTE / bpm) * getBeatRatio(beatSettings, beatIndex);
     const { tempoTrainer, silentBars } = settings;
     beats.push({
       timeMs: nextTimeMs,

@@ -6,14 +6,16 @@ import { getSubdivisions, hasUnequalBeats } from './meters';
 
 export const MIN_BPM = 20;
 export const MAX_BPM = 240;
-export const SWING_OPTIONS_PCT: readonly number[] = [50, 54, 58, 62, 67, 71, 75];
+/** The first click of a pair takes half of its time. */
+export const STRAIGHT_SWING_PCT = 50;
+export const SWING_OPTIONS_PCT: readonly number[] = [STRAIGHT_SWING_PCT, 54, 58, 62, 67, 71, 75];
 
 export const DEFAULT_METRONOME_SETTINGS: MetronomeSettings = {
   bpm: 96,
   meter: { beatCount: 4, beatValue: 4 },
   beatGroups: [1, 1, 1, 1],
   subdivision: 1,
-  swingPct: 50,
+  swingPct: STRAIGHT_SWING_PCT,
   tempoTrainer: { isEnabled: false, stepBpm: 4, intervalBarCount: 4 },
   silentBars: { isEnabled: false, playedBarCount: 3, silentBarCount: 1 },
 };

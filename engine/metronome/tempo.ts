@@ -1,3 +1,5 @@
+import { MS_PER_MINUTE } from '@/engine/math/time';
+
 import { clampBpm } from './settings';
 
 /** A little more than one beat at the slowest tempo. */
@@ -39,5 +41,5 @@ export function appendTap(tapTimesMs: readonly number[], timeMs: number): number
 export function computeTapBpm(tapTimesMs: readonly number[]): number | undefined {
   const intervalCount = tapTimesMs.length - 1;
   if (intervalCount < 1) return undefined;
-  return clampBpm((60_000 * intervalCount) / (tapTimesMs[intervalCount] - tapTimesMs[0]));
+  return clampBpm((MS_PER_MINUTE * intervalCount) / (tapTimesMs[intervalCount] - tapTimesMs[0]));
 }

@@ -1,8 +1,8 @@
+import { DYNAMIC_LEVELS } from '@/engine/score/dynamicLevels';
 import { convertToBeatBpm } from '@/engine/score/meter';
 import type {
   Bar,
   BarPosition,
-  DynamicLevel,
   HairpinSpan,
   Meter,
   OttavaSpan,
@@ -22,7 +22,6 @@ export interface SpanState {
   openSpans: Map<'hairpin' | 'ottava' | 'pedal', LineSpan>;
 }
 
-const DYNAMIC_LEVELS: readonly DynamicLevel[] = ['ppp', 'pp', 'p', 'mp', 'mf', 'f', 'ff', 'fff'];
 const DYNAMIC_ACCENTS = ['sf', 'sfz', 'fz'];
 
 const BAR_DIRECTIVES: Record<string, (value: string) => Partial<Bar>> = {

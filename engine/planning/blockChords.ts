@@ -1,4 +1,4 @@
-import { isBarInRange } from '@/engine/playback/tools';
+import { isBarInRange } from '@/engine/score/barRange';
 import type { Bar, BarRange, Chord, Hand, ScoreExcerpt, Voice } from '@/types/score';
 
 import { type BrokenChord, findBrokenChords } from './brokenChords';

@@ -1,5 +1,6 @@
 import { computeMean, computeSum } from '@/engine/math/statistics';
-import { getOtherHand, isBarInRange } from '@/engine/playback/tools';
+import { countBars, isBarInRange } from '@/engine/score/barRange';
+import { getOtherHand } from '@/engine/score/hands';
 import type { Exercise } from '@/types/plan';
 import type { BarRange, Hand } from '@/types/score';
 
@@ -54,7 +55,7 @@ function chooseDrillRange(phrase: BarAnalysis[], focusBars: BarAnalysis[]): BarR
     else lastBarIndex = Math.min(lastBarIndex + 1, limits.lastBarIndex);
   }
   // Leaving out one bar of a phrase saves little and loses its shape.
-  const omittedBarCount = phrase.length - (lastBarIndex - firstBarIndex + 1);
+  const omittedBarCount = phrase.length - countBars({ firstBarIndex, lastBarIndex });
   return omittedBarCount <= 1 ? limits : { firstBarIndex, lastBarIndex };
 }
 

@@ -1,5 +1,5 @@
 import { getPracticeTempo } from '@/engine/grading/practiceRange';
-import { isBarInRange } from '@/engine/playback/tools';
+import { isBarInRange } from '@/engine/score/barRange';
 import type { RunGrade } from '@/types/grading';
 import type { Exercise, Plan } from '@/types/plan';
 import type { BarRange } from '@/types/score';

@@ -39,7 +39,3 @@ export function findNearestPass(
     .flatMap((bar, index) => (bar.barIndex === barIndex ? [index] : []))
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
-
-export function getWholeRange(score: Score): BarRange {
-  return { firstBarIndex: 0, lastBarIndex: score.bars.length - 1 };
-}

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/engine/math/time';
 import { createMetronomeProgram } from '@/engine/metronome/createMetronomeProgram';
 import { DEFAULT_METRONOME_SETTINGS } from '@/engine/metronome/settings';
 import { getBeatDurations, getBeatGroups } from '@/engine/score/meter';
@@ -65,6 +66,6 @@ export function getCountIn(bar: Bar, startMs: number, tempoPct: number): CountIn
 /** An endless click in the meter and tempo of `bar`, for pacing in which the music has no fixed time. */
 export function createSteadyClickProgram({ meter, quarterBpm }: Bar, tempoPct: number): SoundProgram {
   const beatMs = convertTicksToMs(Math.min(...getBeatDurations(meter)), (quarterBpm * tempoPct) / 100);
-  const settings = { meter, beatGroups: getBeatGroups(meter), bpm: 60_000 / beatMs };
+  const settings = { meter, beatGroups: getBeatGroups(meter), bpm: MS_PER_MINUTE / beatMs };
   return createMetronomeProgram({ ...DEFAULT_METRONOME_SETTINGS, ...settings });
 }

@@ -1,4 +1,5 @@
 import { findLowerBound } from '@/engine/math/search';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import type { FingerLookup } from '@/types/player';
 import type { KeyState } from '@/types/scoreView';
 import type { ExpectedNote } from '@/types/timeline';
@@ -32,9 +33,10 @@ export function createNextNoteDisplay(marks: ScoreMarks, keyStates: KeyStates): 
   function showKeyHints(): void {
     const hints = new Map<number, KeyState>();
     const [firstNote] = shownChord;
-    for (const note of firstNote
+    const comingNotes = firstNote
       ? notesByHand.flatMap((notes) => findChordFrom(notes, firstNote.onsetMs))
-      : []) {
+      : [];
+    for (const note of comingNotes) {
       const isDue = note.onsetMs === firstNote.onsetMs;
       if (!isDue && (hints.has(note.pitch) || note.playedBarIndex > firstNote.playedBarIndex + 1)) continue;
       const finger = getFinger?.(note);
@@ -57,7 +59,7 @@ export function createNextNoteDisplay(marks: ScoreMarks, keyStates: KeyStates): 
     setNotes(notes) {
       showChord([]);
       allNotes = notes;
-      notesByHand = (['L', 'R'] as const).map((hand) => notes.filter((note) => note.hand === hand));
+      notesByHand = BOTH_HANDS.map((hand) => notes.filter((note) => note.hand === hand));
     },
     setFingerLookup(lookup) {
       getFinger = lookup;

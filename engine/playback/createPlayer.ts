@@ -1,4 +1,4 @@
-import { PEDAL_DOWN_VALUE } from '@/engine/grading/keyReleases';
+import { PEDAL_DOWN_VALUE } from '@/engine/input/midiValues';
 import { createEmitter } from '@/engine/store/createEmitter';
 import type { Expectation } from '@/types/expectation';
 import type { InputEvent } from '@/types/input';
@@ -43,7 +43,7 @@ export function createPlayer(setup: PlayerSetup): Player {
   const keyStates = createKeyStates();
   const nextNotes = createNextNoteDisplay(marks, keyStates);
   const playingTimer = createPlayingTimer();
-  const finishes = createEmitter<[Attempt]>();
+  const finishEmitter = createEmitter<[Attempt]>();
 
   let { input } = setup;
   let status: PlayerStatus = 'ready';
@@ -70,7 +70,7 @@ export function createPlayer(setup: PlayerSetup): Player {
     return { status, interruption, adaptation, tools, timeline, expectation, ...transport.getView() };
   }
 
-  function halt(nextStatus: PlayerStatus, cause?: Interruption): void {
+  function haltPlayback(nextStatus: PlayerStatus, cause?: Interruption): void {
     transport.halt();
     playingTimer.suspend();
     status = nextStatus;
@@ -79,39 +79,39 @@ export function createPlayer(setup: PlayerSetup): Player {
   }
 
   /** Discards the current pass and waits at a bar of a new one. */
-  function cuePass(tools: PlayerTools, findBar: (pass: Pass) => number = () => 0): void {
-    halt('ready');
+  function replacePass(tools: PlayerTools, findBar: (pass: Pass) => number = () => 0): void {
+    haltPlayback('ready');
     const pass = createPass(setup, tools, input, transport.getPass());
     marks.clearFrom(0);
     transport = loadPass(pass, findBar(pass));
   }
 
-  function recuePass(tools: PlayerTools): void {
+  function replacePassAfterChange(tools: PlayerTools): void {
     const state = store.getState();
     lastWholePass = undefined;
-    cuePass(tools, (pass) => findBarAfterChange(setup, state, pass));
+    replacePass(tools, (pass) => findBarAfterChange(setup, state, pass));
   }
 
   function start(nowMs: number): void {
     if (status === 'playing' || !canStart()) return;
     const pass = transport.getPass();
-    if (status === 'ended') cuePass(pass.tools);
-    else if (!isSameInstrument(input, pass.input)) recuePass(pass.tools);
+    if (status === 'ended') replacePass(pass.tools);
+    else if (!isSameInstrument(input, pass.input)) replacePassAfterChange(pass.tools);
     status = 'playing';
     interruption = undefined;
     transport.start(nowMs);
     transport.advance(nowMs);
   }
 
-  function finish(ending: AttemptEnding): void {
-    halt('closed');
+  function finishSession(ending: AttemptEnding): void {
+    haltPlayback('closed');
     const session = { mode, initialTools, startedAt, playingMs: playingTimer.takePlayingMs() };
-    finishes.emit(createAttempt(lastWholePass ?? transport.getPlayedPass(), ending, session));
+    finishEmitter.emit(createAttempt(lastWholePass ?? transport.getPlayedPass(), ending, session));
   }
 
   function endPass(nowMs: number): void {
-    if (mode !== 'play' && !transport.getPass().tools.loop) return finish('completed');
-    halt('ended');
+    if (mode !== 'play' && !transport.getPass().tools.loop) return finishSession('completed');
+    haltPlayback('ended');
     const playedPass = transport.getPlayedPass();
     const { pass } = playedPass;
     const passAdaptation = adaptToPass(playedPass);
@@ -120,7 +120,7 @@ export function createPlayer(setup: PlayerSetup): Player {
     if (tools.loop) {
       if (playedPass.startMs === 0 && playedPass.recording.some(({ match }) => match))
         lastWholePass = playedPass;
-      cuePass(tools);
+      replacePass(tools);
       start(nowMs);
     } else {
       // The colours stay on the score until the piece is played again.
@@ -159,7 +159,7 @@ export function createPlayer(setup: PlayerSetup): Player {
     const tools = getToolsForSeek(setup, state.tools, barIndex);
     if (!tools) return;
     lastWholePass = undefined;
-    cuePass(tools, ({ timeline }) => findNearestPass(timeline, barIndex, state.playedBarIndex) ?? 0);
+    replacePass(tools, ({ timeline }) => findNearestPass(timeline, barIndex, state.playedBarIndex) ?? 0);
     if (state.status === 'playing') start(nowMs);
   }
 
@@ -167,10 +167,10 @@ export function createPlayer(setup: PlayerSetup): Player {
     const state = store.getState();
     const tools = applyToolChanges(setup, state.tools, changes);
     if (areToolsEquivalent(tools, state.tools)) {
-      if (tools.isClickOn !== state.tools.isClickOn && status === 'playing') halt('paused');
+      if (tools.isClickOn !== state.tools.isClickOn && status === 'playing') haltPlayback('paused');
       transport.updatePass({ tools });
     } else {
-      recuePass(tools);
+      replacePassAfterChange(tools);
     }
     // A new loop waits, so that its ends can be adjusted.
     if (state.status === 'playing' && !isNewLoop(tools, state.tools)) start(nowMs);
@@ -179,8 +179,8 @@ export function createPlayer(setup: PlayerSetup): Player {
   function interrupt(cause: Interruption): void {
     if (cause !== 'audio_interrupted') keyStates.releaseAllKeys();
     if (status !== 'playing') return;
-    if (!isGrade) halt('paused', cause);
-    else if (cause !== 'audio_interrupted') finish(cause);
+    if (!isGrade) haltPlayback('paused', cause);
+    else if (cause !== 'audio_interrupted') finishSession(cause);
   }
 
   function setInput(nextInput: PlayerInput): void {
@@ -191,8 +191,8 @@ export function createPlayer(setup: PlayerSetup): Player {
     isPedalDown = false;
     // A paused pass is kept, in case its keyboard comes back.
     if (isKeyboardLost || isGrade) interrupt('keyboard_lost');
-    if (status === 'playing') halt('paused');
-    else if (status === 'ready') recuePass(transport.getPass().tools);
+    if (status === 'playing') haltPlayback('paused');
+    else if (status === 'ready') replacePassAfterChange(transport.getPass().tools);
   }
 
   /** A command does nothing once the session is closed, and publishes the state that it leaves. */
@@ -211,24 +211,24 @@ export function createPlayer(setup: PlayerSetup): Player {
     keyStates: keyStates.store,
     getState: store.getState,
     subscribe: store.subscribe,
-    onFinish: finishes.subscribe,
+    onFinish: finishEmitter.subscribe,
     takePlayingMs: playingTimer.takePlayingMs,
     setFingerLookup: nextNotes.setFingerLookup,
     advance: createCommand(advance),
     handleInput: createCommand(handleInput),
     start: createCommand(start),
     pause: createCommand(() => {
-      if (status === 'playing' && !isGrade) halt('paused');
+      if (status === 'playing' && !isGrade) haltPlayback('paused');
     }),
     restart: createCommand(() => {
       lastWholePass = undefined;
-      cuePass(transport.getPass().tools);
+      replacePass(transport.getPass().tools);
     }),
     seekToBar: createCommand(seekToBar),
     changeTools: createCommand(changeTools),
     setInput: createCommand(setInput),
     interrupt: createCommand(interrupt),
-    stop: createCommand(() => finish('stopped')),
-    close: createCommand(() => halt('closed')),
+    stop: createCommand(() => finishSession('stopped')),
+    close: createCommand(() => haltPlayback('closed')),
   };
 }

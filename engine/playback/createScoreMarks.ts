@@ -53,7 +53,8 @@ export function createScoreMarks(): ScoreMarks {
     setMark(note, mark) {
       let playedBarIndex = note.playedBarIndex;
       let previousBarIndex = note.barIndex;
-      for (const { barIndex, tick } of [note, ...((mark !== 'next' && note.tiedPositions) || [])]) {
+      const tiedPositions = mark === 'next' ? [] : (note.tiedPositions ?? []);
+      for (const { barIndex, tick } of [note, ...tiedPositions]) {
         if (barIndex !== previousBarIndex) playedBarIndex++;
         previousBarIndex = barIndex;
         updateBar(barIndex, playedBarIndex, (marks) => {

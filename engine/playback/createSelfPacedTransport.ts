@@ -7,6 +7,8 @@ import { TIME_EPSILON_MS } from './timeConversion';
 
 /** The least time for which the last chord's result is shown, and the lead-in of the next pass. */
 const MINIMUM_END_MS = 700;
+/** Exceeds the tolerance with which the accompanist compares times. */
+const AWAITED_ONSET_MARGIN_MS = 3 * TIME_EPSILON_MS;
 
 interface SelfPacedTransport {
   /**
@@ -59,7 +61,7 @@ export function createSelfPacedTransport({
     advance(nowMs) {
       const timeMs = anchor.playedMs + (nowMs - anchor.nowMs) * anchor.tempoRatio;
       // The app's notes on the awaited onset sound only when the player's note arrives.
-      accompanist.advanceTo(Math.min(timeMs, pendingFromMs - 3 * TIME_EPSILON_MS));
+      accompanist.advanceTo(Math.min(timeMs, pendingFromMs - AWAITED_ONSET_MARGIN_MS));
       const positionMs =
         motion.kind === 'resting' ? motion.timeMs : Math.min(timeMs, pendingFromMs, timeline.durationMs);
       return { positionMs, pendingFromMs, motion, isEnded: timeMs >= endMs };

@@ -1,6 +1,6 @@
 import { compileNotation } from '@/engine/notation/compileNotation';
+import { getWholeRange } from '@/engine/score/barRange';
 
-import { getWholeRange } from './barOrder';
 import { findRangeRemedy } from './keyRange';
 import { DEFAULT_TOOLS } from './tools';
 

@@ -1,4 +1,5 @@
 import { getPitchRange, isRangePlayable } from '@/engine/keyboard/keyboardRange';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import { MIDDLE_C_PITCH } from '@/engine/theory/pitch';
 import type { PitchRange } from '@/types/input';
 import type { PlayerTools, ToolName } from '@/types/player';
@@ -21,7 +22,7 @@ function listHandPitches(bars: Bar[], range: BarRange, hands: Hand[]): number[] 
 
 /** The hands that have notes in `range`. */
 export function listUsedHands(bars: Bar[], range: BarRange): Hand[] {
-  return (['L', 'R'] as const).filter((hand) => listHandPitches(bars, range, [hand]).length > 0);
+  return BOTH_HANDS.filter((hand) => listHandPitches(bars, range, [hand]).length > 0);
 }
 
 /** The keys that `hands` need in `range`. */
@@ -33,7 +34,7 @@ export function getKeyRange(bars: Bar[], range: BarRange, hands: Hand[]): PitchR
 export type RangeRemedy =
   { kind: 'hand'; hand: Hand } | { kind: 'loop'; loop: BarRange } | { kind: 'keyboard' };
 
-interface RangeSituation {
+interface RangeContext {
   bars: Bar[];
   passage: BarRange;
   /** The bar at the cursor. */
@@ -44,8 +45,8 @@ interface RangeSituation {
 }
 
 /** `undefined` when the keys are wide enough already. */
-export function findRangeRemedy(situation: RangeSituation): RangeRemedy | undefined {
-  const { bars, passage, barIndex, tools, lockedTools, keyboardWidth } = situation;
+export function findRangeRemedy(context: RangeContext): RangeRemedy | undefined {
+  const { bars, passage, barIndex, tools, lockedTools, keyboardWidth } = context;
   const isPlayable = (range: BarRange, hands: Hand[]): boolean =>
     isRangePlayable(getKeyRange(bars, range, hands), keyboardWidth);
   const currentRange = tools.loop ?? passage;

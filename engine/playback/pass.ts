@@ -1,5 +1,6 @@
 import { gradeRun } from '@/engine/grading/gradeRun';
 import { isScoredNote, type ScoringScope } from '@/engine/grading/scoredNotes';
+import { areRangesEqual } from '@/engine/score/barRange';
 import { isInRange } from '@/engine/theory/pitch';
 import type { RunGrade } from '@/types/grading';
 import type { PlayerInput, PlayerTools, TempoAdaptation } from '@/types/player';
@@ -9,7 +10,7 @@ import type { ExpectedNote, Timeline } from '@/types/timeline';
 import { buildTimeline } from './buildTimeline';
 import type { Recording } from './recording';
 import type { PlayerSetup } from './setup';
-import { adaptTempo, areRangesEqual } from './tools';
+import { adaptTempo } from './tools';
 
 /** One way through the music under one set of tools. */
 export interface Pass {

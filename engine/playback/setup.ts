@@ -1,10 +1,11 @@
+import { getWholeRange, isBarInRange } from '@/engine/score/barRange';
 import type { AudioOutput } from '@/types/audio';
 import type { PlayerInput, PlayerState, PlayerTools, PracticeMode, ToolName } from '@/types/player';
 import type { BarRange, Score } from '@/types/score';
 import type { Timeline } from '@/types/timeline';
 
-import { findNearestPass, getWholeRange } from './barOrder';
-import { ALL_TOOLS, constrainTools, DEFAULT_TOOLS, isBarInRange, isNewLoop, omitTools } from './tools';
+import { findNearestPass } from './barOrder';
+import { ALL_TOOLS, constrainTools, DEFAULT_TOOLS, isNewLoop, omitTools } from './tools';
 
 /** What stays fixed for as long as the Player is open. */
 export interface PlayerSetup {

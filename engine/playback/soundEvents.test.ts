@@ -4,16 +4,16 @@ import { buildTimeline } from './buildTimeline';
 import { getClickEvents, getCountIn } from './clickEvents';
 import { getNoteEvents } from './noteEvents';
 
-const compile = (text) => compileNotation(`tempo: 60\n${text}`);
+const compileScore = (text) => compileNotation(`tempo: 60\n${text}`);
 const listTimes = (events) => events.map((event) => event.timeMs);
 
 function listClicks(text) {
-  const score = compile(text);
+  const score = compileScore(text);
   return getClickEvents(score.bars, buildTimeline(score).bars);
 }
 
 function listNoteEvents(text) {
-  const { notes, pedals } = buildTimeline(compile(text));
+  const { notes, pedals } = buildTimeline(compileScore(text));
   return getNoteEvents(notes, pedals);
 }
 
@@ -37,18 +37,18 @@ describe('click', () => {
 });
 
 describe('count-in', () => {
-  const countIn = (text, tempoPct = 100) => getCountIn(compile(text).bars[0], 0, tempoPct);
+  const buildCountIn = (text, tempoPct = 100) => getCountIn(compileScore(text).bars[0], 0, tempoPct);
 
   it('is one bar', () => {
-    expect(listTimes(countIn('R: C4/1 |'))).toEqual([-4000, -3000, -2000, -1000]);
+    expect(listTimes(buildCountIn('R: C4/1 |'))).toEqual([-4000, -3000, -2000, -1000]);
   });
 
   it('counts up to a pickup', () => {
-    expect(countIn('R: C4/4 | D/1 |').map((click) => click.beatNumber)).toEqual([1, 2, 3]);
+    expect(buildCountIn('R: C4/4 | D/1 |').map((click) => click.beatNumber)).toEqual([1, 2, 3]);
   });
 
   it('is two bars when one would pass too quickly', () => {
-    expect(listTimes(countIn('meter: 2/4\nR: C4/2 |', 200))).toEqual([-2000, -1500, -1000, -500]);
+    expect(listTimes(buildCountIn('meter: 2/4\nR: C4/2 |', 200))).toEqual([-2000, -1500, -1000, -500]);
   });
 });
 

@@ -1,4 +1,6 @@
 import { clampValue } from '@/engine/math/statistics';
+import { areRangesEqual, isBarInRange } from '@/engine/score/barRange';
+import { BOTH_HANDS, getOtherHand } from '@/engine/score/hands';
 import type { PlayerTools, ToolName } from '@/types/player';
 import type { BarRange, Hand } from '@/types/score';
 
@@ -13,7 +15,7 @@ const DEFAULT_LOOP_BAR_COUNT = 4;
 export const DEFAULT_TOOLS: PlayerTools = {
   pacing: 'timed',
   isAdaptive: false,
-  hands: ['L', 'R'],
+  hands: BOTH_HANDS,
   tempoPct: 100,
   isClickOn: true,
 };
@@ -29,26 +31,14 @@ export function adaptTempo(tempoPct: number, passScore: number): number {
   return passScore < WEAK_PASS_SCORE ? clampTempo(tempoPct - TEMPO_STEP_PCT) : tempoPct;
 }
 
-export function getOtherHand(hand: Hand): Hand {
-  return hand === 'L' ? 'R' : 'L';
-}
-
 /** Turning off the only hand that is on turns the other one on. */
 export function toggleHand(hands: Hand[], hand: Hand): Hand[] {
-  return hands.includes(hand) ? [getOtherHand(hand)] : ['L', 'R'];
+  return hands.includes(hand) ? [getOtherHand(hand)] : BOTH_HANDS;
 }
 
 export function createLoopAt(barIndex: number, passage: BarRange): BarRange {
   const lastBarIndex = Math.min(barIndex + DEFAULT_LOOP_BAR_COUNT - 1, passage.lastBarIndex);
   return { firstBarIndex: barIndex, lastBarIndex };
-}
-
-export function isBarInRange(barIndex: number, range: BarRange): boolean {
-  return barIndex >= range.firstBarIndex && barIndex <= range.lastBarIndex;
-}
-
-export function areRangesEqual(first?: BarRange, second?: BarRange): boolean {
-  return first?.firstBarIndex === second?.firstBarIndex && first?.lastBarIndex === second?.lastBarIndex;
 }
 
 export function isNewLoop(tools: PlayerTools, previousTools: PlayerTools): boolean {

@@ -2,7 +2,7 @@ import { suggestMode } from './suggestMode';
 
 const NO_PLAN = { status: 'none', passageCount: 0, passedCount: 0 };
 
-function suggest({
+function getSuggestion({
   plan = NO_PLAN,
   grades,
   hasPlayed = true,
@@ -30,13 +30,13 @@ it.each([
   ['coach', 'a weak grade when the weekly limit has lifted', { grades: [60], plan: { status: 'locked' } }],
   ['play', 'a weak grade when no plan could be made', { grades: [60], plan: { status: 'failed' } }],
 ])('suggests %s for %s', (mode, _situation, input) => {
-  expect(suggest(input).mode).toBe(mode);
+  expect(getSuggestion(input).mode).toBe(mode);
 });
 
 it('names the last grade as the reason for a plan', () => {
-  expect(suggest({ grades: [67] }).reason).toBe('Last grade 67. A plan takes it a few bars at a time.');
+  expect(getSuggestion({ grades: [67] }).reason).toBe('Last grade 67. A plan takes it a few bars at a time.');
 });
 
 it('does not ask the player to beat 100', () => {
-  expect(suggest({ grades: [100] }).reason).toBe('Flawless once. Can you do it again?');
+  expect(getSuggestion({ grades: [100] }).reason).toBe('Flawless once. Can you do it again?');
 });

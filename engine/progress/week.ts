@@ -4,10 +4,10 @@ import { getISODay } from 'date-fns/getISODay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { computeSum } from '@/engine/math/statistics';
+import { MS_PER_MINUTE } from '@/engine/math/time';
 import type { PlayingWeek } from '@/types/runs';
 
 const DAYS_PER_WEEK = 7;
-const MS_PER_MINUTE = 60_000;
 
 /** The local date of the week's Monday, as YYYY-MM-DD. */
 export function getWeekStart(date: Date): string {

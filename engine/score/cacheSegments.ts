@@ -7,6 +7,8 @@ import { parseJson } from '@/engine/store/parseJson';
 import type { ScoreCacheHeader, ScoreCacheSegment } from '@/types/pieces';
 import type { BarRange, Score, ScoreExcerpt } from '@/types/score';
 
+import { isBarInRange } from './barRange';
+
 /** Raise this when `Score` or the output of an importer changes, so that every cache is rebuilt. */
 export const SCORE_CACHE_VERSION = 1;
 const BARS_PER_SEGMENT = 16;
@@ -54,6 +56,6 @@ export function getSegmentIndex(barIndex: number): number {
 export function sliceExcerpt({ staffCount, bars }: ScoreExcerpt, range: BarRange): ScoreExcerpt {
   return {
     staffCount,
-    bars: bars.filter(({ index }) => index >= range.firstBarIndex && index <= range.lastBarIndex),
+    bars: bars.filter(({ index }) => isBarInRange(index, range)),
   };
 }

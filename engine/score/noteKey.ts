@@ -1,4 +1,4 @@
-const PITCH_COUNT = 128;
+import { PITCH_COUNT } from '@/engine/input/midiValues';
 
 /** Identifies a notehead within its bar. The noteheads of a unison share a key, as they share a piano key. */
 export function getNoteKey(tick: number, pitch: number): number {

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/engine/math/time';
 import type { Meter, NoteValue, Tuplet } from '@/types/score';
 
 /** Divisible by 64, 9, 5 and 7, so 256th notes and the common tuplets are whole numbers of ticks. */
@@ -18,5 +19,5 @@ export function getMeterTicks(meter: Meter): number {
 }
 
 export function convertTicksToMs(ticks: number, quarterBpm: number): number {
-  return (ticks * 60_000) / (quarterBpm * TICKS_PER_QUARTER);
+  return (ticks * MS_PER_MINUTE) / (quarterBpm * TICKS_PER_QUARTER);
 }

@@ -1,3 +1,4 @@
+import { listIntegers } from '@/engine/math/integers';
 import type { Random } from '@/engine/math/random';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import type { DegreeRange, HarmonySpan, RhythmSlot } from '@/types/sightReading';
@@ -110,7 +111,7 @@ function getMoveWeight(degrees: number[], degree: number): number {
 /** The degrees that may follow `degrees`, in a weighted random order. */
 function listCandidates(random: Random, plan: MelodyPlan, degrees: number[]): number[] {
   const { lowestDegree, highestDegree } = plan;
-  return Array.from({ length: highestDegree - lowestDegree + 1 }, (_, index) => lowestDegree + index)
+  return listIntegers(lowestDegree, highestDegree)
     .filter((degree) => getMoveWeight(degrees, degree) > 0 && isDegreeAllowed(plan, degrees.length, degree))
     .filter((degree) => degrees.length === 0 || isMoveAllowed(plan, degrees, degree))
     .map((degree) => ({ degree, rank: random() ** (1 / getMoveWeight(degrees, degree)) }))

@@ -1,15 +1,14 @@
+import { FULL_PEDAL_VALUE } from '@/engine/input/midiValues';
 import { getNoteVelocity } from '@/engine/playback/noteEvents';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import type { InputEvent } from '@/types/input';
 import type { Hand } from '@/types/score';
 import type { ExpectedNote, ExpectedPedal, Timeline } from '@/types/timeline';
-
-const BOTH_HANDS: Hand[] = ['L', 'R'];
 
 const LEGATO_RATIO = 0.95;
 const STACCATO_RATIO = 0.5;
 /** The pedal goes down just after its note, so that a change lifts it first. */
 const PEDAL_DELAY_MS = 40;
-const FULL_PEDAL_VALUE = 127;
 
 /** One simulated key, from press to release. */
 export interface Keystroke {
@@ -34,10 +33,14 @@ export function createKeystrokes(timeline: Timeline, hands: Hand[] = BOTH_HANDS)
     }));
 }
 
+function compareTimes(first: { timeMs: number }, second: { timeMs: number }): number {
+  return first.timeMs - second.timeMs;
+}
+
 function createKeyEvents(keystrokes: Keystroke[]): InputEvent[] {
   const events: InputEvent[] = [];
   const lastReleases = new Map<number, InputEvent>();
-  for (const { pitch, timeMs, durationMs, velocity } of [...keystrokes].sort((a, b) => a.timeMs - b.timeMs)) {
+  for (const { pitch, timeMs, durationMs, velocity } of [...keystrokes].sort(compareTimes)) {
     // A key comes up before it goes down again.
     const lastRelease = lastReleases.get(pitch);
     if (lastRelease) lastRelease.timeMs = Math.min(lastRelease.timeMs, timeMs);
@@ -61,5 +64,5 @@ function createPedalEvents(pedals: ExpectedPedal[]): InputEvent[] {
 
 /** The events of `keystrokes` and `pedals`, in ascending time. */
 export function convertToEvents(keystrokes: Keystroke[], pedals: ExpectedPedal[]): InputEvent[] {
-  return [...createKeyEvents(keystrokes), ...createPedalEvents(pedals)].sort((a, b) => a.timeMs - b.timeMs);
+  return [...createKeyEvents(keystrokes), ...createPedalEvents(pedals)].sort(compareTimes);
 }

@@ -13,7 +13,7 @@ it('varies the performance with the seed', () => {
   expect(simulateLearnerRun(timeline, { seed: 3 })).not.toEqual(simulateLearnerRun(timeline, { seed: 4 }));
 });
 
-it('makes every kind of slip', () => {
+it('makes every kind of fault', () => {
   const grade = gradeRun(createGradingInput(timeline, simulateLearnerRun(timeline, { seed: 3 })));
   expect(new Set(listOutcomes(grade))).toEqual(new Set(['right', 'early', 'late', 'missed', 'wrong']));
 });

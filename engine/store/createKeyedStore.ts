@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { KeyedStore } from '@/types/store';
 
 export function createKeyedStore<Value>(): KeyedStore<Value> {
@@ -16,8 +17,8 @@ export function createKeyedStore<Value>(): KeyedStore<Value> {
     set: setValue,
     clear: () => [...values.keys()].forEach((key) => setValue(key, undefined)),
     subscribe(key, listener) {
-      const listeners = listenersByKey.get(key) ?? new Set();
-      listenersByKey.set(key, listeners.add(listener));
+      const listeners = getOrCreate(listenersByKey, key, () => new Set());
+      listeners.add(listener);
       return () => void listeners.delete(listener);
     },
   };

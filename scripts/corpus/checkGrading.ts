@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { gradeRun } from '@/engine/grading/gradeRun';
 import { createRandom, type Random } from '@/engine/math/random';
 import { computeMedian } from '@/engine/math/statistics';
+import { MS_PER_MINUTE } from '@/engine/math/time';
+import { isBarInRange } from '@/engine/score/barRange';
 import { addOnsetJitter, replaceWithNeighbors } from '@/engine/simulation/faults';
 import { convertToEvents, createKeystrokes } from '@/engine/simulation/keystrokes';
 import type { GradingInput } from '@/types/grading';
@@ -61,7 +63,7 @@ function checkMatching(performances: Performance[]): void {
 
 function scoreCase(gradingCase: GradingCase, input: GradingInput, seed: number): number {
   const { timeline } = input;
-  const context = { timeline, beatMs: 60_000 / input.baseQuarterBpm, random: createRandom(seed) };
+  const context = { timeline, beatMs: MS_PER_MINUTE / input.baseQuarterBpm, random: createRandom(seed) };
   const keystrokes = gradingCase.play(createKeystrokes(timeline), context);
   const events = convertToEvents(keystrokes, gradingCase.isWithoutPedal ? [] : timeline.pedals);
   return gradeRun({ ...input, events })?.overall ?? 0;
@@ -73,7 +75,7 @@ function isFaultRecovered(input: GradingInput, barCount: number, random: Random)
   const firstBarIndex = 1 + Math.floor(random() * (timeline.bars.length - barCount - 1));
   const lastBarIndex = firstBarIndex + barCount - 1;
   const keystrokes = addOnsetJitter(createKeystrokes(timeline), 15, random).flatMap((keystroke) => {
-    const isFaulty = keystroke.note.barIndex >= firstBarIndex && keystroke.note.barIndex <= lastBarIndex;
+    const isFaulty = isBarInRange(keystroke.note.barIndex, { firstBarIndex, lastBarIndex });
     return isFaulty
       ? replaceWithNeighbors(addOnsetJitter([keystroke], 80, random), 0.3, random)
       : [keystroke];

@@ -1,5 +1,6 @@
 import { createFollower } from '@/engine/following/createFollower';
 import type { Random } from '@/engine/math/random';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
 
 import type { Performance } from '../inspect/performanceFiles';
@@ -41,7 +42,7 @@ export function measureRecovery(
   const [cutIndex, resumeIndex] = [findBarStart(cutBarIndex), findBarStart(cutBarIndex + barOffset)];
   const shiftMs = keys[cutIndex].timeMs + pauseMs - keys[resumeIndex].timeMs;
 
-  const follower = createFollower({ timeline, hands: ['L', 'R'], pitchRange: PIANO_RANGE });
+  const follower = createFollower({ timeline, hands: BOTH_HANDS, pitchRange: PIANO_RANGE });
   keys.slice(0, cutIndex).forEach(follower.addKey);
   const getBarContent = (barIndex: number): string =>
     timeline.notes.flatMap((note) => (note.barIndex === barIndex ? `${note.tick} ${note.pitch}` : [])).join();

@@ -2,7 +2,9 @@ import { createFollower } from '@/engine/following/createFollower';
 import { getKeyMatches } from '@/engine/grading/gradeRun';
 import { mergeUnisons } from '@/engine/grading/mergeUnisons';
 import { findLowerBound } from '@/engine/math/search';
+import { MS_PER_MINUTE } from '@/engine/math/time';
 import { listOrnamentPitches } from '@/engine/playback/ornamentPitches';
+import { BOTH_HANDS } from '@/engine/score/hands';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import { PIANO_RANGE, spellPitch } from '@/engine/theory/pitch';
 import type { GradingInput, KeyMatch } from '@/types/grading';
@@ -60,7 +62,7 @@ function buildNotes(
 
 /** The score of a performance at its constant tempo. Each played bar counts as its own written bar. */
 export function buildPerformanceTimeline(performance: Performance): PerformanceTimeline {
-  const beatMs = 60_000 / performance.tempoBpm;
+  const beatMs = MS_PER_MINUTE / performance.tempoBpm;
   const bars = buildBars(performance, beatMs);
   const findBarBefore = (beat: number): number =>
     Math.max(0, findLowerBound(performance.barStartBeats, beat, (startBeat) => startBeat) - 1);
@@ -83,7 +85,7 @@ export function createGradingInput(performance: Performance, timeline: Timeline)
   return {
     timeline,
     events: performance.events.map((event) => ({ ...event, timeMs: event.metronomicTimeMs })),
-    hands: ['L', 'R'],
+    hands: BOTH_HANDS,
     inputKind: 'midi',
     capabilities: { pitchRange: PIANO_RANGE },
     baseQuarterBpm: performance.tempoBpm,
@@ -106,7 +108,7 @@ export function getMatchedNoteIds(input: GradingInput, timeline: PerformanceTime
 
 /** The score note that the follower reports for each `noteOn` event as it arrives, on the recorded `timeMs`. */
 export function getFollowedNoteIds(events: InputEvent[], timeline: PerformanceTimeline): (string | null)[] {
-  const follower = createFollower({ timeline, hands: ['L', 'R'], pitchRange: PIANO_RANGE });
+  const follower = createFollower({ timeline, hands: BOTH_HANDS, pitchRange: PIANO_RANGE });
   return events
     .filter((event) => event.type === 'noteOn')
     .map((event) => getNoteId(follower.addKey(event), timeline));

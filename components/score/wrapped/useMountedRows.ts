@@ -1,15 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { startBackgroundTask } from '@/components/ui/startBackgroundTask';
+import { listIntegers } from '@/engine/math/integers';
 import type { WrappedLayout } from '@/types/engraving';
 import type { Task } from '@/types/task';
 
 /** Longer than a row takes to slide into view, so that laying out the next row does not compete with it. */
 const OVERSCAN_DELAY_MS = 300;
-
-function listIndexes(firstIndex: number, lastIndex: number): number[] {
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
-}
 
 function* prepareSystems(layout: WrappedLayout, systemIndexes: (number | undefined)[]): Task {
   for (const systemIndex of systemIndexes) {
@@ -33,7 +30,7 @@ export function useMountedRows(
     () =>
       startBackgroundTask(
         prepareSystems(layout, [nextSystemIndex, previousSystemIndex]),
-        () => setSettledRows(listIndexes(firstRowIndex - 1, lastRowIndex + 1)),
+        () => setSettledRows(listIntegers(firstRowIndex - 1, lastRowIndex + 1)),
         OVERSCAN_DELAY_MS,
       ),
     [layout, firstRowIndex, lastRowIndex, previousSystemIndex, nextSystemIndex],
@@ -41,7 +38,7 @@ export function useMountedRows(
 
   return useMemo(
     () =>
-      listIndexes(firstRowIndex - 1, lastRowIndex + 1).filter(
+      listIntegers(firstRowIndex - 1, lastRowIndex + 1).filter(
         (rowIndex) =>
           (rowIndex >= firstRowIndex && rowIndex <= lastRowIndex) || settledRows.includes(rowIndex),
       ),

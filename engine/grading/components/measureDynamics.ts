@@ -1,10 +1,10 @@
 import { computeMedian } from '@/engine/math/statistics';
+import { DYNAMIC_LEVELS } from '@/engine/score/dynamicLevels';
 import type { DynamicLevel } from '@/types/score';
 
 import type { PerformedBar } from '../performedBars';
 import { addPlayedItem, createMeasurement, type Measurement } from './measurement';
 
-const MARKS: readonly DynamicLevel[] = ['ppp', 'pp', 'p', 'mp', 'mf', 'f', 'ff', 'fff'];
 const REFERENCE_TOLERANCE = 15;
 const VELOCITY_PER_STEP = 2;
 
@@ -53,13 +53,13 @@ function isLevelPassing(stepCount: number, difference: number): boolean {
 export function measureDynamics(bars: PerformedBar[]): Measurement[] {
   const levelsByBar = bars.map(getMarkLevels);
   const allLevels = levelsByBar.flat();
-  const levelsByMark = MARKS.map((mark) => allLevels.filter((level) => level.mark === mark));
+  const levelsByMark = DYNAMIC_LEVELS.map((mark) => allLevels.filter((level) => level.mark === mark));
   if (levelsByMark.filter((levels) => levels.length > 0).length < 2) return bars.map(createMeasurement);
 
   const referenceLevels = levelsByMark.reduce((most, levels) =>
     levels.length > most.length ? levels : most,
   );
-  const referenceStep = MARKS.indexOf(referenceLevels[0].mark);
+  const referenceStep = DYNAMIC_LEVELS.indexOf(referenceLevels[0].mark);
   const referenceVelocity = computeMedian(
     referenceLevels.filter((level) => level.onsetCount > 0).map(getMeanVelocity),
   );
@@ -71,7 +71,7 @@ export function measureDynamics(bars: PerformedBar[]): Measurement[] {
         measurement.itemCount++;
         continue;
       }
-      const stepCount = MARKS.indexOf(level.mark) - referenceStep;
+      const stepCount = DYNAMIC_LEVELS.indexOf(level.mark) - referenceStep;
       const difference = getMeanVelocity(level) - referenceVelocity;
       const isPassing = isLevelPassing(stepCount, difference);
       addPlayedItem(measurement, isPassing ? 100 : 0);

@@ -33,7 +33,7 @@ function getReleaseInterval(releaseMs: number, { pedalPresses, endMs }: ReleaseD
   return [releaseMs === Infinity ? endMs : releaseMs, releaseMs];
 }
 
-function scoreAgainst(writtenMs: number, shortestMs: number, longestMs: number): number {
+function scoreDeviation(writtenMs: number, shortestMs: number, longestMs: number): number {
   const distanceMs = Math.max(0, shortestMs - writtenMs, writtenMs - longestMs);
   return computeRampScore(distanceMs / writtenMs, FULL_SCORE_DEVIATION, ZERO_SCORE_DEVIATION);
 }
@@ -42,10 +42,10 @@ function scoreLength(note: ExpectedNote, shortestMs: number, longestMs: number):
   const { durationMs, alternativeDurationMs, isStaccato } = note;
   if (isStaccato && shortestMs <= MAX_STACCATO_RATIO * durationMs) return 100;
   if (alternativeDurationMs === undefined)
-    return isStaccato ? 0 : scoreAgainst(durationMs, shortestMs, longestMs);
+    return isStaccato ? 0 : scoreDeviation(durationMs, shortestMs, longestMs);
   return Math.max(
-    scoreAgainst(durationMs, shortestMs, longestMs),
-    scoreAgainst(alternativeDurationMs, shortestMs, longestMs),
+    scoreDeviation(durationMs, shortestMs, longestMs),
+    scoreDeviation(alternativeDurationMs, shortestMs, longestMs),
   );
 }
 

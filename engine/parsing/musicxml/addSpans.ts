@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { addSpan } from '@/engine/score/spans';
 import type { Bar, BarPosition, ChordPosition, Span, StaffIndex } from '@/types/score';
 
@@ -28,8 +29,7 @@ function pairEnds<End extends PlacedEnd<BarPosition>>(ends: End[]): [start: End,
   const openStarts = new Map<string, Map<number, End>>();
   for (const end of ends) {
     const key = end.spanEnd.group + end.spanEnd.number;
-    const startsByOwner = openStarts.get(key) ?? new Map<number, End>();
-    openStarts.set(key, startsByOwner);
+    const startsByOwner = getOrCreate(openStarts, key, () => new Map<number, End>());
     const { isStart, group } = end.spanEnd;
     const ownStart = startsByOwner.get(end.ownerId);
     const start = isStart ? ownStart : (ownStart ?? [...startsByOwner.values()].pop());

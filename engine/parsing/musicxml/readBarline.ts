@@ -1,3 +1,4 @@
+import { listIntegers } from '@/engine/math/integers';
 import type { Bar } from '@/types/score';
 
 import type { BarlineEvent, NavigationSign } from './events';
@@ -16,7 +17,7 @@ const BARLINE_STYLES = new Map<string, Bar['endBarline']>([
 /** Reads lists and ranges such as "1, 2" and "1-3". */
 function parsePasses(text: string): number[] {
   return [...text.matchAll(/(\d{1,2})(?:\.?\s*[-–]\s*(\d{1,2}))?/g)].flatMap(([, first, last = first]) =>
-    Array.from({ length: Number(last) - Number(first) + 1 }, (_, index) => Number(first) + index),
+    listIntegers(Number(first), Number(last)),
   );
 }
 

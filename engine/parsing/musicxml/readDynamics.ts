@@ -1,17 +1,17 @@
+import { DYNAMIC_LEVELS } from '@/engine/score/dynamicLevels';
 import type { DynamicLevel, Placement } from '@/types/score';
 
 import { cleanDirectionText } from './directionText';
 import type { UnplacedMark } from './events';
 import { isPrinted, type XmlElement } from './xmlElement';
 
-const LEVELS: readonly DynamicLevel[] = ['ppp', 'pp', 'p', 'mp', 'mf', 'f', 'ff', 'fff'];
 const DYNAMIC_LETTERS = /^(p{1,6}|f{1,6}|m[pf]|s?f+z?p{0,2}|rfz?|pf|n)$/;
 
 /** An accent such as "sfz" sets no level, while "fp" and "sfp" end in one. */
 function getLevel(text: string): DynamicLevel | undefined {
   if (/^(p{4,}|f{4,})$/.test(text)) return text.startsWith('p') ? 'ppp' : 'fff';
   const levelText = text.replace(/^s?f+z?(?=p)/, '');
-  return LEVELS.find((level) => level === levelText);
+  return DYNAMIC_LEVELS.find((level) => level === levelText);
 }
 
 /** A dynamic mark when `text` is made of dynamic letters, and expression text otherwise. */

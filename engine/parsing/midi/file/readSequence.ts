@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { type MidiEvent, type MidiHeader, parseMidi } from 'midi-file';
 
+import { PITCH_COUNT } from '@/engine/input/midiValues';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import type { ImportTask } from '@/types/importing';
 
@@ -12,7 +13,6 @@ import { joinChunks, splitChunks } from './chunks';
 import { scanTrack } from './scanTrack';
 
 const DRUM_CHANNEL = 9;
-const PITCH_COUNT = 128;
 const MAX_FIFTHS = 7;
 const MAX_BEAT_COUNT = 32;
 const BEAT_VALUES = [1, 2, 4, 8, 16, 32];

@@ -1,0 +1,7 @@
+import type { Hand } from '@/types/score';
+
+export const BOTH_HANDS: Hand[] = ['L', 'R'];
+
+export function getOtherHand(hand: Hand): Hand {
+  return hand === 'L' ? 'R' : 'L';
+}
