@@ -15,6 +15,18 @@ const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join(
 
 const PURE_TEST_PATTERN = '<rootDir>/(engine|content|scripts)/.*\\.test\\.ts$';
 
+const NATIVE_OPTIONS = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/harness/setup.ts',
+    '<rootDir>/test/harness/viewMeasurement.ts',
+  ],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  transformIgnorePatterns,
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -27,19 +39,18 @@ module.exports = {
       transformIgnorePatterns,
     },
     {
+      ...NATIVE_OPTIONS,
       displayName: 'app',
       preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup.js',
-        '<rootDir>/test/harness/setup.ts',
-        '<rootDir>/test/harness/viewMeasurement.ts',
-      ],
       testRegex: '\\.test\\.tsx?$',
       testPathIgnorePatterns: ['/node_modules/', PURE_TEST_PATTERN],
-      moduleNameMapper,
-      modulePathIgnorePatterns,
-      transformIgnorePatterns,
+    },
+    // The app project resolves modules as iOS does, so the launch is also tested as Android resolves them.
+    {
+      ...NATIVE_OPTIONS,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/acceptance/launch.test.tsx'],
     },
   ],
 };
