@@ -1,6 +1,7 @@
 import { AppRegistry, Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
+import { addConfigurationListener } from '@/modules/android-configuration';
 import { createFakeReportSink } from '@/test/fakes/reportSink';
 import { createMemoryStores } from '@/test/fakes/stores';
 import { listNodes, SUMMARY, SUMMARY_DATE } from '@/test/fixtures/widgetSummary';
@@ -10,14 +11,17 @@ import { createWidgetSink } from './createWidgetSink';
 
 const SIZE = { widgetId: 1, width: 160, height: 160 };
 const mockNodesByWidget = {};
+let mockSize;
 
 // Only the native module is replaced, so the library builds each tree as it does on a phone.
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1, width: 160, height: 160 }],
+    getWidgetInfo: async (widgetName) => [{ ...mockSize, widgetName }],
     drawWidgetById: ({ light }, widgetName) => (mockNodesByWidget[widgetName] = light),
   },
 }));
+
+jest.mock('@/modules/android-configuration');
 
 const listProps = (widgetName) => listNodes(mockNodesByWidget[widgetName]).map(({ props }) => props);
 const listTexts = (widgetName) => listProps(widgetName).flatMap(({ text }) => text ?? []);
@@ -55,6 +59,7 @@ function pressQuizButton(label) {
 
 beforeEach(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
+  mockSize = SIZE;
   stores = createMemoryStores();
   reportSink = createFakeReportSink();
 });
@@ -63,6 +68,20 @@ it('redraws the widgets when a summary is written', async () => {
   await writeSummary();
   expect(listTexts('WeekWidget')).toContain('88 min');
   expect(listTexts('NextStepWidget')).toEqual(['Next step', 'Minuet in G', 'Bars 5–8, slowly']);
+});
+
+it('redraws at the portrait size when the screen rotates', async () => {
+  mockSize = { ...SIZE, width: 250, height: 110 };
+  await writeSummary();
+
+  mockSize = { ...SIZE, width: 150, height: 200 };
+  addConfigurationListener.mock.lastCall[0]();
+  await new Promise(setImmediate);
+
+  expect(listProps('NextStepWidget').find(({ svgString }) => svgString)).toMatchObject({
+    width: 150,
+    height: 200,
+  });
 });
 
 it('links each quick action', async () => {

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { addConfigurationListener } from '@/modules/android-configuration';
 import type { Clock } from '@/types/clock';
 import type { ReportSink } from '@/types/reports';
 import type { KeyValueStore } from '@/types/storage';
@@ -15,13 +16,22 @@ export function createWidgetSink(store: KeyValueStore, clock: Clock, reportSink:
     showIosWidgets(summary, clock.getDate());
   }
 
+  let lastSummary: WidgetSummary | undefined;
   let lastWrite = Promise.resolve();
-  return {
-    writeSummary(summary) {
-      lastWrite = lastWrite
-        .then(() => showWidgets(summary))
-        .catch(() => reportSink.send({ area: 'widgets', code: 'update_failed' }));
-      return lastWrite;
-    },
-  };
+
+  function writeSummary(summary: WidgetSummary): Promise<void> {
+    lastSummary = summary;
+    lastWrite = lastWrite
+      .then(() => showWidgets(summary))
+      .catch(() => reportSink.send({ area: 'widgets', code: 'update_failed' }));
+    return lastWrite;
+  }
+
+  // An Android widget is a bitmap sized for the current orientation. One that is drawn while this landscape
+  // app is in front would be cropped on a portrait home screen.
+  addConfigurationListener(() => {
+    if (lastSummary) void writeSummary(lastSummary);
+  });
+
+  return { writeSummary };
 }
