@@ -134,6 +134,12 @@ describe('chunks', () => {
     expect(Math.min(...marginsMs.slice(2))).toBeGreaterThanOrEqual(800);
   });
 
+  it('queues the first second of a live program without waiting for a timer', async () => {
+    createOutput().output.play(createMetronomeProgram(DEFAULT_METRONOME_SETTINGS));
+    await new Promise(jest.requireActual('node:timers').setImmediate);
+    expect(device.playlists[0].tracks).toHaveLength(2);
+  });
+
   it('releases the player and its files at the end, without a failure', async () => {
     const { output, onFailure, onInterruption } = createOutput();
     output.play(MELODY);

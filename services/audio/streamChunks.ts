@@ -43,6 +43,8 @@ export async function streamChunks(options: ChunkStreamOptions): Promise<void> {
     await renderChunk(chunk);
     if (isStopped()) return;
     onChunk(chunk);
-    await waitForTimeout(Math.max(0, chunk.endMs - lookaheadMs - getPositionMs()));
+    // Even a timeout of 0 takes a frame, in which the player can read to the end of a short first chunk.
+    const delayMs = chunk.endMs - lookaheadMs - getPositionMs();
+    if (delayMs > 0) await waitForTimeout(delayMs);
   }
 }
