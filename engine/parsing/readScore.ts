@@ -1,10 +1,10 @@
 import { validateScore } from '@/assets/generated/validators';
+import { drainTask } from '@/engine/tasks/runTask';
 import type { ImportResult, ImportTask, ScoreFormat, ScoreSource } from '@/types/importing';
 import type { Score } from '@/types/score';
 
 import { ImportError } from './importError';
 import { scaleProgress } from './importTask';
-import { drainTask } from '@/engine/tasks/runTask';
 import { checkLimit, MAX_TITLE_LENGTH } from './limits';
 import { readMidiSource } from './midi/readMidiSource';
 import { readMusicXmlSource } from './musicxml/readMusicXmlSource';

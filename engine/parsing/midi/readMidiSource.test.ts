@@ -1,7 +1,7 @@
+import { drainTask } from '@/engine/tasks/runTask';
 import { createMelody, writeMidiFile } from '@/test/fixtures/midiFile';
 import { convertMidiBytes, convertMidiFixture, listStruckPitches } from '@/test/fixtures/midiScore';
 
-import { drainTask } from '@/engine/tasks/runTask';
 import { readMidiSource } from './readMidiSource';
 
 const SCALE = createMelody([60, 62, 64, 65, 67, 69, 71, 72]);

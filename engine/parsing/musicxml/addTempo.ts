@@ -29,7 +29,8 @@ export function addTempo(bars: Bar[], parts: TimedPart[]): TempoSource {
   let isMarked = markedBpm !== undefined;
 
   for (const bar of bars) {
-    bar.quarterBpm = quarterBpm;
+    const { tempoRatio = 1 } = parts[0].bars[bar.index];
+    bar.quarterBpm = quarterBpm * tempoRatio;
     const changesByTick = new Map<number, TempoChange>();
     for (const { event, tick } of directionsByBar[bar.index]) {
       if (event.quarterBpm) isMarked = true;
@@ -38,8 +39,9 @@ export function addTempo(bars: Bar[], parts: TimedPart[]): TempoSource {
         : convertWordBpm(event.wordBpm ?? DEFAULT_BEAT_BPM, bar.meter);
       if (!nextBpm || nextBpm === quarterBpm) continue;
       quarterBpm = nextBpm;
-      if (tick === 0) bar.quarterBpm = quarterBpm;
-      else if (tick < bar.durationTicks) changesByTick.set(tick, { tick, quarterBpm });
+      if (tick === 0) bar.quarterBpm = quarterBpm * tempoRatio;
+      else if (tick < bar.durationTicks)
+        changesByTick.set(tick, { tick, quarterBpm: quarterBpm * tempoRatio });
     }
     if (changesByTick.size > 0) bar.tempoChanges = [...changesByTick.values()];
   }

@@ -48,9 +48,26 @@ describe('timing', () => {
     expect(listNotes(readBars([bar], { ...PIANO, meter: [2, 4] }))[4]).toBe('L 48@1');
   });
 
+  it('stretches a staff in simple time, whose backup falls short, against one in compound time', () => {
+    const writeBar = (upperQuarters, lowerQuarters) =>
+      writeNote('C5', upperQuarters, writeVoice(1, 1)) +
+      writeBackup(2) +
+      writeNote('C3', lowerQuarters, writeVoice(5, 2));
+    const compoundMeter = '<attributes><time><beats>6</beats><beat-type>8</beat-type></time></attributes>';
+    const { bars } = readBars([writeBar(2, 3), compoundMeter + writeBar(3, 2)], { ...PIANO, meter: [2, 4] });
+    expect(bars[1].voices[1].chords).toMatchObject([{ tick: 0, durationTicks: 3 * TICKS_PER_QUARTER }]);
+  });
+
   it('starts both staves together when notes are in compound time and the backup in simple time', () => {
     const bar = writeNote('C5', 3, writeVoice(1, 1)) + writeBackup(2) + writeNote('C3', 3, writeVoice(5, 2));
     expect(listNotes(readBars([bar], { ...PIANO, meter: [6, 8] }))).toEqual(['R 72@0', 'L 48@0']);
+  });
+
+  it('keeps the pulse in a bar whose notes are in compound time and whose tempo is in simple time', () => {
+    const notes =
+      writeNote('C5', 3, writeVoice(1, 1)) + writeBackup(2) + writeNote('C3', 3, writeVoice(5, 2));
+    const score = readBars([`<sound tempo="60"/>${notes}`], { ...PIANO, meter: [6, 8] });
+    expect(score.bars[0].quarterBpm).toBe(90);
   });
 
   it('does not delay a voice for a forward that corrects a rounded tuplet', () => {

@@ -33,6 +33,8 @@ export interface PartBar {
   forwardEndTick: number;
   /** The length of a full bar. Absent where the file gives no meter. */
   meterTicks?: number;
+  /** Set where the bar is written in longer values than those that its tempo counts. */
+  tempoRatio?: number;
   transposition?: Transposition;
 }
 

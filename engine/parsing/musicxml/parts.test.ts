@@ -1,9 +1,9 @@
 import { strToU8 } from 'fflate';
 
+import { drainTask } from '@/engine/tasks/runTask';
 import { writeMusicXml, writeNote, writeWords } from '@/test/fixtures/musicXmlFile';
 import { listNotes, readXml } from '@/test/fixtures/readMusicXml';
 
-import { drainTask } from '@/engine/tasks/runTask';
 import { readScoreSource } from '../readScore';
 
 const PIANO = { name: 'Piano', clefs: 'GF', bars: [writeNote('C4')] };

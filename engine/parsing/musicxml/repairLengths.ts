@@ -10,6 +10,8 @@ interface UnequalBar {
   bar: PartBar;
   /** The staff that does not match the meter. */
   staff: number;
+  /** After 0 where the backup to that staff is in its own time, and so falls short. */
+  startTick: number;
   isOverfull: boolean;
 }
 
@@ -37,7 +39,7 @@ export function timeBar(events: BarEvent[], state: PartState): PartBar {
   if (getEndTick(bar) <= meterTicks) return bar;
 
   const stretchedBar = timeEvents(events.map(stretchSilence), openingState);
-  if (getEndTick(stretchedBar) === meterTicks) return stretchedBar;
+  if (getEndTick(stretchedBar) === meterTicks) return { ...stretchedBar, tempoRatio: COMPOUND_RATIO };
   const isPadding = (note: TimedNote): boolean =>
     isHiddenRest(note) && note.tick + note.durationTicks > meterTicks;
   return { ...bar, notes: bar.notes.filter((note) => !isPadding(note)) };
@@ -46,31 +48,36 @@ export function timeBar(events: BarEvent[], state: PartState): PartBar {
 function findUnequalBar(bar: PartBar): UnequalBar | undefined {
   const { meterTicks, forwardEndTick } = bar;
   if (meterTicks === undefined || forwardEndTick > meterTicks) return undefined;
+  const startTicks = [Infinity, Infinity];
   const endTicks = [0, 0];
   for (const { event, tick, durationTicks } of bar.notes) {
     if (event.staff > 1 || event.chordDetails.isBarRest) return undefined;
+    startTicks[event.staff] = Math.min(startTicks[event.staff], tick);
     endTicks[event.staff] = Math.max(endTicks[event.staff], tick + durationTicks);
   }
-  if (!endTicks.includes(meterTicks) || Math.max(...endTicks) !== COMPOUND_RATIO * Math.min(...endTicks))
+  const lengths = endTicks.map((endTick, staff) => endTick - startTicks[staff]);
+  if (!lengths.includes(meterTicks) || Math.max(...lengths) !== COMPOUND_RATIO * Math.min(...lengths))
     return undefined;
-  const staff = endTicks[0] === meterTicks ? 1 : 0;
-  return { bar, staff, isOverfull: endTicks[staff] > meterTicks };
+  const staff = lengths[0] === meterTicks ? 1 : 0;
+  return { bar, staff, startTick: startTicks[staff], isOverfull: lengths[staff] > meterTicks };
 }
 
-function scaleStaff({ bar, staff, isOverfull }: UnequalBar): void {
+function scaleStaff({ bar, staff, startTick, isOverfull }: UnequalBar): void {
   const tuplet = isOverfull ? { actualCount: 3, normalCount: 2 } : { actualCount: 2, normalCount: 3 };
-  const scaleTicks = (ticks: number): number => Math.round((ticks * tuplet.normalCount) / tuplet.actualCount);
+  if (!isOverfull) bar.tempoRatio = COMPOUND_RATIO;
+  const scaleTick = (tick: number): number =>
+    Math.round((Math.max(0, tick - startTick) * tuplet.normalCount) / tuplet.actualCount);
   for (const note of bar.notes.filter(({ event }) => event.staff === staff)) {
-    note.durationTicks = scaleTicks(note.tick + note.durationTicks) - scaleTicks(note.tick);
-    note.tick = scaleTicks(note.tick);
+    note.durationTicks = scaleTick(note.tick + note.durationTicks) - scaleTick(note.tick);
+    note.tick = scaleTick(note.tick);
     note.event = { ...note.event, chordDetails: { tuplet, ...note.event.chordDetails } };
   }
   for (const direction of bar.directions.filter(({ event }) => event.staff === staff)) {
-    direction.tick = scaleTicks(direction.tick);
-    direction.printedTick = scaleTicks(direction.printedTick);
+    direction.tick = scaleTick(direction.tick);
+    direction.printedTick = scaleTick(direction.printedTick);
   }
   for (const change of bar.attributes.filter(({ event }) => event.clefs[0]?.staff === staff)) {
-    change.tick = scaleTicks(change.tick);
+    change.tick = scaleTick(change.tick);
   }
 }
 

@@ -1,7 +1,7 @@
+import { drainTask } from '@/engine/tasks/runTask';
 import { createMelody, writeMidiFile } from '@/test/fixtures/midiFile';
 
 import { readSequence } from './readSequence';
-import { drainTask } from '@/engine/tasks/runTask';
 
 const END_OF_TRACK = [0, 0xff, 0x2f, 0];
 const MIDDLE_C_QUARTER = [0, 0x90, 60, 80, 96, 0x80, 60, 0];

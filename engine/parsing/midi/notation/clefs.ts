@@ -1,6 +1,7 @@
 import { getBeatDurations } from '@/engine/score/meter';
 import { addSpan } from '@/engine/score/spans';
 import { getDiatonicIndex } from '@/engine/theory/pitch';
+import type { ImportTask } from '@/types/importing';
 import type { Bar, BarPosition, Chord, Clef, StaffIndex } from '@/types/score';
 
 import { findCheapestPath } from './cheapestPath';
@@ -72,12 +73,17 @@ function getRegisterCost({ chords, barShare }: Segment, { middleIndex, barCost }
 }
 
 /** Chooses the clefs and 8va lines of `bars`, trading ledger lines against changes. */
-export function assignClefs(bars: Bar[]): void {
+export function* assignClefs(bars: Bar[]): ImportTask<void> {
   for (const staff of [0, 1] as const) {
-    const segments = bars.flatMap((bar) => listSegments(bar, staff));
-    const costs = segments.map((segment) =>
-      REGISTERS[staff].map((register) => getRegisterCost(segment, register)),
-    );
+    const segments: Segment[] = [];
+    const costs: number[][] = [];
+    for (const bar of bars) {
+      for (const segment of listSegments(bar, staff)) {
+        segments.push(segment);
+        costs.push(REGISTERS[staff].map((register) => getRegisterCost(segment, register)));
+      }
+      yield (staff + bar.index / bars.length) / 2;
+    }
     const states = findCheapestPath(costs, (_previous, _next, index) =>
       segments[index].start.tick === 0 ? CHANGE_COSTS.atBarLine : CHANGE_COSTS.withinBar,
     );

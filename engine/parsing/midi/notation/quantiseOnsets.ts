@@ -32,9 +32,12 @@ export function* quantiseOnsets(
   quarterBpms: number[],
   isPerformed: boolean,
 ): ImportTask<QuantisedOnsets> {
-  const playedOnsets = attachGraceNotes(groupOnsets(notes), isPerformed).sort(
+  const chordOnsets = groupOnsets(notes);
+  yield 0;
+  const playedOnsets = attachGraceNotes(chordOnsets, isPerformed).sort(
     (first, second) => first.tick - second.tick,
   );
+  yield 0;
   const toleranceMs = isPerformed ? PERFORMED_TOLERANCE_MS : EXACT_TOLERANCE_MS;
   const result: QuantisedOnsets = { onsets: [], tuplets: [] };
   let onsetIndex = 0;

@@ -84,6 +84,7 @@ export function* writeBars(piece: MetricalPiece): ImportTask<Bar[]> {
   const lastTick = piece.notes.reduce((tick, note) => Math.max(tick, note.startTick, note.endTick), 0);
   const allFrames = createBarFrames(piece.meters, lastTick);
   const allTempos = computeSteadyTempos(piece, allFrames);
+  yield 0;
   const staves = [
     yield* scaleProgress(createGridStaff(piece, 'R', allFrames, allTempos), 0, 0.3),
     yield* scaleProgress(createGridStaff(piece, 'L', allFrames, allTempos), 0.3, 0.5),
@@ -93,7 +94,9 @@ export function* writeBars(piece: MetricalPiece): ImportTask<Bar[]> {
   const frames = trimFrames(allFrames, chords, firstTick);
   checkLimit('barCount', frames.length);
   const quarterBpms = computeSteadyTempos(piece, frames);
+  yield 0.5;
   const keys = findBarKeys(chords, frames, piece.keys);
+  yield 0.5;
   const spellNote = yield* scaleProgress(createNoteSpeller(chords, frames, keys), 0.5, 0.6);
 
   // A first note early in its bar follows a written rest. A later one is a pickup.
@@ -115,10 +118,10 @@ export function* writeBars(piece: MetricalPiece): ImportTask<Bar[]> {
       voices: staves.flatMap((staff) => writeStaff(staff, { frame, startTick, spellNote })),
     };
     bars.push(bar);
-    if (index % BARS_PER_SLICE === 0) yield 0.6 + (0.4 * index) / frames.length;
+    if (index % BARS_PER_SLICE === 0) yield 0.6 + (0.3 * index) / frames.length;
   }
   addTempoMarks(bars, getTempoSource(piece));
-  assignClefs(bars);
+  yield* scaleProgress(assignClefs(bars), 0.9, 1);
   bars[bars.length - 1].endBarline = 'final';
   return bars;
 }
