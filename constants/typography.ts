@@ -9,6 +9,8 @@ export const Fonts = {
 } as const;
 
 export const TextStyles = {
+  /** Read from a tablet on the music stand. */
+  poster: { fontFamily: Fonts.extraBold, fontSize: 128, lineHeight: 148, letterSpacing: -3 },
   display: { fontFamily: Fonts.extraBold, fontSize: 64, lineHeight: 76, letterSpacing: -1.5 },
   figure: { fontFamily: Fonts.extraBold, fontSize: 34, lineHeight: 42, letterSpacing: -0.5 },
   title: { fontFamily: Fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

@@ -6,7 +6,6 @@ import { useDevice } from '@/context/DeviceContext';
 import { useInput } from '@/context/InputContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useCalibration } from '@/hooks/calibration/useCalibration';
-import { useKeepAwake } from '@/hooks/useKeepAwake';
 
 export function CalibrationScreen({ navigation }: StackScreenProps<'Calibration'>): ReactElement {
   const { inputId } = useInput();
@@ -19,7 +18,6 @@ function InputCalibration({ onBack }: { onBack(): void }): ReactElement {
   const { inputId, profile, pressScreenKey, releaseScreenKey } = useInput();
   const { updateInputProfile } = useSettings();
   const { isRunning, playedBeatIndexes, result, start, stop } = useCalibration();
-  useKeepAwake(isRunning);
   return (
     <CalibrationView
       deviceName={device?.name}

@@ -103,6 +103,13 @@ it('regroups an odd meter', async () => {
   expect(getClickIntervalsMs(app)).toEqual([1000, 1500, 1000]);
 });
 
+it('offers every meter at once on a tablet', async () => {
+  const app = await renderApp({ deviceName: 'tablet' });
+  await app.navigateTo('Metronome');
+  await pressControl('12/8', 'radio');
+  expect(screen.getByText('12/8 · dotted crotchet beat')).toBeOnTheScreen();
+});
+
 it('remembers the settings after a relaunch', async () => {
   const app = await openMetronome();
   await pressControl('Decrease meter');

@@ -7,7 +7,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useMetronome } from '@/hooks/metronome/useMetronome';
 import { useMetronomeSettings } from '@/hooks/metronome/useMetronomeSettings';
-import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { MetronomeSettings } from '@/types/metronome';
 
 export function MetronomeScreen({ navigation }: StackScreenProps<'Metronome'>): ReactElement {
@@ -33,7 +32,6 @@ interface LoadedMetronomeProps {
 
 function LoadedMetronome({ settings, onChange, onBack }: LoadedMetronomeProps): ReactElement {
   const { isRunning, beat, bpm, toggleRunning, tapTempo } = useMetronome(settings, onChange);
-  useKeepAwake(isRunning);
   return (
     <MetronomeView
       settings={settings}

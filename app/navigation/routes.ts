@@ -18,7 +18,7 @@ export type StackParamList = {
   InputPicker: undefined;
   Calibration: undefined;
   PieceDetail: { pieceId: string };
-  /** `loop` and `tempoPct` replace the tools remembered for the piece. */
+  /** With `loop`, the Player opens in time and with both hands, whatever tools the piece remembers. */
   Player: { pieceId: string; mode: 'play' | 'grade'; loop?: BarRange; tempoPct?: number };
   Report: { pieceId: string; runId: string };
   ScoringGuide: undefined;

@@ -32,6 +32,7 @@ function LoadedPane({ detail, onBack }: { detail: LoadedPiece; onBack?(): void }
     <PieceDetailView
       piece={piece}
       openingBars={openingBars}
+      score={score}
       gradeSeries={summary.gradeSeries}
       modes={{
         suggestion: suggestMode({ summary, isKeyboardConnected, isPlanAvailable }),

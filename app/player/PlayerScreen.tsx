@@ -51,7 +51,7 @@ export function PlayerScreen({ navigation, route }: StackScreenProps<'Player'>):
       modeLabel={MODE_LABELS[mode]}
       mode={mode}
       score={detail.score}
-      initialTools={{ ...history.rememberedTools, ...(loop && { loop }), ...(tempoPct && { tempoPct }) }}
+      initialTools={{ ...(loop ? { loop } : history.rememberedTools), ...(tempoPct && { tempoPct }) }}
       onToolsChange={history.rememberTools}
       onFinish={finishAttempt}
       onLeave={navigation.goBack}

@@ -37,12 +37,19 @@ export function GradedReport({ onLoop, ...props }: GradedReportProps): ReactElem
   const navigation = useNavigation<NativeStackNavigationProp<StackParamList>>();
   const { settings } = useSettings();
   const replay = useReplay(props.score, props.run);
+
+  function loopBars(barRange: BarRange): void {
+    // The report is then back on the bars to practise when the loop ends.
+    replay?.close();
+    onLoop?.(barRange, getPracticeTempo(props.run.tempoPct));
+  }
+
   return (
     <ReportView
       {...props}
       notationSize={settings.notationSize}
       replay={replay}
-      onLoop={onLoop && ((barRange) => onLoop(barRange, getPracticeTempo(props.run.tempoPct)))}
+      onLoop={onLoop && loopBars}
       onOpenGuide={() => navigation.navigate('ScoringGuide')}
     />
   );

@@ -19,6 +19,13 @@ it('keeps a changed setting after a relaunch', async () => {
   expect(screen.getByRole('switch', { name: 'Key labels' })).toBeChecked();
 });
 
+it("shows a display setting in the tablet's example", async () => {
+  const app = await renderApp({ deviceName: 'tablet' });
+  await app.navigateTo('Settings');
+  await pressControl('Fingering', 'switch');
+  expect(screen.getByLabelText('Example keys without finger numbers')).toBeOnTheScreen();
+});
+
 it('says when a setting could not be saved', async () => {
   const app = await openSettings();
   app.stores.faults.failWrites({ message: DISK_FULL_MESSAGE });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconWell } from '@/components/ui/IconWell';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -64,11 +65,12 @@ export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps):
   const playedBeats = new Set(isRunning || result ? playedBeatIndexes : []);
   const promptText = isRunning ? RUNNING_TEXT : READY_TEXT;
   const { title, message } = result ? describeResult(result) : promptText;
+  useAnnouncement(result && `${title}. ${message}`);
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
       <View style={styles.heading}>
         <ResultIcon result={result} />
-        <View role="status" aria-live="polite" style={styles.text}>
+        <View style={styles.text}>
           <AppText role="heading" variant={isTablet ? 'title' : 'heading'} color={Colors.inverseText}>
             {title}
           </AppText>

@@ -7,6 +7,7 @@ import { Spacing } from '@/constants/layout';
 import type { InputChoice } from '@/types/inputChoice';
 
 import { InputList } from './InputList';
+import { InputTips } from './InputTips';
 
 interface InputSetupViewProps {
   heading: ReactNode;
@@ -19,34 +20,26 @@ interface InputSetupViewProps {
 export function InputSetupView({ heading, choice, panel, keyboard }: InputSetupViewProps): ReactElement {
   const { isTablet, isPortrait } = useLayout();
   return (
-    <Screen footer={keyboard}>
-      <View style={styles.centre}>
-        <View style={[styles.columns, isTablet && styles.tabletColumns, isPortrait && styles.rows]}>
-          <View style={isPortrait ? styles.listRow : styles.listColumn}>
-            <ScrollView
-              alwaysBounceVertical={false}
-              contentContainerStyle={[styles.list, isTablet && styles.tabletList]}
-            >
-              {heading}
-              <InputList choice={choice} />
-            </ScrollView>
-          </View>
-          <View style={isPortrait ? styles.panelRow : styles.panelColumn}>{panel}</View>
+    <Screen header={isTablet && heading} footer={keyboard}>
+      <View style={[styles.content, !isPortrait && styles.columns, isTablet && styles.tabletContent]}>
+        <View style={isPortrait || isTablet ? styles.content : styles.wideColumn}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.list}>
+            {!isTablet && heading}
+            <InputList choice={choice} />
+            {isTablet && <InputTips />}
+          </ScrollView>
         </View>
+        <View style={isPortrait ? styles.panelRow : styles.content}>{panel}</View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  columns: { flex: 1, width: '100%', flexDirection: 'row', gap: 14 },
-  tabletColumns: { maxWidth: 1000, maxHeight: 400, gap: Spacing.xl },
-  rows: { flexDirection: 'column', justifyContent: 'center', maxWidth: 620, maxHeight: '100%' },
-  listColumn: { flex: 1.3 },
-  panelColumn: { flex: 1 },
-  listRow: { flexShrink: 1 },
-  panelRow: { height: 300 },
-  list: { gap: Spacing.sm },
-  tabletList: { flexGrow: 1, justifyContent: 'center', gap: Spacing.xl },
+  content: { flex: 1 },
+  columns: { flexDirection: 'row', gap: 14 },
+  tabletContent: { gap: Spacing.lg, paddingBottom: 6 },
+  wideColumn: { flex: 1.3 },
+  panelRow: { height: '46%' },
+  list: { flexGrow: 1, gap: Spacing.sm },
 });

@@ -6,11 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { formatPitch, MIDDLE_C_PITCH } from '@/engine/theory/pitch';
 import type { KeyPress } from '@/types/inputChoice';
+
+import { PressedNoteStaff } from './PressedNoteStaff';
 
 const MAX_VELOCITY = 127;
 
@@ -34,13 +37,15 @@ export function KeyNamePanel({
   onAction,
 }: KeyNamePanelProps): ReactElement {
   const { isLargeText, isTablet } = useLayout();
+  const textStyle = isTablet ? styles.tabletText : styles.phoneText;
+  useAnnouncement(lastPress && formatPitch(lastPress.pitch));
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard style={[styles.card, isTablet && styles.tabletCard]}>
       {(!isLargeText || isTablet) && (
         <Pill label={lastPress ? 'You played' : 'Try it'} tone="hero" style={styles.pill} />
       )}
       {lastPress ? (
-        <View testID="key-name-panel" aria-live="polite" style={styles.press}>
+        <View testID="key-name-panel" style={[styles.press, textStyle]}>
           <AppText variant="display" color={Colors.inverseText}>
             {formatPitch(lastPress.pitch)}
           </AppText>
@@ -57,7 +62,7 @@ export function KeyNamePanel({
           </View>
         </View>
       ) : (
-        <View style={styles.prompt}>
+        <View style={[styles.prompt, textStyle]}>
           <AppText variant="title" color={Colors.inverseText}>
             Press any key
           </AppText>
@@ -68,6 +73,7 @@ export function KeyNamePanel({
           </AppText>
         </View>
       )}
+      {isTablet && <PressedNoteStaff pitch={lastPress?.pitch} />}
       <Button label={actionLabel} variant="hero" onPress={onAction} />
     </HeroCard>
   );
@@ -76,7 +82,11 @@ export function KeyNamePanel({
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-between' },
   pill: { alignSelf: 'flex-start' },
-  press: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.lg },
+  tabletCard: { gap: Spacing.md },
+  phoneText: { flex: 1 },
+  // As tall as a key's name, so that the staff keeps its size at the first press.
+  tabletText: { minHeight: 76 },
+  press: { flexDirection: 'row', alignItems: 'center', gap: Spacing.lg },
   details: { flex: 1, gap: 3 },
-  prompt: { flex: 1, justifyContent: 'center', gap: 2 },
+  prompt: { justifyContent: 'center', gap: 2 },
 });

@@ -12,7 +12,9 @@ export function WelcomeHeading(): ReactElement {
       <AppText role="heading" variant={isTablet ? 'figure' : 'title'}>
         Welcome to Clefstep
       </AppText>
-      <AppText color={Colors.secondaryText}>Connect a keyboard, or start on the screen.</AppText>
+      <AppText color={Colors.secondaryText} maxScale={1.3}>
+        Connect a keyboard, or start on the screen.
+      </AppText>
     </View>
   );
 }

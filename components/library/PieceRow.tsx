@@ -23,7 +23,7 @@ export interface PieceRowActions {
 
 interface PieceRowProps extends PieceRowActions {
   entry: LibraryEntry;
-  /** Puts the plan and the grade under the title, for a narrow column. */
+  /** For a narrow column: the plan and the grade are shown only where the piece has them. */
   isCompact: boolean;
   isSelected: boolean;
   isSwiped: boolean;
@@ -41,8 +41,16 @@ function PieceStatus({
   isCompact,
 }: Pick<PieceRowProps, 'entry' | 'isCompact'>): ReactElement {
   const bestGrade = getBestGrade(summary);
+  if (isCompact) {
+    return (
+      <View style={styles.compactStatus}>
+        {bestGrade !== undefined && <ScorePill score={bestGrade} />}
+        {summary.plan.status === 'ready' && <Pill {...describePlan(summary.plan)} />}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.status, isCompact && styles.compactStatus]}>
+    <View style={styles.status}>
       <Pill {...describePlan(summary.plan)} />
       <View style={styles.grade}>
         <AppText variant="caption" color={Colors.mutedText}>
@@ -68,7 +76,6 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
   const { isNarrow, isLargeText } = useLayout();
   // A narrow row that is swiped open has room only for its title.
   const isStatusHidden = isSwiped && (isCompact || isNarrow) && !isLargeText;
-  const status = <PieceStatus entry={entry} isCompact={isCompact} />;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'rename') onRename(piece);
@@ -98,11 +105,10 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
             title={piece.title}
             subtitle={describePiece(piece)}
             leading={<IconWell icon="note" tone={isSelected ? 'solid' : 'primary'} />}
-            trailing={!isCompact && !isStatusHidden && status}
+            trailing={!isStatusHidden && <PieceStatus entry={entry} isCompact={isCompact} />}
             hasChevron={!isCompact}
             isSingleLine
           />
-          {isCompact && <View style={isStatusHidden && styles.hidden}>{status}</View>}
         </Card>
       )}
     </Pressable>
@@ -123,15 +129,9 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2, paddingLeft: 10, borderRadius: Radius.row },
-  hidden: { opacity: 0 },
   pressed: { backgroundColor: Colors.primaryTint },
   status: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
-  compactStatus: {
-    justifyContent: 'space-between',
-    marginLeft: 50,
-    paddingBottom: Spacing.sm,
-    overflow: 'hidden',
-  },
+  compactStatus: { alignItems: 'flex-end', gap: 2 },
   grade: {
     minWidth: 80,
     flexDirection: 'row',

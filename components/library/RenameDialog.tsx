@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { Spacing } from '@/constants/layout';
 import { MAX_TITLE_LENGTH } from '@/engine/parsing/limits';
 
 import { useDialogAction } from './useDialogAction';
@@ -28,34 +27,34 @@ export function RenameDialog({ title, onSave, onClose }: RenameDialogProps): Rea
   return (
     <Dialog
       isVisible
+      isWide
       title="Rename piece"
       // Once the title is edited, only Cancel discards it.
       onClose={text === title ? onClose : Keyboard.dismiss}
       actions={
         <>
+          <TextField
+            label="Title"
+            placeholder="Enter a title"
+            autoFocus
+            selectTextOnFocus
+            enterKeyHint="done"
+            maxLength={MAX_TITLE_LENGTH}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={saveTitle}
+            style={styles.field}
+          />
           <Button label="Cancel" variant="secondary" onPress={onClose} />
           <Button label="Save" isBusy={isBusy} isDisabled={newTitle === ''} onPress={saveTitle} />
         </>
       }
     >
-      <View style={styles.field}>
-        <TextField
-          label="Title"
-          placeholder="Enter a title"
-          autoFocus
-          selectTextOnFocus
-          enterKeyHint="done"
-          maxLength={MAX_TITLE_LENGTH}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={saveTitle}
-        />
-        {errorText !== undefined && <Banner icon="alert" tone="danger" message={errorText} />}
-      </View>
+      {errorText !== undefined && <Banner icon="alert" tone="danger" message={errorText} />}
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: Spacing.sm },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 240, minWidth: 0 },
 });

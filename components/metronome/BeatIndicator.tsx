@@ -10,7 +10,7 @@ const BEAT_SIZE = 18;
 const DOWNBEAT_SIZE = 26;
 const GAP = 14;
 /** On a tablet the beat is watched from the music stand. */
-const TABLET_SCALE = 1.6;
+const TABLET_SCALE = 1.8;
 
 interface BeatIndicatorProps {
   beatGroups: number[];

@@ -34,18 +34,26 @@ export function MetronomeView({
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
   const columnStyle = isStacked ? styles.stackedColumn : styles.column;
-  const rows = (
+  const gapStyle = { gap: isTablet ? Spacing.lg : 10 };
+  const rhythmRows = <RhythmRows settings={settings} onChange={onChange} />;
+  const practiceAids = <PracticeAidRows settings={settings} onChange={onChange} />;
+  // On a tablet each practice aid is a card of its own.
+  const cards = (
     <>
-      <RhythmRows settings={settings} onChange={onChange} />
-      <PracticeAidRows settings={settings} onChange={onChange} />
+      <Card style={styles.settingsCard}>
+        {rhythmRows}
+        {!isTablet && practiceAids}
+      </Card>
+      {isTablet && practiceAids}
     </>
   );
+
   return (
     <Screen
       isScrollable={isStacked}
       header={<ScreenHeader title="Metronome" subtitle={describeStatus(settings, beat)} onBack={onBack} />}
     >
-      <View style={[isStacked ? styles.stack : styles.columns, { gap: isTablet ? Spacing.lg : 10 }]}>
+      <View style={[isStacked ? styles.stack : styles.columns, gapStyle]}>
         <TempoCard
           {...tempoProps}
           beatGroups={(beat?.settings ?? settings).beatGroups}
@@ -53,15 +61,17 @@ export function MetronomeView({
           onChangeBpm={(bpm) => onChange({ ...settings, bpm })}
           style={columnStyle}
         />
-        <Card style={[styles.settingsCard, !isStacked && styles.settingsColumn]}>
-          {isStacked ? (
-            <View style={styles.rows}>{rows}</View>
-          ) : (
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.rows}>
-              {rows}
-            </ScrollView>
-          )}
-        </Card>
+        {isStacked ? (
+          cards
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.settingsColumn}
+            contentContainerStyle={[styles.stack, gapStyle]}
+          >
+            {cards}
+          </ScrollView>
+        )}
       </View>
     </Screen>
   );
@@ -72,7 +82,6 @@ const styles = StyleSheet.create({
   stack: { flexGrow: 1 },
   column: { width: '44%' },
   stackedColumn: { flexGrow: 1, minHeight: 290 },
-  settingsCard: { padding: 0 },
+  settingsCard: { flexGrow: 1, paddingVertical: 0, paddingHorizontal: Spacing.lg },
   settingsColumn: { flex: 1 },
-  rows: { flexGrow: 1, paddingHorizontal: Spacing.lg },
 });

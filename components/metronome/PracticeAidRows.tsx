@@ -2,11 +2,14 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconWell } from '@/components/ui/IconWell';
 import { Toggle } from '@/components/ui/Toggle';
 import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import type { MetronomeSettings, SilentBarSettings, TempoTrainerSettings } from '@/types/metronome';
 
@@ -121,10 +124,16 @@ function PracticeAid({
 
   if (isTablet) {
     return (
-      <>
-        <SettingRow title={title} subtitle={explanation} trailing={toggle} />
+      <Card style={styles.card}>
+        <SettingRow
+          title={title}
+          subtitle={explanation}
+          hasDivider={false}
+          leading={<IconWell icon={icon} />}
+          trailing={toggle}
+        />
         <View style={styles.inlineFigures}>{children}</View>
-      </>
+      </Card>
     );
   }
   return (
@@ -160,6 +169,7 @@ function PracticeAid({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
-  inlineFigures: { paddingLeft: Spacing.lg, paddingBottom: Spacing.sm },
+  card: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
+  inlineFigures: { borderTopWidth: 1, borderTopColor: Colors.border, paddingVertical: Spacing.xs },
   dialogFigures: { gap: Spacing.xs },
 });

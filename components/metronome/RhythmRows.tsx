@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useLayout } from '@/components/ui/useLayout';
 import { findMeterIndex, formatGrouping, getSubdivisions, METER_OPTIONS } from '@/engine/metronome/meters';
 import { canSwing, changeMeter, SWING_OPTIONS_PCT } from '@/engine/metronome/settings';
 import { formatMeter } from '@/engine/score/meter';
 import type { MetronomeSettings } from '@/types/metronome';
 
+import { MeterGrid } from './MeterGrid';
 import { SettingRow, StepperRow } from './SettingRows';
 
 interface RhythmRowsProps {
@@ -14,6 +16,7 @@ interface RhythmRowsProps {
 }
 
 export function RhythmRows({ settings, onChange }: RhythmRowsProps): ReactElement {
+  const { isTablet } = useLayout();
   const { meter, beatGroups, subdivision, swingPct } = settings;
   const meterIndex = findMeterIndex(meter);
   const { groupings } = METER_OPTIONS[meterIndex];
@@ -29,15 +32,19 @@ export function RhythmRows({ settings, onChange }: RhythmRowsProps): ReactElemen
 
   return (
     <>
-      <StepperRow
-        title="Meter"
-        hasDivider={false}
-        value={meterIndex}
-        valueText={formatMeter(meter)}
-        minimum={0}
-        maximum={METER_OPTIONS.length - 1}
-        onChange={selectMeter}
-      />
+      {isTablet ? (
+        <MeterGrid selectedIndex={meterIndex} onSelect={selectMeter} />
+      ) : (
+        <StepperRow
+          title="Meter"
+          hasDivider={false}
+          value={meterIndex}
+          valueText={formatMeter(meter)}
+          minimum={0}
+          maximum={METER_OPTIONS.length - 1}
+          onChange={selectMeter}
+        />
+      )}
       {groupings.length > 1 && (
         <StepperRow
           title="Grouping"

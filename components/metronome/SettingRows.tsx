@@ -7,10 +7,8 @@ import { useLayout } from '@/components/ui/useLayout';
 
 /** A row that shares its card's height with the others. */
 export function SettingRow(props: ComponentProps<typeof ListRow>): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
-  return (
-    <ListRow hasDivider {...props} style={[styles.row, !isTablet && !isLargeText && styles.compactRow]} />
-  );
+  const { isLargeText } = useLayout();
+  return <ListRow hasDivider {...props} style={[styles.row, !isLargeText && styles.compactRow]} />;
 }
 
 interface StepperRowProps {

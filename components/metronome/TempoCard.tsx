@@ -37,7 +37,7 @@ export function TempoCard({
   onTap,
   style,
 }: TempoCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargeText } = useLayout();
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
       <BeatIndicator beatGroups={beatGroups} beat={beat} />
@@ -50,10 +50,14 @@ export function TempoCard({
           onPress={() => onChangeBpm(bpm - 1)}
         />
         <View style={styles.tempo}>
-          <AppText variant="display" color={Colors.inverseText} isCentered>
+          <AppText
+            variant={isTablet && !isPortrait ? 'poster' : 'display'}
+            color={Colors.inverseText}
+            isCentered
+          >
             {bpm}
           </AppText>
-          <AppText variant="caption" color={Colors.heroSecondaryText} isCentered>
+          <AppText variant={isTablet ? 'section' : 'caption'} color={Colors.heroSecondaryText} isCentered>
             {`bpm · ${getTempoMarking(bpm)}`}
           </AppText>
         </View>
@@ -67,7 +71,7 @@ export function TempoCard({
       </View>
       <View style={isTablet && styles.tabletControls}>
         <TempoSlider bpm={bpm} onChange={onChangeBpm} />
-        {isTablet && !isLargeText && <TempoMarkings bpm={bpm} onChange={onChangeBpm} />}
+        {isTablet && !isPortrait && !isLargeText && <TempoMarkings bpm={bpm} onChange={onChangeBpm} />}
         <View style={styles.actions}>
           <Button variant="heroSecondary" label="Tap tempo" onPress={onTap} />
           <Button

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/iconPaths';
 import { IconWell } from '@/components/ui/IconWell';
 import { Pill } from '@/components/ui/Pill';
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 
@@ -30,12 +31,13 @@ export function ModeCard({
   isStacked,
   children,
 }: ModeCardProps): ReactElement {
+  const { isNarrow } = useLayout();
   const enabledTone = isSuggested ? 'solid' : 'primary';
   const descriptionText = <AppText color={Colors.secondaryText}>{description}</AppText>;
   return (
     <Card isSelected={isSuggested} style={[styles.card, isStacked ? styles.stackedCard : styles.columnCard]}>
       <View style={[styles.heading, isStacked && styles.stackedHeading]}>
-        <IconWell icon={icon} tone={isDisabled ? 'neutral' : enabledTone} />
+        <IconWell icon={icon} tone={isDisabled ? 'neutral' : enabledTone} size={isNarrow ? 32 : 40} />
         <View style={styles.text}>
           <View style={[styles.titleRow, !isStacked && styles.spreadRow]}>
             <AppText role="heading" variant="section">

@@ -17,6 +17,7 @@ import { TempoDialog } from './TempoDialog';
 interface PieceDetailViewProps {
   piece: Piece;
   openingBars: ScoreExcerpt | undefined;
+  score: ScoreExcerpt | undefined;
   gradeSeries: GradeSeries[];
   modes: ModeState & ModeActions;
   history: HistoryProps;
@@ -30,7 +31,8 @@ interface PieceDetailViewProps {
 
 export function PieceDetailView(props: PieceDetailViewProps): ReactElement {
   const { piece, openingBars, gradeSeries, modes, history, inferredTempo, isListening, onBack } = props;
-  const { isTablet } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
+  const hasHistoryCard = isTablet && !isLargeText;
   const [overlay, setOverlay] = useState<'history' | 'tempo'>();
   const closeOverlay = (): void => setOverlay(undefined);
   const notices = piece.source === 'imported' ? piece.notices : [];
@@ -60,7 +62,7 @@ export function PieceDetailView(props: PieceDetailViewProps): ReactElement {
       {inferredTempo && (
         <IconButton icon="metronome" label="Change tempo" onPress={() => setOverlay('tempo')} />
       )}
-      {!isTablet && <IconButton icon="history" label="History" onPress={() => setOverlay('history')} />}
+      {!hasHistoryCard && <IconButton icon="history" label="History" onPress={() => setOverlay('history')} />}
       <Button
         label={isListening ? 'Stop' : 'Listen'}
         accessibilityLabel={isListening ? 'Stop listening' : undefined}
@@ -74,11 +76,12 @@ export function PieceDetailView(props: PieceDetailViewProps): ReactElement {
   return (
     <PieceFrame {...frameProps} actions={actions}>
       <PieceOverview
-        openingBars={openingBars}
+        music={{ openingBars, score: props.score, notices }}
         gradeSeries={gradeSeries}
-        notices={notices}
         modes={modes}
-        footer={isTablet && <HistoryCard {...history} onShowAll={() => setOverlay('history')} />}
+        historyCard={
+          hasHistoryCard ? <HistoryCard {...history} onShowAll={() => setOverlay('history')} /> : undefined
+        }
       />
       {overlay === 'history' && <HistorySheet {...history} onOpenRun={openRun} onClose={closeOverlay} />}
       {overlay === 'tempo' && inferredTempo && (

@@ -1,112 +1,62 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScorePreview } from '@/components/score/ScorePreview';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { useLayout } from '@/components/ui/useLayout';
 import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
-import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
-import type { ImportNotice } from '@/types/importing';
 import type { GradeSeries } from '@/types/pieces';
-import type { ScoreExcerpt } from '@/types/score';
 
 import { BestGradeCard } from './BestGradeCard';
 import { ModeCards, type ModeActions, type ModeState } from './ModeCards';
-import { describeNotice } from './pieceText';
+import { type PieceMusic, PieceMusicCard } from './PieceMusicCard';
 
 /** Below this width, at the normal text size, three mode cards do not fit side by side. */
 const MIN_COLUMNS_WIDTH = 620;
-/** In points. A larger card shows more bars rather than larger notes. */
-const PREVIEW_STAFF_SPACE = 7;
+const MIN_SIDE_WIDTH = 208;
 
 interface PieceOverviewProps {
-  /** `undefined` while it loads. */
-  openingBars: ScoreExcerpt | undefined;
+  music: PieceMusic;
   gradeSeries: GradeSeries[];
-  notices: ImportNotice[];
   modes: ModeState & ModeActions;
-  /** Shown below the modes, on a tablet. */
-  footer?: ReactNode;
+  /** Given where there is room for it, and so for the whole score beside it. */
+  historyCard?: ReactElement;
 }
 
-/** A phone's preview is short, and directions above and below the staves would shrink the notes. */
-function removeDirections({ staffCount, bars }: ScoreExcerpt): ScoreExcerpt {
-  return {
-    staffCount,
-    bars: bars.map((bar) => ({
-      ...bar,
-      marks: undefined,
-      spans: bar.spans?.filter(({ kind }) => kind === 'ottava'),
-    })),
-  };
-}
-
-export function PieceOverview({
-  openingBars,
-  gradeSeries,
-  notices,
-  modes,
-  footer,
-}: PieceOverviewProps): ReactElement {
+export function PieceOverview({ music, gradeSeries, modes, historyCard }: PieceOverviewProps): ReactElement {
   const { width, fontScale, isTablet } = useLayout();
   const [size, measurementProps] = useMeasuredSize();
   const contentWidth = size?.width ?? width;
-  const isStacked = contentWidth < MIN_COLUMNS_WIDTH * Math.max(1, fontScale);
-  const previewBars = useMemo(
-    () => (openingBars && !isTablet ? removeDirections(openingBars) : openingBars),
-    [openingBars, isTablet],
-  );
+  const areModesStacked = contentWidth < MIN_COLUMNS_WIDTH * Math.max(1, fontScale);
+  const hasSideColumn = historyCard !== undefined || !areModesStacked;
   const gap = isTablet ? Spacing.lg : 10;
-  const gapStyle = { gap };
   // As wide as the mode card below it.
-  const columnStyle = { width: (contentWidth - 2 * gap) / 3 };
-
+  const sideWidth = Math.max(MIN_SIDE_WIDTH, (contentWidth - 2 * gap) / 3);
   return (
-    <View {...measurementProps} style={[styles.overview, gapStyle]}>
-      <View style={[gapStyle, !isStacked && styles.row, !isTablet && styles.growing]}>
-        <Card
-          variant="score"
-          style={[styles.preview, isTablet && styles.tallPreview, !isStacked && styles.widePreview]}
-        >
-          <View style={styles.notation}>
-            {previewBars && (
-              <ScorePreview
-                score={previewBars}
-                maxStaffSpace={PREVIEW_STAFF_SPACE}
-                accessibilityLabel="Opening bars"
-              />
-            )}
-          </View>
-          {notices.map((notice) => (
-            <View key={notice.kind} style={styles.notice}>
-              <Icon name="info" size={14} color={Colors.secondaryText} />
-              <AppText variant="small" color={Colors.secondaryText} style={styles.noticeText}>
-                {describeNotice(notice)}
-              </AppText>
-            </View>
-          ))}
-        </Card>
-        <BestGradeCard gradeSeries={gradeSeries} style={!isStacked && columnStyle} />
+    <View {...measurementProps} style={[styles.growing, { gap }]}>
+      <View style={[styles.growing, { gap }, hasSideColumn && styles.row]}>
+        <PieceMusicCard
+          {...music}
+          isWhole={historyCard !== undefined}
+          style={hasSideColumn ? styles.fill : styles.growing}
+        />
+        <View style={[{ gap }, hasSideColumn && { width: sideWidth }]}>
+          <BestGradeCard
+            gradeSeries={gradeSeries}
+            style={historyCard ? styles.gradeAboveHistory : styles.growing}
+          />
+          {historyCard}
+        </View>
       </View>
-      <View style={[gapStyle, !isStacked && styles.row]}>
-        <ModeCards {...modes} isStacked={isStacked} />
+      <View style={[{ gap }, !areModesStacked && styles.row]}>
+        <ModeCards {...modes} isStacked={areModesStacked} />
       </View>
-      {footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { flexGrow: 1 },
-  row: { flexDirection: 'row' },
   growing: { flexGrow: 1 },
-  notation: { flexGrow: 1, minHeight: 88 },
-  preview: { minHeight: 112, paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs },
-  tallPreview: { minHeight: 176, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.sm },
-  notice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: Spacing.xs },
-  noticeText: { flexShrink: 1 },
-  widePreview: { flex: 1 },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  gradeAboveHistory: { minHeight: 124 },
 });

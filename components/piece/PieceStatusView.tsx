@@ -27,14 +27,9 @@ const EMPTY_STATES = {
 } as const;
 
 /** Piece Detail while there is no piece to show. */
-export function PieceStatusView({
-  status,
-  title = 'Piece',
-  onRetry,
-  onBack,
-}: PieceStatusViewProps): ReactElement {
+export function PieceStatusView({ status, title, onRetry, onBack }: PieceStatusViewProps): ReactElement {
   return (
-    <PieceFrame title={title} onBack={onBack}>
+    <PieceFrame title={title ?? (status === 'loading' ? '' : 'Piece')} onBack={onBack}>
       {status === 'loading' && <LoadingState label="Opening the piece" />}
       {status === 'read_failed' && <LoadErrorState subject="This piece" onRetry={onRetry} />}
       {(status === 'not_found' || status === 'unreadable') && (

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScorePill } from '@/components/ui/Pill';
 import { useScreenPadding } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useLayout } from '@/components/ui/useLayout';
+import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { isCountedRun } from '@/engine/progress/gradeSeries';
@@ -20,7 +20,7 @@ import { capitalize, describeConditions, formatDay } from '@/engine/progress/pro
 import type { RunConditions } from '@/types/grading';
 import type { Run } from '@/types/runs';
 
-const CARD_RUN_COUNTS = { landscape: 5, portrait: 10 };
+const CARD_ROW_HEIGHT = 56;
 
 export interface HistoryProps {
   /** Newest first; `undefined` while loading or after a failure. */
@@ -40,7 +40,15 @@ function describeOutcome(run: Run, currentConditions: RunConditions | undefined)
   return describeConditions(run.conditions, currentConditions) || (isNewBest ? 'new best' : '');
 }
 
-function RunRow({ run, index, history }: { run: Run; index: number; history: HistoryProps }): ReactElement {
+interface RunRowProps {
+  run: Run;
+  index: number;
+  history: HistoryProps;
+  /** One line of each text and no icons, for a narrow card. */
+  isCompact?: boolean;
+}
+
+function RunRow({ run, index, history, isCompact }: RunRowProps): ReactElement {
   const date = new Date(run.startedAt);
   const title = [run.mode === 'grade' ? 'Grade' : 'Coach', describeOutcome(run, history.currentConditions)]
     .filter(Boolean)
@@ -51,9 +59,10 @@ function RunRow({ run, index, history }: { run: Run; index: number; history: His
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconWell icon={run.mode === 'grade' ? 'award' : 'route'} size={36} />}
+      leading={!isCompact && <IconWell icon={run.mode === 'grade' ? 'award' : 'route'} size={36} />}
       trailing={<ScorePill score={run.overall} />}
-      hasChevron
+      hasChevron={!isCompact}
+      isSingleLine={isCompact}
       hasDivider={index > 0}
       accessibilityLabel={`${title}, ${subtitle}, score ${run.overall}`}
       onPress={() => history.onOpenRun(run.id)}
@@ -97,10 +106,11 @@ export function HistorySheet({ onClose, ...history }: HistoryProps & { onClose()
   );
 }
 
-/** The latest runs, for a tablet. */
+/** As many of the latest runs as fit, for a tablet. */
 export function HistoryCard({ onShowAll, ...history }: HistoryProps & { onShowAll(): void }): ReactElement {
   const runs = history.runs ?? [];
-  const rowCount = CARD_RUN_COUNTS[useLayout().isPortrait ? 'portrait' : 'landscape'];
+  const [size, measurementProps] = useMeasuredSize();
+  const rowCount = Math.floor((size?.height ?? 0) / CARD_ROW_HEIGHT);
   return (
     <Card style={styles.card}>
       <View style={styles.cardHeader}>
@@ -108,13 +118,22 @@ export function HistoryCard({ onShowAll, ...history }: HistoryProps & { onShowAl
           History
         </AppText>
         {runs.length > rowCount && (
-          <Button label={`See all ${runs.length} runs`} variant="text" onPress={onShowAll} />
+          <Button
+            label="See all"
+            accessibilityLabel={`See all ${runs.length} runs`}
+            variant="text"
+            onPress={onShowAll}
+          />
         )}
       </View>
-      {runs.length === 0 && <HistoryStatus {...history} />}
-      {runs.slice(0, rowCount).map((run, index) => (
-        <RunRow key={run.id} run={run} index={index} history={history} />
-      ))}
+      <View {...measurementProps} style={styles.cardRows}>
+        <View style={StyleSheet.absoluteFill}>
+          {runs.length === 0 && <HistoryStatus {...history} />}
+          {runs.slice(0, rowCount).map((run, index) => (
+            <RunRow key={run.id} run={run} index={index} history={history} isCompact />
+          ))}
+        </View>
+      </View>
     </Card>
   );
 }
@@ -129,7 +148,8 @@ const styles = StyleSheet.create({
     gap: Spacing.xs,
     paddingBottom: Spacing.xl,
   },
-  card: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingVertical: 2 },
+  card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: 2 },
+  cardRows: { flexGrow: 1, minHeight: 3 * CARD_ROW_HEIGHT },
   cardHeader: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

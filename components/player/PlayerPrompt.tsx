@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 
 import { PromptBar } from './PromptBar';
-import { describeAdaptation, INTERRUPTION_MESSAGES } from './promptText';
+import { describeAdaptation, describeInterruption } from './promptText';
 import { ReadyPrompt, type ReadyPromptProps } from './ReadyPrompt';
 import { usePlayerState } from './usePlayerState';
 
 /** Says what the Player is waiting for. It is absent while the music plays. */
 export function PlayerPrompt(props: ReadyPromptProps): ReactElement | null {
-  const { player, controls } = props.session;
+  const { player, controls, inputKind } = props.session;
   const status = usePlayerState(player, (state) => state.status);
   const countInBeat = usePlayerState(player, (state) => state.countInBeat);
   const interruption = usePlayerState(player, (state) => state.interruption);
@@ -29,7 +29,11 @@ export function PlayerPrompt(props: ReadyPromptProps): ReactElement | null {
       ) : null;
     case 'paused':
       return (
-        <PromptBar icon="pause" title="Paused" message={interruption && INTERRUPTION_MESSAGES[interruption]}>
+        <PromptBar
+          icon="pause"
+          title="Paused"
+          message={interruption && describeInterruption(interruption, inputKind)}
+        >
           <Button label="Restart" variant="text" onPress={controls.restart} />
           <Button label="Resume" variant="secondary" onPress={controls.start} />
         </PromptBar>

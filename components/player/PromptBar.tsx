@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntranceStyle } from '@/components/ui/useEntranceStyle';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Radius, Shadows, Spacing } from '@/constants/layout';
@@ -21,9 +22,7 @@ interface PromptBarProps {
 /** What the Player has to say between the score and the keys. Touches pass through all but its controls. */
 export function PromptBar({ icon, beat, title, message, children }: PromptBarProps): ReactElement {
   const entranceStyle = useEntranceStyle(0, Spacing.sm);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-  }, [title, message]);
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <Animated.View style={[styles.bar, entranceStyle]}>
       <View style={styles.content}>

@@ -48,6 +48,7 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   const isAtFirstBar = usePlayerState(player, (state) => state.playedBarIndex === 0);
   const remedy = useRangeRemedy(session);
   const startText = describeStart(pacing, inputKind);
+  const seekTip = mode === 'play' ? 'Tap a bar to start there, or hold and drag to loop.' : undefined;
   const leaveButton = mode !== 'play' && <Button label="Not now" variant="text" onPress={onLeave} />;
   const connectButton = (
     <Button
@@ -84,7 +85,11 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   }
   if (loop && !lockedTools.includes('loop')) {
     return (
-      <PromptBar icon="loop" title={startText} message={remedy && REMEDY_MESSAGES[remedy.kind]}>
+      <PromptBar
+        icon="loop"
+        title={startText}
+        message={remedy ? REMEDY_MESSAGES[remedy.kind] : 'Hold a bar and drag to loop others.'}
+      >
         <LoopSteppers session={session} loop={loop} />
       </PromptBar>
     );
@@ -98,7 +103,11 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
     );
   }
   return (
-    <PromptBar icon={hint ? 'info' : 'keyboard'} title={hint ?? startText} message={hint && startText}>
+    <PromptBar
+      icon={hint ? 'info' : 'keyboard'}
+      title={hint ?? startText}
+      message={hint ? startText : seekTip}
+    >
       {isAtFirstBar ? leaveButton : <Button label="Restart" variant="text" onPress={controls.restart} />}
     </PromptBar>
   );

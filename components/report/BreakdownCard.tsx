@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SCORE_BAND_FILLS } from '@/components/ui/scoreBands';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
-import { Radius, Spacing } from '@/constants/layout';
+import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 import { COMPONENT_NAMES } from '@/engine/grading/componentNames';
 import { getScoreBand } from '@/engine/grading/scoreBands';
 import type { ComponentName, RunGrade } from '@/types/grading';
@@ -38,15 +38,17 @@ export function BreakdownCard({
             Breakdown
           </AppText>
         )}
-        {COMPONENT_NAMES.map((name) => (
-          <ComponentRow
-            key={name}
-            grade={grade}
-            name={name}
-            isSelected={name === selectedComponent}
-            onPress={() => onSelect(name)}
-          />
-        ))}
+        <View role="radiogroup" aria-label="Colour the score by" style={styles.rows}>
+          {COMPONENT_NAMES.map((name) => (
+            <ComponentRow
+              key={name}
+              grade={grade}
+              name={name}
+              isSelected={name === selectedComponent}
+              onPress={() => onSelect(name)}
+            />
+          ))}
+        </View>
       </ScrollView>
     </Card>
   );
@@ -71,7 +73,6 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
       role="radio"
       aria-checked={isSelected}
       aria-label={`${label}, ${score ?? exclusionLabel}`}
-      hitSlop={2}
       onPress={onPress}
       style={({ pressed }) => [
         styles.row,
@@ -109,19 +110,19 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  content: { flexGrow: 1, padding: Spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: Spacing.xs, paddingTop: 2 },
+  rows: { flexGrow: 1 },
   heading: { paddingHorizontal: Spacing.md, paddingTop: 10, paddingBottom: Spacing.xs },
-  // Seven rows share the height of a phone, so each reaches 44 pt only with its hit slop.
   row: {
     flexGrow: 1,
-    minHeight: 40,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 10,
     paddingVertical: Spacing.xs,
     borderRadius: Radius.control,
   },
-  tabletRow: { minHeight: 44, paddingHorizontal: Spacing.md },
+  tabletRow: { paddingHorizontal: Spacing.md },
   selectedRow: { backgroundColor: Colors.primaryTint },
   stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
   value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },

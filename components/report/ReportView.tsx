@@ -70,12 +70,8 @@ export function ReportView(props: ReportViewProps): ReactElement {
 
   function openBar(barIndex: number): void {
     replay?.close();
-    setOpenBarIndex(barIndex);
-  }
-
-  function goToBar(barIndex: number): void {
     setFocusBarIndex(barIndex);
-    openBar(barIndex);
+    setOpenBarIndex(barIndex);
   }
 
   function leaveSheet(action: (barIndex: number) => void): () => void {
@@ -146,7 +142,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
             barRange={barRange}
             barScores={barScores}
             outlinedRange={weakRange}
-            onBarPress={goToBar}
+            onBarPress={openBar}
             onZoom={setFocusBarIndex}
           />
         </View>
@@ -159,8 +155,8 @@ export function ReportView(props: ReportViewProps): ReactElement {
           onLoop={
             onLoop && leaveSheet((barIndex) => onLoop({ firstBarIndex: barIndex, lastBarIndex: barIndex }))
           }
-          onPrevious={openBarIndex > barRange.firstBarIndex ? () => goToBar(openBarIndex - 1) : undefined}
-          onNext={openBarIndex < barRange.lastBarIndex ? () => goToBar(openBarIndex + 1) : undefined}
+          onPrevious={openBarIndex > barRange.firstBarIndex ? () => openBar(openBarIndex - 1) : undefined}
+          onNext={openBarIndex < barRange.lastBarIndex ? () => openBar(openBarIndex + 1) : undefined}
           onClose={() => setOpenBarIndex(undefined)}
         />
       )}

@@ -11,8 +11,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
+import { getScoredHands } from '@/engine/grading/replay';
 import { buildResultMarks } from '@/engine/grading/resultMarks';
 import { getScoreBand } from '@/engine/grading/scoreBands';
+import { getOtherHand } from '@/engine/playback/tools';
 import { isBarInRange } from '@/engine/score/barRange';
 import type { ComponentName, RunGrade } from '@/types/grading';
 import type { ReplayControls } from '@/types/runReport';
@@ -56,6 +58,7 @@ export function ResultScoreCard({
   );
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
   const reachedBarIndexes = useMemo(() => new Set(grade.passes.map(({ barIndex }) => barIndex)), [grade]);
+  const scoredHands = useMemo(() => getScoredHands(grade), [grade]);
   const getBarTint = useCallback(
     (barIndex: number): BarTint | undefined => {
       if (!reachedBarIndexes.has(barIndex)) return 'unreached';
@@ -74,6 +77,7 @@ export function ResultScoreCard({
     score: excerpt,
     notationSize,
     isFingeringVisible: false,
+    dimmedHand: scoredHands.length === 1 ? getOtherHand(scoredHands[0]) : undefined,
     marks: component ? undefined : marks,
     getBarTint,
     focusBarIndex,

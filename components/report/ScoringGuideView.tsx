@@ -131,7 +131,7 @@ const CELL_PADDING = 5;
 const styles = StyleSheet.create({
   page: { gap: Spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '50%', padding: CELL_PADDING },
+  cell: { flexGrow: 1, width: '50%', padding: CELL_PADDING },
   fullWidthCell: { width: '100%' },
   introduction: { flexGrow: 1, padding: Spacing.lg, gap: 6 },
   topic: { flexGrow: 1, flexDirection: 'row', gap: Spacing.md },

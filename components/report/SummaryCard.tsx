@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -42,6 +43,7 @@ export function SummaryCard({
 }: SummaryCardProps): ReactElement {
   const { isTablet, fontScale } = useLayout();
   const limitedFontScale = Math.min(fontScale, MAX_FIXED_FONT_SCALE);
+  useAnnouncement(`Score ${score} out of 100. ${advice.title}`);
   const defaultAction: ReportAction = onLoop
     ? { label: LOOP_LABEL, icon: 'loop', onPress: onLoop }
     : { label: 'Done', icon: 'check', onPress: onDone };

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { AttemptEnding } from '@/types/player';
 
 interface Notice {
@@ -26,7 +27,7 @@ const NOTICES: Record<AttemptEnding, Notice> = {
   backgrounded: {
     icon: 'pause',
     title: 'Run interrupted—not counted.',
-    cause: 'The app was interrupted while you were playing',
+    cause: 'Clefstep left the screen while you were playing',
   },
 };
 
@@ -52,6 +53,7 @@ export function UnscoredView({
   onBack,
 }: UnscoredViewProps): ReactElement {
   const notice = NOTICES[ending];
+  useAnnouncement(notice.title);
   const message = `${notice.cause}, so this run has no score${hasTrend ? ' and your trend is unchanged' : ''}.`;
   return (
     <Screen header={<ScreenHeader title={title} subtitle={modeLabel} onBack={onBack} />}>

@@ -60,7 +60,8 @@ export function getExclusionLabel(name: ComponentName, reason: ExclusionReason |
   if (reason === 'wait_mode') return 'Wait mode';
   if (reason === 'screen_input') return 'Needs a keyboard';
   if (reason === 'not_on_keyboard') return name === 'pedal' ? 'No pedal' : 'Fixed touch';
-  return name === 'dynamics' || name === 'pedal' ? 'Not marked' : 'None to measure';
+  if (name === 'dynamics') return 'No contrast';
+  return name === 'pedal' ? 'Not marked' : 'None to measure';
 }
 
 /** What the component measures, or why it was not measured. It follows the label in a caption. */

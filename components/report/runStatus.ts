@@ -1,7 +1,7 @@
 import { formatBarRange, isFlawless } from '@/engine/grading/advice';
 import { getScoredHands } from '@/engine/grading/replay';
 import { convertToBeatBpm } from '@/engine/score/meter';
-import type { RunGrade } from '@/types/grading';
+import type { NoteOutcome, RunGrade } from '@/types/grading';
 import type { GradedRun } from '@/types/runReport';
 import type { Run } from '@/types/runs';
 import type { Bar } from '@/types/score';
@@ -22,9 +22,15 @@ function describeBest(overall: number, previousBest: number): string {
 }
 
 function describeRightNotes({ passes }: RunGrade): string {
-  const results = passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result !== 'wrong');
-  const rightCount = results.filter(({ result }) => result === 'right').length;
-  return `${rightCount.toLocaleString('en-GB')} of ${results.length.toLocaleString('en-GB')} notes right`;
+  const results = passes.flatMap(({ noteResults }) => noteResults);
+  const countResults = (outcome: NoteOutcome): number =>
+    results.filter(({ result }) => result === outcome).length;
+  const rightCount = countResults('right');
+  const wrongCount = countResults('wrong');
+  const noteCount = results.length - wrongCount;
+  // "7 of 7 notes right" beside a score below 100 would look like a mistake.
+  if (rightCount === noteCount && wrongCount > 0) return `Every note, and ${wrongCount} extra`;
+  return `${rightCount.toLocaleString('en-GB')} of ${noteCount.toLocaleString('en-GB')} notes right`;
 }
 
 /** The text beside the score. `storedRun` is absent until the run is saved, and for a run that never is. */

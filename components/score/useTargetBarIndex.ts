@@ -10,7 +10,7 @@ interface Target {
   cursorBarIndex?: number;
 }
 
-/** The bar to keep in view: that of the cursor or `focusBarIndex`, whichever changed last. */
+/** The bar to keep in view: that of the cursor or `focusBarIndex`, whichever changed last and still exists. */
 export function useTargetBarIndex(
   { score, focusBarIndex }: ScoreViewProps,
   position?: CursorPosition,
@@ -20,8 +20,7 @@ export function useTargetBarIndex(
     const hasFocusChanged = previous.focusBarIndex !== focusBarIndex;
     const hasCursorChanged = previous.cursorBarIndex !== cursorBarIndex;
     if (!hasFocusChanged && !hasCursorChanged) return previous;
-    const barIndex =
-      (hasFocusChanged ? focusBarIndex : undefined) ?? (hasCursorChanged ? cursorBarIndex : undefined);
+    const barIndex = (hasFocusChanged ? focusBarIndex : undefined) ?? cursorBarIndex ?? focusBarIndex;
     return { barIndex: barIndex ?? previous.barIndex, focusBarIndex, cursorBarIndex };
   });
   return clampValue(target.barIndex ?? 0, score.bars[0].index, score.bars[score.bars.length - 1].index);

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { IconWell } from '@/components/ui/IconWell';
-import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import type { InputCapabilities } from '@/types/input';
 import type { MidiDevice } from '@/types/midi';
 import type { InputProfile, KeyCount } from '@/types/settings';
 
-import { SettingsSection, ToggleRow } from './SettingsSection';
+import { SettingsRow, SettingsSection, ToggleRow } from './SettingsSection';
 
 const KEY_COUNTS: readonly KeyCount[] = [25, 37, 49, 61, 76, 88];
 
@@ -22,7 +20,7 @@ export interface InputSettingsProps {
 
 function describeLatency(latencyMs: number | undefined): string {
   if (latencyMs === undefined) return 'Not calibrated yet';
-  return `Allowing for ${Math.abs(Math.round(latencyMs))} ms`;
+  return latencyMs === 0 ? 'Calibrated, with no delay' : `Allowing for ${Math.abs(Math.round(latencyMs))} ms`;
 }
 
 export function InputSettings({
@@ -40,25 +38,26 @@ export function InputSettings({
   };
   return (
     <SettingsSection title="Keyboard">
-      <ListRow
+      <SettingsRow
         title="Input device"
         subtitle={device?.name ?? 'On-screen keys'}
-        leading={<IconWell icon={device?.transport ?? 'keyboard'} />}
+        icon={device?.transport ?? 'keyboard'}
         hasChevron
         isSingleLine
         onPress={onOpenInput}
       />
-      <ListRow
+      <SettingsRow
         title="Timing calibration"
         subtitle={describeLatency(profile.latencyMs)}
-        leading={<IconWell icon="clock" />}
+        icon="clock"
         hasChevron
         hasDivider
         onPress={onOpenCalibration}
       />
       {device && (
         <>
-          <ListRow
+          <SettingsRow
+            icon="keyboard"
             title="Keyboard size"
             subtitle="Notes beyond it are not scored."
             hasDivider
@@ -72,15 +71,25 @@ export function InputSettings({
             }
           />
           <ToggleRow
+            icon="speaker"
             title="Touch-sensitive keys"
-            subtitle="Needed to score dynamics."
+            subtitle={
+              capabilities.hasTouchSensitivity === undefined
+                ? 'Turns on when you play.'
+                : 'Needed to score dynamics.'
+            }
             hasDivider
             isOn={capabilities.hasTouchSensitivity ?? false}
             onChange={(hasTouchSensitivity) => onProfileChange({ hasTouchSensitivity })}
           />
           <ToggleRow
+            icon="pedal"
             title="Sustain pedal"
-            subtitle="Needed to score pedalling."
+            subtitle={
+              capabilities.hasPedal === undefined
+                ? 'Turns on when you press it.'
+                : 'Needed to score pedalling.'
+            }
             hasDivider
             isOn={capabilities.hasPedal ?? false}
             onChange={(hasPedal) => onProfileChange({ hasPedal })}

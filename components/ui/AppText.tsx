@@ -16,6 +16,7 @@ interface AppTextProps extends TextProps {
 
 /** Text that is already large grows less, as in the systems' own text styles. */
 const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  poster: 1,
   display: 1.1,
   figure: 1.3,
   title: 1.5,

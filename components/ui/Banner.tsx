@@ -6,6 +6,7 @@ import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONES } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -27,10 +28,11 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { fill, ink } = TONES[tone];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, { backgroundColor: fill }, style]}>
       <Icon name={icon} color={ink} />
-      <View role="status" aria-live="polite" style={styles.text}>
+      <View role="status" style={styles.text}>
         {title !== undefined && (
           <AppText variant="bodyStrong" color={ink}>
             {title}

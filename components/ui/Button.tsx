@@ -73,7 +73,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
-    minWidth: MIN_TARGET_SIZE,
+    minWidth: 72,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.xs,
     borderRadius: Radius.control,
   },
-  tight: { paddingHorizontal: Spacing.sm },
+  tight: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: Spacing.sm },
   label: { flexShrink: 1 },
 });

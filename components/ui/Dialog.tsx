@@ -22,6 +22,8 @@ interface DialogProps {
   message?: string;
   /** Buttons, with the primary action last. */
   actions: ReactNode;
+  /** For a text field among `actions`: one row leaves the dialog short enough to clear the software keyboard. */
+  isWide?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
@@ -41,6 +43,7 @@ function DialogCard({
   title,
   message,
   actions,
+  isWide,
   children,
 }: Omit<DialogProps, 'isVisible' | 'onClose'>): ReactElement {
   const { top, bottom, left, right } = useScreenPadding();
@@ -53,7 +56,7 @@ function DialogCard({
         { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <Animated.View style={[styles.card, isLargeText && styles.wideCard, entranceStyle]}>
+      <Animated.View style={[styles.card, (isWide || isLargeText) && styles.wideCard, entranceStyle]}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

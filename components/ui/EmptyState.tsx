@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Colors } from '@/constants/colors';
@@ -10,6 +10,9 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconWell } from './IconWell';
 import type { Tone } from './tones';
+import { useLayout } from './useLayout';
+
+const MESSAGE_WIDTH = 440;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -23,14 +26,21 @@ interface EmptyStateProps {
 
 /** A card that fills its parent, for an empty or error state. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
+  const { isLargeText, isTablet, fontScale } = useLayout();
+  // With large text on a phone, the icon would push the actions off the screen.
+  const hasIcon = isTablet || !isLargeText;
   return (
     <Card style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <IconWell icon={icon} tone={tone} size={64} isRound />
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {hasIcon && <IconWell icon={icon} tone={tone} size={64} isRound />}
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {title}
         </AppText>
-        <AppText color={Colors.secondaryText} isCentered style={styles.message}>
+        <AppText
+          color={Colors.secondaryText}
+          isCentered
+          style={[styles.message, { maxWidth: MESSAGE_WIDTH * Math.max(1, fontScale) }]}
+        >
           {message}
         </AppText>
         {children && <View style={styles.actions}>{children}</View>}
@@ -58,9 +68,22 @@ export function LoadErrorState({ subject, onRetry }: LoadErrorStateProps): React
   );
 }
 
+/** Most reads finish sooner, and a spinner would only flash. */
+const SPINNER_DELAY_MS = 200;
+
 export function LoadingState({ label }: { label: string }): ReactElement {
+  const [isDelayOver, setIsDelayOver] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsDelayOver(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.loading}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      style={[styles.loading, !isDelayOver && styles.invisible]}
+    >
       <ActivityIndicator aria-hidden color={Colors.primary} />
       <AppText variant="caption" color={Colors.mutedText}>
         {label}
@@ -73,7 +96,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: Spacing.lg },
   title: { marginTop: 10 },
-  message: { maxWidth: 440, marginTop: Spacing.xs },
+  message: { marginTop: Spacing.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -81,5 +104,6 @@ const styles = StyleSheet.create({
     gap: 10,
     marginTop: Spacing.lg,
   },
+  invisible: { opacity: 0 },
   loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: Spacing.sm },
 });

@@ -16,7 +16,7 @@ interface ListRowProps {
   hasChevron?: boolean;
   /** Draws a line above the row. */
   hasDivider?: boolean;
-  /** Truncates the title and the subtitle to one line each, unless the text is enlarged. */
+  /** Truncates the title and the subtitle to one line each, or two when the text is enlarged. */
   isSingleLine?: boolean;
   /** Makes the whole row one button, so `trailing` must not hold a control. */
   onPress?(): void;
@@ -38,7 +38,8 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const { isLargeText } = useLayout();
-  const lineCount = isSingleLine && !isLargeText ? 1 : undefined;
+  const maxLineCount = isLargeText ? 2 : 1;
+  const lineCount = isSingleLine ? maxLineCount : undefined;
   const rowStyle = [styles.row, hasDivider && styles.divider, style];
   const content = (
     <>

@@ -26,9 +26,11 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
       <View style={styles.header}>
         {onBack && <IconButton icon="back" label="Back" onPress={onBack} />}
         <View style={styles.titles}>
-          <AppText role="heading" variant={onBack || subtitle ? 'heading' : 'title'} numberOfLines={1}>
-            {title}
-          </AppText>
+          {title !== '' && (
+            <AppText role="heading" variant={onBack || subtitle ? 'heading' : 'title'} numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
           {subtitle !== undefined && (
             <AppText variant="caption" color={Colors.mutedText} numberOfLines={1}>
               {subtitle}

@@ -28,7 +28,13 @@ export function Toast({ message, kind }: { message: string; kind: ToastKind }): 
     <View style={[styles.layer, { bottom, left, right }]}>
       <Animated.View role="alert" style={[styles.toast, entranceStyle]}>
         <IconWell {...BADGES[kind]} size={30} isRound />
-        <AppText variant="bodyStrong" color={Colors.inverseText} numberOfLines={3} style={styles.message}>
+        <AppText
+          variant="bodyStrong"
+          color={Colors.inverseText}
+          numberOfLines={3}
+          maxScale={1.5}
+          style={styles.message}
+        >
           {message}
         </AppText>
       </Animated.View>
@@ -39,7 +45,7 @@ export function Toast({ message, kind }: { message: string; kind: ToastKind }): 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    maxWidth: 560,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

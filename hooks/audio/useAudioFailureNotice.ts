@@ -14,7 +14,7 @@ export function useAudioFailureNotice(): void {
       audioOutput.onFailure(() => {
         if (hasFailedRef.current) return;
         hasFailedRef.current = true;
-        showToast('Sound could not be played. You can carry on, and your playing is still marked.', 'error');
+        showToast('Sound could not be played. Your playing is still marked.', 'error');
         reportSink.send({ area: 'audio', code: 'playback_failed' });
       }),
     [audioOutput, reportSink, showToast],

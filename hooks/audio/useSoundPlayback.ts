@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { SoundPlayback, SoundProgram } from '@/types/audio';
 
 interface SoundPlaybackApi {
@@ -20,6 +21,8 @@ export function useSoundPlayback(): SoundPlaybackApi {
   const [startTimeMs, setStartTimeMs] = useState<number>();
   const playbackRef = useRef<SoundPlayback>(undefined);
   const endTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  // The screen's timeout would send the app to the background, and so stop the sound.
+  useKeepAwake(startTimeMs !== undefined);
 
   const stop = useCallback(() => {
     clearTimeout(endTimerRef.current);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useServices } from '@/context/ServicesContext';
 import type { Player, PracticeMode } from '@/types/player';
 
 interface LeaveGuard {
@@ -12,12 +13,18 @@ interface LeaveGuard {
 /** Turns Android's back button into `onLeave`, after asking when a scored attempt is under way. */
 export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () => void): LeaveGuard {
   const navigation = useNavigation();
+  const { clock } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function leaveSession(): void {
     setIsConfirming(false);
     player.close();
     onLeave();
+  }
+
+  function cancelLeaving(): void {
+    setIsConfirming(false);
+    player.start(clock.getTimeMs());
   }
 
   const handleBack = useEffectEvent(() => {
@@ -37,5 +44,5 @@ export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () =>
     [navigation, player],
   );
 
-  return { isConfirming, leaveSession, cancelLeaving: () => setIsConfirming(false) };
+  return { isConfirming, leaveSession, cancelLeaving };
 }

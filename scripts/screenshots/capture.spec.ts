@@ -1,9 +1,9 @@
 /** Writes screenshots/SCENARIO.VARIANT.png for every scenario. */
 import { type Page, test } from '@playwright/test';
 
-import { PREVIEW_DEVICES, type PreviewDeviceName } from '@/dev/panel/previewDevices';
+import type { PreviewDeviceName } from '@/dev/panel/previewDevices';
 
-import { openScenario } from './scenario';
+import { openScenario, showOnDevice } from './scenario';
 import { SCENARIOS } from './scenarios';
 
 interface Variant {
@@ -13,8 +13,6 @@ interface Variant {
 }
 
 const OUTPUT_DIRECTORY = 'screenshots';
-/** Longer than any transition. */
-const SETTLE_DURATION_MS = 350;
 
 const VARIANTS: Variant[] = [
   { name: 'phone', deviceName: 'phone', fontScale: 1 },
@@ -26,10 +24,7 @@ const VARIANTS: Variant[] = [
 ];
 
 async function captureVariant(page: Page, scenarioName: string, variant: Variant): Promise<void> {
-  const { width, height } = PREVIEW_DEVICES[variant.deviceName];
-  await page.setViewportSize({ width, height });
-  await page.evaluate((fontScale) => clefstep.updatePanelSettings({ fontScale }), variant.fontScale);
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await showOnDevice(page, variant.deviceName, variant.fontScale);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenarioName}.${variant.name}.png` });
 }
 

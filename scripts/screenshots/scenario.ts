@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { PREVIEW_DEVICES, type PreviewDeviceName } from '@/dev/panel/previewDevices';
 import { openPreview, type PreviewOptions } from '@/scripts/preview/previewPage';
 
 /** One screen in one state. Both the screenshots and the accessibility tests open every scenario. */
@@ -16,6 +17,9 @@ export interface Scenario extends PreviewOptions {
 
 const TIME_STEP_MS = 1000;
 const MAX_STEP_COUNT = 600;
+const SETTLE_INTERVAL_MS = 130;
+/** A playing score never settles. */
+const MAX_SETTLE_CHECK_COUNT = 6;
 
 export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
   const { name, hasHistory, isTransient, open, ...previewOptions } = scenario;
@@ -37,4 +41,21 @@ export async function skipTimeUntil(locator: Locator): Promise<void> {
 /** Waits for visible text. Screens lower in the stack keep their text, hidden. */
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Resizes the preview, and waits until it has laid itself out and stopped mounting elements. */
+export async function showOnDevice(page: Page, deviceName: PreviewDeviceName, fontScale = 1): Promise<void> {
+  const { width, height } = PREVIEW_DEVICES[deviceName];
+  await page.setViewportSize({ width, height });
+  await page.evaluate((changes) => clefstep.updatePanelSettings(changes), { fontScale });
+  let previousCount: number | undefined;
+  for (let checkIndex = 0; checkIndex < MAX_SETTLE_CHECK_COUNT; checkIndex++) {
+    // The page's own timer queues behind its pending renders, however busy the machine is.
+    const elementCount = await page.evaluate(async (delayMs) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return document.querySelectorAll('div').length;
+    }, SETTLE_INTERVAL_MS);
+    if (elementCount === previousCount) return;
+    previousCount = elementCount;
+  }
 }

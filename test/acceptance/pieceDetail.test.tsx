@@ -112,6 +112,14 @@ it('plays the piece on Listen until it is stopped', async () => {
   expect(playback.stopTimeMs).toBeDefined();
 });
 
+it('keeps the screen awake during Listen', async () => {
+  const { services } = await openMinuet();
+
+  await pressControl('Listen');
+
+  expect(services.screenLock.keepAwake).toHaveBeenCalledTimes(1);
+});
+
 describe('an inferred tempo', () => {
   async function lowerTempoByTen() {
     await pressControl('Change tempo');

@@ -4,6 +4,7 @@ import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { gradeRun } from '@/engine/grading/gradeRun';
 import { convertToEvents, createKeystrokes } from '@/engine/simulation/keystrokes';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
+import { openNewPlan } from '@/test/harness/coach';
 import { advanceTime, advanceUntil, pressControl, renderApp } from '@/test/harness/renderApp';
 import { pressKeys, releaseKeys, tapKeys } from '@/test/harness/screenKeys';
 
@@ -78,6 +79,18 @@ describe('Grade', () => {
     await advanceTime(2000);
     expect(screen.getByRole('button', { name: 'Calibrate' })).toBeOnTheScreen();
     expect(screen.queryByText('Count-in')).toBeNull();
+  });
+});
+
+describe('a scored exercise', () => {
+  it('resumes on "Keep playing" after the back button paused it', async () => {
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const { app } = await openNewPlan();
+    await pressControl('Continue');
+    await pressControl('Start playing');
+    await pressSystemBack(addListenerSpy);
+    await pressControl('Keep playing');
+    expect(app.pianist.getExpectation().kind).toBe('timed');
   });
 });
 
@@ -165,6 +178,15 @@ describe('Play', () => {
     act(() => app.midi.unplug());
     await advanceTime();
     expect(screen.getByText('The keyboard was disconnected.')).toBeOnTheScreen();
+  });
+
+  it('says when the keyboard is back', async () => {
+    const app = await openPlayer({ mode: 'play' }, { hasKeyboard: true });
+    await pressControl('Start playing');
+    act(() => app.midi.unplug());
+    await advanceTime();
+    act(() => app.midi.plugIn());
+    expect(await screen.findByText('The keyboard is connected again.')).toBeOnTheScreen();
   });
 
   it('suggests one hand when the on-screen keys are too narrow', async () => {

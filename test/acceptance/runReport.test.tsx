@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
+import { AccessibilityInfo } from 'react-native';
 
 import { gradeRun } from '@/engine/grading/gradeRun';
+import { DEFAULT_TOOLS } from '@/engine/playback/tools';
 import { convertToEvents, createKeystrokes } from '@/engine/simulation/keystrokes';
 import { DISK_FULL_MESSAGE } from '@/test/fakes/stores';
 import { compileAt60, createGradingInput } from '@/test/fixtures/gradingFixture';
@@ -211,6 +213,30 @@ describe('a stored report', () => {
       bars: [{ barIndex: 2 }],
       durationMs: expect.closeTo(2000 / 0.7),
     });
+  });
+
+  it('loops the worst bars in time and with both hands, whatever Play last used', async () => {
+    const app = await openStoredReport(splitChordOfThirdBar);
+    const tools = { ...DEFAULT_TOOLS, pacing: 'follow', hands: ['L'] };
+    await app.services.storage.updateRecord({ name: 'playerTools', id: app.pieceId }, () => tools);
+    await pressControl('Loop worst bars');
+    await pressControl('Start playing');
+    expect(app.pianist.getExpectation()).toMatchObject({ kind: 'timed', hands: ['L', 'R'] });
+  });
+
+  it('has closed the replay on return from a loop', async () => {
+    await openStoredReport(splitChordOfThirdBar);
+    await pressControl('Hear my run');
+    await pressControl('Loop worst bars');
+    await pressControl('Stop');
+    expect(screen.getByRole('button', { name: 'Hear my run' })).toBeOnTheScreen();
+  });
+
+  it('announces the score to a screen reader', async () => {
+    await openStoredReport(playExactly);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Score 100 out of 100/),
+    );
   });
 
   it('lists the notes of a bar with their offsets, wrong keys included', async () => {

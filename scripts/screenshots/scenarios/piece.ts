@@ -46,8 +46,9 @@ export const PIECE_SCENARIOS: Scenario[] = [
   {
     name: 'piece-error-boundary',
     async open(page) {
+      // A summary without its properties throws while the screen renders.
       await page.evaluate(() => {
-        Object.assign(clefstep.services.storage, { getExcerpt: async () => ({}) });
+        Object.assign(clefstep.services.storage, { getPieceSummaries: async () => [{}] });
       });
       await navigateTo(page, 'PieceDetail', { pieceId: 'fur-elise' });
       await waitForText(page, 'Something went wrong');

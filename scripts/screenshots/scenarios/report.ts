@@ -88,6 +88,18 @@ export const REPORT_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'report-wait-mode',
+    isPluggedIn: true,
+    async open(page) {
+      await navigateTo(page, 'Plan', { pieceId: 'mary-had-a-little-lamb' });
+      await pressButton(page, 'Make this plan');
+      await pressButton(page, 'Continue');
+      await page.getByRole('switch', { name: 'Wait' }).click();
+      await page.evaluate(() => clefstep.pianist.setStyle('learner'));
+      await skipToScore(page);
+    },
+  },
+  {
     name: 'report-nothing-heard',
     isPluggedIn: true,
     async open(page) {
