@@ -1,3 +1,4 @@
+import { PEDAL_DOWN_VALUE } from '@/engine/input/midiValues';
 import type { KeyMatch, KeyPress } from '@/types/grading';
 import type { InputEvent } from '@/types/input';
 import type { ExpectedNote } from '@/types/timeline';
@@ -15,10 +16,11 @@ export function createUntimedEntry(
   return { event: { type: 'noteOn', ...key }, match: { ...key, kind, noteIndex, offsetMs: 0 } };
 }
 
-/** Keeps what belongs to the notes before `endMs`, so that playing can resume there. */
+/** Keeps what belongs to the notes before `endMs`, and releases the keys and the pedal there, so that playing can resume. */
 export function truncateRecording(recording: Recording, notes: ExpectedNote[], endMs: number): Recording {
   const keptEntries: Recording = [];
   const heldPitches = new Set<number>();
+  let isPedalDown = false;
   for (const entry of recording) {
     const { event, match } = entry;
     if (event.type === 'noteOn') {
@@ -26,9 +28,11 @@ export function truncateRecording(recording: Recording, notes: ExpectedNote[], e
       heldPitches.add(event.pitch);
       keptEntries.push(entry);
     } else if (event.timeMs < endMs && (event.type === 'sustain' || heldPitches.delete(event.pitch))) {
+      if (event.type === 'sustain') isPedalDown = event.value >= PEDAL_DOWN_VALUE;
       keptEntries.push(entry);
     }
   }
+  if (isPedalDown) keptEntries.push({ event: { type: 'sustain', value: 0, timeMs: endMs } });
   for (const pitch of heldPitches) keptEntries.push({ event: { type: 'noteOff', pitch, timeMs: endMs } });
   return keptEntries;
 }

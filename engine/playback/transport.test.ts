@@ -97,6 +97,23 @@ describe('pause', () => {
     expect(fixture.attempts).toMatchObject([{ isComplete: true, grade: { notesHeard: 2, overall: 100 } }]);
   });
 
+  it('scores a pedal change on the bar line at which playing resumes', () => {
+    const fixture = startPlaying('R: !ped C4/1 | !ped D !lift |', { mode: 'coach' });
+    fixture.advanceToPosition(0);
+    fixture.pressKey(60);
+    fixture.setPedal(127);
+    fixture.advanceToPosition(4100);
+    fixture.player.pause();
+    fixture.setPedal(0);
+    fixture.start();
+    fixture.playPass([
+      { type: 'noteOn', timeMs: 4000, pitch: 62, velocity: 80 },
+      { type: 'sustain', timeMs: 4040, value: 127 },
+      { type: 'sustain', timeMs: 8000, value: 0 },
+    ]);
+    expect(fixture.attempts[0].grade.components.pedal).toBe(100);
+  });
+
   it.each(['backgrounded', 'audio_interrupted'])('follows the interruption %s', (interruption) => {
     const { player, getState } = startPlaying();
     player.interrupt(interruption);

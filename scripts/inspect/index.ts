@@ -31,4 +31,9 @@ async function runInspect([commandName = '', ...args]: string[]): Promise<void> 
   }
 }
 
+// A reader such as `head` closes the pipe when it has enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 void runInspect(process.argv.slice(2));
