@@ -10,12 +10,11 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import { MAX_VELOCITY } from '@/engine/input/midiValues';
 import { formatPitch, MIDDLE_C_PITCH } from '@/engine/theory/pitch';
 import type { KeyPress } from '@/types/inputChoice';
 
 import { PressedNoteStaff } from './PressedNoteStaff';
-
-const MAX_VELOCITY = 127;
 
 interface KeyNamePanelProps {
   lastPress: KeyPress | undefined;

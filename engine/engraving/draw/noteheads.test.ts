@@ -40,18 +40,25 @@ describe('noteheads', () => {
     expect(engraveBar(compileWithChord('R: C5/2 D', { isHidden: true })).noteheads).toHaveLength(1);
   });
 
-  it('draws a grace note small and before its principal note', () => {
+  it('draws a grace note small', () => {
     const bar = engraveBar('R: D5/8+slashed C5/1');
-    const [grace, principal] = getBoxes(bar, 'notehead');
+    const [grace] = getBoxes(bar, 'notehead');
     expect(bar.noteheads.map(({ isSmall }) => isSmall)).toEqual([true, false]);
     expect(grace.right - grace.left).toBe(79);
+  });
+
+  it('draws a grace note before its principal note', () => {
+    const [grace, principal] = getBoxes(engraveBar('R: D5/8+slashed C5/1'), 'notehead');
     expect(grace.right).toBeLessThan(principal.left);
   });
 
-  it('draws an arpeggio sign along the chord, left of its accidentals', () => {
+  it('draws an arpeggio sign left of the accidentals', () => {
     const bar = engraveBar('R: [E4 G#4 E5]/1+arpeggio');
-    const sign = getExtent(bar, 'arpeggio');
-    expect(sign.right).toBeLessThan(getExtent(bar, 'accidental').left);
+    expect(getExtent(bar, 'arpeggio').right).toBeLessThan(getExtent(bar, 'accidental').left);
+  });
+
+  it('draws an arpeggio sign along the whole chord', () => {
+    const sign = getExtent(engraveBar('R: [E4 G#4 E5]/1+arpeggio'), 'arpeggio');
     expect(sign.top).toBeLessThan(50);
     expect(sign.bottom).toBeGreaterThan(400);
   });

@@ -4,10 +4,14 @@ it('writes the notes under an 8va line an octave lower', () => {
   expect(engraveBar('R: !8va F6/2 !loco F5').noteheads.map(({ centerY }) => centerY)).toEqual([0, 0]);
 });
 
-it('runs above its notes and stops after the last', () => {
+it('runs above its notes', () => {
+  const bar = engraveBar('R: !8va C7/4 D E !loco C5');
+  expect(getExtent(bar, 'ottava').bottom).toBeLessThan(getExtent(bar, 'notehead').top);
+});
+
+it('stops after its last note', () => {
   const bar = engraveBar('R: !8va C7/4 D E !loco C5');
   const line = getExtent(bar, 'ottava');
-  expect(line.bottom).toBeLessThan(getExtent(bar, 'notehead').top);
   expect(line.right).toBeGreaterThan(bar.noteheads[2].centerX);
   expect(line.right).toBeLessThan(bar.noteheads[3].centerX);
 });

@@ -14,10 +14,14 @@ function compileWithSigns(text: string) {
   return score;
 }
 
-it('runs below the lowest note from press to release', () => {
+it('runs below the lowest note', () => {
+  const bar = engraveBar('L: !ped C2/4 G !lift C3 E');
+  expect(getExtent(bar, 'pedal').top).toBeGreaterThan(getExtent(bar, 'notehead').bottom);
+});
+
+it('runs from press to release', () => {
   const bar = engraveBar('L: !ped C2/4 G !lift C3 E');
   const line = getExtent(bar, 'pedal');
-  expect(line.top).toBeGreaterThan(getExtent(bar, 'notehead').bottom);
   expect(line.left).toBe(getExtent(bar, 'notehead').left);
   expect(line.right).toBeLessThan(bar.noteheads[2].centerX);
 });
