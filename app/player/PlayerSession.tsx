@@ -92,7 +92,12 @@ export function PlayerSession(props: PlayerSessionProps): ReactElement {
 
   return (
     <PlayerLayout>
-      <PlayerHeader session={session} title={title} modeLabel={modeLabel}>
+      <PlayerHeader
+        session={session}
+        title={title}
+        modeLabel={modeLabel}
+        isBarHidden={renderMusic !== undefined}
+      >
         <ToolStrip
           session={session}
           isFingeringOn={settings.showFingering}

@@ -19,6 +19,7 @@ interface PlayerHeaderProps {
   session: SessionModel;
   title: string;
   modeLabel: string;
+  isBarHidden: boolean;
   /** The practice tools. */
   children: ReactNode;
 }
@@ -31,7 +32,13 @@ function getProgress(state: PlayerState, { firstBarIndex, lastBarIndex }: BarRan
     : (state.playedBarIndex + currentBarCount) / state.timeline.bars.length;
 }
 
-export function PlayerHeader({ session, title, modeLabel, children }: PlayerHeaderProps): ReactElement {
+export function PlayerHeader({
+  session,
+  title,
+  modeLabel,
+  isBarHidden,
+  children,
+}: PlayerHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isTablet, isPortrait, isNarrow, fontScale } = useLayout();
   const margin = isTablet ? Spacing.xl : Spacing.sm;
@@ -54,7 +61,7 @@ export function PlayerHeader({ session, title, modeLabel, children }: PlayerHead
             />
           </FontScaleContext>
           <TransportButton session={session} />
-          <PositionLabel session={session} title={title} modeLabel={modeLabel} />
+          <PositionLabel session={session} title={title} modeLabel={modeLabel} isBarHidden={isBarHidden} />
         </View>
         {children}
       </View>

@@ -13,12 +13,14 @@ interface PositionLabelProps {
   session: SessionModel;
   title: string;
   modeLabel: string;
+  /** The music has no bars to count, so the title stands in for the position. */
+  isBarHidden: boolean;
 }
 
 /** A small phone has room for the total only when it has two digits. */
 const MAX_NARROW_TOTAL = 99;
 
-export function PositionLabel({ session, title, modeLabel }: PositionLabelProps): ReactElement {
+export function PositionLabel({ session, title, modeLabel, isBarHidden }: PositionLabelProps): ReactElement {
   const { player, score, passage, mode } = session;
   const { isTablet, isNarrow, isLargeText } = useLayout();
   const bar = score.bars[usePlayerState(player, getBarIndex)];
@@ -30,6 +32,7 @@ export function PositionLabel({ session, title, modeLabel }: PositionLabelProps)
     bar.number > 0 && passage.firstBarIndex === 0 ? `${barText} of ${lastNumber}` : barText;
 
   function getLines(): [string, string] {
+    if (isBarHidden) return [title, modeLabel];
     if (isTablet) return [title, `${modeLabel} · ${positionText.toLowerCase()} · ${tempoText}`];
     if (!isNarrow && !isLargeText) return [positionText, `${modeLabel} · ${tempoText}`];
     const isTotalTooWide = isNarrow && (isLargeText || lastNumber > MAX_NARROW_TOTAL);
@@ -42,7 +45,7 @@ export function PositionLabel({ session, title, modeLabel }: PositionLabelProps)
     <View
       accessible
       role="heading"
-      aria-label={[title, modeLabel, positionText, tempoText].join(', ')}
+      aria-label={[title, modeLabel, ...(isBarHidden ? [] : [positionText, tempoText])].join(', ')}
       style={styles.label}
     >
       <AppText variant={isTablet ? 'section' : 'bodyStrong'} numberOfLines={1} maxScale={maxScale}>
