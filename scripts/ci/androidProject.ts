@@ -1,9 +1,9 @@
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { WIDGET_NAMES } from './prebuild';
+import { listAndroidLibraryDirectories, WIDGET_NAMES } from './prebuild';
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
 type Element = { $: Record<string, string | undefined> };
@@ -50,6 +50,26 @@ function checkPermissions(mainManifest: Manifest, releaseManifest: Manifest): vo
   assert.deepEqual(listPermissions(releaseManifest, true), ['INTERNET', 'SYSTEM_ALERT_WINDOW']);
 }
 
+/** Gradle merges in each library's permissions, so the app must already declare or remove all of them. */
+async function checkLibraryPermissions(mainManifest: Manifest): Promise<void> {
+  const getName = (permission: string): string => permission.split(' ')[0];
+  const knownNames = [...listPermissions(mainManifest, false), ...listPermissions(mainManifest, true)].map(
+    getName,
+  );
+  const manifestPaths = listAndroidLibraryDirectories()
+    .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
+    .filter(
+      (manifestPath) =>
+        existsSync(manifestPath) && readFileSync(manifestPath, 'utf8').includes('<uses-permission'),
+    );
+  assert(manifestPaths.length > 0, 'no library manifest with a permission was found');
+  for (const manifestPath of manifestPaths) {
+    for (const name of listPermissions(await readAndroidManifestAsync(manifestPath), false).map(getName)) {
+      assert(knownNames.includes(name), `${manifestPath} adds the permission ${name}`);
+    }
+  }
+}
+
 function checkHardware(manifest: Manifest): void {
   const requirements = new Map(
     manifest.manifest['uses-feature']?.map(({ $ }) => [$['android:name'], $['android:required']]),
@@ -70,6 +90,7 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
     manifest,
     await readAndroidManifestAsync(path.join(sourceDirectory, 'release/AndroidManifest.xml')),
   );
+  await checkLibraryPermissions(manifest);
   checkHardware(manifest);
 
   const application = getMainApplicationOrThrow(manifest);

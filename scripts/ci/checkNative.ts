@@ -19,8 +19,8 @@ async function runChecks(directory: string): Promise<void> {
     'Hermes bundles': () => checkBundles(path.join(directory, 'bundles')),
   };
   for (const [name, runCheck] of Object.entries(checks)) {
+    console.log(`checking ${name}`);
     await runCheck();
-    console.log(`passed: ${name}`);
   }
 }
 

@@ -25,9 +25,12 @@ export function checkIosProject(iosDirectory: string): void {
   assert.match(String(info.NSBluetoothAlwaysUsageDescription), /find your keyboard/);
   assert.equal(info.UIBackgroundModes, undefined);
   assert.equal(info.UIRequiresFullScreen, true);
+  assert.equal(info.UIUserInterfaceStyle, 'Light');
   assert.equal(info.ExpoWidgetsAppGroupIdentifier, 'group.app.clefstep');
   assert.match(JSON.stringify(info.CFBundleURLTypes), /"clefstep"/);
   assert.doesNotMatch(String(info.UISupportedInterfaceOrientations), /Portrait/);
+
+  assert.match(JSON.stringify(readPlist('Clefstep/PrivacyInfo.xcprivacy')), /35F9\.1.*1C8F\.1/);
 
   assert.deepEqual(
     readdirSync(path.join(iosDirectory, 'ExpoWidgetsTarget'))

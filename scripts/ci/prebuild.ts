@@ -21,6 +21,21 @@ function runAutolinking(...args: string[]): string {
   return runScript([require.resolve('expo/bin/autolinking'), ...args, '--json'], ROOT_DIRECTORY);
 }
 
+/** The Gradle project directories of the Expo modules and React Native libraries that Android links. */
+export function listAndroidLibraryDirectories(): string[] {
+  type Project = { sourceDir: string };
+  const modules: { projects: Project[] }[] = JSON.parse(
+    runAutolinking('resolve', '--platform', 'android'),
+  ).modules;
+  const libraries: { platforms: { android: Project } }[] = Object.values(
+    JSON.parse(runAutolinking('react-native-config', '--platform', 'android')).dependencies,
+  );
+  return [
+    ...modules.flatMap(({ projects }) => projects),
+    ...libraries.map(({ platforms }) => platforms.android),
+  ].map(({ sourceDir }) => sourceDir);
+}
+
 export function checkAutolinking(): void {
   assert.deepEqual(JSON.parse(runAutolinking('verify')).duplicates, []);
 
@@ -30,10 +45,9 @@ export function checkAutolinking(): void {
   }
 
   const androidModules = runAutolinking('resolve', '--platform', 'android');
-  assert(
-    androidModules.includes('app.clefstep.usbmidi.UsbMidiModule'),
-    'UsbMidiModule is not linked on Android',
-  );
+  for (const name of ['usbmidi.UsbMidiModule', 'configuration.AndroidConfigurationModule']) {
+    assert(androidModules.includes(`app.clefstep.${name}`), `${name} is not linked on Android`);
+  }
   assert(!androidModules.includes('"expo-widgets"'), 'expo-widgets is linked on Android');
 
   const { dependencies } = JSON.parse(runAutolinking('react-native-config', '--platform', 'android'));

@@ -1,15 +1,19 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
-/** Runs a Node script and returns its standard output. Throws when it exits with an error. */
+/** Runs a Node script and returns its standard output. When it fails, the error holds all that it printed. */
 export function runScript(args: string[], workingDirectory: string): string {
-  return execFileSync(process.execPath, args, {
+  const { status, signal, error, stdout, stderr } = spawnSync(process.execPath, args, {
     cwd: workingDirectory,
     encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
+    maxBuffer: Infinity,
   });
+  if (status === 0) return stdout;
+  throw new Error(
+    `node ${args.join(' ')} ended with ${error ?? signal ?? `status ${status}`}\n${stdout}${stderr}`,
+  );
 }
 
 export function runExpo(args: string[], workingDirectory: string): void {
