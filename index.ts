@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement, type ReactElement } from 'react';
+import { Appearance } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -53,5 +54,7 @@ function Root(): ReactElement {
 }
 
 void SplashScreen.preventAutoHideAsync();
+// The app has one theme. Android's window and navigation bar would otherwise follow dark mode.
+Appearance.setColorScheme('light');
 registerWidgetTaskHandler(createWidgetTaskHandler(asyncKeyValueStore, () => new Date()));
 registerRootComponent(Root);
