@@ -71,13 +71,10 @@ function useCapabilityDetection(
       if (event.type === 'sustain' && event.value > 0 && !hasSentPedal) {
         hasSentPedal = true;
         updateInputProfile(deviceId, { hasSentPedal });
-      } else if (
-        event.type === 'noteOn' &&
-        event.velocity !== (firstVelocity ??= event.velocity) &&
-        !hasSentVelocities
-      ) {
-        hasSentVelocities = true;
-        updateInputProfile(deviceId, { hasSentVelocities });
+      } else if (event.type === 'noteOn' && !hasSentVelocities) {
+        firstVelocity ??= event.velocity;
+        hasSentVelocities = event.velocity !== firstVelocity;
+        if (hasSentVelocities) updateInputProfile(deviceId, { hasSentVelocities });
       }
     });
   }, [stream, deviceId, profile, updateInputProfile]);
