@@ -14,7 +14,7 @@ import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { getScoredHands } from '@/engine/grading/replay';
 import { buildResultMarks } from '@/engine/grading/resultMarks';
 import { getScoreBand } from '@/engine/grading/scoreBands';
-import { getOtherHand } from '@/engine/playback/tools';
+import { getOtherHand } from '@/engine/score/hands';
 import { isBarInRange } from '@/engine/score/barRange';
 import type { ComponentName, RunGrade } from '@/types/grading';
 import type { ReplayControls } from '@/types/runReport';
