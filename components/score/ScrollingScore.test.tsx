@@ -189,3 +189,34 @@ it('lets a screen reader activate a bar', () => {
   fireEvent(screen.getByRole('button', { name: 'Bar 3' }), 'accessibilityAction');
   expect(onBarPress).toHaveBeenCalledWith(2);
 });
+
+describe('a step within a bar', () => {
+  function renderAndStep() {
+    const score = createScaleScore(4);
+    const cursor = createMovingCursor(score);
+    const getBarTint = jest.fn();
+    const createView = (timeMs) => (
+      <ScrollingScore
+        score={score}
+        getBarTint={getBarTint}
+        isPlaying
+        cursor={{ ...cursor, motion: { kind: 'resting', timeMs } }}
+      />
+    );
+    render(createView(0));
+    advanceFrames(500);
+    const initialX = getCursorX();
+    getBarTint.mockClear();
+    screen.rerender(createView(500));
+    advanceFrames(500);
+    return { distance: getCursorX() - initialX, getBarTint };
+  }
+
+  it('moves the cursor', () => {
+    expect(renderAndStep().distance).toBeGreaterThan(10);
+  });
+
+  it('renders no bar', () => {
+    expect(renderAndStep().getBarTint).not.toHaveBeenCalled();
+  });
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import type { ScoreViewProps } from '@/types/scoreView';
 
+import { useCursorPosition } from './useCursorPosition';
 import { PageView } from './wrapped/PageView';
 
 interface WrappedScoreProps extends ScoreViewProps {
@@ -12,11 +13,12 @@ interface WrappedScoreProps extends ScoreViewProps {
 }
 
 /** Justified systems that scroll vertically. A whole number of systems fills the height. */
-export function WrappedScore({ isCompact = false, ...viewProps }: WrappedScoreProps): ReactElement {
+export function WrappedScore({ isCompact = false, cursor, ...viewProps }: WrappedScoreProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
+  const animatedCursor = useCursorPosition(cursor);
   return (
     <View {...measurementProps} role="group" aria-label="Score" style={styles.viewport}>
-      {size && <PageView viewProps={viewProps} size={size} isCompact={isCompact} />}
+      {size && <PageView {...viewProps} {...animatedCursor} size={size} isCompact={isCompact} />}
     </View>
   );
 }

@@ -63,6 +63,14 @@ export function isSameCursor(first: ScoreCursor, second: ScoreCursor): boolean {
   );
 }
 
+export function isSameBar(first: CursorPosition, second: CursorPosition): boolean {
+  return (
+    first.ordinal === second.ordinal &&
+    first.cursor.playedBars === second.cursor.playedBars &&
+    first.cursor.isLooping === second.cursor.isLooping
+  );
+}
+
 function getPassIndex(cursor: ScoreCursor, previous?: CursorPosition): number {
   if (!cursor.isLooping || !previous?.cursor.isLooping) return 0;
   if (previous.cursor.playedBars.length !== cursor.playedBars.length) return 0;

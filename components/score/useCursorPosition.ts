@@ -14,6 +14,7 @@ import {
   type CursorPosition,
   getMotionRange,
   getPassDurationMs,
+  isSameBar,
   isSameCursor,
   locateCursor,
   readCursorTimeMs,
@@ -21,6 +22,7 @@ import {
 import { useDerivedState } from './useDerivedState';
 
 export interface AnimatedCursor {
+  /** Where the cursor entered its bar. It is the same object for every step within that bar. */
   position?: CursorPosition;
   /** Animated on the UI thread. It includes the earlier passes of a loop. */
   timeMs: SharedValue<number>;
@@ -72,6 +74,9 @@ export function useCursorPosition(cursor: ScoreCursor | undefined): AnimatedCurs
     if (!cursor || cursor.playedBars.length === 0) return undefined;
     return previous && isSameCursor(previous.cursor, cursor) ? previous : locateCursor(cursor, previous);
   });
+  const [entryPosition] = useDerivedState<CursorPosition | undefined>((previous) =>
+    previous && position && isSameBar(previous, position) ? previous : position,
+  );
   const timeMs = useSharedValue(position ? getMotionRange(position.cursor).fromMs : 0);
   const animatedCursor = useRef<ScoreCursor>(undefined);
 
@@ -92,5 +97,5 @@ export function useCursorPosition(cursor: ScoreCursor | undefined): AnimatedCurs
     return () => clearTimeout(timeout);
   }, [position, setPosition, timeMs]);
 
-  return { position, timeMs };
+  return { position: entryPosition, timeMs };
 }

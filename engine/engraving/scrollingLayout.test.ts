@@ -1,4 +1,5 @@
 import { compileNotation } from '@/engine/notation/compileNotation';
+import { drainTask } from '@/engine/tasks/runTask';
 import { compileWithChord, engraveBar, engraveBars, getBoxes, OPTIONS } from '@/test/harness/engraving';
 
 import { createScrollingLayout } from './scrollingLayout';
@@ -124,4 +125,13 @@ describe('a bar that cannot be laid out', () => {
   it('still shows every note at its pitch', () => {
     expect(bars[0].noteheads.map(({ centerY }) => centerY)).toEqual([350, 300, 250]);
   });
+});
+
+it('engraves a bar in steps exactly as it does at once', () => {
+  const text = 'R: (C5/4 D E F | G A B C6) | C5/1';
+  const layout = createLayout(text);
+
+  drainTask(layout.prepareBar(0));
+
+  expect(JSON.stringify(layout.getBar(0))).toBe(JSON.stringify(createLayout(text).getBar(0)));
 });

@@ -1,4 +1,5 @@
 import { compileNotation } from '@/engine/notation/compileNotation';
+import { drainTask } from '@/engine/tasks/runTask';
 import { engraveSystems, getExtent, listCollisions, OPTIONS } from '@/test/harness/engraving';
 
 import { createWrappedLayout, engravePreview } from './wrappedLayout';
@@ -77,4 +78,12 @@ describe('engravePreview', () => {
   it('stretches a single note to the width', () => {
     expect(engravePreview(compileNotation('R: C5/1'), 400, OPTIONS).width).toBe(4000);
   });
+});
+
+it('returns the system that was prepared in steps', () => {
+  const layout = createWrappedLayout(compileNotation(SCALE), 700, OPTIONS);
+
+  const preparedSystem = drainTask(layout.prepareSystem(1));
+
+  expect(layout.getSystem(1)).toBe(preparedSystem);
 });

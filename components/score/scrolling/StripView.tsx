@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
@@ -12,7 +12,7 @@ import { buildCursorTrack } from '../cursorTrack';
 import { fitSystem } from '../scoreGeometry';
 import { ScoreLayers } from '../ScoreLayers';
 import { useBarGestures } from '../useBarGestures';
-import { useCursorPosition } from '../useCursorPosition';
+import type { AnimatedCursor } from '../useCursorPosition';
 import { useTargetBarIndex } from '../useTargetBarIndex';
 import { REST_FRACTION } from './followingScroll';
 import { PinnedHeader } from './PinnedHeader';
@@ -22,8 +22,7 @@ import { useStrip } from './useStrip';
 import { useStripBars } from './useStripBars';
 import { useStripScroll } from './useStripScroll';
 
-interface StripViewProps {
-  viewProps: ScoreViewProps;
+interface StripViewProps extends Omit<ScoreViewProps, 'cursor'>, AnimatedCursor {
   size: Size;
   leftInset: number;
 }
@@ -40,10 +39,16 @@ function hideMarksAhead(bars: readonly StripBar[], position: CursorPosition): St
   });
 }
 
-export function StripView({ viewProps, size, leftInset }: StripViewProps): ReactElement {
-  const { cursor, isPlaying } = viewProps;
+/** Its props are flat, so that it does not re-render while the cursor steps through a bar. */
+export const StripView = memo(function StripView({
+  size,
+  leftInset,
+  position,
+  timeMs,
+  ...viewProps
+}: StripViewProps): ReactElement {
+  const { isPlaying } = viewProps;
   const viewWidth = size.width - leftInset;
-  const { position, timeMs } = useCursorPosition(cursor);
   const followedPosition = isPlaying ? position : undefined;
   const targetBarIndex = useTargetBarIndex(viewProps, position);
   const targetOrdinal = followedPosition?.ordinal ?? targetBarIndex;
@@ -114,7 +119,7 @@ export function StripView({ viewProps, size, leftInset }: StripViewProps): React
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   origin: { position: 'absolute', left: 0, top: 0 },

@@ -75,6 +75,8 @@ export function useStripScroll({
 
   const scrollX = useDerivedValue(() => {
     const visibleWidth = viewWidth / zoom.get();
+    // Music that fits stays still, with none of it under the clefs.
+    if (endX - END_MARGIN - startX <= visibleWidth) return startX;
     const x = followedTrack?.length
       ? getFollowingScroll(
           sampleTrack(followedTrack, timeMs.get(), isMotionReduced),

@@ -1,27 +1,32 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import type { Size } from '@/components/ui/useMeasuredSize';
 import type { ScoreViewProps } from '@/types/scoreView';
 
-import { useCursorPosition } from '../useCursorPosition';
+import type { AnimatedCursor } from '../useCursorPosition';
 import { useTargetBarIndex } from '../useTargetBarIndex';
 import { FollowingPage } from './FollowingPage';
 import { createPage } from './page';
 import { ScrollablePage } from './ScrollablePage';
 
-interface PageViewProps {
-  viewProps: ScoreViewProps;
+interface PageViewProps extends Omit<ScoreViewProps, 'cursor'>, AnimatedCursor {
   size: Size;
   isCompact: boolean;
 }
 
-export function PageView({ viewProps, size, isCompact }: PageViewProps): ReactElement {
-  const { score, cursor, isPlaying, notationSize, isFingeringVisible } = viewProps;
+/** Its props are flat, so that it does not re-render while the cursor steps through a bar. */
+export const PageView = memo(function PageView({
+  size,
+  isCompact,
+  position,
+  timeMs,
+  ...viewProps
+}: PageViewProps): ReactElement {
+  const { score, isPlaying, notationSize, isFingeringVisible } = viewProps;
   const page = useMemo(
     () => createPage(score, size, { notationSize, isFingeringVisible, isCompact }),
     [score, size, notationSize, isFingeringVisible, isCompact],
   );
-  const { position, timeMs } = useCursorPosition(cursor);
   const targetBarIndex = useTargetBarIndex(viewProps, position);
 
   if (isPlaying && position) {
@@ -38,4 +43,4 @@ export function PageView({ viewProps, size, isCompact }: PageViewProps): ReactEl
       targetBarIndex={targetBarIndex}
     />
   );
-}
+});

@@ -27,6 +27,29 @@ const ROW_HEIGHT = TYPICAL_SYSTEM_HEIGHT + 3;
 const COMPACT_SCALE = 0.82;
 /** How far the staves grow into the height that a whole number of rows leaves over. */
 const MAX_ENLARGEMENT = 1.1;
+const SHORT_SCORE_SCALE = 1.3;
+
+function layOutPage(
+  score: ScoreExcerpt,
+  size: Size,
+  minStaffSpace: number,
+  isFingeringHidden: boolean,
+): Page {
+  const visibleRowCount = Math.max(1, Math.floor(size.height / (ROW_HEIGHT * minStaffSpace)));
+  const rowHeight = size.height / visibleRowCount;
+  const staffSpace = clampValue(rowHeight / ROW_HEIGHT, minStaffSpace, minStaffSpace * MAX_ENLARGEMENT);
+  const width = size.width - 2 * SIDE_MARGIN;
+  const layout = createWrappedLayout(score, width, {
+    staffSpace,
+    isFingeringHidden,
+    maxSystemHeight: getMaxInkHeight(rowHeight),
+  });
+  return { layout, width, rowHeight, visibleRowCount };
+}
+
+function countEmptyRows({ layout, visibleRowCount }: Page): number {
+  return visibleRowCount - layout.systemRanges.length;
+}
 
 export function createPage(
   score: ScoreExcerpt,
@@ -34,17 +57,13 @@ export function createPage(
   { notationSize, isFingeringVisible = true, isCompact }: PageOptions,
 ): Page {
   const minStaffSpace = getStaffSpace(notationSize, size.height) * (isCompact ? COMPACT_SCALE : 1);
-  const maxRowCount = Math.max(1, Math.floor(size.height / (ROW_HEIGHT * minStaffSpace)));
-  const rowHeight = size.height / maxRowCount;
-  const staffSpace = clampValue(rowHeight / ROW_HEIGHT, minStaffSpace, minStaffSpace * MAX_ENLARGEMENT);
-  const width = size.width - 2 * SIDE_MARGIN;
-  const layout = createWrappedLayout(score, width, {
-    staffSpace,
-    isFingeringHidden: !isFingeringVisible,
-    maxSystemHeight: getMaxInkHeight(rowHeight),
-  });
-  // A short piece spreads over the height instead of leaving empty rows below it.
-  const visibleRowCount = clampValue(layout.systemRanges.length, 1, maxRowCount);
+  const page = layOutPage(score, size, minStaffSpace, !isFingeringVisible);
+  if (countEmptyRows(page) <= 0) return page;
+
+  // A short score is enlarged if all of it then stays in view, and its systems share the whole height.
+  const largerPage = layOutPage(score, size, minStaffSpace * SHORT_SCORE_SCALE, !isFingeringVisible);
+  const { layout, width } = countEmptyRows(largerPage) >= 0 ? largerPage : page;
+  const visibleRowCount = Math.max(1, layout.systemRanges.length);
   return { layout, width, rowHeight: size.height / visibleRowCount, visibleRowCount };
 }
 
