@@ -33,6 +33,7 @@ export function AttemptReport({ attempt, runId, banner, ...props }: AttemptRepor
         title={props.title}
         modeLabel={props.modeLabel}
         ending={attempt.ending}
+        inputKind={attempt.input}
         hasTrend={submittedRun?.mode === 'grade'}
         onRetry={props.onRetry}
         onCheckKeyboard={() => navigation.navigate('InputPicker')}

@@ -17,8 +17,8 @@ const PROJECTION_SECONDS = 0.1;
 const TIMING = { duration: MOTION_DURATION_MS };
 
 const ACTION_COLORS = {
-  neutral: { fill: Colors.primaryTint, pressedFill: Colors.primaryTintPressed, ink: Colors.primary },
-  danger: { fill: Colors.missed, pressedFill: Colors.missedPressed, ink: Colors.inverseText },
+  neutral: { fill: Colors.primaryTint, pressedFill: Colors.primaryTintPressed, foreground: Colors.primary },
+  danger: { fill: Colors.missed, pressedFill: Colors.missedPressed, foreground: Colors.inverseText },
 };
 
 interface ActionButtonProps {
@@ -30,7 +30,7 @@ interface ActionButtonProps {
 }
 
 function ActionButton({ icon, label, title, tone, onPress }: ActionButtonProps): ReactElement {
-  const { fill, pressedFill, ink } = ACTION_COLORS[tone];
+  const { fill, pressedFill, foreground } = ACTION_COLORS[tone];
   return (
     <Pressable
       role="button"
@@ -38,8 +38,8 @@ function ActionButton({ icon, label, title, tone, onPress }: ActionButtonProps):
       onPress={onPress}
       style={({ pressed }) => [styles.action, { backgroundColor: pressed ? pressedFill : fill }]}
     >
-      <Icon name={icon} size={18} color={ink} />
-      <AppText variant="captionStrong" color={ink} maxScale={1.2}>
+      <Icon name={icon} size={18} color={foreground} />
+      <AppText variant="captionStrong" color={foreground} maxScale={1.2}>
         {label}
       </AppText>
     </Pressable>

@@ -40,7 +40,7 @@ export function ChapterTabs({
       {chapters.map(({ index, title, units }) => {
         const isSelected = index === selectedIndex;
         const isPassed = passedCounts[index] === units.length;
-        const { fill, ink } = TONES[isSelected ? 'solid' : isPassed ? 'success' : 'neutral'];
+        const { fill, foreground } = TONES[isSelected ? 'solid' : isPassed ? 'success' : 'neutral'];
         return (
           <Pressable
             key={index}
@@ -51,8 +51,8 @@ export function ChapterTabs({
             onPress={() => onSelect(index)}
             style={({ pressed }) => [styles.tab, { backgroundColor: fill }, pressed && styles.pressed]}
           >
-            {isPassed && <Icon name="check" size={14} color={ink} />}
-            <AppText variant="captionStrong" color={ink} maxScale={1.5}>
+            {isPassed && <Icon name="check" size={14} color={foreground} />}
+            <AppText variant="captionStrong" color={foreground} maxScale={1.5}>
               {title}
             </AppText>
           </Pressable>

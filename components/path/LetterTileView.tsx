@@ -42,7 +42,7 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
   const { tile, marks, isCurrent, beatWidth, height } = props;
   const mark = useStoreValue(marks, tile.barIndex)?.notes.get(tile.noteKey);
   const result = mark === 'next' ? undefined : mark;
-  const ink = result ? Colors.inverseText : isCurrent ? Colors.primary : Colors.text;
+  const foreground = result ? Colors.inverseText : isCurrent ? Colors.primary : Colors.text;
   const isDetailed = height >= MIN_DETAILED_HEIGHT;
   const fontSize = Math.min(beatWidth * 0.6, height * (isDetailed ? 0.38 : 0.55));
   return (
@@ -58,14 +58,14 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
       ]}
     >
       <View style={styles.beat}>
-        <AppText variant="title" color={ink} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+        <AppText variant="title" color={foreground} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
           {tile.letter}
         </AppText>
         {isDetailed && result && (
           <Icon
             name={RESULT_ICONS[result]}
             size={Math.min(MAX_ICON_SIZE, beatWidth - 2 * TILE_GAP)}
-            color={ink}
+            color={foreground}
           />
         )}
         {isDetailed && !result && tile.finger && (
@@ -74,7 +74,7 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
       </View>
       {Array.from({ length: tile.beatCount - 1 }, (_, index) => (
         <View key={index} style={styles.beat}>
-          <View style={[styles.dot, { backgroundColor: result ? ink : Colors.primaryLight }]} />
+          <View style={[styles.dot, { backgroundColor: result ? foreground : Colors.primaryLight }]} />
         </View>
       ))}
     </View>

@@ -9,26 +9,26 @@ import type { UnitStatus } from '@/types/path';
 
 import type { MapUnit } from './mapModel';
 
-const APPEARANCES: Record<UnitStatus | 'current', { fill: string; ink: string; icon?: IconName }> = {
-  current: { fill: Colors.primary, ink: Colors.inverseText, icon: 'play' },
-  open: { fill: Colors.primaryTintPressed, ink: Colors.primary, icon: 'play' },
-  passed: { fill: Colors.right, ink: Colors.inverseText, icon: 'check' },
-  skipped: { fill: Colors.neutralTint, ink: Colors.secondaryText, icon: 'skip' },
-  locked: { fill: Colors.neutralTint, ink: Colors.mutedText },
+const APPEARANCES: Record<UnitStatus | 'current', { fill: string; foreground: string; icon?: IconName }> = {
+  current: { fill: Colors.primary, foreground: Colors.inverseText, icon: 'play' },
+  open: { fill: Colors.primaryTintPressed, foreground: Colors.primary, icon: 'play' },
+  passed: { fill: Colors.right, foreground: Colors.inverseText, icon: 'check' },
+  skipped: { fill: Colors.neutralTint, foreground: Colors.secondaryText, icon: 'skip' },
+  locked: { fill: Colors.neutralTint, foreground: Colors.mutedText },
 };
 
 /** A unit's status as a disc. A locked unit shows its number. */
 export function UnitBadge({ mapUnit, size }: { mapUnit: MapUnit; size: number }): ReactElement {
   const { unit, status, isCurrent } = mapUnit;
-  const { fill, ink, icon } = APPEARANCES[isCurrent ? 'current' : status];
+  const { fill, foreground, icon } = APPEARANCES[isCurrent ? 'current' : status];
   return (
     <View
       style={[styles.badge, isCurrent && styles.halo, { width: size, height: size, backgroundColor: fill }]}
     >
       {icon ? (
-        <Icon name={icon} size={Math.round(size * 0.42)} color={ink} />
+        <Icon name={icon} size={Math.round(size * 0.42)} color={foreground} />
       ) : (
-        <AppText variant="label" color={ink} maxScale={1.3}>
+        <AppText variant="label" color={foreground} maxScale={1.3}>
           {unit.id}
         </AppText>
       )}

@@ -16,7 +16,7 @@ import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { isCountedRun } from '@/engine/progress/gradeSeries';
-import { capitalize, describeConditions, formatDay } from '@/engine/progress/progressText';
+import { capitalize, describeConditions, formatBarNumbers, formatDay } from '@/engine/progress/progressText';
 import type { RunConditions } from '@/types/grading';
 import type { Run } from '@/types/runs';
 
@@ -50,7 +50,12 @@ interface RunRowProps {
 
 function RunRow({ run, index, history, isCompact }: RunRowProps): ReactElement {
   const date = new Date(run.startedAt);
-  const title = [run.mode === 'grade' ? 'Grade' : 'Coach', describeOutcome(run, history.currentConditions)]
+  const barsText = run.barNumbers && formatBarNumbers(...run.barNumbers);
+  const title = [
+    run.mode === 'grade' ? 'Grade' : 'Coach',
+    barsText,
+    describeOutcome(run, history.currentConditions),
+  ]
     .filter(Boolean)
     .join(' · ');
   const day = formatDay(date, history.currentDate);

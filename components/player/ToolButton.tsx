@@ -31,9 +31,9 @@ export function ToolButton({
   onPress,
 }: ToolButtonProps): ReactElement {
   const { isNarrow, isTablet } = useLayout();
-  const activeInk = isDisabled ? Colors.secondaryText : Colors.primary;
-  const idleInk = isDisabled ? Colors.mutedText : Colors.secondaryText;
-  const ink = isOn ? activeInk : idleInk;
+  const activeColor = isDisabled ? Colors.secondaryText : Colors.primary;
+  const idleColor = isDisabled ? Colors.mutedText : Colors.secondaryText;
+  const foreground = isOn ? activeColor : idleColor;
   return (
     <Pressable
       {...(hasMenu ? { role: 'button' } : { role: 'switch', 'aria-checked': isOn })}
@@ -48,8 +48,8 @@ export function ToolButton({
         pressed && styles.pressed,
       ]}
     >
-      <Icon name={icon} size={18} color={ink} />
-      <AppText variant="smallStrong" color={ink} maxScale={isTablet ? 1.3 : 1.1} numberOfLines={1}>
+      <Icon name={icon} size={18} color={foreground} />
+      <AppText variant="smallStrong" color={foreground} maxScale={isTablet ? 1.3 : 1.1} numberOfLines={1}>
         {label}
       </AppText>
     </Pressable>

@@ -8,12 +8,12 @@ import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 import { MATCH_WINDOW_MS, ONSET_TOLERANCE_MS } from '@/engine/grading/noteTiming';
 import type { NoteOutcome, NoteResult } from '@/types/grading';
 
-const OUTCOMES: Record<NoteOutcome, { label: string; fill: string; ink: string }> = {
-  right: { label: 'Right', fill: Colors.right, ink: Colors.right },
-  early: { label: 'Early', fill: Colors.early, ink: Colors.early },
-  late: { label: 'Late', fill: Colors.late, ink: Colors.lateText },
-  missed: { label: 'Missed', fill: Colors.missed, ink: Colors.missed },
-  wrong: { label: 'Wrong', fill: Colors.wrong, ink: Colors.wrong },
+const OUTCOMES: Record<NoteOutcome, { label: string; fill: string; foreground: string }> = {
+  right: { label: 'Right', fill: Colors.right, foreground: Colors.right },
+  early: { label: 'Early', fill: Colors.early, foreground: Colors.early },
+  late: { label: 'Late', fill: Colors.late, foreground: Colors.lateText },
+  missed: { label: 'Missed', fill: Colors.missed, foreground: Colors.missed },
+  wrong: { label: 'Wrong', fill: Colors.wrong, foreground: Colors.wrong },
 };
 const DOT_SIZE = 10;
 
@@ -32,7 +32,7 @@ function formatOffset(offsetMs: number): string {
 export function NoteResultRow({ noteResult, pitchName, isTimed }: NoteResultRowProps): ReactElement {
   const { isLargeText, fontScale } = useLayout();
   const { result, offsetMs, hand } = noteResult;
-  const { label, fill, ink } = OUTCOMES[result];
+  const { label, fill, foreground } = OUTCOMES[result];
   const hasOffset = isTimed && result !== 'missed';
   const handName = hand === 'L' ? 'Left hand' : 'Right hand';
   const source = result === 'wrong' ? 'Not written' : handName;
@@ -66,7 +66,7 @@ export function NoteResultRow({ noteResult, pitchName, isTimed }: NoteResultRowP
           )}
         </View>
       )}
-      <AppText variant="captionStrong" color={ink} style={styles.outcome}>
+      <AppText variant="captionStrong" color={foreground} style={styles.outcome}>
         {outcome}
       </AppText>
     </View>

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { InputKind } from '@/types/input';
 import type { AttemptEnding } from '@/types/player';
 
 interface Notice {
@@ -35,6 +36,7 @@ interface UnscoredViewProps {
   title: string;
   modeLabel: string;
   ending: AttemptEnding;
+  inputKind: InputKind;
   /** The run would have been added to the piece's trend. */
   hasTrend: boolean;
   onRetry(): void;
@@ -47,6 +49,7 @@ export function UnscoredView({
   title,
   modeLabel,
   ending,
+  inputKind,
   hasTrend,
   onRetry,
   onCheckKeyboard,
@@ -60,7 +63,11 @@ export function UnscoredView({
       <EmptyState icon={notice.icon} title={notice.title} message={message}>
         <Button label="Try again" onPress={onRetry} />
         {ending !== 'backgrounded' && (
-          <Button label="Check keyboard" variant="secondary" onPress={onCheckKeyboard} />
+          <Button
+            label={inputKind === 'midi' ? 'Check keyboard' : 'Connect a keyboard'}
+            variant="secondary"
+            onPress={onCheckKeyboard}
+          />
         )}
       </EmptyState>
     </Screen>

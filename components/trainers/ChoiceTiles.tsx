@@ -16,19 +16,31 @@ interface ChoiceTilesProps {
 }
 
 const TILE_STYLES = {
-  open: { fill: Colors.card, border: Colors.primaryBorder, ink: Colors.text, icon: undefined, suffix: '' },
-  unused: { fill: Colors.card, border: Colors.border, ink: Colors.mutedText, icon: undefined, suffix: '' },
+  open: {
+    fill: Colors.card,
+    border: Colors.primaryBorder,
+    foreground: Colors.text,
+    icon: undefined,
+    suffix: '',
+  },
+  unused: {
+    fill: Colors.card,
+    border: Colors.border,
+    foreground: Colors.mutedText,
+    icon: undefined,
+    suffix: '',
+  },
   right: {
     fill: Colors.rightTint,
     border: Colors.right,
-    ink: Colors.rightText,
+    foreground: Colors.rightText,
     icon: 'check',
     suffix: ', right answer',
   },
   wrong: {
     fill: Colors.missedTint,
     border: Colors.missed,
-    ink: Colors.missedText,
+    foreground: Colors.missedText,
     icon: 'close',
     suffix: ', wrong answer',
   },
@@ -45,7 +57,7 @@ export function ChoiceTiles({ choices, rightChoice, wrongChoice, onChoose }: Cho
 
   function renderTile(choice: string): ReactElement {
     const answeredState = choice === rightChoice ? 'right' : choice === wrongChoice ? 'wrong' : 'unused';
-    const { fill, border, ink, icon, suffix } = TILE_STYLES[rightChoice ? answeredState : 'open'];
+    const { fill, border, foreground, icon, suffix } = TILE_STYLES[rightChoice ? answeredState : 'open'];
     return (
       <Pressable
         key={choice}
@@ -57,10 +69,10 @@ export function ChoiceTiles({ choices, rightChoice, wrongChoice, onChoose }: Cho
           { backgroundColor: pressed ? Colors.primaryTint : fill, borderColor: border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={ink} />}
+        {icon && <Icon name={icon} size={16} color={foreground} />}
         <AppText
           variant={isTablet ? 'section' : isNarrow ? 'bodyStrong' : 'label'}
-          color={ink}
+          color={foreground}
           maxScale={isTablet ? 1.6 : 1.2}
           isCentered
           style={styles.label}

@@ -27,19 +27,19 @@ export function Banner({
   children,
   style,
 }: BannerProps): ReactElement {
-  const { fill, ink } = TONES[tone];
+  const { fill, foreground } = TONES[tone];
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, { backgroundColor: fill }, style]}>
-      <Icon name={icon} color={ink} />
+      <Icon name={icon} color={foreground} />
       <View role="status" style={styles.text}>
         {title !== undefined && (
-          <AppText variant="bodyStrong" color={ink}>
+          <AppText variant="bodyStrong" color={foreground}>
             {title}
           </AppText>
         )}
         {message !== undefined && (
-          <AppText variant="caption" color={ink}>
+          <AppText variant="caption" color={foreground}>
             {message}
           </AppText>
         )}

@@ -8,18 +8,22 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
-  primary: { fill: Colors.primary, pressedFill: Colors.primaryPressed, ink: Colors.inverseText },
-  secondary: { fill: Colors.primaryTint, pressedFill: Colors.primaryTintPressed, ink: Colors.primary },
-  text: { fill: Colors.transparent, pressedFill: Colors.primaryTint, ink: Colors.primary },
-  danger: { fill: Colors.missed, pressedFill: Colors.missedPressed, ink: Colors.inverseText },
-  hero: { fill: Colors.card, pressedFill: Colors.primaryTintPressed, ink: Colors.primaryPressed },
+  primary: { fill: Colors.primary, pressedFill: Colors.primaryPressed, foreground: Colors.inverseText },
+  secondary: { fill: Colors.primaryTint, pressedFill: Colors.primaryTintPressed, foreground: Colors.primary },
+  text: { fill: Colors.transparent, pressedFill: Colors.primaryTint, foreground: Colors.primary },
+  danger: { fill: Colors.missed, pressedFill: Colors.missedPressed, foreground: Colors.inverseText },
+  hero: { fill: Colors.card, pressedFill: Colors.primaryTintPressed, foreground: Colors.primaryPressed },
   heroSecondary: {
     fill: Colors.heroOverlay,
     pressedFill: Colors.heroOverlayPressed,
-    ink: Colors.inverseText,
+    foreground: Colors.inverseText,
   },
 };
-const DISABLED_VARIANT = { fill: Colors.neutralTint, pressedFill: Colors.neutralTint, ink: Colors.mutedText };
+const DISABLED_VARIANT = {
+  fill: Colors.neutralTint,
+  pressedFill: Colors.neutralTint,
+  foreground: Colors.mutedText,
+};
 
 export interface ButtonProps {
   label: string;
@@ -43,7 +47,7 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { fill, pressedFill, ink } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const { fill, pressedFill, foreground } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -59,11 +63,16 @@ export function Button({
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={ink} />
+        <ActivityIndicator aria-hidden color={foreground} />
       ) : (
-        icon && <Icon name={icon} size={18} color={ink} />
+        icon && <Icon name={icon} size={18} color={foreground} />
       )}
-      <AppText variant={isDisabled ? 'captionStrong' : 'label'} color={ink} isCentered style={styles.label}>
+      <AppText
+        variant={isDisabled ? 'captionStrong' : 'label'}
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Pressable>

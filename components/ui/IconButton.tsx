@@ -11,25 +11,25 @@ const VARIANTS = {
     fill: Colors.card,
     pressedFill: Colors.primaryTint,
     border: Colors.border,
-    ink: Colors.secondaryText,
+    foreground: Colors.secondaryText,
   },
   tint: {
     fill: Colors.primaryTint,
     pressedFill: Colors.primaryTintPressed,
     border: Colors.transparent,
-    ink: Colors.primary,
+    foreground: Colors.primary,
   },
   plain: {
     fill: Colors.transparent,
     pressedFill: Colors.primaryTintPressed,
     border: Colors.transparent,
-    ink: Colors.secondaryText,
+    foreground: Colors.secondaryText,
   },
   hero: {
     fill: Colors.heroOverlay,
     pressedFill: Colors.heroOverlayPressed,
     border: Colors.transparent,
-    ink: Colors.inverseText,
+    foreground: Colors.inverseText,
   },
 };
 
@@ -48,7 +48,7 @@ export function IconButton({
   variant = 'card',
   isDisabled,
 }: IconButtonProps): ReactElement {
-  const { fill, pressedFill, border, ink } = VARIANTS[variant];
+  const { fill, pressedFill, border, foreground } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -61,7 +61,7 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} color={ink} />
+      <Icon name={icon} color={foreground} />
     </Pressable>
   );
 }

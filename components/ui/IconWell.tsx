@@ -17,14 +17,14 @@ interface IconWellProps {
 }
 
 export function IconWell({ icon, text, tone = 'primary', size = 40, isRound }: IconWellProps): ReactElement {
-  const { fill, ink } = TONES[tone];
+  const { fill, foreground } = TONES[tone];
   const shape = { width: size, height: size, borderRadius: isRound ? Radius.round : size * 0.33 };
   return (
     <View style={[styles.well, shape, { backgroundColor: fill }]}>
       {icon ? (
-        <Icon name={icon} size={Math.round(size / 2)} color={ink} />
+        <Icon name={icon} size={Math.round(size / 2)} color={foreground} />
       ) : (
-        <AppText variant="label" color={ink} maxScale={1.3}>
+        <AppText variant="label" color={foreground} maxScale={1.3}>
           {text}
         </AppText>
       )}

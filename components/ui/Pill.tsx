@@ -18,13 +18,13 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = 'primary', icon, isLarge, style }: PillProps): ReactElement {
-  const { fill, ink } = TONES[tone];
+  const { fill, foreground } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
-      {icon && <Icon name={icon} size={13} color={ink} />}
+      {icon && <Icon name={icon} size={13} color={foreground} />}
       <AppText
         variant={isLarge ? 'bodyStrong' : 'smallStrong'}
-        color={ink}
+        color={foreground}
         numberOfLines={1}
         style={styles.label}
       >

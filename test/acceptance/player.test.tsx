@@ -92,6 +92,14 @@ describe('a scored exercise', () => {
     await pressControl('Keep playing');
     expect(app.pianist.getExpectation().kind).toBe('timed');
   });
+
+  it('offers to connect a keyboard when nothing was heard from the on-screen keys', async () => {
+    await openNewPlan({ hasKeyboard: false });
+    await pressControl('Continue');
+    await pressControl('Stop');
+    await pressControl('Connect a keyboard');
+    expect(screen.getByText('Your keyboard')).toBeOnTheScreen();
+  });
 });
 
 describe('Play', () => {
