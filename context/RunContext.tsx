@@ -2,7 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext, useState 
 
 import { describeStorageError } from '@/engine/store/StorageError';
 import type { Attempt, PracticeMode } from '@/types/player';
-import type { Run } from '@/types/runs';
+import type { BarNumbers, Run } from '@/types/runs';
 
 import { useServices } from './ServicesContext';
 
@@ -10,6 +10,7 @@ interface RunSubmission {
   pieceId: string;
   mode: PracticeMode;
   passageId?: string;
+  barNumbers?: BarNumbers;
   attempt: Attempt;
 }
 
@@ -41,10 +42,19 @@ export function RunProvider({ children }: { children: ReactNode }): ReactElement
   }
 
   async function saveRuns(runs: SubmittedRun[]): Promise<void> {
-    for (const { id, pieceId, mode, passageId, attempt } of runs) {
+    for (const { id, pieceId, mode, passageId, barNumbers, attempt } of runs) {
       const { grade, events, startedAt, input, tools, playingMs } = attempt;
       if (!grade) continue;
-      const session = { pieceId, mode, passageId, startedAt, input, tempoPct: tools.tempoPct, playingMs };
+      const session = {
+        pieceId,
+        mode,
+        passageId,
+        barNumbers,
+        startedAt,
+        input,
+        tempoPct: tools.tempoPct,
+        playingMs,
+      };
       try {
         updateRun(id, {
           savedRun: await storage.saveRun({ id, session, grade, events }),

@@ -2,10 +2,14 @@ import type { ComponentScores, RunConditions, RunGrade } from './grading';
 import type { InputEvent, InputKind } from './input';
 import type { PracticeMode } from './player';
 
+/** The printed numbers of the first and last bar of a passage. */
+export type BarNumbers = [first: number, last: number];
+
 export interface NewSession {
   pieceId: string;
   mode: PracticeMode;
   passageId?: string;
+  barNumbers?: BarNumbers;
   startedAt: string;
   input: InputKind;
   tempoPct: number;
@@ -40,6 +44,7 @@ export interface Run {
   sessionId: string;
   pieceId: string;
   mode: PracticeMode;
+  barNumbers?: BarNumbers;
   startedAt: string;
   /** False when the player stopped before the last bar. */
   isComplete: boolean;
@@ -61,6 +66,7 @@ export interface RecentScore {
   runId: string;
   pieceId: string;
   mode: PracticeMode;
+  barNumbers?: BarNumbers;
   startedAt: string;
   overall: number;
 }

@@ -4,6 +4,7 @@ import { PlayerSession } from '@/app/player/PlayerSession';
 import { AttemptReport } from '@/app/report/AttemptReport';
 import { ResultBanner } from '@/components/plan/ResultBanner';
 import { SaveErrorBanner } from '@/components/report/ReportBanners';
+import { createSaveAction } from '@/components/report/saveAction';
 import type { ReportAction } from '@/components/report/SummaryCard';
 import { getExerciseHands, getExerciseMusic, getExerciseRange } from '@/engine/planning/exercises';
 import { capitalize, describePassageJob } from '@/engine/progress/progressText';
@@ -37,6 +38,7 @@ export function CoachSession({
   const { result, saveError, finishAttempt, clearResult, retrySave, skipTo } = usePassageResult(
     plan,
     passage,
+    score.bars,
   );
 
   function playAgain(tools?: Partial<PlayerTools>): void {
@@ -80,6 +82,7 @@ export function CoachSession({
     <ResultBanner
       {...result}
       passage={passage}
+      isSuggestedLoop={loopTools !== undefined}
       bars={score.bars}
       onSkip={nextPassage && passage.status !== 'passed' ? () => skipPassage(nextPassage) : undefined}
     />
@@ -88,7 +91,7 @@ export function CoachSession({
   const retryAction: ReportAction | undefined =
     attempt.grade?.practiceRange && !attempt.haveToolsChanged && !loopTools
       ? undefined
-      : { label: 'Play it as set', icon: 'restart', onPress: playAgain };
+      : { label: 'Play the passage', icon: 'restart', onPress: playAgain };
 
   return (
     <AttemptReport
@@ -99,7 +102,7 @@ export function CoachSession({
       // While the plan is unsaved its own banner shows, and retries the run as well.
       runId={saveError ? undefined : runId}
       banner={banner}
-      primaryAction={isPassed ? passAction : retryAction}
+      primaryAction={isPassed ? (saveError ? createSaveAction(retrySave) : passAction) : retryAction}
       onLoop={(loop, tempoPct) => playAgain({ loop, tempoPct })}
       onRetry={() => playAgain()}
       onBack={onBack}

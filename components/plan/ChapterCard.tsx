@@ -49,11 +49,12 @@ export function ChapterCard({
   onStart,
 }: ChapterCardProps): ReactElement {
   const { isTablet, isLargeText, height } = useLayout();
+  const isStacked = isLargeText && !isTablet;
   const { passages, finalPassage } = chapter;
   const hasPreview = isTablet || passages.length <= MAX_PASSAGES_BESIDE_PREVIEW;
   const heading = (
-    <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
-      <View style={!isLargeText && styles.headingText}>
+    <View style={[styles.heading, isStacked && styles.stackedHeading]}>
+      <View style={!isStacked && styles.headingText}>
         <AppText role="heading" variant="section">
           {describeChapterHeading(chapter, score.bars)}
         </AppText>

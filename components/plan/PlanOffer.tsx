@@ -34,6 +34,7 @@ interface PlanOfferProps {
 /** Shows what the plan would hold, and what it costs, before the week's plan is spent. */
 export function PlanOffer({ draft, score, renewalDate, isSaving, onAccept }: PlanOfferProps): ReactElement {
   const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const hasRoomForDetail = isTablet || !isLargeText;
   const chapters = listChapters(draft);
   const shownChapters = chapters.slice(0, isTablet ? 8 : 3);
   const hiddenCount = chapters.length - shownChapters.length;
@@ -47,9 +48,11 @@ export function PlanOffer({ draft, score, renewalDate, isSaving, onAccept }: Pla
               {`${formatCount(chapters.length, 'chapter')}, ${formatCount(draft.passages.length, 'passage')}`}
             </AppText>
             <AppText color={Colors.heroSecondaryText}>
-              {`This uses your one new plan for the week. You can make the next on ${format(renewalDate, RENEWAL_DATE_FORMAT)}.`}
+              {`This uses your one new plan for the week. The next comes on ${format(renewalDate, RENEWAL_DATE_FORMAT)}.`}
             </AppText>
-            <PassagePreview score={score} passage={chapters[0].finalPassage} style={styles.preview} />
+            {hasRoomForDetail && (
+              <PassagePreview score={score} passage={chapters[0].finalPassage} style={styles.preview} />
+            )}
           </ScrollView>
           <FontScaleContext value={Math.min(fontScale, MAX_BUTTON_FONT_SCALE)}>
             <Button label="Make this plan" icon="route" variant="hero" isBusy={isSaving} onPress={onAccept} />
@@ -57,7 +60,7 @@ export function PlanOffer({ draft, score, renewalDate, isSaving, onAccept }: Pla
         </HeroCard>
         {isTablet && !isPortrait && !isLargeText && <JobSummary passages={draft.passages} />}
       </View>
-      {(isTablet || !isLargeText) && (
+      {hasRoomForDetail && (
         <Card style={[styles.fill, styles.outline]}>
           <ScrollView
             alwaysBounceVertical={false}

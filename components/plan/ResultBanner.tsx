@@ -14,6 +14,8 @@ interface ResultBannerProps {
   passage: Passage;
   attempt: Attempt;
   isPassed: boolean;
+  /** The attempt began from the report's offer to loop the worst bars. */
+  isSuggestedLoop: boolean;
   nextPassage: Passage | undefined;
   bars: Bar[];
   onSkip?(): void;
@@ -23,6 +25,7 @@ export function ResultBanner({
   passage,
   attempt,
   isPassed,
+  isSuggestedLoop,
   nextPassage,
   bars,
   onSkip,
@@ -40,6 +43,10 @@ export function ResultBanner({
         message={message}
       />
     );
+  }
+  if (isSuggestedLoop && attempt.tools.loop) {
+    const message = `Now play ${describePassageBars(passage, bars)} right through.`;
+    return <Banner icon="loop" title="Good practice" message={message} />;
   }
   const needs = listUnmetConditions(passage, attempt).map((condition) =>
     describeUnmetCondition(condition, passage),

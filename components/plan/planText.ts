@@ -6,7 +6,7 @@ import type { Chapter, Passage } from '@/types/plan';
 import type { Bar } from '@/types/score';
 
 /** "Monday 18 January". */
-export const RENEWAL_DATE_FORMAT = 'EEEE d MMMM';
+export const RENEWAL_DATE_FORMAT = 'EEEE d\u00a0MMMM';
 
 /** "Bars 1–8 together", for the list of chapters. */
 export function describeChapter({ number, finalPassage }: Chapter, bars: Bar[]): string {

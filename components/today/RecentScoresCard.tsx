@@ -9,47 +9,42 @@ import { ScorePill } from '@/components/ui/Pill';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
-import { capitalize, formatDay } from '@/engine/progress/progressText';
-import type { RecentScore } from '@/types/runs';
+
+import type { ScoreRow } from './scoreRows';
 
 const ROW_COUNTS = { phone: 3, tablet: 7 };
 
-export interface RecentScoresProps {
-  scores: (RecentScore & { title: string })[];
-  currentDate: Date;
-  onOpenRun(pieceId: string, runId: string): void;
+interface RecentScoresCardProps {
+  rows: ScoreRow[];
+  onOpen(row: ScoreRow): void;
 }
 
-export function RecentScoresCard({ scores, currentDate, onOpenRun }: RecentScoresProps): ReactElement {
-  const { isTablet } = useLayout();
-  const shownScores = scores.slice(0, ROW_COUNTS[isTablet ? 'tablet' : 'phone']);
+export function RecentScoresCard({ rows, onOpen }: RecentScoresCardProps): ReactElement {
+  const { isTablet, isLargeText } = useLayout();
   return (
     <Card style={[styles.card, isTablet && styles.tabletCard]}>
       <AppText role="heading" variant={isTablet ? 'section' : 'label'}>
         Recent scores
       </AppText>
-      {shownScores.map(({ runId, pieceId, title, mode, startedAt, overall }, index) => {
-        const subtitle = `${capitalize(mode)} · ${formatDay(new Date(startedAt), currentDate)}`;
-        return (
-          <ListRow
-            key={runId}
-            title={title}
-            subtitle={subtitle}
-            leading={isTablet && <IconWell icon={mode === 'grade' ? 'award' : 'route'} size={36} />}
-            trailing={<ScorePill score={overall} />}
-            hasDivider={index > 0}
-            isSingleLine
-            accessibilityLabel={`${title}, ${subtitle}, score ${overall}`}
-            onPress={() => onOpenRun(pieceId, runId)}
-            style={!isTablet && styles.row}
-          />
-        );
-      })}
-      {shownScores.length === 0 && (
+      {rows.slice(0, ROW_COUNTS[isTablet ? 'tablet' : 'phone']).map((row, index) => (
+        <ListRow
+          key={index}
+          title={row.title}
+          subtitle={row.subtitle}
+          leading={isTablet && !isLargeText && <IconWell icon={row.icon} size={36} />}
+          trailing={<ScorePill score={row.overall} />}
+          hasDivider={index > 0}
+          isSingleLine
+          accessibilityLabel={`${row.title}, ${row.subtitle}, score ${row.overall}`}
+          onPress={() => onOpen(row)}
+          style={!isTablet && styles.row}
+        />
+      ))}
+      {rows.length === 0 && (
         <View style={styles.empty}>
           <IconWell icon="award" size={44} isRound />
           <AppText variant="caption" color={Colors.secondaryText} isCentered>
-            Play a piece in Coach or Grade, and its score appears here.
+            Pass a unit or practise with Coach, and your score appears here.
           </AppText>
         </View>
       )}

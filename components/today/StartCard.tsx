@@ -16,20 +16,28 @@ const PICTURE_KEYS = new Map<number, KeyState>([[MIDDLE_C_PITCH, { highlight: 'n
 
 interface StartCardProps {
   hasPractised: boolean;
+  isPathFinished: boolean;
   onStartPath(): void;
+  onOpenLibrary(): void;
   onImport(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Stands in for the next step while there is no path or plan to continue. */
-export function StartCard({ hasPractised, onStartPath, onImport, style }: StartCardProps): ReactElement {
+export function StartCard(props: StartCardProps): ReactElement {
+  const { hasPractised, isPathFinished, onStartPath, onOpenLibrary, onImport, style } = props;
   const { isTablet, isLargeText } = useLayout();
+  const mainAction = isPathFinished
+    ? ({ label: 'Choose a piece', icon: 'library', onPress: onOpenLibrary } as const)
+    : ({ label: 'Start the path', icon: 'route', onPress: onStartPath } as const);
   return (
     <HeroCard style={[isTablet ? styles.tabletCard : styles.card, style]}>
       <HeroHeading
         label={hasPractised ? 'Next step' : 'First step'}
         title={hasPractised ? 'What will you learn next?' : 'It all starts at middle C'}
-        detail="Start the path or import a piece."
+        detail={
+          isPathFinished ? 'Choose a piece, and Coach will plan it.' : 'Start the path or import a piece.'
+        }
       />
       {(isTablet || !isLargeText) && (
         <View style={styles.picture}>
@@ -42,13 +50,7 @@ export function StartCard({ hasPractised, onStartPath, onImport, style }: StartC
         </View>
       )}
       <View style={styles.actions}>
-        <Button
-          label="Start the path"
-          icon="route"
-          variant="hero"
-          onPress={onStartPath}
-          style={styles.action}
-        />
+        <Button {...mainAction} variant="hero" style={styles.action} />
         <Button label="Import a piece" variant="heroSecondary" onPress={onImport} style={styles.action} />
       </View>
     </HeroCard>

@@ -9,7 +9,8 @@ import type { NextStep } from '@/types/activity';
 import type { PlayingWeek } from '@/types/runs';
 
 import { NextStepCard } from './NextStepCard';
-import { RecentScoresCard, type RecentScoresProps } from './RecentScoresCard';
+import { RecentScoresCard } from './RecentScoresCard';
+import type { ScoreRow } from './scoreRows';
 import { type Shortcut, ShortcutGrid } from './ShortcutGrid';
 import { StartCard } from './StartCard';
 import { WeekCard } from './WeekCard';
@@ -17,24 +18,33 @@ import { WeekCard } from './WeekCard';
 const TABLET_SHORTCUT_COUNT = 4;
 const STEP_ICONS = { Coach: 'route', Path: 'stairs', Review: 'history' } as const;
 
-interface TodayViewProps extends RecentScoresProps {
+interface TodayViewProps {
   steps: NextStep[];
   week: PlayingWeek;
+  scoreRows: ScoreRow[];
+  currentDate: Date;
+  isPathFinished: boolean;
   /** On a tablet, they fill the room that the other steps leave. */
   toolShortcuts: Shortcut[];
   onStartStep(step: NextStep): void;
+  onOpenScore(row: ScoreRow): void;
   onStartPath(): void;
+  onOpenLibrary(): void;
   onImport(): void;
 }
 
 export function TodayView({
   steps,
   week,
+  scoreRows,
+  currentDate,
+  isPathFinished,
   toolShortcuts,
   onStartStep,
+  onOpenScore,
   onStartPath,
+  onOpenLibrary,
   onImport,
-  ...recent
 }: TodayViewProps): ReactElement {
   const { isTablet, isPortrait, isNarrow, isLargeText } = useLayout();
   const { bottom } = useScreenPadding();
@@ -57,13 +67,16 @@ export function TodayView({
       <NextStepCard step={nextStep} onStart={() => onStartStep(nextStep)} style={styles.hero} />
     ) : (
       <StartCard
-        hasPractised={recent.scores.length > 0 || getWeekMinutes(week) > 0}
+        hasPractised={scoreRows.length > 0 || getWeekMinutes(week) > 0}
+        isPathFinished={isPathFinished}
         onStartPath={onStartPath}
+        onOpenLibrary={onOpenLibrary}
         onImport={onImport}
         style={styles.hero}
       />
     );
-  const weekCard = <WeekCard week={week} currentDate={recent.currentDate} />;
+  const weekCard = <WeekCard week={week} currentDate={currentDate} />;
+  const scoresCard = <RecentScoresCard rows={scoreRows} onOpen={onOpenScore} />;
   const columnStyle = [styles.column, { gap, paddingBottom: bottom }];
 
   if (isPortrait || (isLargeText && !isTablet)) {
@@ -72,11 +85,12 @@ export function TodayView({
         <View style={isTablet && styles.portraitHero}>{hero}</View>
         {offers}
         {weekCard}
-        <RecentScoresCard {...recent} />
+        {scoresCard}
       </ScrollView>
     );
   }
   const phoneSideWidth = isNarrow ? 220 : 250;
+  const tabletSideWidth = isLargeText ? 440 : 340;
   return (
     <View style={[styles.columns, { gap }]}>
       <ScrollView alwaysBounceVertical={false} style={styles.mainColumn} contentContainerStyle={columnStyle}>
@@ -85,12 +99,12 @@ export function TodayView({
       </ScrollView>
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.sideColumn, { width: isTablet ? 340 : phoneSideWidth }]}
+        style={[styles.sideColumn, { width: isTablet ? tabletSideWidth : phoneSideWidth }]}
         contentContainerStyle={columnStyle}
       >
         {weekCard}
         {!isTablet && offers}
-        <RecentScoresCard {...recent} />
+        {scoresCard}
       </ScrollView>
     </View>
   );

@@ -4,7 +4,8 @@ import { format } from 'date-fns/format';
 
 import type { RunConditions } from '@/types/grading';
 import type { Exercise } from '@/types/plan';
-import type { Bar } from '@/types/score';
+import type { BarNumbers } from '@/types/runs';
+import type { Bar, BarRange } from '@/types/score';
 
 /** "today", "yesterday", a weekday within the last week, and otherwise a date. */
 export function formatDay(date: Date, currentDate: Date): string {
@@ -47,11 +48,16 @@ export function formatBarNumbers(firstNumber: number, lastNumber: number): strin
 }
 
 /** `bars` is the whole piece. */
+export function getBarNumbers({ firstBarIndex, lastBarIndex }: BarRange, bars: Bar[]): BarNumbers {
+  return [bars[firstBarIndex]?.number ?? firstBarIndex + 1, bars[lastBarIndex]?.number ?? lastBarIndex + 1];
+}
+
+/** `bars` is the whole piece. */
 export function describePassageBars(
   { startBar, endBar }: Pick<Exercise, 'startBar' | 'endBar'>,
   bars: Bar[],
 ): string {
-  return formatBarNumbers(bars[startBar - 1]?.number ?? startBar, bars[endBar - 1]?.number ?? endBar);
+  return formatBarNumbers(...getBarNumbers({ firstBarIndex: startBar - 1, lastBarIndex: endBar - 1 }, bars));
 }
 
 export function describePassageJob({ job, hand }: Exercise): string {

@@ -9,9 +9,11 @@ import {
   recordResult,
   skipToPassage,
 } from '@/engine/planning/planProgress';
+import { getBarNumbers } from '@/engine/progress/progressText';
 import { describeStorageError } from '@/engine/store/StorageError';
 import type { Passage, Plan } from '@/types/plan';
 import type { Attempt } from '@/types/player';
+import type { Bar } from '@/types/score';
 
 import { usePlanUpdate } from './usePlanUpdate';
 
@@ -33,7 +35,7 @@ interface PassageResultState {
   skipTo(passageId: string): void;
 }
 
-export function usePassageResult(plan: Plan, passage: Passage): PassageResultState {
+export function usePassageResult(plan: Plan, passage: Passage, bars: Bar[]): PassageResultState {
   const { clock, haptics } = useServices();
   const { submitRun, retrySave: retryRunSave } = useSubmittedRuns();
   const planUpdate = usePlanUpdate(plan.pieceId);
@@ -41,11 +43,13 @@ export function usePassageResult(plan: Plan, passage: Passage): PassageResultSta
 
   function finishAttempt(attempt: Attempt): void {
     const passageId = passage.id;
-    const runId = submitRun({ pieceId: plan.pieceId, mode: 'coach', passageId, attempt });
+    const { grade } = attempt;
+    // A loop grades fewer bars than the passage has.
+    const barNumbers = grade && getBarNumbers(grade.barRange, bars);
+    const runId = submitRun({ pieceId: plan.pieceId, mode: 'coach', passageId, barNumbers, attempt });
     const isPassed = isPassingAttempt(passage, attempt);
     const isCounted = listUnmetConditions(passage, attempt).length === 0;
     const date = clock.getDate();
-    const { grade } = attempt;
     const applyResult = (current: Plan): Plan =>
       grade && isCounted
         ? recordResult(current, { passageId, score: grade.overall, isPassed }, date)

@@ -69,7 +69,14 @@ export async function addTimeToWeek(transaction: Transaction, date: Date, playin
 function mergeRecentScores(recentScores: RecentScore[], runs: Run[]): RecentScore[] {
   const addedScores = runs
     .filter((run) => run.isComplete)
-    .map(({ id, pieceId, mode, startedAt, overall }) => ({ runId: id, pieceId, mode, startedAt, overall }));
+    .map(({ id, pieceId, mode, barNumbers, startedAt, overall }) => ({
+      runId: id,
+      pieceId,
+      mode,
+      barNumbers,
+      startedAt,
+      overall,
+    }));
   return [...addedScores, ...recentScores]
     .sort((first, second) => (first.runId < second.runId ? 1 : -1))
     .slice(0, RECENT_SCORE_COUNT);

@@ -38,7 +38,7 @@ type RunStorage = Pick<
 >;
 
 function describeRun({ id, session, grade }: NewRun, summary: PieceSummary): Run {
-  const { pieceId, mode, startedAt } = session;
+  const { pieceId, mode, barNumbers, startedAt } = session;
   const { notesHeard, overall, components, conditions } = grade;
   const isComplete = grade.stoppedAtBarIndex === undefined;
   return {
@@ -46,6 +46,7 @@ function describeRun({ id, session, grade }: NewRun, summary: PieceSummary): Run
     sessionId: id,
     pieceId,
     mode,
+    barNumbers,
     startedAt,
     isComplete,
     notesHeard,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { GradedReport } from '@/app/report/GradedReport';
 import { DISK_FULL_MESSAGE } from '@/test/fakes/stores';
 import { openNewPlan, openPlanScreen, playPassage } from '@/test/harness/coach';
 import { advanceTime, pressControl } from '@/test/harness/renderApp';
@@ -126,12 +127,52 @@ describe('practising', () => {
     expect(app.services.haptics.notifySuccess).not.toHaveBeenCalled();
   });
 
+  describe('after looping the worst bars', () => {
+    async function loopWorstBars() {
+      const opened = await openNewPlan();
+      await pressControl('Try now: As written');
+      await playPassage(opened.app, 'learner');
+      await pressControl('Loop worst bars');
+      opened.app.pianist.setStyle('perfect');
+      await advanceTime(8000);
+      await pressControl('Stop');
+      await advanceTime(500);
+      return opened;
+    }
+
+    it('leads back to the whole passage', async () => {
+      await loopWorstBars();
+      expect(screen.getByText('Now play bars 1–4 right through.')).toBeOnTheScreen();
+    });
+
+    it('stores the run under the bars of the loop', async () => {
+      const { app, pieceId } = await loopWorstBars();
+      const runs = await app.services.storage.listRuns(pieceId);
+      expect(runs.map(({ barNumbers }) => barNumbers)).toEqual([
+        [2, 3],
+        [1, 4],
+      ]);
+    });
+  });
+
   it('expects blocked chords in their blocked form', async () => {
     const notation = 'tempo: 160\nL: C3/8 G E G C A F A | B2 G3 D G C G E G |';
     const { app, pieceId } = await openNewPlan({ notation });
     await pressControl('Continue');
     await playPassage(app);
     expect(await app.services.storage.listRuns(pieceId)).toMatchObject([{ overall: 100, notesHeard: 12 }]);
+  });
+
+  it('shows the blocked form again when the run is reopened', async () => {
+    const notation = 'tempo: 160\nL: C3/8 G E G C A F A | B2 G3 D G C G E G |';
+    const { app, pieceId } = await openNewPlan({ notation });
+    await pressControl('Continue');
+    await playPassage(app);
+    const [{ id: runId }] = await app.services.storage.listRuns(pieceId);
+    await (await app.relaunchApp()).navigateTo('Report', { pieceId, runId });
+    await advanceTime(1000);
+    const [firstBar] = screen.UNSAFE_getByType(GradedReport).props.score.bars;
+    expect(firstBar.voices[0].chords.map(({ notes }) => notes.length)).toEqual([3, 3]);
   });
 
   it('lets a stuck player skip a passage', async () => {
@@ -150,6 +191,18 @@ describe('practising', () => {
 
     expect(await screen.findByText('Passage passed')).toBeOnTheScreen();
     expect((await readPlan(app, pieceId)).currentPassageId).toBe('5-8-as_written');
+  });
+
+  it('offers the next passage only once the pass is saved', async () => {
+    const { app } = await openNewPlan();
+    await pressControl('Try now: As written');
+    app.stores.faults.failWrites({ message: DISK_FULL_MESSAGE });
+    await playPassage(app);
+    expect(screen.queryByRole('button', { name: 'Next passage' })).toBeNull();
+
+    app.stores.faults.clear();
+    await pressControl('Save my pass');
+    expect(await screen.findByRole('button', { name: 'Next passage' })).toBeOnTheScreen();
   });
 
   it('keeps a pass when the plan is rebuilt', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
+import { EMPTY_PROGRESS, passUnit, skipToUnit } from '@/engine/path/progress';
 import { TRAINERS_BY_ID } from '@/engine/trainers/catalog';
 import { STUDY_XML } from '@/test/fixtures/musicXmlFile';
 import { openNewPlan, playPassage } from '@/test/harness/coach';
@@ -28,6 +29,15 @@ describe('with nothing to continue', () => {
     expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
     await pressControl('Start the path');
     expect(app.getRouteName()).toBe('PathMap');
+  });
+
+  it('leads to the Library once the path is finished', async () => {
+    const progress = passUnit(skipToUnit(EMPTY_PROGRESS, 51), 51, 90);
+    const app = await renderApp({
+      prepare: ({ storage }) => storage.updateRecord({ name: 'pathProgress' }, () => progress),
+    });
+    await pressControl('Choose a piece');
+    expect(app.getRouteName()).toBe('Library');
   });
 
   it('imports a piece and opens it', async () => {
@@ -116,6 +126,23 @@ describe('after a graded run', () => {
     await pressControl('Ode to Joy, Grade · today, score 91');
     expect(app.getRouteName()).toBe('Report');
   });
+});
+
+it('names the bars of a Coach run in the recent scores', async () => {
+  const { app } = await openNewPlan();
+  await pressControl('Continue');
+  await playPassage(app);
+  await openToday(app);
+  expect(screen.getByRole('button', { name: 'Study, Bars 1–4 · today, score 100' })).toBeOnTheScreen();
+});
+
+it('opens a passed unit from the recent scores', async () => {
+  const app = await renderApp({
+    prepare: ({ storage }) =>
+      storage.updateRecord({ name: 'pathProgress' }, (progress) => passUnit(progress, 1, 93)),
+  });
+  await pressControl('Middle C, Unit 1 · passed, score 93');
+  expect(app.getRouteName()).toBe('Unit');
 });
 
 it.each([

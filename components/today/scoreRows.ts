@@ -1,0 +1,39 @@
+import type { IconName } from '@/components/ui/iconPaths';
+import { findUnitProgress } from '@/engine/path/progress';
+import { capitalize, formatBarNumbers, formatDay } from '@/engine/progress/progressText';
+import type { PathProgress, PathUnit } from '@/types/path';
+import type { RecentScore } from '@/types/runs';
+
+/** One line of Today's recent scores. */
+export interface ScoreRow {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  overall: number;
+  route:
+    | { name: 'Report'; params: { pieceId: string; runId: string } }
+    | { name: 'Unit'; params: { unitId: number } };
+}
+
+export function listRunRows(scores: (RecentScore & { title: string })[], currentDate: Date): ScoreRow[] {
+  return scores.map(({ runId, pieceId, title, mode, barNumbers, startedAt, overall }) => {
+    const subject = barNumbers ? formatBarNumbers(...barNumbers) : mode;
+    return {
+      icon: mode === 'grade' ? 'award' : 'route',
+      title,
+      subtitle: `${capitalize(subject)} · ${formatDay(new Date(startedAt), currentDate)}`,
+      overall,
+      route: { name: 'Report', params: { pieceId, runId } },
+    };
+  });
+}
+
+/** The units that were passed by playing them, the furthest first. */
+export function listUnitRows(units: readonly PathUnit[], progress: PathProgress | undefined): ScoreRow[] {
+  return [...units].reverse().flatMap(({ id, title }): ScoreRow | [] => {
+    const overall = findUnitProgress(progress, id)?.bestScore;
+    if (overall === undefined) return [];
+    const route = { name: 'Unit', params: { unitId: id } } as const;
+    return { icon: 'stairs', title, subtitle: `Unit ${id} · passed`, overall, route };
+  });
+}
