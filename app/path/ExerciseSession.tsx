@@ -7,6 +7,7 @@ import { PlayerTiles } from '@/components/path/PlayerTiles';
 import { TileResultView } from '@/components/path/TileResultView';
 import type { SessionModel } from '@/components/player/sessionModel';
 import { SaveErrorBanner } from '@/components/report/ReportBanners';
+import { createSaveAction } from '@/components/report/saveAction';
 import type { ReportAction } from '@/components/report/SummaryCard';
 import { Banner } from '@/components/ui/Banner';
 import { useServices } from '@/context/ServicesContext';
@@ -71,7 +72,7 @@ export function ExerciseSession(props: ExerciseSessionProps): ReactElement {
         {...props.describeResult(verdict, attempt.grade?.overall ?? 0)}
       />
     ),
-    primaryAction: props.getNextAction(verdict),
+    primaryAction: isPassed && saveError ? createSaveAction(retrySave) : props.getNextAction(verdict),
     onRetry: clearResult,
     onBack: onLeave,
   };

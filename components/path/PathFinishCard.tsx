@@ -3,15 +3,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconWell } from '@/components/ui/IconWell';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
-import type { PathSummary } from '@/types/path';
+import type { PathSummary, PathUnit } from '@/types/path';
+
+import { UnitPreview } from './UnitPreview';
 
 interface PathFinishCardProps {
   summary: PathSummary;
+  lastUnit: PathUnit;
   onOpenLibrary(): void;
   onOpenSightReading(): void;
 }
@@ -26,20 +30,28 @@ function describeFinish({ passedCount, unitCount }: PathSummary): string {
 
 export function PathFinishCard({
   summary,
+  lastUnit,
   onOpenLibrary,
   onOpenSightReading,
 }: PathFinishCardProps): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
   return (
     <HeroCard style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <IconWell icon="award" tone="hero" size={isTablet ? 112 : 56} isRound />
+        {(isTablet || !isLargeText) && (
+          <IconWell icon="award" tone="hero" size={isTablet ? 112 : 56} isRound />
+        )}
         <AppText role="heading" variant={isTablet ? 'figure' : 'title'} color={Colors.inverseText} isCentered>
           You have finished the path
         </AppText>
-        <AppText color={Colors.heroSecondaryText} isCentered style={styles.message}>
+        <AppText color={Colors.heroSecondaryText} isCentered style={!isLargeText && styles.message}>
           {describeFinish(summary)}
         </AppText>
+        {isTablet && !isLargeText && (
+          <Card variant="score" style={styles.preview}>
+            <UnitPreview unit={lastUnit} />
+          </Card>
+        )}
         <View style={styles.actions}>
           <Button label="Choose a piece" icon="library" variant="hero" onPress={onOpenLibrary} />
           <Button label="Sight reading" icon="eye" variant="heroSecondary" onPress={onOpenSightReading} />
@@ -58,6 +70,7 @@ const styles = StyleSheet.create({
     gap: Spacing.sm,
     padding: Spacing.md,
   },
+  preview: { alignSelf: 'stretch', height: 220, margin: Spacing.xl },
   message: { maxWidth: 500 },
   actions: {
     flexDirection: 'row',

@@ -92,6 +92,7 @@ export function PathMapView(props: PathMapViewProps): ReactElement {
         {selectedIndex === undefined ? (
           <PathFinishCard
             summary={summary}
+            lastUnit={chapters.flatMap(({ units }) => units)[unitCount - 1]}
             onOpenLibrary={props.onOpenLibrary}
             onOpenSightReading={props.onOpenSightReading}
           />

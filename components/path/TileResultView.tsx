@@ -18,7 +18,7 @@ import type { Exercise } from '@/types/path';
 
 import { LetterTiles } from './LetterTiles';
 import { RESULT_ICONS } from './LetterTileView';
-import { describeKeyCounts, getTileAdvice } from './pathText';
+import { describeKeyCounts, getTileAdvice } from './tileResultText';
 
 interface TileResultViewProps {
   modeLabel: string;
@@ -43,6 +43,8 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
   const { modeLabel, exercise, grade, banner, primaryAction, onRetry, onBack } = props;
   const { isTablet, fontScale } = useLayout();
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
+  const isTimed = grade.components.timing !== null;
+  const legend = LEGEND.filter(({ result }) => isTimed || result === 'right' || result === 'missed');
   const gap = isTablet ? Spacing.lg : 10;
   const header = (
     <ScreenHeader title={exercise.title} subtitle={modeLabel} onBack={onBack}>
@@ -66,7 +68,7 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
             <Card variant="score" style={[styles.fill, { gap }]}>
               <LetterTiles music={exercise} marks={marks} />
               <View style={styles.legend}>
-                {LEGEND.map(({ result, label }) => (
+                {legend.map(({ result, label }) => (
                   <View key={result} style={styles.legendEntry}>
                     <Icon name={RESULT_ICONS[result]} size={16} color={MARK_COLORS[result]} />
                     <AppText variant="small" color={Colors.mutedText}>

@@ -12,6 +12,8 @@ import { describePassRule } from './pathText';
 
 interface UnitActionsProps {
   exercise: Exercise;
+  /** Until a timed exercise has been played, trying it is the main action. */
+  hasPlayed: boolean;
   isListening: boolean;
   onToggleListening(): void;
   onTry(): void;
@@ -23,7 +25,8 @@ const MAX_FONT_SCALE = 1.2;
 
 /** Names the exercise, and offers the three steps in the order in which they are taken. */
 export function UnitActions(props: UnitActionsProps): ReactElement {
-  const { exercise, isListening, onToggleListening, onTry, onPlayToPass } = props;
+  const { exercise, hasPlayed, isListening, onToggleListening, onTry, onPlayToPass } = props;
+  const isTryFirst = !hasPlayed && exercise.pacing === 'timed';
   const { fontScale } = useLayout();
   return (
     <FontScaleContext value={Math.min(fontScale, MAX_FONT_SCALE)}>
@@ -42,8 +45,18 @@ export function UnitActions(props: UnitActionsProps): ReactElement {
           variant="secondary"
           onPress={onToggleListening}
         />
-        <Button label="Try it" icon="hourglass" variant="secondary" onPress={onTry} />
-        <Button label="Play to pass" icon="play" onPress={onPlayToPass} />
+        <Button
+          label="Try it"
+          icon="hourglass"
+          variant={isTryFirst ? 'primary' : 'secondary'}
+          onPress={onTry}
+        />
+        <Button
+          label="Play to pass"
+          icon="play"
+          variant={isTryFirst ? 'secondary' : 'primary'}
+          onPress={onPlayToPass}
+        />
       </View>
     </FontScaleContext>
   );

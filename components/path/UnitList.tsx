@@ -21,13 +21,13 @@ export function UnitList({
   onUnitPress,
   hasTwoColumns,
 }: MapUnitsProps & { hasTwoColumns?: boolean }): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
   const columnLength = hasTwoColumns ? Math.ceil(mapUnits.length / 2) : mapUnits.length;
   const columns = [mapUnits.slice(0, columnLength), mapUnits.slice(columnLength)].filter(
     (column) => column.length > 0,
   );
   return (
-    <View style={styles.columns}>
+    <View style={[styles.columns, isTablet && styles.grow]}>
       {columns.map((column) => (
         <View key={column[0].unit.id} style={styles.column}>
           {column.map((mapUnit, index) => (
@@ -40,7 +40,7 @@ export function UnitList({
               hasDivider={index > 0}
               accessibilityLabel={describeUnit(mapUnit.unit, mapUnit.status)}
               onPress={() => onUnitPress(mapUnit)}
-              style={isTablet && styles.tallRow}
+              style={isTablet && !isLargeText && [styles.tallRow, { flexGrow: 1 / columnLength }]}
             />
           ))}
         </View>
@@ -52,5 +52,6 @@ export function UnitList({
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: Spacing.xl },
   column: { flex: 1 },
+  grow: { flexGrow: 1 },
   tallRow: { minHeight: 76 },
 });

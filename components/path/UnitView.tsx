@@ -55,8 +55,9 @@ export function UnitView(props: UnitViewProps): ReactElement {
   const isStacked = isPortrait || (isLargeText && !isTablet);
   const gap = isTablet ? Spacing.lg : 10;
   const exerciseDemonstration = demonstration?.score === exercise.getScore() ? demonstration : undefined;
-  // A phone has room for the lesson or the exercise, so Listen swaps them.
-  const isLessonVisible = isTablet || !exerciseDemonstration;
+  // Where there is room only for the lesson or the exercise, Listen swaps them.
+  const hasRoomForBoth = isTablet && !isLargeText;
+  const isLessonVisible = hasRoomForBoth || !exerciseDemonstration;
 
   const header = (
     <ScreenHeader
@@ -92,15 +93,16 @@ export function UnitView(props: UnitViewProps): ReactElement {
             />
           </ScrollView>
         )}
-        {(isTablet || exerciseDemonstration) && (
+        {(hasRoomForBoth || exerciseDemonstration) && (
           <ExerciseCard
             exercise={exercise}
             demonstration={exerciseDemonstration}
-            style={isTablet ? { height: isPortrait ? '30%' : '40%' } : styles.fill}
+            style={hasRoomForBoth ? { height: isPortrait ? '30%' : '40%' } : styles.fill}
           />
         )}
         <UnitActions
           exercise={exercise}
+          hasPlayed={unitProgress !== undefined && unitProgress.status !== 'skipped'}
           isListening={exerciseDemonstration !== undefined}
           onToggleListening={() => onToggleDemonstration(exercise.getScore())}
           onTry={props.onTry}

@@ -8,8 +8,8 @@ interface ExerciseSource extends Pick<Exercise, 'title' | 'hint'> {
   pacing?: Exercise['pacing'];
   /** Makes the exercise a duet, in which the app plays the other hand. */
   learnerHand?: Hand;
-  /** Hides the time signature and the bar lines, before they are taught. */
-  isUnmetered?: boolean;
+  /** Hides the time signature before it is taught. */
+  isMeterHidden?: boolean;
   notation: string;
 }
 
@@ -34,22 +34,22 @@ interface ChapterSource extends Pick<PathChapter, 'index' | 'title' | 'summary'>
 const PICTURE_HEADER = 'tempo: 88';
 
 function hideMeter(bar: Bar): Bar {
-  return { ...bar, meter: { ...bar.meter, isHidden: true }, endBarline: bar.endBarline ?? 'none' };
+  return { ...bar, meter: { ...bar.meter, isHidden: true } };
 }
 
-function compileLazily(notation: string, isUnmetered?: boolean): () => Score {
+function compileLazily(notation: string, isMeterHidden?: boolean): () => Score {
   let score: Score | undefined;
   function compileScore(): Score {
     const meteredScore = compileNotation(notation);
-    return isUnmetered ? { ...meteredScore, bars: meteredScore.bars.map(hideMeter) } : meteredScore;
+    return isMeterHidden ? { ...meteredScore, bars: meteredScore.bars.map(hideMeter) } : meteredScore;
   }
   return () => (score ??= compileScore());
 }
 
 function defineExercise(source: ExerciseSource, isNotated: boolean): Exercise {
-  const { title, hint, pacing = 'timed', learnerHand, isUnmetered, notation } = source;
+  const { title, hint, pacing = 'timed', learnerHand, isMeterHidden, notation } = source;
   const hands: Hand[] = learnerHand ? [learnerHand] : BOTH_HANDS;
-  return { title, hint, pacing, hands, isNotated, getScore: compileLazily(notation, isUnmetered) };
+  return { title, hint, pacing, hands, isNotated, getScore: compileLazily(notation, isMeterHidden) };
 }
 
 function definePicture({ view, caption, isMeterVisible = false, notation }: PictureSource): UnitPicture {

@@ -10,8 +10,8 @@ export const FIVE_FINGER_POSITION = defineChapter({
       title: 'The treble staff',
       summary: 'How five lines show which key to play.',
       paragraphs: [
-        'Music is written on a staff of five lines. The higher a note sits, the further right its key is.',
-        'The sign at the start, the treble clef, curls around the line for G. Middle C has its own little line below the staff, and D, E and F climb from it to G. The bold numbers are fingers.',
+        'Music is written on a staff of five lines, cut by upright lines into bars. The higher a note sits, the further right its key is.',
+        'The treble clef, at the start, curls around the line for G. Middle C has its own little line below the staff. Bold numbers are fingers, and grey ones count the bars.',
       ],
       picture: {
         view: 'both',
@@ -22,7 +22,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
         title: 'First Steps',
         hint: 'Thumb on middle C. Follow the notes.',
         pacing: 'wait',
-        isUnmetered: true,
+        isMeterHidden: true,
         notation: `tempo: 84
           R: C4-1/4 C-1 D-2 D-2 | E-3 F-4 G-5 G-5 | G-5 F-4 E-3 D-2 | E-3 D-2 C-1 C-1 |`,
       },
@@ -32,7 +32,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       title: 'Crotchets and bars',
       summary: 'Beats, counted in fours.',
       paragraphs: [
-        'A black note with a stem is a crotchet, and it lasts one beat. Upright lines divide the beats into bars, which are numbered in grey.',
+        'A black note with a stem is a crotchet, and it lasts one beat. Every bar holds the same number of beats.',
         'The two numbers after the clef are the time signature: 4/4 means four crotchets in every bar. Count “1, 2, 3, 4” aloud and lean a little on each 1.',
       ],
       picture: {

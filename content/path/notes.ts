@@ -11,7 +11,7 @@ export const NOTES = defineChapter({
       title: 'Middle C',
       summary: 'The key that everything starts from.',
       paragraphs: [
-        'The black keys come in twos and threes. The white key just left of any two is a C, and the one nearest the middle of the piano is middle C, marked C4 here.',
+        'The black keys come in twos and threes. The white key just left of any two is a C, and the one nearest the middle of the piano is middle C, also called C4.',
         'Play it with your right thumb, finger 1, once for each tile, and let the wide ones ring. The app waits for you and adds the harmony.',
       ],
       picture: {
@@ -104,7 +104,7 @@ export const NOTES = defineChapter({
       summary: 'The same numbers, in a mirror.',
       paragraphs: [
         'Your left hand looks after the low notes. Its thumb is finger 1 too, so the numbers run the other way.',
-        'Put finger 5 on the C below middle C, marked C3, and the thumb will land on G. Left-hand numbers always appear in a hollow circle.',
+        'Put finger 5 on the C below middle C, called C3, and the thumb will land on G. Left-hand numbers always appear in a hollow circle.',
       ],
       picture: {
         view: 'keyboard',
@@ -127,7 +127,7 @@ export const NOTES = defineChapter({
       summary: 'One note for every click.',
       paragraphs: [
         'Music has a pulse, like footsteps, called the beat. In most units from here on, the music keeps moving when you play to pass.',
-        'You will hear four clicks first. Count along, “1, 2, 3, 4”, then play one key on each click. If you slip, let it go and join in at the next tile.',
+        'You will hear four clicks first. Count along, then press one key on each click and hold it until the next. If you slip, join in again at the next tile.',
       ],
       picture: {
         view: 'tiles',

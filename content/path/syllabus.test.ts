@@ -16,7 +16,7 @@ const SYLLABUS = [
   ['left hand', 5, 'left hand'],
   ['timed', 6, 'the beat'],
   ['treble C4 to G4', 8, 'treble clef'],
-  // Unit 8 is untimed and unmetered, so its crotchets stand only for pitches.
+  // Unit 8 is untimed and has no time signature, so its crotchets stand only for pitches.
   ['crotchet', 8, 'a note'],
   ['4/4', 9, '4/4'],
   ['minim', 10, 'minim'],

@@ -1,0 +1,54 @@
+/** The result of an exercise in letter tiles, in words for a learner who has not met bars yet. */
+import type { Advice } from '@/engine/grading/advice';
+import { formatCount } from '@/engine/progress/progressText';
+import type { NoteOutcome, RunGrade } from '@/types/grading';
+
+function countOutcomes({ passes }: RunGrade, outcome: NoteOutcome): number {
+  return passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result === outcome).length;
+}
+
+/** An estimate, from the score for note lengths. */
+function countWrongLengths({ components, notesHeard }: RunGrade): number {
+  return (notesHeard * (100 - (components.length ?? 100))) / 100;
+}
+
+export function describeKeyCounts(grade: RunGrade): string {
+  const wrongCount = countOutcomes(grade, 'wrong');
+  const rightText = `${formatCount(countOutcomes(grade, 'right'), 'note')} right`;
+  return wrongCount === 0 ? rightText : `${rightText}\n${formatCount(wrongCount, 'wrong key')}`;
+}
+
+/** Names the commonest slip. */
+export function getTileAdvice(grade: RunGrade): Advice {
+  const slips = [
+    {
+      count: countOutcomes(grade, 'wrong'),
+      title: 'Mind the neighbours',
+      message: 'Rest your fingers on their keys, and look for the violet one.',
+    },
+    {
+      count: countOutcomes(grade, 'missed'),
+      title: 'Some notes slipped by',
+      message: 'Look one tile ahead, so that the finger is ready.',
+    },
+    {
+      count: countOutcomes(grade, 'early'),
+      title: 'A little early',
+      message: 'Let the click come to you. Counting aloud helps.',
+    },
+    {
+      count: countOutcomes(grade, 'late'),
+      title: 'A little late',
+      message: 'Play with the click instead of waiting to hear it.',
+    },
+    {
+      count: countWrongLengths(grade),
+      title: 'Hold each key',
+      message: 'Keep it down until the next note begins, and then let go.',
+    },
+  ];
+  const [{ count, title, message }] = slips.sort((first, second) => second.count - first.count);
+  return count > 0
+    ? { title, message }
+    : { title: 'Nothing to fix', message: 'Every note that you played was right.' };
+}
