@@ -13,7 +13,8 @@ import { SIGHT_READING_LEVELS } from '@/engine/sightReading/levels';
 import { describeStorageError } from '@/engine/store/StorageError';
 import { useRecord } from '@/hooks/storage/useRecord';
 
-const EXAMPLE_SEEDS = [2, 5];
+/** At level 1, one piece for each hand. */
+const EXAMPLE_SEEDS = [3, 4];
 
 export function SightReadingScreen({ navigation }: StackScreenProps<'SightReading'>): ReactElement {
   const { showToast } = useToast();

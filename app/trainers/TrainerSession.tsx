@@ -3,9 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { LevelList } from '@/components/trainers/LevelList';
 import { RoundSummary } from '@/components/trainers/RoundSummary';
 import { RoundView } from '@/components/trainers/RoundView';
+import { LEVEL_RULE_TEXT } from '@/components/trainers/summaryText';
 import { TrainerHeader } from '@/components/trainers/TrainerHeader';
+import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { Colors } from '@/constants/colors';
 import { useInput } from '@/context/InputContext';
 import { useSettings } from '@/context/SettingsContext';
 import { createKeyedStore } from '@/engine/store/createKeyedStore';
@@ -79,6 +82,9 @@ export function TrainerSession({
         </Screen>
       )}
       <Sheet isVisible={isChoosingLevel} title="Levels" onClose={() => setIsChoosingLevel(false)}>
+        <AppText variant="caption" color={Colors.secondaryText}>
+          {LEVEL_RULE_TEXT}
+        </AppText>
         <LevelList round={round} onChoose={startLevel} />
       </Sheet>
     </>

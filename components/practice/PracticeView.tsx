@@ -25,14 +25,14 @@ interface PracticeViewProps {
   onOpenReview(trainerId: TrainerId): void;
 }
 
-const COLUMN_COUNT = 2;
-
 export function PracticeView(props: PracticeViewProps): ReactElement {
   const { pathSummary, metronomeSettings, progressRecords, review } = props;
   const { isTablet, isNarrow, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || isLargeText;
+  const columnCount = isLargeText && !isTablet ? 1 : 2;
+  const hasToolRow = isStacked && columnCount > 1;
   const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };
-  const toolStyle = [isTablet && styles.tabletTool, isStacked && styles.stackedTool];
+  const toolStyle = [isTablet && styles.tabletTool, hasToolRow && styles.stackedTool];
   // An empty trailing slot drops the chevron, for which a small phone has no room.
   const toolTrailing = isNarrow && !isStacked ? <View /> : undefined;
   const cards = [
@@ -45,15 +45,15 @@ export function PracticeView(props: PracticeViewProps): ReactElement {
     )),
     <ReviewCard key="review" review={review} onOpen={props.onOpenReview} />,
   ];
-  const rows = Array.from({ length: cards.length / COLUMN_COUNT }, (_, index) =>
-    cards.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT),
+  const rows = Array.from({ length: cards.length / columnCount }, (_, index) =>
+    cards.slice(index * columnCount, (index + 1) * columnCount),
   );
 
   return (
     <View style={[styles.grow, !isStacked && styles.row, { gap: isTablet ? Spacing.lg : Spacing.md }]}>
       <View style={[spacing, !isStacked && styles.sideColumn]}>
         <PathHero summary={pathSummary} onOpen={props.onOpenPath} />
-        <View style={[spacing, isStacked && styles.row]}>
+        <View style={[spacing, hasToolRow && styles.row]}>
           <RowCard
             icon="eye"
             title="Sight reading"

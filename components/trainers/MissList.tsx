@@ -9,7 +9,10 @@ import { listMissedItems } from '@/engine/trainers/progress';
 import type { Round } from '@/types/trainers';
 
 /** The missed items that this round brings back. */
-export function MissList({ round: { trainer, progress, level } }: { round: Round }): ReactElement {
+export function MissList({ round }: { round: Round }): ReactElement {
+  const { trainer, progress, level, item, itemIndex, results } = round;
+  // A name is an answer, so it is withheld while it is being asked for.
+  const askedName = results.length === itemIndex ? item?.name : undefined;
   // In the order of asking, the list would tell which item is next.
   const names = [...new Set(listMissedItems(trainer, progress, level).map(({ name }) => name))].sort();
   return (
@@ -19,9 +22,9 @@ export function MissList({ round: { trainer, progress, level } }: { round: Round
       </AppText>
       <View style={styles.pills}>
         {names.map((name) => (
-          <Pill key={name} label={name} tone="danger" isLarge={name.length < 10} />
+          <Pill key={name} label={name === askedName ? '?' : name} tone="danger" isLarge={name.length < 10} />
         ))}
-        {names.length === 0 && <Pill label="No misses" tone="neutral" />}
+        {names.length === 0 && <Pill label="Nothing" tone="neutral" />}
       </View>
     </View>
   );

@@ -7,6 +7,8 @@ interface SummaryText {
   message: string;
 }
 
+export const LEVEL_RULE_TEXT = `${CLEAN_ROUNDS_PER_LEVEL} rounds with ${CLEAN_RIGHT_COUNT} of ${ROUND_ITEM_COUNT} right open the next level.`;
+
 function describeCleanRound({ trainer, level, progress, hasOpenedLevel }: Round): SummaryText {
   if (hasOpenedLevel) {
     return {

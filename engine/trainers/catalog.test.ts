@@ -117,9 +117,9 @@ describe('spelling', () => {
   });
 
   it.each([
-    ['4/4 4 8 8 r4 4', '1 2 & 4'],
-    ['4/4 4. 8 2', '1 (2) & 3'],
-    ['3/4 4 3{ 8 8 8 } 4', '1 2 trip let 3'],
+    ['4/4 4 8 8 r4 4', '1 · 2 & · 4'],
+    ['4/4 4. 8 2', '1 · (2) & · 3'],
+    ['3/4 4 3{ 8 8 8 } 4', '1 · 2 trip let · 3'],
   ])('counts the rhythm "%s" as "%s"', (itemId, expected) => {
     expect(getItem('rhythm', itemId).name).toBe(expected);
   });

@@ -68,6 +68,12 @@ it('a right on-screen key adds to the streak', async () => {
   expect(app.services.haptics.notifySuccess).toHaveBeenCalledTimes(1);
 });
 
+it('does not name a recurring miss while it is being asked', async () => {
+  await openTrainer('notes', { prepare: storeProgress('notes', { missedItems: ['treble C D4'] }) });
+
+  expect(screen.queryByText('D4')).toBeNull();
+});
+
 it('a wrong key shows the right answer', async () => {
   await openTrainer('notes', { prepare: storeProgress('notes', { missedItems: ['treble C D4'] }) });
   tapKeys(64);

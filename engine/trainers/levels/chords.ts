@@ -34,13 +34,13 @@ export const CHORDS_TRAINER: Trainer = {
     defineLevel('White-key triads, from the staff', () =>
       listTriads('C F G', 'D E A', [0]).map(createWrittenItem),
     ),
-    defineLevel('Their inversions, from the staff', () =>
+    defineLevel('White-key inversions, from the staff', () =>
       listTriads('C F G', 'D E A', [0, 1, 2]).map(createWrittenItem),
     ),
     defineLevel('Every major and minor triad, by name', () =>
       listTriads(MAJOR_ROOTS, MINOR_ROOTS, [0]).map(createNamedItem),
     ),
-    defineLevel('Their inversions, by name', () =>
+    defineLevel('Inversions of every triad, by name', () =>
       listTriads(MAJOR_ROOTS, MINOR_ROOTS, [1, 2]).map(createNamedItem),
     ),
     defineLevel('Sevenths and their inversions, by name', () =>

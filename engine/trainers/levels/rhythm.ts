@@ -11,7 +11,7 @@ const BEAT_BPM: Record<string, number> = { '4/4': 80, '3/4': 80, '6/8': 56 };
 /** What is counted at each twelfth of a beat. */
 const SYLLABLES: Record<number, string> = { 3: 'e', 4: 'trip', 6: '&', 8: 'let', 9: 'a' };
 
-/** The counts on which the taps fall, such as "1 2 & 4". A silent beat before an off-beat tap is in brackets. */
+/** The counts on which the taps fall, such as "1 · 2 & · 4". A silent beat before an off-beat tap is in brackets. */
 function formatCounts({ meter, voices }: Bar): string {
   const unitTicks = TICKS_PER_WHOLE / meter.beatValue;
   const ticks = voices[0].chords
@@ -21,9 +21,10 @@ function formatCounts({ meter, voices }: Bar): string {
   return ticks
     .map((tick, index) => {
       const syllable = SYLLABLES[((tick % unitTicks) * 12) / unitTicks];
-      if (!syllable) return String(getCount(tick));
+      const separator = index > 0 ? '· ' : '';
+      if (!syllable) return `${separator}${getCount(tick)}`;
       const isCountSaid = index > 0 && getCount(ticks[index - 1]) === getCount(tick);
-      return isCountSaid ? syllable : `(${getCount(tick)}) ${syllable}`;
+      return isCountSaid ? syllable : `${separator}(${getCount(tick)}) ${syllable}`;
     })
     .join(' ');
 }
@@ -62,7 +63,7 @@ export const RHYTHM_TRAINER: Trainer = {
   title: 'Rhythm',
   summary: 'Read a bar and tap it in time',
   levels: [
-    defineRhythmLevel('Crotchets, minims and semibreves', 150, {
+    defineRhythmLevel('Crotchets and long notes', 150, {
       '4/4': ['4 4 4 4 | 2 2 | 2 4 4 | 4 4 2 | 4 2 4 | 1', '4 r4 4 4 | 4 4 r4 4 | 4 4 4 r4 | 4 r4 2'],
     }),
     defineRhythmLevel('Quavers and 3/4', 130, {
