@@ -7,7 +7,8 @@ import { SaveErrorBanner } from '@/components/report/ReportBanners';
 import { createSaveAction } from '@/components/report/saveAction';
 import type { ReportAction } from '@/components/report/SummaryCard';
 import { getExerciseHands, getExerciseMusic, getExerciseRange } from '@/engine/planning/exercises';
-import { capitalize, describePassageJob } from '@/engine/progress/progressText';
+import { describePassageJob } from '@/engine/progress/progressText';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import { usePassageResult } from '@/hooks/plan/usePassageResult';
 import type { Passage, Plan } from '@/types/plan';
 import type { PlayerTools } from '@/types/player';
@@ -57,7 +58,7 @@ export function CoachSession({
         initialTools={{ hands: getExerciseHands(exercise), tempoPct: exercise.tempoPct, ...loopTools }}
         hint={
           exercise.job === 'hands_separate'
-            ? `${capitalize(describePassageJob(exercise))}. ${exercise.reason}`
+            ? `${capitalizeText(describePassageJob(exercise))}. ${exercise.reason}`
             : exercise.reason
         }
         onFinish={finishAttempt}

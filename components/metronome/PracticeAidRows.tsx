@@ -11,9 +11,9 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import { formatCount } from '@/engine/text/formatCount';
 import type { MetronomeSettings, SilentBarSettings, TempoTrainerSettings } from '@/types/metronome';
 
-import { formatBarCount } from './metronomeText';
 import { SettingRow, StepperRow } from './SettingRows';
 
 const MAX_STEP_BPM = 20;
@@ -43,7 +43,7 @@ export function PracticeAidRows({ settings, onChange }: PracticeAidRowsProps): R
       <PracticeAid
         title="Tempo trainer"
         icon="trend"
-        summary={`+${stepBpm} bpm every ${intervalBarCount === 1 ? 'bar' : formatBarCount(intervalBarCount)}`}
+        summary={`+${stepBpm} bpm every ${intervalBarCount === 1 ? 'bar' : formatCount(intervalBarCount, 'bar')}`}
         explanation="The click speeds up as you play."
         isEnabled={settings.tempoTrainer.isEnabled}
         onToggle={(isEnabled) => changeTrainer({ isEnabled })}

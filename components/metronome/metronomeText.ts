@@ -1,9 +1,6 @@
 import { formatMeter } from '@/engine/score/meter';
+import { formatCount } from '@/engine/text/formatCount';
 import type { MetronomeBeat, MetronomeSettings } from '@/types/metronome';
-
-export function formatBarCount(barCount: number): string {
-  return barCount === 1 ? '1 bar' : `${barCount} bars`;
-}
 
 /** The note value that the tempo counts. */
 function getBeatName({ meter, beatGroups }: MetronomeSettings): string {
@@ -17,6 +14,6 @@ export function describeStatus(settings: MetronomeSettings, beat: MetronomeBeat 
   const parts = [`Bar ${beat.barIndex + 1}`];
   if (beat.isSilent) parts.push('silent');
   if (beat.barsUntilSpeedUp !== undefined)
-    parts.push(`next speed-up in ${formatBarCount(beat.barsUntilSpeedUp)}`);
+    parts.push(`next speed-up in ${formatCount(beat.barsUntilSpeedUp, 'bar')}`);
   return parts.join(' · ');
 }

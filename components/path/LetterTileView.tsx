@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { useStoreValue } from '@/components/ui/useStoreValue';
 import { Colors } from '@/constants/colors';
 import { Radius, Shadows } from '@/constants/layout';
+import { HAND_NAMES } from '@/engine/score/hands';
 import type { LetterTile } from '@/types/path';
 import type { NoteMark, ScoreViewProps } from '@/types/scoreView';
 
@@ -31,7 +32,7 @@ export const RESULT_ICONS: Record<Exclude<NoteMark, 'next'>, IconName> = {
 };
 
 function describeTile({ letter, hand, finger, beatCount }: LetterTile, result: string | undefined): string {
-  const handText = hand === 'R' ? 'right hand' : 'left hand';
+  const handText = HAND_NAMES[hand];
   return [letter, `${handText} finger ${finger}`, beatCount > 1 && `${beatCount} beats`, result]
     .filter(Boolean)
     .join(', ');

@@ -1,6 +1,6 @@
 /** The result of an exercise in letter tiles, in words for a learner who has not met bars yet. */
 import type { Advice } from '@/engine/grading/advice';
-import { formatCount } from '@/engine/progress/progressText';
+import { formatCount } from '@/engine/text/formatCount';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 
 function countOutcomes({ passes }: RunGrade, outcome: NoteOutcome): number {

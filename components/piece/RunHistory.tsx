@@ -16,7 +16,9 @@ import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { isCountedRun } from '@/engine/progress/gradeSeries';
-import { capitalize, describeConditions, formatBarNumbers, formatDay } from '@/engine/progress/progressText';
+import { describeConditions, formatDay } from '@/engine/progress/progressText';
+import { formatBarNumbers } from '@/engine/text/barText';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { RunConditions } from '@/types/grading';
 import type { Run } from '@/types/runs';
 
@@ -59,7 +61,7 @@ function RunRow({ run, index, history, isCompact }: RunRowProps): ReactElement {
     .filter(Boolean)
     .join(' · ');
   const day = formatDay(date, history.currentDate);
-  const subtitle = `${capitalize(day)}, ${format(date, 'HH:mm')}`;
+  const subtitle = `${capitalizeText(day)}, ${format(date, 'HH:mm')}`;
   return (
     <ListRow
       title={title}

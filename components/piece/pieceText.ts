@@ -1,4 +1,5 @@
 import { convertToBeatBpm } from '@/engine/score/meter';
+import { formatCount } from '@/engine/text/formatCount';
 import { formatNoteName, MIDDLE_C_PITCH, spellPitch } from '@/engine/theory/pitch';
 import type { ImportNotice } from '@/types/importing';
 import type { Piece } from '@/types/pieces';
@@ -21,7 +22,7 @@ export function describePieceFacts(piece: Piece, firstBar: Bar | undefined): str
     piece.composer,
     firstBar && formatKey(firstBar.key),
     piece.meter,
-    piece.barCount === 1 ? '1 bar' : `${piece.barCount} bars`,
+    formatCount(piece.barCount, 'bar'),
     firstBar && `${Math.round(convertToBeatBpm(firstBar.quarterBpm, firstBar.meter))} bpm`,
   ]
     .filter(Boolean)

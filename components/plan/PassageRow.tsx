@@ -7,7 +7,8 @@ import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Spacing } from '@/constants/layout';
-import { capitalize, describePassageJob } from '@/engine/progress/progressText';
+import { describePassageJob } from '@/engine/progress/progressText';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { Passage } from '@/types/plan';
 import type { Bar } from '@/types/score';
 
@@ -36,7 +37,7 @@ export function PassageRow({
   onStart,
 }: PassageRowProps): ReactElement {
   const { status, job, bestScore } = passage;
-  const title = capitalize(describePassageJob(passage));
+  const title = capitalizeText(describePassageJob(passage));
   const best = status === 'open' && bestScore !== undefined ? ` · best ${bestScore}` : '';
   const terms = describePassageTerms(passage, bars) + best;
   const rowProps = {

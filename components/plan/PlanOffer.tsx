@@ -13,7 +13,7 @@ import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { listChapters } from '@/engine/planning/planProgress';
-import { formatCount } from '@/engine/progress/progressText';
+import { formatCount } from '@/engine/text/formatCount';
 import type { Plan } from '@/types/plan';
 import type { Score } from '@/types/score';
 

@@ -1,7 +1,8 @@
 import { getPassScore, type UnmetCondition } from '@/engine/planning/passRules';
 import { WEAK_BARS_CHAPTER } from '@/engine/planning/planProgress';
-import { HAND_NAMES } from '@/engine/planning/reasons';
-import { capitalize, describePassageBars } from '@/engine/progress/progressText';
+import { describePassageBars } from '@/engine/progress/progressText';
+import { HAND_NAMES } from '@/engine/score/hands';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { Chapter, Passage } from '@/types/plan';
 import type { Bar } from '@/types/score';
 
@@ -13,7 +14,7 @@ export function describeChapter({ number, finalPassage }: Chapter, bars: Bar[]):
   const barText = describePassageBars(finalPassage, bars);
   if (number === WEAK_BARS_CHAPTER) return `Weak ${barText}`;
   if (finalPassage.scope === 'whole_piece') return 'The whole piece';
-  return capitalize(finalPassage.scope === 'joining' ? `${barText} together` : barText);
+  return capitalizeText(finalPassage.scope === 'joining' ? `${barText} together` : barText);
 }
 
 export function describeChapterHeading({ number, finalPassage }: Chapter, bars: Bar[]): string {
@@ -25,7 +26,7 @@ export function describeChapterHeading({ number, finalPassage }: Chapter, bars: 
 export function describePassageTerms(passage: Passage, bars: Bar[]): string {
   const terms =
     passage.job === 'as_written' ? `score ${getPassScore(passage)} to pass` : `${passage.tempoPct}% tempo`;
-  return `${capitalize(describePassageBars(passage, bars))} · ${terms}`;
+  return `${capitalizeText(describePassageBars(passage, bars))} · ${terms}`;
 }
 
 /** A passage without a score was completed by a later one. */

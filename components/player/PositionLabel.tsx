@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { convertToBeatBpm } from '@/engine/score/meter';
+import { formatBarLabel } from '@/engine/text/barText';
 
 import type { SessionModel } from './sessionModel';
 import { getBarIndex, usePlayerState } from './usePlayerState';
@@ -27,7 +28,7 @@ export function PositionLabel({ session, title, modeLabel, isBarHidden }: Positi
   const tempoPct = usePlayerState(player, (state) => state.tools.tempoPct);
   const tempoText = `${Math.round((convertToBeatBpm(bar.quarterBpm, bar.meter) * tempoPct) / 100)} bpm`;
   const lastNumber = score.bars[passage.lastBarIndex].number;
-  const barText = bar.number === 0 ? 'Pickup' : `Bar ${bar.number}`;
+  const barText = formatBarLabel(bar);
   const positionText =
     bar.number > 0 && passage.firstBarIndex === 0 ? `${barText} of ${lastNumber}` : barText;
 

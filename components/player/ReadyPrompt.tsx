@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/components/ui/useLayout';
-import { formatBarRange } from '@/engine/grading/advice';
 import { findRangeRemedy, type RangeRemedy } from '@/engine/playback/keyRange';
+import { formatBarRange } from '@/engine/text/barText';
 
 import { LoopSteppers } from './LoopSteppers';
 import { PromptBar } from './PromptBar';

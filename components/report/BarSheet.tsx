@@ -11,6 +11,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { formatWrittenPitch } from '@/engine/grading/advice';
+import { formatBarLabel } from '@/engine/text/barText';
 import type { RunGrade } from '@/types/grading';
 import type { Bar } from '@/types/score';
 
@@ -62,7 +63,7 @@ export function BarSheet({
     <Sheet
       isVisible
       isScrollable={false}
-      title={bar.number === 0 ? 'Pickup' : `Bar ${bar.number}`}
+      title={formatBarLabel(bar)}
       badge={score !== null && <ScorePill score={score} />}
       actions={onLoop && loopControl}
       onClose={onClose}

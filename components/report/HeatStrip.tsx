@@ -8,6 +8,7 @@ import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { buildHeatColumns, getZoomedRange, type HeatColumn } from '@/engine/grading/heatColumns';
 import { countBars } from '@/engine/score/barRange';
+import { formatBarLabel } from '@/engine/text/barText';
 import type { BarScores } from '@/types/grading';
 import type { Bar, BarRange } from '@/types/score';
 
@@ -71,8 +72,7 @@ export function HeatStrip({
   }
 
   function getLabel(column: HeatColumn, index: number): string | undefined {
-    if (index === 0)
-      return bars[column.firstBarIndex].number === 0 ? 'Pickup' : `Bar ${bars[column.firstBarIndex].number}`;
+    if (index === 0) return formatBarLabel(bars[column.firstBarIndex]);
     const remainingCount = columns.length - 1 - index;
     const isLabelled =
       remainingCount === 0 || ((index + 1) % labelStride === 0 && remainingCount >= labelStride / 2);

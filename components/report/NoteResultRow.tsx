@@ -6,6 +6,8 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 import { MATCH_WINDOW_MS, ONSET_TOLERANCE_MS } from '@/engine/grading/noteTiming';
+import { HAND_NAMES } from '@/engine/score/hands';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { NoteOutcome, NoteResult } from '@/types/grading';
 
 const OUTCOMES: Record<NoteOutcome, { label: string; fill: string; foreground: string }> = {
@@ -34,7 +36,7 @@ export function NoteResultRow({ noteResult, pitchName, isTimed }: NoteResultRowP
   const { result, offsetMs, hand } = noteResult;
   const { label, fill, foreground } = OUTCOMES[result];
   const hasOffset = isTimed && result !== 'missed';
-  const handName = hand === 'L' ? 'Left hand' : 'Right hand';
+  const handName = capitalizeText(HAND_NAMES[hand]);
   const source = result === 'wrong' ? 'Not written' : handName;
   const outcome = hasOffset ? `${label} ${formatOffset(offsetMs)}` : label;
   const isOnScale = hasOffset && Math.abs(offsetMs) <= MATCH_WINDOW_MS;

@@ -1,6 +1,7 @@
-import { formatBarRange, isFlawless } from '@/engine/grading/advice';
+import { isFlawless } from '@/engine/grading/advice';
 import { getScoredHands } from '@/engine/grading/replay';
 import { convertToBeatBpm } from '@/engine/score/meter';
+import { formatBarRange } from '@/engine/text/barText';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 import type { GradedRun } from '@/types/runReport';
 import type { Run } from '@/types/runs';

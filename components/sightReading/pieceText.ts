@@ -1,3 +1,5 @@
+import { HAND_NAMES } from '@/engine/score/hands';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import { formatKey } from '@/engine/theory/noteNames';
 import type { SightReadingLevel, SightReadingPiece } from '@/types/sightReading';
 
@@ -15,5 +17,5 @@ export function describeKeys({ keys }: SightReadingLevel): string {
 
 export function describeHands(rules: SightReadingLevel, { hands }: SightReadingPiece): string {
   if (hands.length > 1) return HAND_TEXTS[rules.hands];
-  return hands[0] === 'R' ? 'Right hand' : 'Left hand';
+  return capitalizeText(HAND_NAMES[hands[0]]);
 }

@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Radius, Spacing } from '@/constants/layout';
-import { formatCount } from '@/engine/progress/progressText';
 import { getDailyMinutes, getWeekdayIndex, getWeekMinutes } from '@/engine/progress/week';
+import { formatCount } from '@/engine/text/formatCount';
 import type { PlayingWeek } from '@/types/runs';
 
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];

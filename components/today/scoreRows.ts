@@ -1,6 +1,8 @@
 import type { IconName } from '@/components/ui/iconPaths';
 import { findUnitProgress } from '@/engine/path/progress';
-import { capitalize, formatBarNumbers, formatDay } from '@/engine/progress/progressText';
+import { formatDay } from '@/engine/progress/progressText';
+import { formatBarNumbers } from '@/engine/text/barText';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { PathProgress, PathUnit } from '@/types/path';
 import type { RecentScore } from '@/types/runs';
 
@@ -21,7 +23,7 @@ export function listRunRows(scores: (RecentScore & { title: string })[], current
     return {
       icon: mode === 'grade' ? 'award' : 'route',
       title,
-      subtitle: `${capitalize(subject)} · ${formatDay(new Date(startedAt), currentDate)}`,
+      subtitle: `${capitalizeText(subject)} · ${formatDay(new Date(startedAt), currentDate)}`,
       overall,
       route: { name: 'Report', params: { pieceId, runId } },
     };

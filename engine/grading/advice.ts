@@ -1,6 +1,8 @@
+import { HAND_NAMES } from '@/engine/score/hands';
+import { formatBarRange } from '@/engine/text/barText';
 import { formatPitch, formatSpelling } from '@/engine/theory/pitch';
 import type { Diagnosis, RunGrade } from '@/types/grading';
-import type { Bar, BarRange, DynamicLevel, Hand } from '@/types/score';
+import type { Bar, DynamicLevel, Hand } from '@/types/score';
 
 import { GOOD_SCORE } from './scoreBands';
 
@@ -33,24 +35,13 @@ export function formatWrittenPitch(pitch: number, bars: Bar[]): string {
   return formatPitch(pitch, bars[0].key.fifths);
 }
 
-/** "bar 7" or "bars 7–8", by printed number. `bars` is the whole piece. */
-export function formatBarRange({ firstBarIndex, lastBarIndex }: BarRange, bars: Bar[]): string {
-  const [firstNumber, lastNumber] = [bars[firstBarIndex].number, bars[lastBarIndex].number];
-  if (firstNumber === lastNumber) return firstNumber === 0 ? 'the pickup' : `bar ${firstNumber}`;
-  return `bars ${firstNumber}–${lastNumber}`;
-}
-
-function formatCount(count: number): string {
+function spellCount(count: number): string {
   return COUNT_WORDS[count - 1] ?? String(count);
-}
-
-function getHandName(hand: Hand): string {
-  return hand === 'L' ? 'left hand' : 'right hand';
 }
 
 /** A sentence about one hand, or about the player when the fault is in both. */
 function describeAction(hand: Hand | undefined, handAction: string, playerAction: string): string {
-  return hand ? `The ${getHandName(hand)} ${handAction}.` : `You ${playerAction}.`;
+  return hand ? `The ${HAND_NAMES[hand]} ${handAction}.` : `You ${playerAction}.`;
 }
 
 /** One sentence. `bars` are the bars that the diagnosis describes. */
@@ -59,22 +50,22 @@ function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
     case 'repeated_wrong_key': {
       const played = formatPitch(diagnosis.playedPitch, bars[0].key.fifths);
       const expected = formatWrittenPitch(diagnosis.expectedPitch, bars);
-      return `The ${getHandName(diagnosis.hand)} keeps playing ${played} instead of ${expected}.`;
+      return `The ${HAND_NAMES[diagnosis.hand]} keeps playing ${played} instead of ${expected}.`;
     }
     case 'missed_notes': {
       const { hand, pitch, count } = diagnosis;
       const notes =
-        pitch === undefined ? `${formatCount(count)} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
+        pitch === undefined ? `${spellCount(count)} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
       return describeAction(hand, `misses ${notes}`, `miss ${notes}`);
     }
     case 'wrong_keys':
-      return `You hit ${formatCount(diagnosis.count)} wrong ${diagnosis.count === 1 ? 'key' : 'keys'}.`;
+      return `You hit ${spellCount(diagnosis.count)} wrong ${diagnosis.count === 1 ? 'key' : 'keys'}.`;
     case 'rushing':
       return describeAction(diagnosis.hand, 'rushes ahead of the beat', 'rush ahead of the beat');
     case 'dragging':
       return describeAction(diagnosis.hand, 'comes in late', 'drag behind the beat');
     case 'unsteady':
-      return diagnosis.hand ? `The ${getHandName(diagnosis.hand)} is uneven.` : 'The rhythm is uneven.';
+      return diagnosis.hand ? `The ${HAND_NAMES[diagnosis.hand]} is uneven.` : 'The rhythm is uneven.';
     case 'split_chords':
       return describeAction(diagnosis.hand, 'splits its chords', 'split the chords');
     case 'short_notes':

@@ -1,6 +1,6 @@
 import { computeMean, computeSum } from '@/engine/math/statistics';
 import { countBars, isBarInRange } from '@/engine/score/barRange';
-import { getOtherHand } from '@/engine/score/hands';
+import { getOtherHand, HAND_NAMES } from '@/engine/score/hands';
 import type { Exercise } from '@/types/plan';
 import type { BarRange, Hand } from '@/types/score';
 
@@ -10,7 +10,7 @@ import type { Challenge } from './challenges';
 import { createExercise, getExerciseRange } from './exercises';
 import { HANDS, listHandChords } from './onsets';
 import { getBarRange } from './phrases';
-import { chooseChallenge, describeChallenge, HAND_NAMES } from './reasons';
+import { chooseChallenge, describeChallenge } from './reasons';
 
 const MIN_HAND_DIFFICULTY = 0.85;
 const MIN_SLOW_DIFFICULTY = 1.1;

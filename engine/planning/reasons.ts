@@ -1,6 +1,7 @@
 /** What the music asks of the player, in the user's words. */
+import { HAND_NAMES } from '@/engine/score/hands';
 import { formatNoteName } from '@/engine/theory/pitch';
-import type { Bar, Hand, Spelling } from '@/types/score';
+import type { Bar, Spelling } from '@/types/score';
 
 import type { Challenge } from './challenges';
 
@@ -20,8 +21,6 @@ const MOVING_ONSETS_PER_SECOND = 2.5;
 /** Most bars have these challenges, so a rarer one of a similar weight makes the better reason. */
 const COMMON_KINDS: Challenge['kind'][] = ['density', 'alignment'];
 const COMMON_KIND_INTEREST = 0.35;
-
-export const HAND_NAMES: Record<Hand, string> = { R: 'right hand', L: 'left hand' };
 
 function formatInterval(stepCount: number): string {
   return INTERVAL_NAMES[stepCount] ?? (stepCount > 14 ? 'over two octaves' : 'over an octave');

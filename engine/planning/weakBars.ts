@@ -1,5 +1,6 @@
 import { getPracticeTempo } from '@/engine/grading/practiceRange';
 import { isBarInRange } from '@/engine/score/barRange';
+import { HAND_NAMES } from '@/engine/score/hands';
 import type { RunGrade } from '@/types/grading';
 import type { Exercise, Plan } from '@/types/plan';
 import type { BarRange } from '@/types/score';
@@ -8,7 +9,6 @@ import { createPassages } from './createPassages';
 import { createExercise } from './exercises';
 import { HANDS } from './onsets';
 import { removeWeakBars, unlockPassages, WEAK_BARS_CHAPTER } from './planProgress';
-import { HAND_NAMES } from './reasons';
 
 /** One hand is drilled alone when it made at least this share of the errors. */
 const MIN_HAND_ERROR_RATIO = 0.75;

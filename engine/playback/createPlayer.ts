@@ -1,5 +1,6 @@
 import { PEDAL_DOWN_VALUE } from '@/engine/input/midiValues';
 import { createEmitter } from '@/engine/store/createEmitter';
+import { createStateStore } from '@/engine/store/createStateStore';
 import type { Expectation } from '@/types/expectation';
 import type { InputEvent } from '@/types/input';
 import type {
@@ -20,7 +21,6 @@ import { createKeyStates } from './createKeyStates';
 import { createNextNoteDisplay } from './createNextNoteDisplay';
 import { createPlayingTimer } from './createPlayingTimer';
 import { createScoreMarks } from './createScoreMarks';
-import { createStateStore } from './createStateStore';
 import { createTransport, type Transport } from './createTransport';
 import { adaptToPass, createPass, isSameInstrument, type Pass, type PlayedPass } from './pass';
 import {
@@ -41,7 +41,7 @@ export function createPlayer(setup: PlayerSetup): Player {
   const initialTools = getInitialTools(setup);
   const marks = createScoreMarks();
   const keyStates = createKeyStates();
-  const nextNotes = createNextNoteDisplay(marks, keyStates);
+  const nextNotes = createNextNoteDisplay(marks, keyStates, setup.hasKeyHints ?? true);
   const playingTimer = createPlayingTimer();
   const finishEmitter = createEmitter<[Attempt]>();
 

@@ -2,6 +2,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
+import { HAND_NAMES } from '@/engine/score/hands';
+import { formatBarNumbers } from '@/engine/text/barText';
+import { formatCount } from '@/engine/text/formatCount';
 import type { RunConditions } from '@/types/grading';
 import type { Exercise } from '@/types/plan';
 import type { BarNumbers } from '@/types/runs';
@@ -40,13 +43,6 @@ export function describeConditions(other: RunConditions, current: RunConditions)
     .join(', ');
 }
 
-/** "bars 5–8", from printed numbers. */
-export function formatBarNumbers(firstNumber: number, lastNumber: number): string {
-  // A pickup is numbered 0, and pianists count it with bar 1.
-  const shownNumber = Math.max(firstNumber, 1);
-  return shownNumber === Math.max(lastNumber, 1) ? `bar ${shownNumber}` : `bars ${shownNumber}–${lastNumber}`;
-}
-
 /** `bars` is the whole piece. */
 export function getBarNumbers({ firstBarIndex, lastBarIndex }: BarRange, bars: Bar[]): BarNumbers {
   return [bars[firstBarIndex]?.number ?? firstBarIndex + 1, bars[lastBarIndex]?.number ?? lastBarIndex + 1];
@@ -61,7 +57,7 @@ export function describePassageBars(
 }
 
 export function describePassageJob({ job, hand }: Exercise): string {
-  const hands = hand ? `${hand === 'L' ? 'left' : 'right'} hand` : 'hands together';
+  const hands = hand ? HAND_NAMES[hand] : 'hands together';
   switch (job) {
     case 'hands_separate':
       return `${hands} alone`;
@@ -76,13 +72,4 @@ export function describePassageJob({ job, hand }: Exercise): string {
 
 export function describePlanProgress(passedCount: number, passageCount: number): string {
   return `${passedCount} of ${formatCount(passageCount, 'passage')} done`;
-}
-
-/** "1 chapter", "2 chapters". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

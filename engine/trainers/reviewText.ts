@@ -1,9 +1,10 @@
+import { formatCount } from '@/engine/text/formatCount';
 import type { TrainerReview } from '@/types/trainers';
 
 const MAX_PAIR_LENGTH = 14;
 
 export function formatReviewTitle({ missCount }: Pick<TrainerReview, 'missCount'>): string {
-  return `Review ${missCount} ${missCount === 1 ? 'miss' : 'misses'}`;
+  return `Review ${formatCount(missCount, 'miss', 'misses')}`;
 }
 
 /** "F3, B2 and 2 more". Of long names, only the first is given. */

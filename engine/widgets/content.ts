@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { computeSum } from '@/engine/math/statistics';
 import { getDailyMinutes, getWeekdayIndex, getWeekStart } from '@/engine/progress/week';
+import { formatCount } from '@/engine/text/formatCount';
 import type { NextStep } from '@/types/activity';
 import type { PlayingWeek } from '@/types/runs';
 import type { NextStepContent, QuickAction, WeekContent, WidgetSummary } from '@/types/widgets';
@@ -46,7 +47,7 @@ export function getWeekContent(summary: WidgetSummary | undefined, date: Date): 
       fraction: minutes === 0 ? 0 : Math.max(MIN_BAR_FRACTION, minutes / maxMinutes),
       isToday: isCurrent && dayIndex === getWeekdayIndex(date),
     })),
-    spokenText: `${totalMinutes} ${totalMinutes === 1 ? 'minute' : 'minutes'} of practice this week`,
+    spokenText: `${formatCount(totalMinutes, 'minute')} of practice this week`,
     url: TODAY_URL,
   };
 }

@@ -1,12 +1,9 @@
 import { getExerciseMusic, getPreviewRange } from '@/engine/planning/exercises';
 import { isReviewDue, WEAK_BARS_CHAPTER } from '@/engine/planning/planProgress';
-import {
-  capitalize,
-  describePassageJob,
-  describePlanProgress,
-  formatBarNumbers,
-} from '@/engine/progress/progressText';
+import { describePassageJob, describePlanProgress } from '@/engine/progress/progressText';
 import { StorageError } from '@/engine/store/StorageError';
+import { formatBarNumbers } from '@/engine/text/barText';
+import { capitalizeText } from '@/engine/text/capitalizeText';
 import { readPiece, readPieceExcerpt } from '@/hooks/storage/pieceSource';
 import type { NextStep } from '@/types/activity';
 import type { PlanSummary } from '@/types/pieces';
@@ -53,7 +50,7 @@ async function readStep(
   return {
     label: isReview ? 'Review' : 'Coach',
     title: piece.title,
-    detail: isReview ? `Review ${subject}` : `${capitalize(subject)} · ${describePassageJob(passage)}`,
+    detail: isReview ? `Review ${subject}` : `${capitalizeText(subject)} · ${describePassageJob(passage)}`,
     progress: { fraction: passedCount / passageCount, text: describePlanProgress(passedCount, passageCount) },
     excerpt: excerpt && getExerciseMusic(excerpt, passage),
     route: { name: 'CoachPlayer', params: { pieceId, passageId: passage.id } },

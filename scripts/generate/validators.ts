@@ -8,6 +8,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createGenerator, type Schema } from 'ts-json-schema-generator';
 
+import { capitalizeText } from '@/engine/text/capitalizeText';
+
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/validators');
 const TYPE_NAMES = ['StoredRecords', 'StoredDocuments'];
@@ -23,7 +25,7 @@ export const RECORD_VALIDATORS: { [Name in keyof StoredRecords]: Validator<Store
 `;
 
 function getValidatorName(propertyName: string): string {
-  return `validate${propertyName[0].toUpperCase()}${propertyName.slice(1)}`;
+  return `validate${capitalizeText(propertyName)}`;
 }
 
 function listProperties(schema: Schema, typeName: string): string[] {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import { Colors } from '@/constants/colors';
-import { createStateStore } from '@/engine/playback/createStateStore';
+import { createStateStore } from '@/engine/store/createStateStore';
 import type { EngravedHeader, ScrollingLayout } from '@/types/engraving';
 
 import { SystemHeader } from '../SystemHeader';

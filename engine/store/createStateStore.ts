@@ -1,5 +1,6 @@
-import { createEmitter } from '@/engine/store/createEmitter';
 import type { Unsubscribe } from '@/types/store';
+
+import { createEmitter } from './createEmitter';
 
 interface StateStore<State> {
   getState(): State;
