@@ -63,6 +63,7 @@ export function SightReadingPlayerScreen({
           score={score}
           initialTools={{ hands }}
           lockedTools={LOCKED_TOOLS}
+          hasKeyHints={false}
           hint="Keep going, even after a slip."
           onFinish={finishAttempt}
           onLeave={navigation.goBack}

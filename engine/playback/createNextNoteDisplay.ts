@@ -24,7 +24,11 @@ function findChordFrom(notes: ExpectedNote[], timeMs: number): ExpectedNote[] {
 }
 
 /** Marks the next chord on the score and the keys, and puts each hand's next fingers on their keys. */
-export function createNextNoteDisplay(marks: ScoreMarks, keyStates: KeyStates): NextNoteDisplay {
+export function createNextNoteDisplay(
+  marks: ScoreMarks,
+  keyStates: KeyStates,
+  hasKeyHints: boolean,
+): NextNoteDisplay {
   let allNotes: ExpectedNote[] = [];
   let notesByHand: ExpectedNote[][] = [];
   let getFinger: FingerLookup | undefined;
@@ -33,7 +37,8 @@ export function createNextNoteDisplay(marks: ScoreMarks, keyStates: KeyStates): 
   function showKeyHints(): void {
     const hints = new Map<number, KeyState>();
     const [firstNote] = shownChord;
-    const comingNotes = firstNote
+    const isHinted = firstNote !== undefined && (hasKeyHints || firstNote === allNotes[0]);
+    const comingNotes = isHinted
       ? notesByHand.flatMap((notes) => findChordFrom(notes, firstNote.onsetMs))
       : [];
     for (const note of comingNotes) {

@@ -15,6 +15,8 @@ export interface PlayerSetup {
   mode: PracticeMode;
   initialTools?: Partial<PlayerTools>;
   lockedTools?: readonly ToolName[];
+  /** True by default. When false only the first keys are marked, so that the rest must be read. */
+  hasKeyHints?: boolean;
   /** The input at opening. */
   input: PlayerInput;
   audioOutput: AudioOutput;

@@ -8,7 +8,10 @@ import type { Attempt, Player, PlayerControls, PlayerTools } from '@/types/playe
 
 const ADVANCE_INTERVAL_MS = 20;
 
-export type PlayerOptions = Pick<PlayerSetup, 'score' | 'barRange' | 'mode' | 'initialTools' | 'lockedTools'>;
+export type PlayerOptions = Pick<
+  PlayerSetup,
+  'score' | 'barRange' | 'mode' | 'initialTools' | 'lockedTools' | 'hasKeyHints'
+>;
 
 export interface PlayerListeners {
   onToolsChange?(tools: PlayerTools): void;
