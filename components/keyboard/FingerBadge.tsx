@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,17 +11,34 @@ interface FingerBadgeProps {
   finger: Finger;
   hand: Hand;
   keyWidth: number;
+  /** From the front edge of the key, in points. */
+  bottom: number;
+  isHidden: boolean;
 }
 
 const MIN_DIAMETER = 16;
 const MAX_DIAMETER = 22;
 
 /** A finger number: a filled circle for the right hand and an outlined one for the left. */
-export function FingerBadge({ finger, hand, keyWidth }: FingerBadgeProps): ReactElement {
+export const FingerBadge = memo(function FingerBadge({
+  finger,
+  hand,
+  keyWidth,
+  bottom,
+  isHidden,
+}: FingerBadgeProps): ReactElement {
   const diameter = clampValue(keyWidth - 2, MIN_DIAMETER, MAX_DIAMETER);
   const isFilled = hand === 'R';
   return (
-    <View style={[styles.badge, isFilled && styles.filledBadge, { width: diameter, height: diameter }]}>
+    <View
+      aria-hidden={isHidden}
+      style={[
+        styles.badge,
+        isFilled && styles.filledBadge,
+        isHidden && styles.hiddenBadge,
+        { bottom, width: diameter, height: diameter },
+      ]}
+    >
       <AppText
         variant="captionStrong"
         color={isFilled ? Colors.inverseText : Colors.primary}
@@ -32,10 +49,11 @@ export function FingerBadge({ finger, hand, keyWidth }: FingerBadgeProps): React
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: Radius.round,
@@ -44,5 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.whiteKey,
   },
   filledBadge: { backgroundColor: Colors.primary },
+  hiddenBadge: { opacity: 0 },
   number: { lineHeight: 15, userSelect: 'none' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -28,6 +28,8 @@ const HIGHLIGHT_COLORS: Record<KeyHighlight, string> = {
 
 /** The narrowest white key that holds a letter and an octave number. */
 const MIN_FULL_LABEL_WIDTH = 18;
+const BLACK_KEY_PADDING = 3;
+const WHITE_KEY_PADDING = 6;
 
 function getKeyLabel({ pitch, isBlack, width }: KeyFrame, labels: KeyLabels): string | undefined {
   if (isBlack) return undefined;
@@ -50,18 +52,26 @@ export function KeyFace({
   ...viewProps
 }: KeyFaceProps): ReactElement {
   const label = getKeyLabel(frame, labels);
+  const bottom = frame.isBlack ? BLACK_KEY_PADDING : Math.max(bottomInset, WHITE_KEY_PADDING);
+  // The badge stays mounted between notes, because laying out its text at every note costs frames.
+  const [lastFingering, setLastFingering] = useState(fingering);
+  const isSameFingering =
+    fingering?.finger === lastFingering?.finger && fingering?.hand === lastFingering?.hand;
+  if (fingering && !isSameFingering) setLastFingering(fingering);
   return (
     <View
       {...viewProps}
       style={[
         styles.key,
-        frame.isBlack ? styles.blackKey : [styles.whiteKey, { paddingBottom: Math.max(bottomInset, 6) }],
-        { left: frame.x, width: frame.width, height: frame.height },
+        frame.isBlack ? styles.blackKey : styles.whiteKey,
+        { left: frame.x, width: frame.width, height: frame.height, paddingBottom: bottom },
         highlight && frame.isBlack && styles.litBlackKey,
         highlight && { backgroundColor: HIGHLIGHT_COLORS[highlight] },
       ]}
     >
-      {fingering && <FingerBadge {...fingering} keyWidth={frame.width} />}
+      {lastFingering && (
+        <FingerBadge {...lastFingering} keyWidth={frame.width} bottom={bottom} isHidden={!fingering} />
+      )}
       {!fingering && label && (
         <AppText variant="smallStrong" color={getLabelColor(highlight)} maxScale={1.2} style={styles.label}>
           {label}
@@ -83,7 +93,6 @@ const styles = StyleSheet.create({
   },
   blackKey: {
     zIndex: 1,
-    paddingBottom: 3,
     backgroundColor: Colors.blackKey,
     borderColor: Colors.blackKeyEdge,
     borderBottomWidth: 4,

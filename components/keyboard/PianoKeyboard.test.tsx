@@ -107,6 +107,13 @@ it('describes the next key and its finger to a screen reader', () => {
   expect(screen.getByHintText('Play next. Left finger 4')).toHaveAccessibleName('D4');
 });
 
+it('hides the finger number once its note has passed', () => {
+  const { keyStates } = renderKeyboard();
+  act(() => keyStates.set(62, { fingering: { finger: 4, hand: 'L' } }));
+  act(() => keyStates.set(62, undefined));
+  expect(screen.queryByText('4')).toBeNull();
+});
+
 it('re-renders only the key whose state changed', () => {
   const { keyStates } = renderKeyboard();
   const getState = jest.spyOn(keyStates, 'get');

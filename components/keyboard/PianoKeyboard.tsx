@@ -1,11 +1,11 @@
-import { type ReactElement, useMemo } from 'react';
+import { Fragment, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { fitRange } from '@/engine/keyboard/keyboardRange';
-import { layoutKeys } from '@/engine/keyboard/keyLayout';
+import { type KeyFrame, layoutKeys } from '@/engine/keyboard/keyLayout';
 import type { PitchRange } from '@/types/input';
 import type { KeyLabels, KeyListener, KeyState } from '@/types/scoreView';
 import type { ReadonlyKeyedStore } from '@/types/store';
@@ -27,6 +27,14 @@ interface PianoKeyboardProps {
 }
 
 const TOP_EDGE_HEIGHT = 4;
+const KEYS_PER_GROUP = 8;
+
+/** React visits every sibling of a key that changes, so the keys are siblings only within a small group. */
+function groupKeys(keys: KeyFrame[]): KeyFrame[][] {
+  return Array.from({ length: Math.ceil(keys.length / KEYS_PER_GROUP) }, (_, index) =>
+    keys.slice(index * KEYS_PER_GROUP, (index + 1) * KEYS_PER_GROUP),
+  );
+}
 
 /** The piano along the bottom of a screen. It spans the window and applies the safe-area insets itself. */
 export function PianoKeyboard({
@@ -49,16 +57,20 @@ export function PianoKeyboard({
     <View style={[styles.surround, { height, paddingLeft: insets.left }]}>
       <View role="group" aria-label="Piano keys" style={[styles.surface, { width }]} {...responderHandlers}>
         <View style={styles.gapFill} />
-        {keys.map((frame) => (
-          <PianoKey
-            key={frame.pitch}
-            frame={frame}
-            labels={labels}
-            bottomInset={insets.bottom}
-            keyStates={keyStates}
-            touchedKeys={touchedKeys}
-            onActivate={onKeyDown && activateKey}
-          />
+        {groupKeys(keys).map((group) => (
+          <Fragment key={group[0].pitch}>
+            {group.map((frame) => (
+              <PianoKey
+                key={frame.pitch}
+                frame={frame}
+                labels={labels}
+                bottomInset={insets.bottom}
+                keyStates={keyStates}
+                touchedKeys={touchedKeys}
+                onActivate={onKeyDown && activateKey}
+              />
+            ))}
+          </Fragment>
         ))}
       </View>
     </View>
