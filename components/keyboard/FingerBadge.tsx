@@ -11,9 +11,9 @@ interface FingerBadgeProps {
   finger: Finger;
   hand: Hand;
   keyWidth: number;
-  /** From the front edge of the key, in points. */
-  bottom: number;
-  isHidden: boolean;
+  /** From the front edge of the key, in points. Without it the badge is laid out in its parent's flow. */
+  bottom?: number;
+  isHidden?: boolean;
 }
 
 const MIN_DIAMETER = 16;
@@ -36,7 +36,8 @@ export const FingerBadge = memo(function FingerBadge({
         styles.badge,
         isFilled && styles.filledBadge,
         isHidden && styles.hiddenBadge,
-        { bottom, width: diameter, height: diameter },
+        bottom !== undefined && { position: 'absolute', bottom },
+        { width: diameter, height: diameter },
       ]}
     >
       <AppText
@@ -53,7 +54,6 @@ export const FingerBadge = memo(function FingerBadge({
 
 const styles = StyleSheet.create({
   badge: {
-    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: Radius.round,
