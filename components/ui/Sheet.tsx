@@ -66,6 +66,7 @@ function SheetPanel({
       </View>
       {isScrollable ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[contentPadding, { paddingBottom: padding.bottom }]}
         >

@@ -41,7 +41,7 @@ export async function openPreview(
     );
   }, entries);
   // A development server would reload the page whenever a file is saved.
-  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.routeWebSocket(/^ws:\/\/(localhost|127\.0\.0\.1):\d+\/(hot|message)/, () => undefined);
   await page.goto('/');
   await waitForApp(page);
 }
