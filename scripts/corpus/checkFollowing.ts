@@ -4,10 +4,10 @@ import path from 'node:path';
 import { createRandom } from '@/engine/math/random';
 import { computeMedian, computeQuantile } from '@/engine/math/statistics';
 
-import { buildPerformanceTimeline, getFollowedNoteIds } from '../inspect/performanceTimeline';
 import { type Jump, measureRecovery } from './followingFaults';
 import { computeFMeasure, countMatches, readPerformancesByPiece } from './performances';
 import type { Performance } from '../inspect/performanceFiles';
+import { buildPerformanceTimeline, getFollowedNoteIds } from '../inspect/performanceTimeline';
 
 const MIN_F_MEASURE = 0.98;
 /** A performance below this F-measure counts as lost. */

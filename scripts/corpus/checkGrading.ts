@@ -10,14 +10,14 @@ import { addOnsetJitter, replaceWithNeighbors } from '@/engine/simulation/faults
 import { convertToEvents, createKeystrokes } from '@/engine/simulation/keystrokes';
 import type { GradingInput } from '@/types/grading';
 
+import { GRADING_CASES, type GradingCase } from './gradingCases';
+import { computeFMeasure, countMatches, readPerformancesByPiece } from './performances';
+import type { Performance } from '../inspect/performanceFiles';
 import {
   buildPerformanceTimeline,
   createGradingInput,
   getMatchedNoteIds,
 } from '../inspect/performanceTimeline';
-import { GRADING_CASES, type GradingCase } from './gradingCases';
-import { computeFMeasure, countMatches, readPerformancesByPiece } from './performances';
-import type { Performance } from '../inspect/performanceFiles';
 
 const MIN_F_MEASURE = 0.99;
 const SCORE_TOLERANCE = 4;

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import Ajv, { type SchemaObject } from 'ajv';
+import { readFileSync } from 'node:fs';
 
 import type { InputEvent } from '@/types/input';
 import type { DynamicLevel } from '@/types/score';
