@@ -101,6 +101,23 @@ it('reopens the report of an earlier run from the history', async () => {
   expect(await screen.findByText('63')).toBeOnTheScreen();
 });
 
+it("names a Coach run's bars in the history", async () => {
+  const session = { mode: 'coach', barNumbers: [5, 8] };
+  await openMinuet({
+    prepare: ({ storage }) => storage.saveRun(createNewRun(storage, MINUET_ID, {}, session)),
+  });
+
+  await pressControl('History');
+
+  expect(screen.getByText('Coach · bars 5–8')).toBeOnTheScreen();
+});
+
+it('shows the whole score on a tablet', async () => {
+  await openMinuet({ deviceName: 'tablet' });
+
+  expect(await screen.findByLabelText('Score')).toBeOnTheScreen();
+});
+
 it('plays the piece on Listen until it is stopped', async () => {
   const { services } = await openMinuet();
 

@@ -15,7 +15,7 @@ const MUSIC_LABEL = /^([A-G][♯♭]?\d|Bars? \d)/;
 
 /** One state of each screen that has other controls on a tablet. */
 const TABLET_SCENARIO_NAME =
-  /^(input-picker|settings-keyboard|calibration-measured|metronome-running|library-built-in|piece-graded|player-loop|report-overview)$/;
+  /^(input-picker|settings-keyboard|calibration-measured|metronome-running|library-built-in|piece-graded|player-loop|report-overview|today-coach|plan-in-progress|path-map|unit-staff-lesson|practice-in-progress|trainer-notes)$/;
 
 async function listViolations(page: Page) {
   // Legacy mode runs in the page itself, and spares a second page for each analysis.

@@ -15,6 +15,7 @@ import {
 import { MOTION_DURATION_MS } from '@/constants/layout';
 
 import { sampleTrack, type TrackPoint } from '../cursorTrack';
+import { clampScroll, END_MARGIN } from './clampScroll';
 import { getFollowingScroll } from './followingScroll';
 import { getBarRight, type Strip, type StripBar } from './stripBars';
 
@@ -39,20 +40,19 @@ interface StripScroll {
   scrollAlongDrag: (dragX?: number) => void;
 }
 
-const END_MARGIN = 56;
 const PAN_THRESHOLD = 10;
 const DRAG_EDGE_FRACTION = 0.12;
 /** The distance is only an upper bound: the scroll stops with the drag or at the end of the strip. */
 const DRAG_SCROLL = { distance: 20_000, durationMs: 60_000 };
 
-/** The ends of the strip, header and margin included. An end that is not mounted is infinitely far. */
+/** The ends of the strip, header included. An end that is not mounted is infinitely far. */
 function getStripEnds({ layout, getBarIndex }: Strip, bars: readonly StripBar[]): [number, number] {
   const first = bars[0];
   const last = bars[bars.length - 1];
   const headerWidth = layout.getHeader(first.bar.barIndex).width * layout.scale;
   return [
     getBarIndex(first.ordinal - 1) === undefined ? first.x - headerWidth : -Infinity,
-    getBarIndex(last.ordinal + 1) === undefined ? getBarRight(last) + END_MARGIN : Infinity,
+    getBarIndex(last.ordinal + 1) === undefined ? getBarRight(last) : Infinity,
   ];
 }
 
@@ -75,8 +75,6 @@ export function useStripScroll({
 
   const scrollX = useDerivedValue(() => {
     const visibleWidth = viewWidth / zoom.get();
-    // Music that fits stays still, with none of it under the clefs.
-    if (endX - END_MARGIN - startX <= visibleWidth) return startX;
     const x = followedTrack?.length
       ? getFollowingScroll(
           sampleTrack(followedTrack, timeMs.get(), isMotionReduced),
@@ -84,7 +82,7 @@ export function useStripScroll({
           isMotionReduced,
         )
       : pannedX.get();
-    return Math.max(startX, Math.min(endX - visibleWidth, x));
+    return clampScroll(x, startX, endX, visibleWidth);
   });
 
   // Panning continues from where following stopped.
