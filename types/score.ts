@@ -51,7 +51,7 @@ export interface Tuplet {
   hasBracket?: boolean;
 }
 
-export interface Tremolo {
+interface Tremolo {
   /** `start` and `stop` are the two chords of an alternating tremolo. */
   kind: 'single' | 'start' | 'stop';
   strokeCount: number;
@@ -196,7 +196,7 @@ export interface PedalSpan {
 
 export type Span = ChordSpan | HairpinSpan | OttavaSpan | PedalSpan;
 
-export interface Volta {
+interface Volta {
   /** The one-based passes on which the bar is played. */
   passes: number[];
   isStart?: boolean;

@@ -78,7 +78,10 @@ export interface StoredRecords extends FeatureRecords {
   journal: Record<string, string | null>;
 }
 
-/** Every kind of JSON document that is validated outside the `KeyValueStore`. */
+/**
+ * Every kind of JSON document that is validated outside the `KeyValueStore`.
+ * @public The generated validators import it.
+ */
 export interface StoredDocuments {
   score: Score;
   scoreCacheHeader: ScoreCacheHeader;

@@ -6,7 +6,7 @@ import { isScoredNote } from '@/engine/grading/scoredNotes';
 import type { ExpectedNote } from '@/types/timeline';
 
 /** The scored notes of one onset. */
-export interface IndexedChord {
+interface IndexedChord {
   onsetMs: number;
   /** Indexes into `Timeline.notes`, and the pitch of each. */
   noteIndexes: number[];

@@ -2,7 +2,7 @@ import { PIANO_RANGE } from '@/engine/theory/pitch';
 import type { InputCapabilities, InputKind, PitchRange } from '@/types/input';
 import type { InputProfile, KeyCount } from '@/types/settings';
 
-export const KEYBOARD_RANGES: Record<KeyCount, PitchRange> = {
+const KEYBOARD_RANGES: Record<KeyCount, PitchRange> = {
   25: { lowestPitch: 48, highestPitch: 72 },
   37: { lowestPitch: 48, highestPitch: 84 },
   49: { lowestPitch: 36, highestPitch: 84 },

@@ -1,7 +1,7 @@
 export const TIMESTAMP_PERIOD_MS = 8192;
 
 /** The MIDI bytes that follow one timestamp byte. */
-export interface BleSegment {
+interface BleSegment {
   /** On the device's clock. It exceeds `TIMESTAMP_PERIOD_MS` when the timestamp wraps inside the packet. */
   timestampMs: number;
   bytes: number[];

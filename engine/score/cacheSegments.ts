@@ -10,7 +10,7 @@ import type { BarRange, Score, ScoreExcerpt } from '@/types/score';
 import { isBarInRange } from './barRange';
 
 /** Raise this when `Score` or the output of an importer changes, so that every cache is rebuilt. */
-export const SCORE_CACHE_VERSION = 1;
+const SCORE_CACHE_VERSION = 1;
 const BARS_PER_SEGMENT = 16;
 
 export interface EncodedScore {

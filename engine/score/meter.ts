@@ -2,7 +2,7 @@ import type { Meter } from '@/types/score';
 
 import { TICKS_PER_QUARTER, TICKS_PER_WHOLE } from './ticks';
 
-export function isCompoundMeter({ beatCount, beatValue }: Meter): boolean {
+function isCompoundMeter({ beatCount, beatValue }: Meter): boolean {
   return beatCount > 3 && beatCount % 3 === 0 && beatValue >= 4;
 }
 

@@ -35,7 +35,7 @@ export function readFingeredScores(corpusDirectory: string): FingeredScore[] {
     }));
 }
 
-export function removeFingers(score: Score): Score {
+function removeFingers(score: Score): Score {
   return JSON.parse(JSON.stringify(score, (key, value) => (key === 'finger' ? undefined : value)));
 }
 

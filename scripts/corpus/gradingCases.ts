@@ -4,7 +4,7 @@ import type { Keystroke } from '@/engine/simulation/keystrokes';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
 import type { Timeline } from '@/types/timeline';
 
-export interface CaseContext {
+interface CaseContext {
   timeline: Timeline;
   beatMs: number;
   random: Random;

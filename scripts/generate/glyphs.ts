@@ -99,8 +99,8 @@ const TEXT_CODE_POINTS = listCharacters([
   ...'–—‘’“”„…',
 ]);
 
-function loadFont(fileName: string): Font {
-  return parse(new Uint8Array(readFileSync(require.resolve(`@vexflow-fonts/${fileName}`))).buffer);
+function loadFont(fontPath: string): Font {
+  return parse(new Uint8Array(readFileSync(fontPath)).buffer);
 }
 
 function getCommandPoints(command: PathCommand): Point[] {
@@ -155,9 +155,9 @@ function writeModule(fileName: string, constants: Record<string, object>): void 
   writeFileSync(path.join(__dirname, '../../assets/generated', fileName), declarations.join(''));
 }
 
-const bravura = loadFont('bravura/bravura.otf');
-const italic = loadFont('edwin/edwin-italic.otf');
-const bold = loadFont('edwin/edwin-bold.otf');
+const bravura = loadFont(require.resolve('@vexflow-fonts/bravura/bravura.otf'));
+const italic = loadFont(require.resolve('@vexflow-fonts/edwin/edwin-italic.otf'));
+const bold = loadFont(require.resolve('@vexflow-fonts/edwin/edwin-bold.otf'));
 const digitCodePoints = listCharacters(DIGITS.split(' '));
 const textAccidentals = extractGlyphs(bravura, TEXT_ACCIDENTAL_CODE_POINTS, EM_SIZES.textAccidental);
 

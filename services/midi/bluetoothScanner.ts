@@ -4,7 +4,7 @@ import type { Unsubscribe } from '@/types/store';
 
 import { MIDI_SERVICE_UUID } from './bluetoothConnection';
 
-export interface ScanRequest {
+interface ScanRequest {
   /** Scans continuously, for a user who is waiting, instead of saving power. */
   isUrgent: boolean;
   onPeripheral(peripheral: Device): void;

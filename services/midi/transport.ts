@@ -14,7 +14,7 @@ export interface MidiConnection {
   close(): Promise<void>;
 }
 
-export interface MidiTransport {
+interface MidiTransport {
   getDevices(): MidiDevice[];
   onDevicesChange(listener: () => void): Unsubscribe;
   connect(id: string, listener: ConnectionListener): Promise<MidiConnection>;
