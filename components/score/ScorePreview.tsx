@@ -37,7 +37,7 @@ function placePreview(score: ScoreExcerpt, size: Size, options: EngravingOptions
     return engravePreview(score, width, { ...options, ...changes });
   };
 
-  // The height of the ink is known only after engraving. At the smaller size that fits, more bars may fit too.
+  // The height of the notation is known only after engraving. At the smaller size that fits, more bars may fit too.
   const draft = engraveSystem({});
   const { scale } = fitSystem(draft.bounds, draft.staffTops, draft.scale, size.height);
   const system =

@@ -173,7 +173,7 @@ describe('marks', () => {
   });
 });
 
-it('draws less ink with fingering off', () => {
+it('draws shorter paths with fingering off', () => {
   const [withFingering, withoutFingering] = [true, false].map((isFingeringVisible) => {
     render(<ScrollingScore score={createScaleScore(1)} isFingeringVisible={isFingeringVisible} />);
     return listPaths()

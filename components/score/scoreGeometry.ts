@@ -47,7 +47,7 @@ export interface VerticalExtent {
 export const BASE_STAFF_SPACE = 9;
 
 const BAR_FRAME_MARGIN = 1.75 * STAFF_SPACE;
-/** Clear space between the ink and the edge of a view, in points. */
+/** Clear space between the notation and the edge of a view, in points. */
 const EDGE_MARGIN = 4;
 
 /** In staff spaces: the height of a grand staff with the usual ledger lines and marks. */
@@ -91,7 +91,7 @@ export function mergeExtents(extents: readonly VerticalExtent[]): VerticalExtent
   };
 }
 
-/** The height that ink may take up in a view or row of `height` points. */
+/** The height that notation may take up in a view or row of `height` points. */
 export function getMaxInkHeight(height: number): number {
   return Math.max(1, height - 2 * EDGE_MARGIN);
 }
