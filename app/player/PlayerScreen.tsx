@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { PieceStatusView } from '@/components/piece/PieceStatusView';
-import { LoadingState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { PlayerLoadingView } from '@/components/player/PlayerLoadingView';
 import { useSubmittedRuns } from '@/context/RunContext';
 import { usePieceDetail } from '@/hooks/piece/usePieceDetail';
 import { usePlayHistory } from '@/hooks/player/usePlayHistory';
@@ -39,9 +37,11 @@ export function PlayerScreen({ navigation, route }: StackScreenProps<'Player'>):
   }
   if (!detail.score || history.isLoading) {
     return (
-      <Screen header={<ScreenHeader title={detail.piece.title} onBack={navigation.goBack} />}>
-        <LoadingState label="Opening the piece" />
-      </Screen>
+      <PlayerLoadingView
+        title={detail.piece.title}
+        openingBars={detail.openingBars}
+        onBack={navigation.goBack}
+      />
     );
   }
   return (

@@ -10,7 +10,7 @@ import type { ScoreViewProps } from '@/types/scoreView';
 
 import { PlacedBars } from './PlacedBars';
 import { placeSystem } from './placeSystem';
-import { BASE_STAFF_SPACE, fitSystem, getMaxInkHeight, type PlacedBar } from './scoreGeometry';
+import { BASE_STAFF_SPACE, fitSystem, getMaxNotationHeight, type PlacedBar } from './scoreGeometry';
 
 interface ScorePreviewProps extends Pick<ScoreViewProps, 'score' | 'marks' | 'isFingeringVisible'> {
   /** Also hides the bar number, as for a flash card. */
@@ -42,7 +42,7 @@ function placePreview(score: ScoreExcerpt, size: Size, options: EngravingOptions
   const { scale } = fitSystem(draft.bounds, draft.staffTops, draft.scale, size.height);
   const system =
     scale < draft.scale
-      ? engraveSystem({ staffSpace: scale * STAFF_SPACE, maxSystemHeight: getMaxInkHeight(size.height) })
+      ? engraveSystem({ staffSpace: scale * STAFF_SPACE, maxSystemHeight: getMaxNotationHeight(size.height) })
       : draft;
   const left = (size.width - system.width * system.scale) / 2;
   return placeSystem(system, { ...size, left, top: 0 }, 'preview');

@@ -92,7 +92,7 @@ export function mergeExtents(extents: readonly VerticalExtent[]): VerticalExtent
 }
 
 /** The height that notation may take up in a view or row of `height` points. */
-export function getMaxInkHeight(height: number): number {
+export function getMaxNotationHeight(height: number): number {
   return Math.max(1, height - 2 * EDGE_MARGIN);
 }
 
@@ -103,7 +103,7 @@ export function fitSystem(
   preferredScale: number,
   height: number,
 ): SystemPlacement {
-  const scale = Math.min(preferredScale, getMaxInkHeight(height) / (extent.bottom - extent.top));
+  const scale = Math.min(preferredScale, getMaxNotationHeight(height) / (extent.bottom - extent.top));
   const centeredY = (height - getStaffBottom(staffTops) * scale) / 2;
   const minY = EDGE_MARGIN - extent.top * scale;
   const maxY = height - EDGE_MARGIN - extent.bottom * scale;

@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
 import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 
 import { gradeRun } from '@/engine/grading/gradeRun';
+import { readScore } from '@/engine/parsing/readScore';
 import { convertToEvents, createKeystrokes } from '@/engine/simulation/keystrokes';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
+import { STUDY_XML } from '@/test/fixtures/musicXmlFile';
 import { openNewPlan } from '@/test/harness/coach';
 import { advanceTime, advanceUntil, pressControl, renderApp } from '@/test/harness/renderApp';
 import { pressKeys, releaseKeys, tapKeys } from '@/test/harness/screenKeys';
@@ -216,4 +219,16 @@ describe('Play', () => {
     await pressControl('Stop');
     expect(allowSleep).toHaveBeenCalled();
   });
+});
+
+it('shows the opening bars while the rest of an imported piece loads', async () => {
+  const app = await renderApp();
+  const { storage } = app.services;
+  const bytes = strToU8(STUDY_XML);
+  const piece = await storage.importPiece({ bytes, ...readScore(bytes, 'study.xml') });
+  jest.spyOn(storage, 'getScore').mockReturnValue(new Promise(() => undefined));
+
+  await app.navigateTo('Player', { pieceId: piece.id, mode: 'play' });
+
+  expect(screen.getByLabelText('Opening bars')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import type { ScoreExcerpt } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import { placeSystem } from '../placeSystem';
-import { getMaxInkHeight, getStaffSpace, type PlacedBar, TYPICAL_SYSTEM_HEIGHT } from '../scoreGeometry';
+import { getMaxNotationHeight, getStaffSpace, type PlacedBar, TYPICAL_SYSTEM_HEIGHT } from '../scoreGeometry';
 
 /** Rows of equal height, each of which holds one system, so that any row has a position without a layout. */
 export interface Page {
@@ -42,7 +42,7 @@ function layOutPage(
   const layout = createWrappedLayout(score, width, {
     staffSpace,
     isFingeringHidden,
-    maxSystemHeight: getMaxInkHeight(rowHeight),
+    maxSystemHeight: getMaxNotationHeight(rowHeight),
   });
   return { layout, width, rowHeight, visibleRowCount };
 }

@@ -80,8 +80,9 @@ export const PLAYER_SCENARIOS: Scenario[] = [
   {
     name: 'player-loading',
     async open(page) {
-      await stallStorage(page, 'getPieceSummaries');
-      await navigateTo(page, 'Player', { pieceId: 'fur-elise', mode: 'play' });
+      const pieceId = await importLongTitle(page);
+      await stallStorage(page, 'getScore');
+      await navigateTo(page, 'Player', { pieceId, mode: 'play' });
       await waitForText(page, 'Opening the piece');
     },
   },
