@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { computeSum } from '@/engine/math/statistics';
-import { drainTask } from '@/engine/tasks/runTask';
 import { readSequence } from '@/engine/parsing/midi/file/readSequence';
 import { splitHands } from '@/engine/parsing/midi/hands/splitHands';
 import { addNoteTimes, createTickToMs } from '@/engine/parsing/midi/timing/tempoMap';
 import type { MidiNote } from '@/engine/parsing/midi/types';
+import { drainTask } from '@/engine/tasks/runTask';
 
 const MIN_AGREEMENT = 0.95;
 /** Every third file, in name order, is excluded when the splitter's weights are fitted. */

@@ -7,8 +7,8 @@ import path from 'node:path';
 
 import { computeSum } from '@/engine/math/statistics';
 import { ImportError } from '@/engine/parsing/importError';
-import { drainTask } from '@/engine/tasks/runTask';
 import { readScoreSource } from '@/engine/parsing/readScore';
+import { drainTask } from '@/engine/tasks/runTask';
 
 import { EXPLAINED_DIFFERENCES, EXPLAINED_REFUSALS } from './importDifferences';
 import { measureMidi } from './measureMidi';

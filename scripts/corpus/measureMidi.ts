@@ -1,6 +1,6 @@
 import { computeSum } from '@/engine/math/statistics';
-import { drainTask } from '@/engine/tasks/runTask';
 import { readSequence } from '@/engine/parsing/midi/file/readSequence';
+import { drainTask } from '@/engine/tasks/runTask';
 
 /** The values that the corpus lists for a MIDI file, over every part. */
 export function measureMidi(

@@ -1,5 +1,4 @@
 import type { Scenario } from '../scenario';
-
 import { CALIBRATION_SCENARIOS } from './calibration';
 import { INPUT_SCENARIOS } from './input';
 import { LIBRARY_SCENARIOS } from './library';
