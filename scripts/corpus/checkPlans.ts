@@ -1,6 +1,8 @@
-/** Plans each file named on the command line, and prints every way in which a plan is invalid. */
+/** Plans each score of a corpus directory, and prints every way in which a plan is invalid. */
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
 import { createScrollingLayout } from '@/engine/engraving/scrollingLayout';
-import { ImportError } from '@/engine/parsing/importError';
 import { getExerciseHands, getExerciseMusic, getExerciseRange } from '@/engine/planning/exercises';
 import { collectBarOnsets } from '@/engine/planning/onsets';
 import { outlinePlan } from '@/engine/planning/outlinePlan';
@@ -45,20 +47,24 @@ function listPlanFaults(score: Score, plan: Plan): string[] {
   ];
 }
 
-const counts: Record<string, number> = {};
-for (const filePath of process.argv.slice(2)) {
-  let outcome: string;
-  try {
-    const { score } = readScoreFile(filePath);
-    const { plan } = requestPlan({ pieceId: filePath, outline: outlinePlan(score), date: new Date() });
+function checkPlans(scoresDirectory: string): void {
+  const counts: Record<string, number> = {};
+  for (const fileName of readdirSync(scoresDirectory).filter((name) => !name.endsWith('.json'))) {
+    const { score } = readScoreFile(path.join(scoresDirectory, fileName));
+    const { plan } = requestPlan({ pieceId: fileName, outline: outlinePlan(score), date: new Date() });
     const faults = plan.failureReason ? [] : listPlanFaults(score, plan);
-    outcome = plan.failureReason ?? (faults.length > 0 ? 'invalid' : 'valid');
-    if (outcome !== 'valid') console.log(filePath, outcome, faults.join('; '));
-  } catch (error) {
-    if (!(error instanceof ImportError)) throw error;
-    outcome = 'not_imported';
+    const outcome = plan.failureReason ?? (faults.length > 0 ? 'invalid' : 'valid');
+    if (outcome !== 'valid') console.log(fileName, outcome, faults.join('; '));
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
-  counts[outcome] = (counts[outcome] ?? 0) + 1;
+  console.log(counts);
+  process.exitCode = counts.invalid || counts.too_complex ? 1 : 0;
 }
-console.log(counts);
-process.exitCode = counts.invalid ? 1 : 0;
+
+const [corpusDirectory] = process.argv.slice(2);
+if (corpusDirectory) {
+  checkPlans(path.join(corpusDirectory, 'scores'));
+} else {
+  console.error('Usage: npx tsx scripts/corpus/checkPlans.ts CORPUS_DIRECTORY');
+  process.exitCode = 2;
+}
