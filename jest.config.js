@@ -29,6 +29,8 @@ const NATIVE_OPTIONS = {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps memory from each test file, and otherwise grows past 2 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'engine',
