@@ -26,57 +26,57 @@ function getOutline(plan) {
   };
 }
 
-function request(changes) {
+function requestPlanWith(changes) {
   return requestPlan({ pieceId: 'piece', outline: getOutline(PLAN), date: PLAN_DATE, ...changes });
 }
 
 describe('the quota', () => {
   it('is spent by a new plan', () => {
-    expect(request({}).spentQuota).toEqual(SPENT_QUOTA);
+    expect(requestPlanWith({}).spentQuota).toEqual(SPENT_QUOTA);
   });
 
   it('refuses a second new plan in the week', () => {
-    expect(request({ quota: SPENT_QUOTA }).plan).toMatchObject({
+    expect(requestPlanWith({ quota: SPENT_QUOTA }).plan).toMatchObject({
       failureReason: 'weekly_limit',
       passages: [],
     });
   });
 
   it('allows the refused plan on Monday', () => {
-    const previousPlan = request({ quota: SPENT_QUOTA }).plan;
-    const { spentQuota } = request({ previousPlan, quota: SPENT_QUOTA, date: addDays(PLAN_DATE, 5) });
+    const previousPlan = requestPlanWith({ quota: SPENT_QUOTA }).plan;
+    const { spentQuota } = requestPlanWith({ previousPlan, quota: SPENT_QUOTA, date: addDays(PLAN_DATE, 5) });
     expect(spentQuota).toEqual({ weekStart: '2027-01-18', plansUsed: 1 });
   });
 
   it('is not spent by a failure', () => {
-    expect(request({ outline: { failureReason: 'no_notes' } }).spentQuota).toBeUndefined();
+    expect(requestPlanWith({ outline: { failureReason: 'no_notes' } }).spentQuota).toBeUndefined();
   });
 
   it('does not hide a failure that waiting would not cure', () => {
     expect(
-      request({ outline: { failureReason: 'too_complex' }, quota: SPENT_QUOTA }).plan.failureReason,
+      requestPlanWith({ outline: { failureReason: 'too_complex' }, quota: SPENT_QUOTA }).plan.failureReason,
     ).toBe('too_complex');
   });
 
   it('neither limits nor counts regeneration', () => {
-    expect(request({ previousPlan: PLAN, quota: SPENT_QUOTA })).toEqual({ plan: PLAN });
+    expect(requestPlanWith({ previousPlan: PLAN, quota: SPENT_QUOTA })).toEqual({ plan: PLAN });
   });
 });
 
 describe('regeneration', () => {
   it('keeps passes, scores and the position', () => {
-    expect(request({ previousPlan: PASSED_PLAN }).plan).toEqual(PASSED_PLAN);
+    expect(requestPlanWith({ previousPlan: PASSED_PLAN }).plan).toEqual(PASSED_PLAN);
   });
 
   it('keeps bars passed when the chapters are cut differently', () => {
     const outline = getOutline(createTestPlan([1, 2, 'slow', 'as_written'], [3, 6, 'slow', 'as_written']));
-    expect(findNextPassage(request({ previousPlan: PASSED_PLAN, outline }).plan).id).toBe('3-6-slow');
+    expect(findNextPassage(requestPlanWith({ previousPlan: PASSED_PLAN, outline }).plan).id).toBe('3-6-slow');
   });
 
   it('keeps the plan when the piece can no longer be read', () => {
-    expect(request({ previousPlan: PASSED_PLAN, outline: { failureReason: 'unreadable' } }).plan).toBe(
-      PASSED_PLAN,
-    );
+    expect(
+      requestPlanWith({ previousPlan: PASSED_PLAN, outline: { failureReason: 'unreadable' } }).plan,
+    ).toBe(PASSED_PLAN);
   });
 });
 
@@ -90,7 +90,7 @@ it('keeps the finished plan of 5,000 hard bars within one storage transaction', 
       ).join(' '),
     ).join(' | ');
   const score = compileNotation(`tempo: 50\nR: ${writeBars([4, 5])} |\nL: ${writeBars([2, 3])} |`);
-  const { plan } = request({ outline: outlinePlan(score) });
+  const { plan } = requestPlanWith({ outline: outlinePlan(score) });
   const passages = plan.passages.map((passage) => ({ ...passage, bestScore: 100, passedAt: plan.createdAt }));
 
   // A transaction holds each record as a JSON string within JSON.
