@@ -11,3 +11,6 @@ export const Shadows = {
 
 export const MIN_TARGET_SIZE = 44;
 export const MOTION_DURATION_MS = 200;
+
+/** Limits the text scale of a title that stays on a phone's screen while the content scrolls. */
+export const MAX_PHONE_TITLE_SCALE = 1.6;

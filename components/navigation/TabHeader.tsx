@@ -40,8 +40,8 @@ export function TabHeader({ title, deviceName, onOpenInput, onOpenSettings }: Ta
 
 const styles = StyleSheet.create({
   chip: {
-    height: MIN_TARGET_SIZE,
-    maxWidth: 220,
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '42%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: Spacing.sm,

@@ -8,6 +8,9 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 
+/** The largest text scale at which every label fits a phone's rail. A tablet's rail widens instead. */
+const MAX_PHONE_LABEL_SCALE = 1.4;
+
 interface TabRailProps<Name> {
   tabs: readonly { name: Name; icon: IconName }[];
   selectedName: string;
@@ -33,7 +36,7 @@ export function TabRail<Name extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
-              style={[styles.tab, isTablet && styles.tabletTab]}
+              style={[styles.tab, isTablet ? styles.tabletTab : styles.phoneTab]}
             >
               {({ pressed }) => (
                 <>
@@ -45,7 +48,7 @@ export function TabRail<Name extends string>({
                   <AppText
                     variant="smallStrong"
                     color={isSelected ? Colors.primary : Colors.mutedText}
-                    maxScale={1.4}
+                    maxScale={isTablet ? undefined : MAX_PHONE_LABEL_SCALE}
                   >
                     {name}
                   </AppText>
@@ -72,8 +75,9 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.card,
   },
   tabletRail: { gap: Spacing.xl },
-  tab: { width: 77, alignItems: 'center', gap: 3 },
-  tabletTab: { width: 96 },
+  tab: { alignItems: 'center', gap: 3 },
+  phoneTab: { width: 77 },
+  tabletTab: { minWidth: 96, paddingHorizontal: Spacing.md },
   well: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

@@ -14,13 +14,11 @@ interface AppTextProps extends TextProps {
   maxScale?: number;
 }
 
-/** Text that is already large grows less, as in the systems' own text styles. */
+/** Display figures are already large, so they grow less. */
 const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   poster: 1,
   display: 1.1,
   figure: 1.3,
-  title: 1.5,
-  heading: 1.7,
 };
 
 const ACCIDENTAL_PATTERN = /([♯♭♮]+)/;

@@ -6,6 +6,7 @@ import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useInlineIconSize } from './useLayout';
 
 const VARIANTS = {
   primary: { fill: Colors.primary, pressedFill: Colors.primaryPressed, foreground: Colors.inverseText },
@@ -48,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { fill, pressedFill, foreground } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const iconSize = useInlineIconSize(18);
   return (
     <Pressable
       role="button"
@@ -65,7 +67,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={foreground} />
       ) : (
-        icon && <Icon name={icon} size={18} color={foreground} />
+        icon && <Icon name={icon} size={iconSize} color={foreground} />
       )}
       <AppText
         variant={isDisabled ? 'captionStrong' : 'label'}

@@ -20,7 +20,7 @@ interface DialogProps {
   tone?: Tone;
   title: string;
   message?: string;
-  /** Buttons, with the primary action last. */
+  /** Buttons, with the primary action last. They stay in view while the rest scrolls. */
   actions: ReactNode;
   /** For a text field among `actions`: one row leaves the dialog short enough to clear the software keyboard. */
   isWide?: boolean;
@@ -47,23 +47,24 @@ function DialogCard({
   children,
 }: Omit<DialogProps, 'isVisible' | 'onClose'>): ReactElement {
   const { top, bottom, left, right } = useScreenPadding();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isTablet } = useLayout();
   const entranceStyle = useEntranceStyle(0, Spacing.lg);
   return (
     <View
       style={[
-        styles.centre,
+        styles.center,
         { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
       <Animated.View style={[styles.card, (isWide || isLargeText) && styles.wideCard, entranceStyle]}>
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
-            {icon && <IconWell icon={icon} tone={tone} size={44} />}
+            {icon && (isTablet || !isLargeText) && <IconWell icon={icon} tone={tone} size={44} />}
             <View style={styles.text}>
               <AppText role="heading" variant="section" numberOfLines={3}>
                 {title}
@@ -72,15 +73,15 @@ function DialogCard({
             </View>
           </View>
           {children}
-          <View style={styles.actions}>{actions}</View>
         </ScrollView>
+        <View style={styles.actions}>{actions}</View>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   card: {
     flexShrink: 1,
     width: '100%',
@@ -90,8 +91,15 @@ const styles = StyleSheet.create({
     boxShadow: Shadows.raised,
   },
   wideCard: { maxWidth: 640 },
-  content: { gap: Spacing.lg, padding: 20 },
+  content: { gap: Spacing.lg, paddingHorizontal: 20, paddingTop: 20 },
   heading: { flexDirection: 'row', gap: Spacing.md },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: Spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: Spacing.sm,
+    padding: 20,
+    paddingTop: Spacing.lg,
+  },
 });

@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONES } from './tones';
 
+/** The side of the smallest well that holds two digits of unscaled text. */
+const UNSCALED_TEXT_SIZE = 24;
+
 interface IconWellProps {
   /** The well shows `icon`, or else a short `text` such as a number. */
   icon?: IconName;
@@ -24,7 +27,7 @@ export function IconWell({ icon, text, tone = 'primary', size = 40, isRound }: I
       {icon ? (
         <Icon name={icon} size={Math.round(size / 2)} color={foreground} />
       ) : (
-        <AppText variant="label" color={foreground} maxScale={1.3}>
+        <AppText variant="label" color={foreground} maxScale={size / UNSCALED_TEXT_SIZE}>
           {text}
         </AppText>
       )}

@@ -6,7 +6,7 @@ import { Spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { useLayout } from './useLayout';
+import { useInlineIconSize, useLayout } from './useLayout';
 
 interface ListRowProps {
   title: string;
@@ -38,6 +38,7 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const { isLargeText } = useLayout();
+  const chevronSize = useInlineIconSize(18);
   const maxLineCount = isLargeText ? 2 : 1;
   const lineCount = isSingleLine ? maxLineCount : undefined;
   const rowStyle = [styles.row, hasDivider && styles.divider, style];
@@ -57,7 +58,7 @@ export function ListRow({
         </View>
         {trailing}
       </View>
-      {hasChevron && <Icon name="chevronRight" size={18} />}
+      {hasChevron && <Icon name="chevronRight" size={chevronSize} />}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;

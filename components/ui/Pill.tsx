@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SCORE_BAND_TONES } from './scoreBands';
 import { type Tone, TONES } from './tones';
+import { useInlineIconSize } from './useLayout';
 
 interface PillProps {
   label: string;
@@ -19,9 +20,10 @@ interface PillProps {
 
 export function Pill({ label, tone = 'primary', icon, isLarge, style }: PillProps): ReactElement {
   const { fill, foreground } = TONES[tone];
+  const iconSize = useInlineIconSize(13);
   return (
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <Icon name={icon} size={iconSize} color={foreground} />}
       <AppText
         variant={isLarge ? 'bodyStrong' : 'smallStrong'}
         color={foreground}

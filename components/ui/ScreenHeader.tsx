@@ -1,15 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Colors } from '@/constants/colors';
-import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
+import { MAX_PHONE_TITLE_SCALE, MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { FontScaleContext, useFontScale } from './useLayout';
+import { FontScaleContext, useLayout } from './useLayout';
 
-/** A header stays on screen while the content scrolls, so its text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.3;
+/** The largest text scales at which a phone's header holds its title and controls in one row. */
+const MAX_ROW_SCALE = 1.5;
+const MAX_NARROW_ROW_SCALE = 1.3;
+/** With large text on a tablet, controls wrap to a second row before the title gets narrower than this. */
+const MIN_WRAPPING_TITLE_WIDTH = 260;
 
 interface ScreenHeaderProps {
   title: string;
@@ -20,12 +23,16 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps): ReactElement {
-  const fontScale = Math.min(useFontScale(), MAX_HEADER_FONT_SCALE);
+  const { fontScale, isTablet, isNarrow, isLargeText } = useLayout();
+  const maxRowScale = isNarrow ? MAX_NARROW_ROW_SCALE : MAX_ROW_SCALE;
+  const isRowFull = onBack !== undefined && Children.toArray(children).length > 0;
+  const maxTitleScale = isRowFull ? maxRowScale : MAX_PHONE_TITLE_SCALE;
+  const isWrapping = isTablet && isLargeText;
   return (
-    <FontScaleContext value={fontScale}>
-      <View style={styles.header}>
-        {onBack && <IconButton icon="back" label="Back" onPress={onBack} />}
-        <View style={styles.titles}>
+    <View style={[styles.header, isWrapping && styles.wrappingHeader]}>
+      {onBack && <IconButton icon="back" label="Back" onPress={onBack} />}
+      <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, maxTitleScale)}>
+        <View style={[styles.titles, isWrapping && styles.wrappingTitles]}>
           {title !== '' && (
             <AppText role="heading" variant={onBack || subtitle ? 'heading' : 'title'} numberOfLines={1}>
               {title}
@@ -37,13 +44,17 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
             </AppText>
           )}
         </View>
+      </FontScaleContext>
+      <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, maxRowScale)}>
         {children}
-      </View>
-    </FontScaleContext>
+      </FontScaleContext>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  titles: { flex: 1, marginRight: Spacing.xs },
+  wrappingHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 0, marginRight: Spacing.xs },
+  wrappingTitles: { flexBasis: MIN_WRAPPING_TITLE_WIDTH },
 });

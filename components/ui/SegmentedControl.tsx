@@ -36,11 +36,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
           >
             {({ pressed }) => (
               <View style={[styles.segment, pressed && styles.pressed, isSelected && styles.selected]}>
-                <AppText
-                  variant="captionStrong"
-                  color={isSelected ? Colors.primary : Colors.secondaryText}
-                  maxScale={1.6}
-                >
+                <AppText variant="captionStrong" color={isSelected ? Colors.primary : Colors.secondaryText}>
                   {option.label}
                 </AppText>
               </View>
@@ -54,7 +50,9 @@ export function SegmentedControl<Value extends string | number | boolean>({
 
 const styles = StyleSheet.create({
   control: {
+    maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: Spacing.xs,
     borderRadius: Radius.control,
     backgroundColor: Colors.neutralTint,

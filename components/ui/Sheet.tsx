@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Colors } from '@/constants/colors';
-import { Radius, Spacing } from '@/constants/layout';
+import { MAX_PHONE_TITLE_SCALE, Radius, Spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -12,7 +12,8 @@ import { useScreenPadding } from './Screen';
 import { useEntranceStyle } from './useEntranceStyle';
 import { useLayout } from './useLayout';
 
-const CONTENT_WIDTH = 364;
+const PHONE_CONTENT_WIDTH = 364;
+const TABLET_CONTENT_WIDTH = 424;
 
 interface SheetProps {
   isVisible: boolean;
@@ -47,7 +48,8 @@ function SheetPanel({
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const padding = useScreenPadding();
   const { fontScale, isTablet } = useLayout();
-  const width = (CONTENT_WIDTH + (isTablet ? 60 : 0)) * Math.max(1, Math.sqrt(fontScale)) + padding.right;
+  const baseWidth = isTablet ? TABLET_CONTENT_WIDTH : PHONE_CONTENT_WIDTH;
+  const width = baseWidth * Math.max(1, Math.sqrt(fontScale)) + padding.right;
   const entranceStyle = useEntranceStyle(width, 0);
   const contentPadding = { paddingLeft: 20, paddingRight: padding.right };
   return (
@@ -55,7 +57,13 @@ function SheetPanel({
       <View style={contentPadding}>
         <View style={styles.header}>
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="heading" numberOfLines={2} maxScale={1.3} style={styles.title}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxScale={isTablet ? undefined : MAX_PHONE_TITLE_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             {badge}

@@ -14,6 +14,8 @@ import { useEntranceStyle } from './useEntranceStyle';
 
 export type ToastKind = 'info' | 'success' | 'error';
 
+const MAX_LINE_COUNT = 4;
+
 const BADGES: Record<ToastKind, { icon: IconName; tone: Tone }> = {
   info: { icon: 'info', tone: 'primary' },
   success: { icon: 'check', tone: 'success' },
@@ -31,8 +33,7 @@ export function Toast({ message, kind }: { message: string; kind: ToastKind }): 
         <AppText
           variant="bodyStrong"
           color={Colors.inverseText}
-          numberOfLines={3}
-          maxScale={1.5}
+          numberOfLines={MAX_LINE_COUNT}
           style={styles.message}
         >
           {message}

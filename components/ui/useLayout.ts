@@ -15,6 +15,11 @@ export function useFontScale(): number {
   return Math.min(useContext(FontScaleContext) ?? fontScale, MAX_FONT_SCALE);
 }
 
+/** The size of an icon beside text. It grows half as much as the text. */
+export function useInlineIconSize(baseSize: number): number {
+  return Math.round((baseSize * (1 + useFontScale())) / 2);
+}
+
 interface Layout {
   width: number;
   height: number;
