@@ -39,7 +39,7 @@ export interface TrainerItem {
   instruction: string;
   /** One bar of text notation: the answer. */
   notation: string;
-  /** The on-screen keys. Many items share a range, so that it does not give the answer away. */
+  /** The on-screen keys. Many items share a range, so that it does not reveal the answer. */
   keyRange: PitchRange;
   /** Shown in place of the staff until the item is answered. */
   symbol?: string;
@@ -103,7 +103,7 @@ export interface Question {
   steps: AnswerStep[];
 }
 
-/** How far a played answer has got. */
+/** The state of an answer in progress. */
 export interface PlayedAnswer {
   /** `steps.length` once the whole answer has been played. */
   stepIndex: number;

@@ -21,7 +21,8 @@ interface ExerciseSessionProps extends ExerciseRules {
   isPractice?: boolean;
   hasKeyLabels?: boolean;
   describeResult(verdict: AttemptVerdict, score: number): ResultNotice;
-  getNextAction(verdict: AttemptVerdict): ReportAction;
+  /** `undefined` when the only next step is another attempt. */
+  getNextAction(verdict: AttemptVerdict): ReportAction | undefined;
   onLeave(): void;
 }
 
@@ -76,7 +77,7 @@ export function ExerciseSession(props: ExerciseSessionProps): ReactElement {
     onRetry: clearResult,
     onBack: onLeave,
   };
-  // The report's offer to calibrate matters more than encouragement when latency may have cost the pass.
+  // When latency may have caused the failure, the report's calibration banner replaces the result banner.
   const isLatencySuspected = verdict === 'below_pass_score' && attempt.grade?.steadyOffsetMs !== undefined;
   return attempt.grade && !isNotated ? (
     <TileResultView {...reportProps} exercise={exercise} grade={attempt.grade} />

@@ -21,7 +21,10 @@ export function UnitPlayerScreen({ navigation, route }: StackScreenProps<'UnitPl
   const openPath = (): void => navigation.popTo('PathMap');
   if (!unit) return <MissingUnitView onOpenPath={openPath} />;
 
-  function getNextAction(verdict: AttemptVerdict): ReportAction {
+  // Untimed tiles have no practice tool that the scored attempt lacks.
+  const hasPracticeStage = unit.exercise.pacing === 'timed' || unit.exercise.isNotated;
+
+  function getNextAction(verdict: AttemptVerdict): ReportAction | undefined {
     if (verdict === 'passed') {
       return nextUnit
         ? {
@@ -31,6 +34,7 @@ export function UnitPlayerScreen({ navigation, route }: StackScreenProps<'UnitPl
           }
         : { label: 'Finish', icon: 'award', onPress: openPath };
     }
+    if (!hasPracticeStage) return undefined;
     return stage === 'try'
       ? { label: 'Play to pass', icon: 'play', onPress: () => navigation.setParams({ stage: 'pass' }) }
       : { label: 'Practise it', icon: 'hourglass', onPress: () => navigation.setParams({ stage: 'try' }) };

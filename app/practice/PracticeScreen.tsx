@@ -11,7 +11,7 @@ import { usePathSummary } from '@/hooks/path/usePathSummary';
 import { useRecord } from '@/hooks/storage/useRecord';
 import { useAllTrainerProgress } from '@/hooks/trainers/useAllTrainerProgress';
 
-/** Today waits for misses to build up, but here a single miss can be reviewed. */
+/** Lower than the threshold of Today, so that a single miss can be reviewed. */
 const MIN_REVIEW_MISS_COUNT = 1;
 
 export function PracticeScreen({ navigation }: TabScreenProps<'Practice'>): ReactElement {

@@ -46,7 +46,7 @@ export function SightReadingPlayerScreen({
     if (attempt.isComplete && (attempt.grade?.overall ?? 0) >= GOOD_SCORE) haptics.notifySuccess();
   }
 
-  function previewAnother(): void {
+  function previewNewPiece(): void {
     setPiece(createPiece());
     setStage({ name: 'preview' });
   }
@@ -76,7 +76,7 @@ export function SightReadingPlayerScreen({
           modeLabel={MODE_LABEL}
           score={score}
           attempt={stage.attempt}
-          primaryAction={{ label: 'Another', icon: 'play', onPress: previewAnother }}
+          primaryAction={{ label: 'Another', icon: 'play', onPress: previewNewPiece }}
           onRetry={startPlaying}
           onBack={navigation.goBack}
         />

@@ -21,8 +21,12 @@ interface ChapterCardProps extends MapUnitsProps {
   onTestOut(): void;
 }
 
+/** Larger labels would overlap, so the units are then listed in rows. */
+const MAX_TRAIL_FONT_SCALE = 1.15;
+
 export function ChapterCard({ chapter, onSkip, onTestOut, ...unitsProps }: ChapterCardProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const hasTrail = fontScale <= MAX_TRAIL_FONT_SCALE;
   const statuses = unitsProps.mapUnits.map(({ status }) => status);
   return (
     <Card style={styles.card}>
@@ -46,14 +50,12 @@ export function ChapterCard({ chapter, onSkip, onTestOut, ...unitsProps }: Chapt
             <Button label="Test out" icon="award" variant="secondary" onPress={onTestOut} />
           )}
         </View>
-        {!isLargeText && (
+        {hasTrail && (
           <View style={isTablet ? styles.tabletTrail : styles.trail}>
             <UnitTrail {...unitsProps} />
           </View>
         )}
-        {(isTablet || isLargeText) && (
-          <UnitList {...unitsProps} hasTwoColumns={!isLargeText && !isPortrait} />
-        )}
+        {(isTablet || !hasTrail) && <UnitList {...unitsProps} hasTwoColumns={!isLargeText && !isPortrait} />}
       </ScrollView>
     </Card>
   );

@@ -20,7 +20,7 @@ export function ChapterTabs({
 }: ChapterPickerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
 
-  function revealTab({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToTab({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({
       x: Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN),
       animated: false,
@@ -47,12 +47,12 @@ export function ChapterTabs({
             role="tab"
             aria-label={isPassed ? `${title}, passed` : title}
             aria-selected={isSelected}
-            onLayout={isSelected ? revealTab : undefined}
+            onLayout={isSelected ? scrollToTab : undefined}
             onPress={() => onSelect(index)}
             style={({ pressed }) => [styles.tab, { backgroundColor: fill }, pressed && styles.pressed]}
           >
             {isPassed && <Icon name="check" size={14} color={foreground} />}
-            <AppText variant="captionStrong" color={foreground} maxScale={1.5}>
+            <AppText variant="captionStrong" color={foreground}>
               {title}
             </AppText>
           </Pressable>

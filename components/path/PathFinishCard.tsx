@@ -21,11 +21,11 @@ interface PathFinishCardProps {
 }
 
 function describeFinish({ passedCount, unitCount }: PathSummary): string {
-  const achievement =
+  const progressText =
     passedCount === unitCount
       ? `From middle C to a minuet with both hands, you have passed all ${unitCount} units.`
       : 'The units that you skipped stay open whenever you want them.';
-  return `${achievement} Now choose a piece that you love, and Coach will plan your practice.`;
+  return `${progressText} Now choose a piece that you love, and Coach will plan your practice.`;
 }
 
 export function PathFinishCard({

@@ -15,10 +15,10 @@ interface PlayerTilesProps {
   getClockTimeMs(): number;
 }
 
-/** The Player's prompt floats over this much of the bottom edge. */
+/** The height of the bottom edge that the Player's prompt overlaps, in points. */
 const PROMPT_CLEARANCE = 34;
 
-/** Takes the place of the score in the Player, before the staff is taught. */
+/** Replaces the score in the Player before the staff is taught. */
 export function PlayerTiles({
   session: { player },
   exercise,

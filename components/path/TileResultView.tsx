@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { type ReportAction, SummaryCard } from '@/components/report/SummaryCard';
 import { MARK_COLORS } from '@/components/score/markShapes';
@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { buildResultMarks } from '@/engine/grading/resultMarks';
@@ -25,12 +25,13 @@ interface TileResultViewProps {
   exercise: Exercise;
   grade: RunGrade;
   banner: ReactNode;
-  primaryAction: ReportAction;
+  /** Without it, trying again is the main action. */
+  primaryAction?: ReportAction;
   onRetry(): void;
   onBack(): void;
 }
 
-const MAX_FIXED_FONT_SCALE = 1.3;
+const RETRY_LABEL = 'Try again';
 const LEGEND = [
   { result: 'right', label: 'Right' },
   { result: 'early', label: 'Early' },
@@ -41,14 +42,14 @@ const LEGEND = [
 /** The report of an exercise that has no notation. */
 export function TileResultView(props: TileResultViewProps): ReactElement {
   const { modeLabel, exercise, grade, banner, primaryAction, onRetry, onBack } = props;
-  const { isTablet, fontScale } = useLayout();
+  const { isTablet } = useLayout();
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
   const isTimed = grade.components.timing !== null;
   const legend = LEGEND.filter(({ result }) => isTimed || result === 'right' || result === 'missed');
   const gap = isTablet ? Spacing.lg : 10;
   const header = (
     <ScreenHeader title={exercise.title} subtitle={modeLabel} onBack={onBack}>
-      <Button label="Try again" variant="secondary" onPress={onRetry} />
+      {primaryAction && <Button label={RETRY_LABEL} variant="secondary" onPress={onRetry} />}
     </ScreenHeader>
   );
   return (
@@ -58,28 +59,33 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
           score={grade.overall}
           status={{ detail: describeKeyCounts(grade) }}
           advice={getTileAdvice(grade)}
-          primaryAction={primaryAction}
+          primaryAction={primaryAction ?? { label: RETRY_LABEL, icon: 'play', onPress: onRetry }}
           onDone={onBack}
           style={isTablet ? styles.topSummary : styles.sideSummary}
         />
-        <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_FIXED_FONT_SCALE)}>
-          <View style={[styles.fill, { gap }]}>
-            {banner}
-            <Card variant="score" style={[styles.fill, { gap }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          tabIndex={0}
+          style={styles.fill}
+          contentContainerStyle={[styles.grow, { gap }]}
+        >
+          {banner}
+          <Card variant="score" style={[styles.grow, { gap }]}>
+            <View style={styles.tiles}>
               <LetterTiles music={exercise} marks={marks} />
-              <View style={styles.legend}>
-                {legend.map(({ result, label }) => (
-                  <View key={result} style={styles.legendEntry}>
-                    <Icon name={RESULT_ICONS[result]} size={16} color={MARK_COLORS[result]} />
-                    <AppText variant="small" color={Colors.mutedText}>
-                      {label}
-                    </AppText>
-                  </View>
-                ))}
-              </View>
-            </Card>
-          </View>
-        </FontScaleContext>
+            </View>
+            <View style={styles.legend}>
+              {legend.map(({ result, label }) => (
+                <View key={result} style={styles.legendEntry}>
+                  <Icon name={RESULT_ICONS[result]} size={16} color={MARK_COLORS[result]} />
+                  <AppText variant="small" color={Colors.mutedText}>
+                    {label}
+                  </AppText>
+                </View>
+              ))}
+            </View>
+          </Card>
+        </ScrollView>
       </View>
     </Screen>
   );
@@ -87,6 +93,8 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  tiles: { flexGrow: 1, minHeight: 132 },
   row: { flexDirection: 'row' },
   topSummary: { maxHeight: '45%', padding: Spacing.xl },
   sideSummary: { width: 236 },

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
-import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import type { Exercise } from '@/types/path';
 
-import { describePassRule } from './pathText';
+import { ExerciseHeading } from './ExerciseHeading';
 
 interface UnitActionsProps {
   exercise: Exercise;
+  /** Without the heading, the buttons share the full width. */
+  hasHeading: boolean;
   /** Until a timed exercise has been played, trying it is the main action. */
   hasPlayed: boolean;
   isListening: boolean;
@@ -20,49 +19,44 @@ interface UnitActionsProps {
   onPlayToPass(): void;
 }
 
-/** The row stays on screen while the lesson scrolls, so its text grows less than the lesson's. */
-const MAX_FONT_SCALE = 1.2;
-
-/** Names the exercise, and offers the three steps in the order in which they are taken. */
+/** A unit's steps in order. An untimed exercise is passed in wait mode, so it has no separate trial. */
 export function UnitActions(props: UnitActionsProps): ReactElement {
-  const { exercise, hasPlayed, isListening, onToggleListening, onTry, onPlayToPass } = props;
-  const isTryFirst = !hasPlayed && exercise.pacing === 'timed';
-  const { fontScale } = useLayout();
+  const { exercise, hasHeading, hasPlayed, isListening, onToggleListening, onTry, onPlayToPass } = props;
+  const isTimed = exercise.pacing === 'timed';
+  const isTryFirst = isTimed && !hasPlayed;
+  const buttonStyle = !hasHeading && styles.wideButton;
   return (
-    <FontScaleContext value={Math.min(fontScale, MAX_FONT_SCALE)}>
-      <View style={styles.row}>
-        <View style={styles.text}>
-          <AppText role="heading" variant="label" numberOfLines={1}>
-            {exercise.title}
-          </AppText>
-          <AppText variant="caption" color={Colors.mutedText} numberOfLines={1}>
-            {describePassRule(exercise)}
-          </AppText>
-        </View>
-        <Button
-          label={isListening ? 'Stop' : 'Listen'}
-          icon={isListening ? 'stop' : 'speaker'}
-          variant="secondary"
-          onPress={onToggleListening}
-        />
+    <View style={styles.row}>
+      {hasHeading && <ExerciseHeading exercise={exercise} style={styles.heading} />}
+      <Button
+        label={isListening ? 'Stop' : 'Listen'}
+        icon={isListening ? 'stop' : 'speaker'}
+        variant="secondary"
+        onPress={onToggleListening}
+        style={buttonStyle}
+      />
+      {isTimed && (
         <Button
           label="Try it"
           icon="hourglass"
           variant={isTryFirst ? 'primary' : 'secondary'}
           onPress={onTry}
+          style={buttonStyle}
         />
-        <Button
-          label="Play to pass"
-          icon="play"
-          variant={isTryFirst ? 'secondary' : 'primary'}
-          onPress={onPlayToPass}
-        />
-      </View>
-    </FontScaleContext>
+      )}
+      <Button
+        label="Play to pass"
+        icon="play"
+        variant={isTryFirst ? 'secondary' : 'primary'}
+        onPress={onPlayToPass}
+        style={buttonStyle}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
-  text: { flex: 1, paddingLeft: Spacing.xs },
+  heading: { flex: 1 },
+  wideButton: { flexGrow: 1 },
 });

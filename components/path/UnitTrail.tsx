@@ -16,7 +16,7 @@ const TRAIL_HEIGHT = 150;
 const TOP_MARGIN = 8;
 const SIDE_MARGIN = 8;
 /** Every second unit sits this much lower. */
-const WAVE_HEIGHT = 44;
+const ALTERNATE_UNIT_OFFSET = 44;
 const LABEL_MARGIN = 9;
 /** A narrower column takes smaller text. */
 const MIN_REGULAR_COLUMN_WIDTH = 72;
@@ -35,7 +35,7 @@ export function UnitTrail({ mapUnits, onUnitPress }: MapUnitsProps): ReactElemen
   // A label may reach into the neighbouring columns, up to their badges.
   const labelWidth = Math.min(2 * columnWidth - badgeSize - 2 * LABEL_MARGIN, columnWidth + 2 * SIDE_MARGIN);
   const getX = (index: number): number => SIDE_MARGIN + (index + 0.5) * columnWidth;
-  const getTop = (index: number): number => TOP_MARGIN + (index % 2) * WAVE_HEIGHT;
+  const getTop = (index: number): number => TOP_MARGIN + (index % 2) * ALTERNATE_UNIT_OFFSET;
 
   function getLinePath(isPassed: boolean): string {
     return mapUnits
@@ -80,7 +80,6 @@ export function UnitTrail({ mapUnits, onUnitPress }: MapUnitsProps): ReactElemen
               <AppText
                 variant={columnWidth < MIN_REGULAR_COLUMN_WIDTH ? 'smallStrong' : 'captionStrong'}
                 color={getLabelColor(mapUnit)}
-                maxScale={1}
                 isCentered
               >
                 {mapUnit.unit.title}

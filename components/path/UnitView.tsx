@@ -13,6 +13,7 @@ import type { Demonstration, PathUnit, UnitProgress } from '@/types/path';
 import type { Score } from '@/types/score';
 
 import { ExerciseCard } from './ExerciseCard';
+import { ExerciseHeading } from './ExerciseHeading';
 import { PictureCard } from './PictureCard';
 import { UnitActions } from './UnitActions';
 
@@ -53,11 +54,12 @@ export function UnitView(props: UnitViewProps): ReactElement {
   const { picture, exercise } = unit;
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
+  const hasFooterHeading = !(isStacked && isLargeText);
   const gap = isTablet ? Spacing.lg : 10;
   const exerciseDemonstration = demonstration?.score === exercise.getScore() ? demonstration : undefined;
-  // Where there is room only for the lesson or the exercise, Listen swaps them.
-  const hasRoomForBoth = isTablet && !isLargeText;
-  const isLessonVisible = hasRoomForBoth || !exerciseDemonstration;
+  // When only one of them fits, the exercise replaces the lesson during its demonstration.
+  const isSplitView = isTablet && !isLargeText;
+  const isLessonVisible = isSplitView || !exerciseDemonstration;
 
   const header = (
     <ScreenHeader
@@ -91,17 +93,19 @@ export function UnitView(props: UnitViewProps): ReactElement {
               onToggleSound={() => onToggleDemonstration(picture.getScore())}
               style={isStacked ? styles.grow : styles.fill}
             />
+            {!hasFooterHeading && <ExerciseHeading exercise={exercise} />}
           </ScrollView>
         )}
-        {(hasRoomForBoth || exerciseDemonstration) && (
+        {(isSplitView || exerciseDemonstration) && (
           <ExerciseCard
             exercise={exercise}
             demonstration={exerciseDemonstration}
-            style={hasRoomForBoth ? { height: isPortrait ? '30%' : '40%' } : styles.fill}
+            style={isSplitView ? { height: isPortrait ? '30%' : '40%' } : styles.fill}
           />
         )}
         <UnitActions
           exercise={exercise}
+          hasHeading={hasFooterHeading}
           hasPlayed={unitProgress !== undefined && unitProgress.status !== 'skipped'}
           isListening={exerciseDemonstration !== undefined}
           onToggleListening={() => onToggleDemonstration(exercise.getScore())}

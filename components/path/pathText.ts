@@ -9,7 +9,7 @@ export interface ResultNotice {
 /** A score this close to the pass score is called a near miss. */
 const NEAR_MISS_MARGIN = 10;
 
-const STATUS_WORDS: Record<UnitStatus, string> = {
+const STATUS_LABELS: Record<UnitStatus, string> = {
   locked: 'locked',
   open: 'ready to play',
   passed: 'passed',
@@ -22,7 +22,7 @@ const INCOMPLETE_NOTICE: ResultNotice = {
 };
 
 export function describeUnit({ id, title }: PathUnit, status: UnitStatus): string {
-  return `Unit ${id}, ${title}, ${STATUS_WORDS[status]}`;
+  return `Unit ${id}, ${title}, ${STATUS_LABELS[status]}`;
 }
 
 export function formatChapterTitle({ index, title }: PathChapter): string {
@@ -34,10 +34,10 @@ export function describePassRule(exercise: Exercise): string {
   return `Score ${getUnitPassScore(exercise)} to pass, ${pacingText}`;
 }
 
-function describeShortfall(score: number, passScore: number, encouragement: string): ResultNotice {
+function describeShortfall(score: number, passScore: number, advice: string): ResultNotice {
   return {
     title: passScore - score <= NEAR_MISS_MARGIN ? 'Nearly there' : 'Not there yet',
-    message: `Score ${passScore} to pass. ${encouragement}`,
+    message: `Score ${passScore} to pass. ${advice}`,
   };
 }
 

@@ -18,13 +18,13 @@ export function describeKeyCounts(grade: RunGrade): string {
   return wrongCount === 0 ? rightText : `${rightText}\n${formatCount(wrongCount, 'wrong key')}`;
 }
 
-/** Names the commonest slip. */
+/** The advice for the most frequent kind of fault. */
 export function getTileAdvice(grade: RunGrade): Advice {
-  const slips = [
+  const faults = [
     {
       count: countOutcomes(grade, 'wrong'),
-      title: 'Mind the neighbours',
-      message: 'Rest your fingers on their keys, and look for the violet one.',
+      title: 'Some wrong keys',
+      message: 'Take your time. The next key is the one lit in violet.',
     },
     {
       count: countOutcomes(grade, 'missed'),
@@ -47,7 +47,7 @@ export function getTileAdvice(grade: RunGrade): Advice {
       message: 'Keep it down until the next note begins, and then let go.',
     },
   ];
-  const [{ count, title, message }] = slips.sort((first, second) => second.count - first.count);
+  const [{ count, title, message }] = faults.sort((first, second) => second.count - first.count);
   return count > 0
     ? { title, message }
     : { title: 'Nothing to fix', message: 'Every note that you played was right.' };

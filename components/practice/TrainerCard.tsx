@@ -24,7 +24,7 @@ export function TrainerCard({
   const { isTablet, isNarrow } = useLayout();
   const { title, summary, levels } = TRAINERS_BY_ID[trainerId];
   const label = `${title}, level ${level}, ${formatCleanRounds(cleanRounds)}`;
-  const well = <IconWell icon={TRAINER_ICONS[trainerId]} size={isNarrow ? 32 : 40} />;
+  const iconWell = <IconWell icon={TRAINER_ICONS[trainerId]} size={isNarrow ? 32 : 40} />;
   const levelRow = (
     <View style={styles.levelRow}>
       <AppText
@@ -40,7 +40,7 @@ export function TrainerCard({
   if (!isTablet) {
     return (
       <Card onPress={onPress} accessibilityLabel={label} style={[styles.row, styles.phoneCard]}>
-        {well}
+        {iconWell}
         <View style={styles.text}>
           <AppText variant={isNarrow ? 'bodyStrong' : 'label'}>{title}</AppText>
           {levelRow}
@@ -51,7 +51,7 @@ export function TrainerCard({
   return (
     <Card onPress={onPress} accessibilityLabel={label} style={styles.tabletCard}>
       <View style={styles.row}>
-        {well}
+        {iconWell}
         <View style={styles.text}>
           <AppText variant="section">{title}</AppText>
           <AppText variant="caption" color={Colors.mutedText}>

@@ -75,7 +75,7 @@ export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewPr
             />
           </Card>
         ))}
-        <View style={styles.facts}>
+        <View style={styles.pills}>
           <Pill label={describeKeys(rules)} tone="neutral" />
           <Pill label={HAND_TEXTS[rules.hands]} tone="neutral" />
         </View>
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   tabletDetail: { padding: Spacing.xl },
   heading: { paddingHorizontal: Spacing.xs },
   example: { flexGrow: 1, minHeight: 140, paddingVertical: 0, borderRadius: Radius.control },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
 });

@@ -40,7 +40,7 @@ export function PreviewView({
   const isStacked = isLargeText && (!isTablet || isPortrait);
   const { meter, quarterBpm } = piece.score.bars[0];
   const tempoText = `${Math.round(convertToBeatBpm(quarterBpm, meter))} bpm`;
-  const facts = [
+  const checklistItems = [
     { icon: 'note', title: piece.keyName, subtitle: 'Check the key' },
     { icon: 'metronome', title: `${formatMeter(meter)} · ${tempoText}`, subtitle: 'Count it through' },
     {
@@ -64,8 +64,15 @@ export function PreviewView({
           <PreviewScore score={piece.score} />
         </Card>
         <View style={[spacing, !isStacked && styles.row]}>
-          {facts.map(({ icon, title, subtitle }) => (
-            <Card key={icon} style={[styles.fact, isTablet && styles.tabletFact, !isStacked && styles.fill]}>
+          {checklistItems.map(({ icon, title, subtitle }) => (
+            <Card
+              key={icon}
+              style={[
+                styles.checklistCard,
+                isTablet && styles.tabletChecklistCard,
+                !isStacked && styles.fill,
+              ]}
+            >
               <ListRow title={title} subtitle={subtitle} leading={<IconWell icon={icon} size={36} />} />
             </Card>
           ))}
@@ -82,6 +89,11 @@ const styles = StyleSheet.create({
   countdown: { width: '18%' },
   seconds: { minWidth: 34 },
   score: { flexGrow: 1, minHeight: 220, paddingVertical: 0 },
-  fact: { justifyContent: 'center', paddingVertical: 0, paddingHorizontal: 10, borderRadius: Radius.row },
-  tabletFact: { paddingVertical: Spacing.md, paddingHorizontal: Spacing.lg },
+  checklistCard: {
+    justifyContent: 'center',
+    paddingVertical: 0,
+    paddingHorizontal: 10,
+    borderRadius: Radius.row,
+  },
+  tabletChecklistCard: { paddingVertical: Spacing.md, paddingHorizontal: Spacing.lg },
 });

@@ -46,14 +46,16 @@ const TILE_STYLES = {
   },
 } as const;
 
+/** Four choices form a square. Three are too wide for one row on a phone. */
+function groupChoices(choices: string[], isTablet: boolean): string[][] {
+  if (choices.length === 4) return [choices.slice(0, 2), choices.slice(2)];
+  return isTablet || choices.length === 2 ? [choices] : choices.map((choice) => [choice]);
+}
+
 export function ChoiceTiles({ choices, rightChoice, wrongChoice, onChoose }: ChoiceTilesProps): ReactElement {
-  const { isTablet, isNarrow } = useLayout();
-  const rows =
-    choices.length === 4
-      ? [choices.slice(0, 2), choices.slice(2)]
-      : isTablet || choices.length === 2
-        ? [choices]
-        : choices.map((choice) => [choice]);
+  const { isTablet, isNarrow, isLargeText } = useLayout();
+  const hasCornerIcon = isLargeText && !isTablet;
+  const phoneVariant = isLargeText ? 'captionStrong' : isNarrow ? 'bodyStrong' : 'label';
 
   function renderTile(choice: string): ReactElement {
     const answeredState = choice === rightChoice ? 'right' : choice === wrongChoice ? 'wrong' : 'unused';
@@ -69,11 +71,14 @@ export function ChoiceTiles({ choices, rightChoice, wrongChoice, onChoose }: Cho
           { backgroundColor: pressed ? Colors.primaryTint : fill, borderColor: border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={foreground} />}
+        {icon && (
+          <View style={hasCornerIcon && styles.cornerIcon}>
+            <Icon name={icon} size={16} color={foreground} />
+          </View>
+        )}
         <AppText
-          variant={isTablet ? 'section' : isNarrow ? 'bodyStrong' : 'label'}
+          variant={isTablet ? 'section' : phoneVariant}
           color={foreground}
-          maxScale={isTablet ? 1.6 : 1.2}
           isCentered
           style={styles.label}
         >
@@ -85,7 +90,7 @@ export function ChoiceTiles({ choices, rightChoice, wrongChoice, onChoose }: Cho
 
   return (
     <View style={isTablet ? styles.tabletGrid : styles.phoneGrid}>
-      {rows.map((rowChoices) => (
+      {groupChoices(choices, isTablet).map((rowChoices) => (
         <View key={rowChoices[0]} style={[styles.row, isTablet ? styles.tabletRow : styles.phoneRow]}>
           {rowChoices.map(renderTile)}
         </View>
@@ -110,5 +115,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: Radius.control,
   },
+  cornerIcon: { position: 'absolute', top: 3, left: 3 },
   label: { flexShrink: 1 },
 });

@@ -5,26 +5,25 @@ import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
-import { listMissedItems } from '@/engine/trainers/progress';
+import { listMissLabels } from '@/engine/trainers/reviewText';
 import type { Round } from '@/types/trainers';
+
+/** A longer label takes the small pill. */
+const MAX_LARGE_LABEL_LENGTH = 9;
 
 /** The missed items that this round brings back. */
 export function MissList({ round }: { round: Round }): ReactElement {
-  const { trainer, progress, level, item, itemIndex, results } = round;
-  // A name is an answer, so it is withheld while it is being asked for.
-  const askedName = results.length === itemIndex ? item?.name : undefined;
-  // In the order of asking, the list would tell which item is next.
-  const names = [...new Set(listMissedItems(trainer, progress, level).map(({ name }) => name))].sort();
+  const labels = listMissLabels(round);
   return (
     <View style={styles.section}>
       <AppText variant="caption" color={Colors.mutedText}>
         Coming back
       </AppText>
       <View style={styles.pills}>
-        {names.map((name) => (
-          <Pill key={name} label={name === askedName ? '?' : name} tone="danger" isLarge={name.length < 10} />
+        {labels.map((label) => (
+          <Pill key={label} label={label} tone="danger" isLarge={label.length <= MAX_LARGE_LABEL_LENGTH} />
         ))}
-        {names.length === 0 && <Pill label="Nothing" tone="neutral" />}
+        {labels.length === 0 && <Pill label="No misses" tone="neutral" />}
       </View>
     </View>
   );

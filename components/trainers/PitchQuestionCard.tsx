@@ -2,8 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconWell } from '@/components/ui/IconWell';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
@@ -13,6 +11,7 @@ import type { PlayedAnswer, Question } from '@/types/trainers';
 
 import { ChoiceTiles } from './ChoiceTiles';
 import { CountDots } from './CountDots';
+import type { QuestionAction } from './QuestionActions';
 import { QuestionCard, type QuestionText } from './QuestionCard';
 import { QuestionStaff } from './QuestionStaff';
 
@@ -24,6 +23,9 @@ interface PitchQuestionCardProps {
   onPlaySound(): void;
   onNext(): void;
 }
+
+/** A longer chord symbol takes smaller text on a phone. */
+const MAX_DISPLAY_SYMBOL_LENGTH = 5;
 
 function getQuestionText(question: Question, answer: PlayedAnswer): QuestionText {
   const { prompt, instruction, name } = question.item;
@@ -59,7 +61,7 @@ export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
     if (item.symbol) {
       return (
         <AppText
-          variant={isTablet || item.symbol.length < 6 ? 'display' : 'figure'}
+          variant={isTablet || item.symbol.length <= MAX_DISPLAY_SYMBOL_LENGTH ? 'display' : 'figure'}
           color={Colors.notation}
           isCentered
         >
@@ -75,24 +77,13 @@ export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
     );
   }
 
-  function renderActions(): ReactElement | undefined {
-    if (!answer.miss) {
-      return item.soundNotation ? (
-        <Button label="Hear again" icon="speaker" variant="secondary" onPress={onPlaySound} />
-      ) : undefined;
-    }
-    return (
-      <>
-        <Button label="Next" icon="skip" onPress={onNext} />
-        {item.soundNotation && (
-          <IconButton icon="speaker" label="Hear again" variant="tint" onPress={onPlaySound} />
-        )}
-      </>
-    );
-  }
+  const actions: QuestionAction[] = [];
+  if (answer.miss) actions.push({ label: 'Next', icon: 'skip', onPress: onNext });
+  if (item.soundNotation)
+    actions.push({ label: 'Hear again', icon: 'speaker', variant: 'secondary', onPress: onPlaySound });
 
   return (
-    <QuestionCard {...text} actions={renderActions()}>
+    <QuestionCard {...text} actions={actions}>
       {renderFigure()}
       {item.choices && (
         <ChoiceTiles

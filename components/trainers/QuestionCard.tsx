@@ -4,9 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconWell } from '@/components/ui/IconWell';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
+
+import { type QuestionAction, QuestionActions } from './QuestionActions';
 
 export interface QuestionText {
   title: string;
@@ -15,9 +19,8 @@ export interface QuestionText {
 }
 
 interface QuestionCardProps extends QuestionText {
-  /** Buttons beside the text. */
-  actions?: ReactNode;
-  /** The staff, or whatever stands in for it. */
+  actions: QuestionAction[];
+  /** The staff, chord symbol, choices or echo dots. */
   children: ReactNode;
 }
 
@@ -29,46 +32,52 @@ const RESULT_STYLES = {
 export function QuestionCard({ title, message, result, actions, children }: QuestionCardProps): ReactElement {
   const { isTablet, isNarrow, isLargeText } = useLayout();
   const resultStyle = result && RESULT_STYLES[result];
-  const isCompact = !isTablet && (result === 'missed' || isNarrow || isLargeText);
+  // Only results are announced, because speech would mask the sound of a question.
+  useAnnouncement(result && `${title}. ${message}`);
+
+  function getTitleVariant(): TextVariant {
+    if (isTablet) return 'title';
+    if (isLargeText) return 'label';
+    return result === 'missed' || isNarrow ? 'heading' : 'title';
+  }
+
   const text = (
-    <View role="status" aria-live="polite" style={isTablet && styles.fill}>
+    <View role="status" style={isTablet && styles.fill}>
       <View style={styles.titleRow}>
         {resultStyle && <IconWell icon={resultStyle.icon} tone={resultStyle.tone} size={28} isRound />}
-        <AppText
-          role="heading"
-          variant={isCompact ? 'heading' : 'title'}
-          color={resultStyle?.color}
-          maxScale={isTablet ? undefined : 1.1}
-          style={styles.fill}
-        >
+        <AppText role="heading" variant={getTitleVariant()} color={resultStyle?.color} style={styles.fill}>
           {title}
         </AppText>
       </View>
-      <AppText color={Colors.secondaryText}>{message}</AppText>
+      <AppText variant={isLargeText && !isTablet ? 'caption' : 'body'} color={Colors.secondaryText}>
+        {message}
+      </AppText>
     </View>
   );
-  const actionRow = actions ? <View style={styles.actions}>{actions}</View> : null;
 
   if (isTablet) {
     return (
       <Card variant="score" style={styles.tabletCard}>
         <View style={styles.tabletHeader}>
           {text}
-          {actionRow}
+          <QuestionActions actions={actions} layout={isLargeText ? 'row' : 'labelledRow'} />
         </View>
         <View style={styles.tabletContent}>{children}</View>
       </Card>
     );
   }
   return (
-    <Card variant="score" style={styles.phoneCard}>
-      <View style={[styles.phoneColumn, isNarrow && styles.narrowColumn]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.phoneText}>
+    <Card variant="score" style={[styles.phoneCard, isLargeText && styles.largeTextCard]}>
+      <View
+        style={[styles.phoneColumn, isNarrow && styles.narrowColumn, isLargeText && styles.largeTextColumn]}
+      >
+        <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.phoneText}>
           {text}
         </ScrollView>
-        {actionRow}
+        {!isLargeText && <QuestionActions actions={actions} layout="row" />}
       </View>
       <View style={styles.phoneContent}>{children}</View>
+      {isLargeText && <QuestionActions actions={actions} layout="iconColumn" />}
     </Card>
   );
 }
@@ -76,10 +85,11 @@ export function QuestionCard({ title, message, result, actions, children }: Ques
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   phoneCard: { flex: 1, flexDirection: 'row', gap: Spacing.md, paddingVertical: 0 },
   phoneColumn: { flex: 42, paddingLeft: Spacing.md, paddingVertical: Spacing.md },
   narrowColumn: { paddingLeft: Spacing.xs },
+  largeTextCard: { gap: Spacing.sm, paddingRight: Spacing.sm },
+  largeTextColumn: { paddingLeft: 0, paddingVertical: 0 },
   phoneText: { flexGrow: 1, justifyContent: 'center' },
   phoneContent: { flex: 58, justifyContent: 'center', paddingVertical: Spacing.xs },
   tabletCard: { flex: 1, gap: Spacing.lg, padding: Spacing.xl },

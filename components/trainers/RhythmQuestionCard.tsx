@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import type { Tone } from '@/components/ui/tones';
 import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
@@ -10,6 +8,7 @@ import { describeTapFaults, getTapMarks } from '@/engine/trainers/rhythmAnswer';
 import type { Question, RhythmState } from '@/types/trainers';
 
 import { CountDots } from './CountDots';
+import type { QuestionAction } from './QuestionActions';
 import { QuestionCard, type QuestionText } from './QuestionCard';
 import { QuestionStaff } from './QuestionStaff';
 
@@ -47,25 +46,23 @@ export function RhythmQuestionCard({
   const { isTablet } = useLayout();
   const isJudged = phase === 'judged';
   const marks = useMemo(() => getTapMarks(question, judgement, isJudged), [question, judgement, isJudged]);
-  const restingTone: Tone = phase === 'tapping' ? 'primary' : 'neutral';
+  const inactiveTone: Tone = phase === 'tapping' ? 'primary' : 'neutral';
   const dots = Array.from({ length: beatCount }, (_, index) => ({
     text: String(index + 1),
-    tone: index === beatIndex ? ('solid' as const) : restingTone,
+    tone: index === beatIndex ? ('solid' as const) : inactiveTone,
   }));
 
-  function renderActions(): ReactElement | undefined {
-    if (phase === 'ready') return <Button label="Start" icon="play" onPress={onStart} />;
-    if (!isJudged || judgement.isRight) return undefined;
-    return (
-      <>
-        <Button label="Next" icon="skip" onPress={onNext} />
-        <IconButton icon="speaker" label="Hear the rhythm" variant="tint" onPress={onDemonstrate} />
-      </>
-    );
+  function listActions(): QuestionAction[] {
+    if (phase === 'ready') return [{ label: 'Start', icon: 'play', onPress: onStart }];
+    if (!isJudged || judgement.isRight) return [];
+    return [
+      { label: 'Next', icon: 'skip', onPress: onNext },
+      { label: 'Hear the rhythm', icon: 'speaker', variant: 'secondary', onPress: onDemonstrate },
+    ];
   }
 
   return (
-    <QuestionCard {...getRhythmText(question, state)} actions={renderActions()}>
+    <QuestionCard {...getRhythmText(question, state)} actions={listActions()}>
       <QuestionStaff question={question} marks={marks} />
       <View style={styles.beats}>
         <CountDots dots={dots} size={isTablet ? 52 : 30} label={`${beatCount} beats in the bar`} />

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Pill } from '@/components/ui/Pill';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -35,6 +36,10 @@ export function RoundSummary({
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const { results, progress, hasOpenedLevel, isReview } = round;
   const nextLevel = hasOpenedLevel ? progress.level : round.level;
+  const { title, message } = describeRound(round);
+  useAnnouncement(
+    results.length > 0 ? `${countRightAnswers(round)} of ${results.length} right. ${title}` : undefined,
+  );
   if (results.length === 0) {
     return (
       <EmptyState
@@ -48,7 +53,6 @@ export function RoundSummary({
     );
   }
 
-  const { title, message } = describeRound(round);
   const isStacked = isPortrait || isLargeText;
   const spacing = { gap: isTablet ? Spacing.lg : 10 };
   const nextLabel = hasOpenedLevel ? `Start level ${nextLevel}` : isReview ? 'Start a round' : 'Next round';

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { PianoKeyboard } from '@/components/keyboard/PianoKeyboard';
 import { Screen } from '@/components/ui/Screen';
-import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
 import type { Round } from '@/types/trainers';
 
 import { RoundPanel } from './RoundPanel';
+import { RoundStrip } from './RoundStrip';
 
 interface RoundViewProps {
   round: Round;
@@ -17,32 +18,33 @@ interface RoundViewProps {
   children: ReactNode;
 }
 
-const PHONE_KEYS_HEIGHT = 140;
-const TABLET_KEYS_HEIGHT = 190;
-/** The question must stay in view beside the keys, so on a phone its text grows less. */
-const MAX_PHONE_FONT_SCALE = 1.3;
+const KEYS_HEIGHTS = { largeTextPhone: 100, phone: 140, tablet: 190 };
 
+/** With large text on a phone, a strip replaces the side panel so that the question takes the full width. */
 export function RoundView({ round, header, keyboard, children }: RoundViewProps): ReactElement {
-  const { isTablet, isPortrait, fontScale } = useLayout();
+  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const hasStrip = isLargeText && !isTablet;
+  const keysHeight = KEYS_HEIGHTS[isTablet ? 'tablet' : hasStrip ? 'largeTextPhone' : 'phone'];
   return (
-    <Screen
-      header={header}
-      footer={<PianoKeyboard {...keyboard} height={isTablet ? TABLET_KEYS_HEIGHT : PHONE_KEYS_HEIGHT} />}
-    >
-      <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_PHONE_FONT_SCALE)}>
-        <View
-          style={[styles.content, isTablet && styles.tabletContent, isPortrait && styles.portraitContent]}
-        >
-          {children}
-          <RoundPanel round={round} />
-        </View>
-      </FontScaleContext>
+    <Screen header={header} footer={<PianoKeyboard {...keyboard} height={keysHeight} />}>
+      <View
+        style={[
+          styles.content,
+          hasStrip && styles.stripContent,
+          isTablet && styles.tabletContent,
+          isPortrait && styles.portraitContent,
+        ]}
+      >
+        {children}
+        {hasStrip ? <RoundStrip round={round} /> : <RoundPanel round={round} />}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', gap: 10 },
+  stripContent: { flexDirection: 'column', gap: Spacing.xs, marginBottom: -Spacing.xs },
   tabletContent: { gap: Spacing.lg, paddingBottom: 6 },
   portraitContent: { flexDirection: 'column-reverse' },
 });

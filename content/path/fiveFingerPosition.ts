@@ -95,7 +95,7 @@ export const FIVE_FINGER_POSITION = defineChapter({
       summary: 'A staff for the left hand.',
       paragraphs: [
         'Low notes have their own sign, the bass clef. Its two dots sit either side of the line for F, the F just below middle C.',
-        'The lines and spaces have new names here, but steps and skips look the same. With finger 5 on C3, in the second space up, finger 2 rests on that F line.',
+        'From the bottom up, its lines are G, B, D, F and A, and its spaces are A, C, E and G. Steps and skips look just as before. With finger 5 on C3, in the second space, finger 2 rests on the F line.',
       ],
       picture: {
         view: 'both',

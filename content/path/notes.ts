@@ -126,7 +126,7 @@ export const NOTES = defineChapter({
       title: 'A steady beat',
       summary: 'One note for every click.',
       paragraphs: [
-        'Music has a pulse, like footsteps, called the beat. In most units from here on, the music keeps moving when you play to pass.',
+        'Music has a pulse, like footsteps, called the beat. “Try it” still waits for you, but in “Play to pass” the music keeps moving.',
         'You will hear four clicks first. Count along, then press one key on each click and hold it until the next. If you slip, join in again at the next tile.',
       ],
       picture: {

@@ -8,23 +8,24 @@ export const READING = defineChapter({
     {
       id: 31,
       title: 'Lines and spaces',
-      summary: 'Name any note on the treble staff.',
+      summary: 'Name any note on either staff.',
       paragraphs: [
-        'From the bottom up, the four spaces of the treble staff spell FACE. The five lines are E, G, B, D and F.',
-        'You need not count up from the bottom each time. Learn two landmarks, the G that the clef curls around and the C in the third space, and find the rest by step or skip from the nearer one.',
+        'From the bottom up, the treble spaces spell FACE, and the lines are E, G, B, D and F. In the bass, the spaces are A, C, E and G, and the lines are G, B, D, F and A.',
+        'You need not count up each time. Step or skip from a landmark: the treble clef’s G, the bass clef’s F, or the C in a space of each staff.',
       ],
       picture: {
-        view: 'both',
-        caption: 'The spaces spell FACE.',
-        notation: 'R: F4/4 A C5 E',
+        view: 'staff',
+        caption: 'The spaces. The lines take the letters in between.',
+        notation: `R: "F" F4/4 "A" A "C" C5 "E" E
+          L: "A" A2/4 "C" C3 "E" E "G" G`,
       },
       exercise: {
         title: 'Landmarks',
         hint: 'Name each note before you play it.',
         pacing: 'wait',
         notation: `tempo: 88
-          R: F4-1/4 A-2 C5-3 E-5 | D-4/2 C-3 | E4-1/4 G-2 B-3 D5-5 | C-4/2 r |
-          R: C5-2/4 D-3 E-4 F-5 | E-4 C-2 G4-1/2 | D5-4/4 B4-2 G-1 B-2 | C5-3/1 |`,
+          R: F4-1/4 A-2 C5-3 E-5 | D-4/2 C-3 | R | R | E4-1/4 G-2 B-3 D5-5 | R | D5-5/4 B4-3 G-1 B-3 | C5-4/1 |
+          L: R | R | A2-5/4 C3-3 E-2 G-1 | F-2/2 E-3 | R | B2-5/4 D3-3 F-2 A-1 | R | R |`,
       },
     },
     {

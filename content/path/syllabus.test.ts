@@ -111,6 +111,15 @@ it.each(SYLLABUS)('practises "%s" in unit %i', (feature, unitId) => {
   expect(listFeatures(findUnit(unitId).exercise)).toContain(feature);
 });
 
+it.each([
+  ['treble spaces', 'spaces spell FACE'],
+  ['treble lines', 'lines are E, G, B, D and F'],
+  ['bass spaces', 'spaces are A, C, E and G'],
+  ['bass lines', 'lines are G, B, D, F and A'],
+])('names the %s as a set in unit 31', (_name, words) => {
+  expect(findUnit(31).paragraphs.join(' ')).toContain(words);
+});
+
 it('shows the first staff in the first unit of chapter 2', () => {
   const unit = PATH_UNITS.find(({ picture, exercise }) => hasStaff(picture) || exercise.isNotated);
   expect(unit).toBe(PATH_CHAPTERS[1].units[0]);

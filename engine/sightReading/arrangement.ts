@@ -10,8 +10,8 @@ import type { WrittenSlot } from './notation';
 import { getDegreeNote, isFiveFinger } from './register';
 import { formatValue } from './rhythm';
 
-/** A melody and all that it was composed from. */
-export interface Sketch {
+/** A melody and the parameters that it was composed from. */
+export interface Composition {
   rules: SightReadingLevel;
   key: string;
   meter: MeterName;
@@ -35,8 +35,12 @@ function getPositionFinger(hand: Hand, degree: number, lowestDegree: number): nu
   return hand === 'R' ? degree - lowestDegree + 1 : HIGHEST_FINGER - (degree - lowestDegree);
 }
 
-/** A lower neighbour note a tone away is raised, to lean on the note that it decorates. */
-function spellMelodyNote({ rules, key, plan, melody }: Sketch, tonic: NoteName, index: number): NoteName {
+/** A lower neighbour note a tone away is raised by a semitone. */
+function spellMelodyNote(
+  { rules, key, plan, melody }: Composition,
+  tonic: NoteName,
+  index: number,
+): NoteName {
   const degree = melody[index];
   const note = getDegreeNote(key, tonic, degree);
   const isNeighbor = melody[index - 1] === degree + 1 && melody[index + 1] === degree + 1;
@@ -46,8 +50,8 @@ function spellMelodyNote({ rules, key, plan, melody }: Sketch, tonic: NoteName, 
   return isToneAway && !hasDoubleAccidental(raisedNote) ? raisedNote : note;
 }
 
-function writeMelody(random: Random, sketch: Sketch): WrittenSlot[] {
-  const { rules, tonics, rhythm, plan, melody } = sketch;
+function writeMelody(random: Random, composition: Composition): WrittenSlot[] {
+  const { rules, tonics, rhythm, plan, melody } = composition;
   const handOrder = pickItem(random, HAND_ORDERS[rules.hands]);
   return rhythm.map((slot) => {
     const hand = handOrder[slot.barIndex] as Hand;
@@ -58,11 +62,14 @@ function writeMelody(random: Random, sketch: Sketch): WrittenSlot[] {
       isHandStart && isFiveFinger(rules)
         ? getPositionFinger(hand, melody[index], plan.lowestDegree)
         : undefined;
-    return { ...slot, hand, notes: [spellMelodyNote(sketch, tonics[hand], index)], finger };
+    return { ...slot, hand, notes: [spellMelodyNote(composition, tonics[hand], index)], finger };
   });
 }
 
-function writeBass({ rules, key, meter, tonics, rhythm, plan }: Sketch, chords: number[][]): WrittenSlot[] {
+function writeBass(
+  { rules, key, meter, tonics, rhythm, plan }: Composition,
+  chords: number[][],
+): WrittenSlot[] {
   const getBarIndex = (spanIndex: number): number =>
     Math.floor(plan.harmony[spanIndex].tick / getBarTicks(meter));
   const isRepeated = (index: number): boolean => chords[index + 1]?.join() === chords[index]?.join();
@@ -79,10 +86,10 @@ function writeBass({ rules, key, meter, tonics, rhythm, plan }: Sketch, chords: 
 }
 
 /** The notes of both hands, or `undefined` when no bass fits the melody. */
-export function arrangeSketch(random: Random, sketch: Sketch): WrittenSlot[] | undefined {
-  const melodySlots = writeMelody(random, sketch);
-  if (sketch.rules.hands !== 'together') return melodySlots;
-  const hasChords = sketch.rules.hasChords === true && random() < CHORDS_PROBABILITY;
-  const chords = composeBass(random, sketch.plan, sketch.melody, hasChords);
-  return chords && [...melodySlots, ...writeBass(sketch, chords)];
+export function arrangeComposition(random: Random, composition: Composition): WrittenSlot[] | undefined {
+  const melodySlots = writeMelody(random, composition);
+  if (composition.rules.hands !== 'together') return melodySlots;
+  const hasChords = composition.rules.hasChords === true && random() < CHORDS_PROBABILITY;
+  const chords = composeBass(random, composition.plan, composition.melody, hasChords);
+  return chords && [...melodySlots, ...writeBass(composition, chords)];
 }

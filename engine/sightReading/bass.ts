@@ -53,9 +53,10 @@ export function composeBass(
   function isChordAllowed(index: number, chord: number[]): boolean {
     const interval = getInterval(index, chord);
     const previous = chords[index - 1];
-    const isOuter = index === 0 || index === harmony.length - 1;
+    const isFirstOrLast = index === 0 || index === harmony.length - 1;
     const isCadenceDominant = index === harmony.length - 2;
-    if ((isOuter && chord[0] !== TONIC) || (isCadenceDominant && !chord.includes(DOMINANT))) return false;
+    if ((isFirstOrLast && chord[0] !== TONIC) || (isCadenceDominant && !chord.includes(DOMINANT)))
+      return false;
     if (reduceDegree(chord[0]) === LEADING_NOTE && (!hasLeadingNote || interval === 0)) return false;
     if (chord.length === 1 && interval === FOURTH) return false;
     const isMoving = previous !== undefined && previous[0] !== chord[0];
@@ -68,7 +69,7 @@ export function composeBass(
 
   for (const [index, { rootDegree }] of harmony.entries()) {
     const choices = (hasChords ? TWO_NOTE_CHORDS : SINGLE_NOTES)[rootDegree];
-    // A new chord prefers its first choice, and a chord that goes on may change position.
+    // A new chord prefers its first choice, and a continued chord may change position.
     const isNewChord = harmony[index - 1]?.rootDegree !== rootDegree && !hasChords;
     const chord = (isNewChord ? choices : shuffleItems(random, choices)).find((choice) =>
       isChordAllowed(index, choice),

@@ -9,7 +9,7 @@ import type { PitchRange } from '@/types/input';
 import type { Hand } from '@/types/score';
 import type { SightReadingPiece } from '@/types/sightReading';
 
-import { arrangeSketch, type Sketch } from './arrangement';
+import { arrangeComposition, type Composition } from './arrangement';
 import { DEGREES_PER_OCTAVE, planHarmony } from './harmony';
 import { SIGHT_READING_LEVELS } from './levels';
 import { composeMelody } from './melody';
@@ -25,7 +25,7 @@ const INVERSION_PROBABILITY = 0.3;
 const MAX_ATTEMPT_COUNT = 5000;
 const HANDS: Hand[] = ['R', 'L'];
 
-type Outline = Pick<Sketch, 'rules' | 'key' | 'meter'>;
+type PieceSettings = Pick<Composition, 'rules' | 'key' | 'meter'>;
 
 function listScaleSemitones(key: string): number[] {
   const tonic = getTonic(key, 4);
@@ -35,11 +35,11 @@ function listScaleSemitones(key: string): number[] {
   );
 }
 
-function createSketch(
+function createComposition(
   random: Random,
-  { rules, key, meter }: Outline,
+  { rules, key, meter }: PieceSettings,
   keyboardWidth: number,
-): Sketch | undefined {
+): Composition | undefined {
   const rhythms = rules.rhythms[meter];
   if (!rhythms) throw new Error(`level "${rules.title}" lists meter ${meter} but has no rhythms for it`);
   const rhythm = createRhythm(random, rhythms);
@@ -59,13 +59,13 @@ function createSketch(
   return isShifting || isFiveFinger(rules) ? { rules, key, meter, tonics, rhythm, plan, melody } : undefined;
 }
 
-function isWithinReach(slots: WrittenSlot[], keyboardWidth: number): boolean {
+function areSlotsPlayable(slots: WrittenSlot[], keyboardWidth: number): boolean {
   const pitches = slots.flatMap(({ notes }) => notes.map(getNamedPitch));
   const range = getPitchRange(pitches) ?? WIDEST_RANGE;
   return pitches.every((pitch) => isInRange(pitch, WIDEST_RANGE)) && isRangePlayable(range, keyboardWidth);
 }
 
-function compilePiece({ rules, key, meter }: Sketch, slots: WrittenSlot[]): SightReadingPiece {
+function compilePiece({ rules, key, meter }: Composition, slots: WrittenSlot[]): SightReadingPiece {
   const hands = HANDS.filter((hand) => slots.some((slot) => slot.hand === hand));
   const keyName = formatKey(key);
   const header = [
@@ -91,9 +91,9 @@ export function generatePiece(
   const meter = pickItem(random, rules.meters);
   const width = Math.max(keyboardWidth, MIN_KEYBOARD_WIDTH);
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
-    const sketch = createSketch(random, { rules, key, meter }, width);
-    const slots = sketch && arrangeSketch(random, sketch);
-    if (sketch && slots && isWithinReach(slots, width)) return compilePiece(sketch, slots);
+    const composition = createComposition(random, { rules, key, meter }, width);
+    const slots = composition && arrangeComposition(random, composition);
+    if (composition && slots && areSlotsPlayable(slots, width)) return compilePiece(composition, slots);
   }
   throw new Error(
     `no piece in ${key} and ${meter} at level ${level} with seed ${seed} in ${MAX_ATTEMPT_COUNT} attempts`,

@@ -55,7 +55,7 @@ export function findSpan(harmony: HarmonySpan[], tick: number): HarmonySpan {
   return harmony.find((span) => tick < span.tick + span.durationTicks) ?? harmony[harmony.length - 1];
 }
 
-/** One span per bass note, up to the end of `notes`, with the dominant under the last note but one. */
+/** One span per bass note, up to the end of `notes`, with the dominant under the penultimate note. */
 export function planHarmony(
   random: Random,
   meter: MeterName,

@@ -28,7 +28,7 @@ export interface MelodyPlan extends DegreeRange {
 /** How likely a move is, by its size in scale steps. */
 const MOVE_WEIGHTS = [0.9, 5, 2, 0.7, 0.4];
 /** A step is this much likelier when it keeps the direction of the last. */
-const MOMENTUM_FACTOR = 1.6;
+const SAME_DIRECTION_FACTOR = 1.6;
 const MAX_SEARCH_STEPS = 200;
 const MIN_STEP_FRACTION = 0.6;
 const MIN_DISTINCT_DEGREES = 4;
@@ -51,7 +51,7 @@ function isDegreeAllowed(plan: MelodyPlan, index: number, degree: number): boole
   if (scaleDegree === LEADING_NOTE && !hasLeadingNote) return false;
   if (index === notes.length - 1) return scaleDegree === TONIC;
   if (index === notes.length - 2) return scaleDegree === SUPERTONIC || scaleDegree === LEADING_NOTE;
-  // The mediant may lean on the dominant, as in the cadence 3-2-1.
+  // The mediant may be an appoggiatura over the dominant, as in the cadence 3-2-1.
   if (
     index === notes.length - 3 &&
     scaleDegree === MEDIANT &&
@@ -62,7 +62,7 @@ function isDegreeAllowed(plan: MelodyPlan, index: number, degree: number): boole
   return !isStressed || isInHarmony(plan, index, degree);
 }
 
-/** Whether the melody `degrees` may go on to `degree`. */
+/** Whether the melody `degrees` may continue with `degree`. */
 function isMoveAllowed(plan: MelodyPlan, degrees: number[], degree: number): boolean {
   const { notes } = plan;
   const index = degrees.length;
@@ -85,14 +85,14 @@ function isMoveAllowed(plan: MelodyPlan, degrees: number[], degree: number): boo
     if (move !== (plan.isMotifInverted ? -motifMove : motifMove)) return false;
   }
 
-  // A leap of a fourth or more turns back.
+  // A leap of a fourth or more is followed by a change of direction.
   if (previousMove !== undefined && Math.abs(previousMove) > 2 && move * previousMove >= 0) return false;
   if (isStep) return true;
-  const isQuick = notes[index - 1].durationTicks < TICKS_PER_QUARTER / 2;
+  const isAfterShortNote = notes[index - 1].durationTicks < TICKS_PER_QUARTER / 2;
   const isCadence = index === notes.length - 1;
   const isUnresolved = reduceDegree(previous) === LEADING_NOTE && Math.abs(move) > 2;
   return (
-    !isQuick &&
+    !isAfterShortNote &&
     !isCadence &&
     !isUnresolved &&
     isInHarmony(plan, index - 1, previous) &&
@@ -105,7 +105,7 @@ function getMoveWeight(degrees: number[], degree: number): number {
   const [beforePrevious, previous] = [degrees[degrees.length - 2], degrees[degrees.length - 1]];
   const move = degree - previous;
   const isRun = Math.abs(move) === 1 && move === previous - beforePrevious;
-  return (MOVE_WEIGHTS[Math.abs(move)] ?? 0) * (isRun ? MOMENTUM_FACTOR : 1);
+  return (MOVE_WEIGHTS[Math.abs(move)] ?? 0) * (isRun ? SAME_DIRECTION_FACTOR : 1);
 }
 
 /** The degrees that may follow `degrees`, in a weighted random order. */
@@ -119,14 +119,14 @@ function listCandidates(random: Random, plan: MelodyPlan, degrees: number[]): nu
     .map(({ degree }) => degree);
 }
 
-function isShapely(degrees: number[]): boolean {
+function hasMelodicContour(degrees: number[]): boolean {
   const stepCount = degrees.filter((degree, index) => Math.abs(degree - degrees[index - 1]) === 1).length;
   return (
     stepCount / (degrees.length - 1) >= MIN_STEP_FRACTION && new Set(degrees).size >= MIN_DISTINCT_DEGREES
   );
 }
 
-/** One scale degree per note, found by backtracking, or `undefined` when the plan yields no good tune soon. */
+/** One scale degree per note, found by backtracking, or `undefined` when none is found within `MAX_SEARCH_STEPS`. */
 export function composeMelody(random: Random, plan: MelodyPlan): number[] | undefined {
   let remainingSteps = MAX_SEARCH_STEPS;
   function extendMelody(degrees: number[]): number[] | undefined {
@@ -139,5 +139,5 @@ export function composeMelody(random: Random, plan: MelodyPlan): number[] | unde
     return undefined;
   }
   const melody = extendMelody([]);
-  return melody && isShapely(melody) ? melody : undefined;
+  return melody && hasMelodicContour(melody) ? melody : undefined;
 }

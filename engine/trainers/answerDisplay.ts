@@ -3,7 +3,7 @@ import { formatNoteName, formatPitch, formatSpelling } from '@/engine/theory/pit
 import type { BarMarks, KeyState, NoteMark } from '@/types/scoreView';
 import type { AnswerStep, PlayedAnswer, Question } from '@/types/trainers';
 
-/** The keys that are pointed out: the answer after a miss, and otherwise where an ear item or a scale starts. */
+/** The hinted keys: the answer after a miss, and otherwise where an ear item or a scale starts. */
 function listHintedNotes({ item, steps }: Question, { stepIndex, miss }: PlayedAnswer): AnswerStep['notes'] {
   const notes = steps[stepIndex]?.notes ?? [];
   if (miss) return notes;

@@ -4,8 +4,8 @@ import type { MissSchedule, Trainer, TrainerItem, TrainerProgress } from '@/type
 import { findItem } from './catalog';
 
 export const CLEAN_ROUNDS_PER_LEVEL = 3;
-const RETURN_PERIOD = 5;
-const RIGHT_ANSWERS_TO_LEARN = 2;
+const MISS_REPEAT_INTERVAL = 5;
+const REQUIRED_RIGHT_COUNT = 2;
 const DUE_SCHEDULE: MissSchedule = { rightCount: 0, waitCount: 0 };
 
 /** The stored progress, without a level or an item that the trainer no longer has. */
@@ -29,14 +29,14 @@ export function isMissDue(progress: TrainerProgress, itemId: string): boolean {
 }
 
 /** The right answers that would clear every miss. */
-export function countOwedAnswers(progress: TrainerProgress): number {
+export function countRemainingAnswers(progress: TrainerProgress): number {
   return progress.missedItems.reduce(
-    (count, id) => count + RIGHT_ANSWERS_TO_LEARN - getSchedule(progress, id).rightCount,
+    (count, id) => count + REQUIRED_RIGHT_COUNT - getSchedule(progress, id).rightCount,
     0,
   );
 }
 
-/** Schedules the answered item, and brings every other missed item one item nearer. */
+/** Schedules the answered item, and decrements the `waitCount` of every other missed item. */
 export function scheduleMisses(progress: TrainerProgress, itemId: string, isRight: boolean): TrainerProgress {
   const entries = progress.missedItems
     .filter((id) => id !== itemId)
@@ -45,16 +45,16 @@ export function scheduleMisses(progress: TrainerProgress, itemId: string, isRigh
       return [id, { rightCount, waitCount: Math.max(0, waitCount - 1) }];
     });
   const rightCount = isRight ? getSchedule(progress, itemId).rightCount + 1 : 0;
-  const isStillMissed = progress.missedItems.includes(itemId) && rightCount < RIGHT_ANSWERS_TO_LEARN;
-  if (!isRight || isStillMissed) entries.push([itemId, { rightCount, waitCount: RETURN_PERIOD - 1 }]);
+  const isStillMissed = progress.missedItems.includes(itemId) && rightCount < REQUIRED_RIGHT_COUNT;
+  if (!isRight || isStillMissed) entries.push([itemId, { rightCount, waitCount: MISS_REPEAT_INTERVAL - 1 }]);
   return { ...progress, missedItems: entries.map(([id]) => id), missSchedules: Object.fromEntries(entries) };
 }
 
 /** At the last level the count stops at `CLEAN_ROUNDS_PER_LEVEL`. */
 export function addCleanRound(trainer: Trainer, progress: TrainerProgress): TrainerProgress {
   const cleanRounds = Math.min(progress.cleanRounds + 1, CLEAN_ROUNDS_PER_LEVEL);
-  const opensLevel = cleanRounds === CLEAN_ROUNDS_PER_LEVEL && progress.level < trainer.levels.length;
-  return opensLevel
+  const isNextLevelOpen = cleanRounds === CLEAN_ROUNDS_PER_LEVEL && progress.level < trainer.levels.length;
+  return isNextLevelOpen
     ? { ...progress, level: progress.level + 1, cleanRounds: 0 }
     : { ...progress, cleanRounds };
 }

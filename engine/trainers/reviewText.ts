@@ -1,5 +1,7 @@
 import { formatCount } from '@/engine/text/formatCount';
-import type { TrainerReview } from '@/types/trainers';
+import type { Round, TrainerReview } from '@/types/trainers';
+
+import { listMissedItems } from './progress';
 
 const MAX_PAIR_LENGTH = 14;
 
@@ -12,4 +14,15 @@ export function formatMissNames(missNames: string[]): string {
   const shownNames = missNames.slice(0, missNames.slice(0, 2).join('').length > MAX_PAIR_LENGTH ? 1 : 2);
   const otherCount = missNames.length - shownNames.length;
   return otherCount > 0 ? `${shownNames.join(', ')} and ${otherCount} more` : shownNames.join(' and ');
+}
+
+/**
+ * The names of the misses that recur in `round`. They are sorted, because the order of asking would reveal the
+ * next item, and the name of the item being asked is replaced by "?".
+ */
+export function listMissLabels({ trainer, progress, level, item, itemIndex, results }: Round): string[] {
+  const askedName = results.length === itemIndex ? item?.name : undefined;
+  const names = new Set(listMissedItems(trainer, progress, level).map(({ name }) => name));
+  const otherNames = [...names].filter((name) => name !== askedName).sort();
+  return otherNames.length < names.size ? ['?', ...otherNames] : otherNames;
 }

@@ -1,7 +1,7 @@
 import { createRandom, shuffleItems } from '@/engine/math/random';
 import type { Round, RoundOptions, Trainer, TrainerItem, TrainerProgress } from '@/types/trainers';
 
-import { addCleanRound, countOwedAnswers, isMissDue, listMissedItems, scheduleMisses } from './progress';
+import { addCleanRound, countRemainingAnswers, isMissDue, listMissedItems, scheduleMisses } from './progress';
 
 export const ROUND_ITEM_COUNT = 20;
 /** 95% of a round. */
@@ -16,10 +16,10 @@ function shuffleLevel({ trainer, level, seed, results }: Round): TrainerItem[] {
   return shuffleItems(createRandom(seed + results.length), groups).flat();
 }
 
-/** A review is as long as its misses need, so a miss lengthens it. */
+/** A review has as many items as would clear its misses, so each new miss lengthens it. */
 export function getItemCount({ isReview, results, progress }: Round): number {
   return isReview
-    ? Math.min(results.length + countOwedAnswers(progress), ROUND_ITEM_COUNT)
+    ? Math.min(results.length + countRemainingAnswers(progress), ROUND_ITEM_COUNT)
     : ROUND_ITEM_COUNT;
 }
 
@@ -78,5 +78,10 @@ export function getStreak({ results }: Round): number {
 
 export function getBestStreak({ results }: Round): number {
   let streak = 0;
-  return Math.max(0, ...results.map((isRight) => (streak = isRight ? streak + 1 : 0)));
+  let bestStreak = 0;
+  for (const isRight of results) {
+    streak = isRight ? streak + 1 : 0;
+    bestStreak = Math.max(bestStreak, streak);
+  }
+  return bestStreak;
 }

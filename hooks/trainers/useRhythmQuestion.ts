@@ -20,7 +20,7 @@ import type { QuestionListeners } from './useTrainerRound';
 interface RhythmOptions extends QuestionListeners {
   /** The count-in starts without waiting for a key. */
   isAutoStarted: boolean;
-  /** A dialog is in front, so keys start nothing. */
+  /** A dialog is open, so key presses are ignored. */
   isBlocked: boolean;
 }
 
@@ -72,14 +72,19 @@ export function useRhythmQuestion(question: Question, options: RhythmOptions): R
     playClicks();
   }
 
-  const presentQuestion = useEffectEvent(() => isAutoStarted && playClicks());
-  useEffect(() => void presentQuestion(), []);
+  const presentQuestion = useEffectEvent(() => {
+    if (isAutoStarted) playClicks();
+  });
+  useEffect(() => presentQuestion(), []);
   useDelayedCall(onNext, isJudged && judgement.isRight ? NEXT_DELAY_MS : undefined);
   useInputEvents((event) => {
     const isPress = event.type === 'noteOn' || (event.type === 'sustain' && event.value > 0);
-    if (isPress && isAwaitingKey) (isJudged ? onNext : startCountIn)();
-    else if (event.type === 'noteOn' && originMs !== undefined)
+    if (isPress && isAwaitingKey) {
+      if (isJudged) onNext();
+      else startCountIn();
+    } else if (event.type === 'noteOn' && originMs !== undefined) {
       changeTaps([...tapTimesRef.current, event.timeMs - originMs]);
+    }
   });
   useExpectation(
     useMemo<Expectation>(() => {

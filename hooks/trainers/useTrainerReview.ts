@@ -7,7 +7,7 @@ import type { TrainerReview } from '@/types/trainers';
 import { useAllTrainerProgress } from './useAllTrainerProgress';
 
 interface TrainerReviewState {
-  /** `undefined` unless misses have built up in a trainer. */
+  /** `undefined` unless a trainer has enough misses for a review. */
   review: TrainerReview | undefined;
   status: QueryStatus;
   refetch(): void;

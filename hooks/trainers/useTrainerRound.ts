@@ -8,7 +8,7 @@ import type { Round, RoundOptions, Trainer, TrainerProgress } from '@/types/trai
 
 import { usePlayingTime } from './usePlayingTime';
 
-/** What a question tells its round. */
+/** The callbacks from a question to its round. */
 export interface QuestionListeners {
   /** Only the first result of an item counts. */
   onResult(isRight: boolean): void;
@@ -44,7 +44,7 @@ export function useTrainerRound(
     markActivity();
   }
 
-  /** Each save holds the whole progress, so the next one makes up for a failure. */
+  /** Each save holds the whole progress, so a later save recovers from a failed one. */
   async function saveProgress(progress: TrainerProgress): Promise<void> {
     try {
       await storage.updateRecord({ name: 'trainerProgress', id: trainer.id }, () => progress);

@@ -10,7 +10,9 @@ import { PLAYER_SCENARIOS } from './player';
 import { PRACTICE_SCENARIOS } from './practice';
 import { REPORT_SCENARIOS } from './report';
 import { SETTINGS_SCENARIOS } from './settings';
+import { SIGHT_READING_SCENARIOS } from './sightReading';
 import { TODAY_SCENARIOS } from './today';
+import { TRAINER_SCENARIOS } from './trainers';
 
 export const SCENARIOS: Scenario[] = [
   ...INPUT_SCENARIOS,
@@ -25,4 +27,6 @@ export const SCENARIOS: Scenario[] = [
   ...PLAN_SCENARIOS,
   ...PATH_SCENARIOS,
   ...PRACTICE_SCENARIOS,
+  ...TRAINER_SCENARIOS,
+  ...SIGHT_READING_SCENARIOS,
 ];

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { EMPTY_PROGRESS, passUnit } from '@/engine/path/progress';
+import { fillDisk } from '@/scripts/preview/faults';
 import { navigateTo, pressButton } from '@/scripts/preview/previewPage';
 
 import { storeRecord } from '../sampleRecords';
 import { type Scenario, skipTimeUntil, waitForText } from '../scenario';
+import { relaunchWithRecordFault } from './recordFaults';
 
 export async function storePassedUnits(page: Page, unitCount: number): Promise<void> {
   const unitIds = Array.from({ length: unitCount }, (_, index) => index + 1);
@@ -47,15 +49,67 @@ export const PATH_SCENARIOS: Scenario[] = [
       await waitForText(page, 'Start the test');
     },
   },
+  {
+    name: 'path-loading',
+    async open(page) {
+      await relaunchWithRecordFault(page, 'pathProgress', 'stall');
+      await navigateTo(page, 'PathMap');
+      await waitForText(page, 'Opening your path');
+    },
+  },
+  {
+    name: 'path-error',
+    async open(page) {
+      await relaunchWithRecordFault(page, 'pathProgress', 'fail');
+      await navigateTo(page, 'PathMap');
+      await waitForText(page, 'Your path could not be opened');
+    },
+  },
+  {
+    name: 'path-test-passed',
+    isPluggedIn: true,
+    playingStyle: 'perfect',
+    async open(page) {
+      await navigateTo(page, 'ChapterTest', { chapterIndex: 2 });
+      await skipTimeUntil(page.getByText('Chapter 3 passed'));
+    },
+  },
   { name: 'unit-keyboard-lesson', open: (page) => openUnit(page, 1) },
   { name: 'unit-staff-lesson', open: (page) => openUnit(page, 8) },
+  { name: 'unit-note-names-lesson', open: (page) => openUnit(page, 31) },
+  {
+    name: 'unit-listening',
+    async open(page) {
+      await storePassedUnits(page, 45);
+      await openUnit(page, 45);
+      await pressButton(page, 'Listen');
+      await waitForText(page, 'Stop');
+    },
+  },
+  {
+    name: 'unit-missing',
+    async open(page) {
+      await navigateTo(page, 'Unit', { unitId: 52 });
+      await waitForText(page, 'This lesson was not found');
+    },
+  },
   {
     name: 'unit-tiles',
     async open(page) {
-      await navigateTo(page, 'UnitPlayer', { unitId: 2, stage: 'try' });
+      await navigateTo(page, 'UnitPlayer', { unitId: 2, stage: 'pass' });
       await waitForText(page, 'Start with finger 3 on E.');
     },
   },
   { name: 'unit-passed', isPluggedIn: true, playingStyle: 'perfect', open: (page) => playUnit(page, 3) },
+  {
+    name: 'unit-save-error',
+    isPluggedIn: true,
+    playingStyle: 'learner',
+    async open(page) {
+      await fillDisk(page);
+      await playUnit(page, 7);
+      await waitForText(page, 'Retry');
+    },
+  },
   { name: 'unit-slips', isPluggedIn: true, playingStyle: 'learner', open: (page) => playUnit(page, 9) },
 ];
