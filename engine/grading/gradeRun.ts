@@ -79,8 +79,9 @@ export function gradeRun(input: GradingInput): RunGrade | null {
   const keys = getKeyMatches(input);
   const notesHeard = keys.filter(({ kind }) => kind !== 'ignored').length;
   if (notesHeard === 0) return null;
-  const { bars, firstPlayedBarIndex, isStoppedEarly } = buildPerformedRun(input, keys);
-  const { components, exclusions } = measureComponents(input, bars, keys);
+  const performedRun = buildPerformedRun(input, keys);
+  const { bars, firstPlayedBarIndex, isStoppedEarly } = performedRun;
+  const { components, exclusions } = measureComponents(input, performedRun, keys);
   if (components.length === 0) return null;
 
   const barRange = getWrittenRange(input.timeline.bars.slice(firstPlayedBarIndex));

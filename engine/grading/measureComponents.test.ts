@@ -167,6 +167,29 @@ describe('Pedal', () => {
   });
 });
 
+describe('Pedal after an early Stop', () => {
+  const CHANGE_IN_SECOND_BAR = 'R: !ped C4/1 | D/4 !ped E F !lift G | C/1 |';
+
+  /** Plays the keys until `stopMs`. The pedal is pressed on its first mark and lifted at `releaseMs`. */
+  function gradePedalUntil(stopMs, releaseMs) {
+    const pedals = [{ pressMs: 0, releaseMs }];
+    return gradeNotation(CHANGE_IN_SECOND_BAR, ({ timeMs }) => timeMs > stopMs && [], { pedals, stopMs })
+      .components.pedal;
+  }
+
+  it('leaves out a press whose window is still open', () => {
+    expect(gradePedalUntil(5500, 5000)).toBe(100);
+  });
+
+  it('fails a press whose window has closed', () => {
+    expect(gradePedalUntil(5501, 5000)).toBe(67);
+  });
+
+  it('leaves out a release whose window is still open', () => {
+    expect(gradePedalUntil(5500, 3000)).toBe(100);
+  });
+});
+
 describe('the match ratio of a bar', () => {
   it('scales the other components by matched minus wrong', () => {
     expect(gradeNotation(SCALE, (_, index) => index === 1 && { pitch: 70 }).components.length).toBe(50);

@@ -9,7 +9,7 @@ import type { Measurement } from './components/measurement';
 import { measureNotes, measureTiming } from './components/measureOnsets';
 import { measurePedal } from './components/measurePedal';
 import { getPedalPresses, getReleaseTimes } from './keyReleases';
-import type { PerformedBar } from './performedBars';
+import type { PerformedRun } from './performedBars';
 
 export interface MeasuredComponent {
   name: ComponentName;
@@ -23,7 +23,12 @@ export interface MeasuredRun {
 }
 
 /** Measures each component that the music has and the input can supply. */
-export function measureComponents(input: GradingInput, bars: PerformedBar[], keys: KeyMatch[]): MeasuredRun {
+export function measureComponents(
+  input: GradingInput,
+  performedRun: PerformedRun,
+  keys: KeyMatch[],
+): MeasuredRun {
+  const { bars } = performedRun;
   const { timeline, events, capabilities } = input;
   const endMs = input.stopMs ?? timeline.durationMs;
   const pedalPresses = getPedalPresses(events);
@@ -35,7 +40,7 @@ export function measureComponents(input: GradingInput, bars: PerformedBar[], key
     dynamics: () => measureDynamics(bars),
     chords: () => bars.map(measureChords),
     evenness: () => bars.map(measureEvenness),
-    pedal: () => measurePedal(bars, timeline.pedals, pedalPresses, endMs),
+    pedal: () => measurePedal(performedRun, timeline.pedals, pedalPresses, endMs),
   };
   const hasCapability: Partial<Record<ComponentName, boolean>> = {
     dynamics: capabilities.hasTouchSensitivity ?? keys.some(({ velocity }) => velocity !== keys[0].velocity),
@@ -49,16 +54,16 @@ export function measureComponents(input: GradingInput, bars: PerformedBar[], key
     return hasCapability[name] ? undefined : 'not_on_keyboard';
   }
 
-  const run: MeasuredRun = { components: [], exclusions: {} };
+  const measuredRun: MeasuredRun = { components: [], exclusions: {} };
   for (const name of COMPONENT_NAMES) {
     if (input.waitMatches && name !== 'notes') {
-      run.exclusions[name] = 'wait_mode';
+      measuredRun.exclusions[name] = 'wait_mode';
       continue;
     }
     const measurements = measures[name]();
     const exclusion = findExclusion(name, measurements);
-    if (exclusion) run.exclusions[name] = exclusion;
-    else run.components.push({ name, measurements });
+    if (exclusion) measuredRun.exclusions[name] = exclusion;
+    else measuredRun.components.push({ name, measurements });
   }
-  return run;
+  return measuredRun;
 }

@@ -2,7 +2,7 @@ import { findLowerBound } from '@/engine/math/search';
 import type { ExpectedPedal } from '@/types/timeline';
 
 import { findPedalPress, type PedalPress } from '../keyReleases';
-import type { PerformedBar } from '../performedBars';
+import type { PerformedRun } from '../performedBars';
 import { addPlayedItem, createMeasurement, type Measurement } from './measurement';
 
 const PRESS_EARLY_MS = 250;
@@ -24,9 +24,12 @@ function assignTimes(marksMs: number[], timesMs: number[], earlyMs: number): (nu
   });
 }
 
-/** `endMs` is when the app stopped listening. Marks after it are not items. */
+/**
+ * `endMs` is the end of the recording. A mark without a pedal change is not an item if it follows `endMs` or,
+ * after an early Stop, if its window is still open at `endMs`.
+ */
 export function measurePedal(
-  bars: PerformedBar[],
+  { bars, isStoppedEarly }: PerformedRun,
   pedals: ExpectedPedal[],
   presses: PedalPress[],
   endMs: number,
@@ -51,10 +54,12 @@ export function measurePedal(
     PEDAL_WINDOW_MS,
   );
   const assignedTimesMs = new Set(pressTimesMs);
+  const isPending = (markMs: number): boolean =>
+    isStoppedEarly ? markMs + PEDAL_WINDOW_MS >= endMs : markMs > endMs;
 
   pedals.forEach(({ pressMs, releaseMs, pressPlayedBarIndex, releasePlayedBarIndex }, index) => {
     const isPressed = pressTimesMs[index] !== undefined;
-    if (!isPressed && pressMs > endMs) return;
+    if (!isPressed && isPending(pressMs)) return;
     const otherTimesMs = getTimesBetween(downTimesMs, pressMs, releaseMs).filter(
       (timeMs) => !assignedTimesMs.has(timeMs),
     );
@@ -63,7 +68,7 @@ export function measurePedal(
     otherTimesMs.slice(isPressed ? 0 : 1).forEach(() => addItem(pressPlayedBarIndex, 'missed_pedal'));
 
     if (releaseTimesMs[index] !== undefined) addItem(releasePlayedBarIndex);
-    else if (releaseMs <= endMs) {
+    else if (!isPending(releaseMs)) {
       const heldPress = findPedalPress(presses, releaseMs + PEDAL_WINDOW_MS);
       addItem(
         releasePlayedBarIndex,
