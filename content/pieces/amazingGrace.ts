@@ -1,7 +1,7 @@
 import { definePiece } from './definePiece';
 
 export const AMAZING_GRACE = definePiece(
-  { id: 'amazing-grace', title: 'Amazing Grace', composer: 'Traditional', barCount: 17, meter: '3/4' },
+  { id: 'amazing-grace', title: 'Amazing Grace', composer: 'Traditional', barCount: 16, meter: '3/4' },
   `
   key: G
   meter: 3/4

@@ -1,7 +1,7 @@
 import { definePiece } from './definePiece';
 
 export const AULD_LANG_SYNE = definePiece(
-  { id: 'auld-lang-syne', title: 'Auld Lang Syne', composer: 'Traditional', barCount: 17, meter: '4/4' },
+  { id: 'auld-lang-syne', title: 'Auld Lang Syne', composer: 'Traditional', barCount: 16, meter: '4/4' },
   `
   key: F
   tempo: 88 Warmly

@@ -1,7 +1,7 @@
 import { definePiece } from './definePiece';
 
 export const FUR_ELISE = definePiece(
-  { id: 'fur-elise', title: 'Für Elise, opening section', composer: 'Beethoven', barCount: 25, meter: '3/8' },
+  { id: 'fur-elise', title: 'Für Elise, opening section', composer: 'Beethoven', barCount: 24, meter: '3/8' },
   `
   key: Am
   meter: 3/8

@@ -1,7 +1,7 @@
 import { definePiece } from './definePiece';
 
 export const GREENSLEEVES = definePiece(
-  { id: 'greensleeves', title: 'Greensleeves', composer: 'Traditional', barCount: 17, meter: '6/8' },
+  { id: 'greensleeves', title: 'Greensleeves', composer: 'Traditional', barCount: 16, meter: '6/8' },
   `
   key: Am
   meter: 6/8

@@ -1,6 +1,7 @@
 import { createWrappedLayout } from '@/engine/engraving/wrappedLayout';
 import { gradeRun } from '@/engine/grading/gradeRun';
 import { getPitchRange, isRangePlayable } from '@/engine/keyboard/keyboardRange';
+import { countPrintedBars } from '@/engine/library/countPrintedBars';
 import { buildTimeline } from '@/engine/playback/buildTimeline';
 import { formatMeter } from '@/engine/score/meter';
 import { simulatePerfectRun } from '@/engine/simulation/simulatePerfectRun';
@@ -50,7 +51,7 @@ it.each(ARRANGEMENTS)('$id fits the on-screen keys of a small phone', (piece) =>
 
 describe.each(BUILT_IN_PIECES)('$id', (piece) => {
   it('has its listed bar count', () => {
-    expect(piece.getScore().bars).toHaveLength(piece.barCount);
+    expect(countPrintedBars(piece.getScore().bars)).toBe(piece.barCount);
   });
 
   it('has its listed meter', () => {
@@ -82,7 +83,7 @@ describe.each(BUILT_IN_PIECES)('$id', (piece) => {
   it('engraves without fallback', () => {
     const layout = createWrappedLayout(piece.getScore(), 1140, { staffSpace: 8 });
     const bars = layout.systemRanges.flatMap((_, index) => layout.getSystem(index).bars);
-    expect(bars.filter(({ bar }) => !bar.isFallback)).toHaveLength(piece.barCount);
+    expect(bars.filter(({ bar }) => !bar.isFallback)).toHaveLength(piece.getScore().bars.length);
   });
 
   it('scores 100 on a perfect run', () => {

@@ -5,7 +5,7 @@ export const PRELUDE_IN_E_MINOR = definePiece(
     id: 'prelude-in-e-minor',
     title: 'Prelude in E minor, Op. 28 No. 4',
     composer: 'Chopin',
-    barCount: 26,
+    barCount: 25,
     meter: '4/4',
   },
   `
