@@ -42,6 +42,7 @@ export type ImportErrorReason =
   | 'damaged'
   | 'unsupported_encoding'
   | 'not_a_score'
+  | 'archive'
   | 'pdf'
   | 'image'
   | 'audio'

@@ -14,6 +14,7 @@ const IMPORT_ERROR_DETAILS: Record<ImportErrorReason, string> = {
   damaged: 'It is damaged. Download or export it again.',
   unsupported_encoding: 'Its text encoding is not supported. Export it again as UTF-8.',
   not_a_score: 'It is not a MusicXML or MIDI score.',
+  archive: 'It is a zip archive. Unpack it, then import the score inside.',
   pdf: 'It is a PDF, which holds only a picture of the music. Download the piece as MusicXML, or export MusicXML from the program that made it.',
   image: 'It is a picture. Look for a MusicXML or MIDI version of the piece.',
   audio: 'It is a sound recording. Look for a MusicXML or MIDI version of the piece.',

@@ -22,7 +22,7 @@ function declareEncoding(label) {
   return STUDY_XML.replace('UTF-8', label);
 }
 
-/** The reason for refusing `bytes`, or "imported". Any other error is thrown on. */
+/** The reason for refusing `bytes`, or "imported". Any other error is rethrown. */
 function getOutcome(bytes) {
   try {
     readScore(bytes, 'file');
@@ -37,8 +37,18 @@ describe('a file as users save it', () => {
   it.each([
     ['compressed', STUDY_MXL],
     ['compressed without a container file', zipSync({ 'score.musicxml': STUDY_BYTES })],
+    [
+      'unpacked and zipped again as a directory',
+      zipSync({
+        'Study/META-INF/container.xml': strToU8('<container/>'),
+        '__MACOSX/Study/._score.xml': Uint8Array.of(0, 5),
+        'Study/score.xml': STUDY_BYTES,
+      }),
+    ],
+    ['with accents as separate characters', strToU8(STUDY_XML.normalize('NFD'))],
     ['with a byte order mark', strToU8(`\uFEFF${STUDY_XML}`)],
     ['in UTF-16', Buffer.from(`\uFEFF${declareEncoding('UTF-16')}`, 'utf16le')],
+    ['in big-endian UTF-16', Buffer.from(`\uFEFF${declareEncoding('UTF-16')}`, 'utf16le').swap16()],
     ['in Latin-1', Buffer.from(declareEncoding('ISO-8859-1'), 'latin1')],
     ['in UTF-8 with a stale UTF-16 declaration', strToU8(declareEncoding('UTF-16'))],
     ['with Windows line ends and indentation', strToU8(STUDY_XML.replace(/></g, '>\r\n  <'))],
@@ -66,7 +76,7 @@ describe('a file as users save it', () => {
 });
 
 describe('the title', () => {
-  const credit = (size, text) =>
+  const writeCredit = (size, text) =>
     `<credit><credit-words justify="center" font-size="${size}">${text}</credit-words></credit>`;
 
   it.each([
@@ -79,12 +89,21 @@ describe('the title', () => {
       `${writeTitle('Suite')}<movement-title>Gigue</movement-title>`,
       'Suite: Gigue',
     ],
-    ['falls back to the largest heading', credit(10, 'Op. 1') + credit(24, 'Waltz'), 'Waltz'],
+    ['falls back to the largest heading', writeCredit(10, 'Op. 1') + writeCredit(24, 'Waltz'), 'Waltz'],
     ['falls back to the file name in place of a placeholder', writeTitle('Untitled score'), 'My Song No. 2'],
+    ['is cut at 200 whole characters', writeTitle(`a${'🎹'.repeat(200)}`), `a${'🎹'.repeat(199)}`],
     ['ignores a placeholder in another language', writeTitle('Partition sans titre'), 'My Song No. 2'],
   ])('%s', (_, header, title) => {
     const bytes = strToU8(writeMusicXml([{ bars: [NOTE] }], header));
     expect(readScore(bytes, 'My_Song No. 2.MusicXML').score.title).toBe(title);
+  });
+
+  it('falls back to the file name when it is not in the declared encoding', () => {
+    expect(readScore(Buffer.from(STUDY_XML, 'latin1'), 'Study.xml').score.title).toBe('Study');
+  });
+
+  it('composes the accents of a file name from macOS', () => {
+    expect(readScore(SCALE_MIDI, 'Fu\u0308r Elise.mid').score.title).toBe('Für Elise');
   });
 });
 
@@ -177,6 +196,8 @@ describe('refusals', () => {
     ['an unknown encoding', () => strToU8(declareEncoding('x-unknown')), 'unsupported_encoding'],
     ['a web page', () => strToU8('<html><body>Not found</body></html>'), 'not_a_score'],
     ['a text document', () => zipSync({ 'word/document.xml': strToU8('<document/>') }), 'not_a_score'],
+    ['an .mxl file inside a zip archive', () => zipSync({ 'study.mxl': STUDY_MXL }), 'archive'],
+    ['a MIDI file inside a zip archive', () => zipSync({ 'Scales/C.MID': SCALE_MIDI }), 'archive'],
     ['a PDF', () => strToU8('%PDF-1.7'), 'pdf'],
     ['a photo', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), 'image'],
     ['an MP3', () => strToU8('ID3\x04'), 'audio'],

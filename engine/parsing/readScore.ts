@@ -3,9 +3,10 @@ import { drainTask } from '@/engine/tasks/runTask';
 import type { ImportResult, ImportTask, ScoreFormat, ScoreSource } from '@/types/importing';
 import type { Score } from '@/types/score';
 
+import { normalizeDisplayText } from './displayText';
 import { ImportError } from './importError';
 import { scaleProgress } from './importTask';
-import { checkLimit, MAX_TITLE_LENGTH } from './limits';
+import { checkLimit } from './limits';
 import { readMidiSource } from './midi/readMidiSource';
 import { readMusicXmlSource } from './musicxml/readMusicXmlSource';
 import { unzipScore } from './musicxml/unzipScore';
@@ -49,7 +50,7 @@ function* checkScore(score: Score): ImportTask<void> {
 
 function getFileTitle(fileName: string): string {
   const stem = fileName.replace(/(\.(musicxml|mxl|xml|midi?|rmi|kar|zip|txt))+$/i, '');
-  return stem.replace(/[_\s]+/g, ' ').trim() || 'Untitled';
+  return normalizeDisplayText(stem.replaceAll('_', ' ')) || 'Untitled';
 }
 
 function hasNotes({ bars }: Score): boolean {
@@ -60,7 +61,7 @@ function* convertSource(source: ScoreSource, partIds: string[], fileName: string
   const { score, notices } = yield* scaleProgress(source.convert(partIds), 0, CONVERSION_PROGRESS_SHARE);
   yield* scaleProgress(checkScore(score), CONVERSION_PROGRESS_SHARE, 1);
   return {
-    score: { ...score, title: (score.title || getFileTitle(fileName)).slice(0, MAX_TITLE_LENGTH) },
+    score: { ...score, title: normalizeDisplayText(score.title) || getFileTitle(fileName) },
     notices: hasNotes(score) ? notices : [{ kind: 'no_notes' }, ...notices],
   };
 }

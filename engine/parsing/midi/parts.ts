@@ -1,5 +1,6 @@
 import type { ScoreSource } from '@/types/importing';
 
+import { normalizeDisplayText } from '../displayText';
 import type { MidiPart } from './types';
 
 const PROGRAMS_PER_FAMILY = 8;
@@ -39,7 +40,7 @@ function isPianoPart(part: MidiPart): boolean {
 function getPartName(part: MidiPart, isTrackShared: boolean): string {
   const familyName = FAMILY_NAMES[getFamilyIndex(part)];
   if (isTrackShared) return `${familyName} (channel ${part.channel + 1})`;
-  return part.trackName || `${familyName} (track ${part.trackIndex + 1})`;
+  return normalizeDisplayText(part.trackName) || `${familyName} (track ${part.trackIndex + 1})`;
 }
 
 /** Without a piano, the first part (usually the tune) and any others on the same instrument. */

@@ -10,6 +10,12 @@ const FLUTE_PROGRAM = 73;
 
 const readSource = (tracks) => drainTask(readMidiSource(writeMidiFile({ tracks })));
 
+/** A file in 4/4 with a note in its first bar and one in its last. */
+function convertBarCount(barCount) {
+  const notes = [0, barCount - 1].map((barIndex) => [60, 4 * barIndex, 4]);
+  return convertMidiFixture({ meters: [[0, 4, 4]], tracks: [{ notes }] });
+}
+
 describe('parts', () => {
   const ensemble = [
     { program: FLUTE_PROGRAM, channel: 1, notes: SCALE },
@@ -18,6 +24,10 @@ describe('parts', () => {
 
   it('names a part after its track, or else its instrument', () => {
     expect(readSource(ensemble).parts.map((part) => part.name)).toEqual(['Pipe (track 2)', 'Accompaniment']);
+  });
+
+  it('names a part after its instrument when its track name is not UTF-8', () => {
+    expect(readSource([{ name: 'Flügel', notes: SCALE }]).parts[0].name).toBe('Piano (track 2)');
   });
 
   it('preselects the piano of an ensemble and asks for confirmation', () => {
@@ -99,6 +109,10 @@ describe('readMidiSource', () => {
     expect(convertMidiFixture({ title: 'Minuet', tracks: [{ notes: SCALE }] }).title).toBe('Minuet');
   });
 
+  it('removes the padding of a title', () => {
+    expect(convertMidiFixture({ title: ' Minuet\0\0', tracks: [{ notes: SCALE }] }).title).toBe('Minuet');
+  });
+
   it("does not take a sequencer's default track name as the title", () => {
     expect(convertMidiFixture({ title: 'control track', tracks: [{ notes: SCALE }] }).title).toBe('');
   });
@@ -115,34 +129,11 @@ describe('readMidiSource', () => {
   });
 
   it('accepts 5,000 bars', () => {
-    expect(
-      convertMidiFixture({
-        meters: [[0, 4, 4]],
-        tracks: [
-          {
-            notes: [
-              [60, 0, 4],
-              [60, 19_996, 4],
-            ],
-          },
-        ],
-      }).bars,
-    ).toHaveLength(5000);
+    expect(convertBarCount(5000).bars).toHaveLength(5000);
   });
 
   it('refuses 5,001 bars', () => {
-    const fixture = {
-      meters: [[0, 4, 4]],
-      tracks: [
-        {
-          notes: [
-            [60, 0, 4],
-            [60, 20_000, 4],
-          ],
-        },
-      ],
-    };
-    expect(() => convertMidiFixture(fixture)).toThrow(expect.objectContaining({ reason: 'too_many_bars' }));
+    expect(() => convertBarCount(5001)).toThrow(expect.objectContaining({ reason: 'too_many_bars' }));
   });
 
   it('yields progress that never decreases', () => {

@@ -2,6 +2,7 @@ import { computeSum } from '@/engine/math/statistics';
 import { isInRange, PIANO_RANGE } from '@/engine/theory/pitch';
 import type { ImportResult, ImportTask, ScoreSource } from '@/types/importing';
 
+import { normalizeDisplayText } from '../displayText';
 import { scaleProgress } from '../importTask';
 import { readSequence } from './file/readSequence';
 import { assignHands } from './hands/assignHands';
@@ -18,9 +19,10 @@ import type { HandNote, KeyEvent, MetricalPiece, MidiPart, MidiSequence } from '
 const GENERIC_TITLE_PATTERN =
   /^(untitled|(control|tempo|conductor)( track)?|(track|seq(uence)?|staff|midi)?[ -]?\d*|(\S+ ){0,2}piano( right| left)?)$/i;
 
-/** Empty when the name is generic or was not UTF-8, so that the file name is used. */
-function getTitle({ title }: MidiSequence): string {
-  return GENERIC_TITLE_PATTERN.test(title) || title.includes('\uFFFD') ? '' : title;
+/** Empty when the name is generic, so that the file name is used. */
+function getTitle(sequence: MidiSequence): string {
+  const title = normalizeDisplayText(sequence.title);
+  return GENERIC_TITLE_PATTERN.test(title) ? '' : title;
 }
 
 function countNotes(parts: MidiPart[]): number {

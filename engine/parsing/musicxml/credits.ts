@@ -1,6 +1,6 @@
 import type { Score } from '@/types/score';
 
-import { MAX_TITLE_LENGTH } from '../limits';
+import { normalizeDisplayText } from '../displayText';
 import { findChild, findChildren, getChildText, parseNumber, type XmlElement } from './xmlElement';
 
 /** What notation programs write when the author has entered nothing. */
@@ -20,7 +20,7 @@ const MIN_HEADING_FONT_SIZE = 18;
 
 function selectText(candidates: string[]): string | undefined {
   return candidates
-    .map((text) => text.replace(/\s+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH))
+    .map(normalizeDisplayText)
     .find((text) => /[^\s!-/:-@]/.test(text) && !PLACEHOLDER_PATTERNS.some((pattern) => pattern.test(text)));
 }
 

@@ -1,5 +1,6 @@
 import type { ScorePart } from '@/types/importing';
 
+import { normalizeDisplayText } from '../displayText';
 import type { OutlineBar, OutlinePart } from './outline';
 import { findChild, getChildNumber, getChildText } from './xmlElement';
 
@@ -40,7 +41,7 @@ export function describePart(part: OutlinePart, partIndex: number): DescribedPar
   const midiProgram = getChildNumber(findChild(definition, 'midi-instrument'), 'midi-program');
   return {
     ...part,
-    name: name || `Part ${partIndex + 1}`,
+    name: normalizeDisplayText(name) || `Part ${partIndex + 1}`,
     noteCount: countOccurrences(bars, '</pitch'),
     restCount: countOccurrences(bars, '<rest'),
     staffCount: countStaves(part),

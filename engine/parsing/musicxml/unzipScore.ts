@@ -9,7 +9,10 @@ import { decodeXml } from './decodeXml';
 import { findChild, parseXml } from './xmlElement';
 
 const CONTAINER_PATH = 'META-INF/container.xml';
-const SCORE_PATH_PATTERN = /^(?!META-INF\/|__MACOSX\/).*\.(musicxml|xml)$/i;
+/** An .mxl file that was unpacked and zipped again has these below a directory of its own. */
+const METADATA_PATH_PATTERN = /(^|[/\\])(META-INF|__MACOSX)[/\\]/i;
+const XML_PATH_PATTERN = /\.(musicxml|xml)$/i;
+const BINARY_SCORE_PATH_PATTERN = /\.(mxl|midi?|rmi|kar)$/i;
 const MAX_ENTRY_COUNT = 1_000;
 /** The container is parsed in one step. A real one has a few hundred bytes. */
 const MAX_CONTAINER_BYTE_LENGTH = 100_000;
@@ -74,6 +77,15 @@ function* readRootPath(archive: Uint8Array, container: UnzipFileInfo): ImportTas
   return findChild(findChild(root, 'rootfiles'), 'rootfile')?.attributes['full-path'];
 }
 
+/** For an archive whose container file is missing or names no entry. */
+function findXmlEntry(entries: UnzipFileInfo[]): UnzipFileInfo {
+  const contentEntries = entries.filter(({ name }) => !METADATA_PATH_PATTERN.test(name));
+  const xmlEntry = contentEntries.find(({ name }) => XML_PATH_PATTERN.test(name));
+  if (xmlEntry) return xmlEntry;
+  const hasBinaryScore = contentEntries.some(({ name }) => BINARY_SCORE_PATH_PATTERN.test(name));
+  throw new ImportError(hasBinaryScore ? 'archive' : 'not_a_score', 'archive has no XML entry');
+}
+
 /** Returns the MusicXML document of an .mxl archive. */
 export function* unzipScore(archive: Uint8Array): ImportTask<Uint8Array> {
   const entries = listEntries(archive);
@@ -84,9 +96,6 @@ export function* unzipScore(archive: Uint8Array): ImportTask<Uint8Array> {
     ({ name, originalSize }) => name === CONTAINER_PATH && originalSize <= MAX_CONTAINER_BYTE_LENGTH,
   );
   const rootPath = container && (yield* scaleProgress(readRootPath(archive, container), 0, 0));
-  const scoreEntry =
-    entries.find(({ name }) => name === rootPath) ??
-    entries.find(({ name }) => SCORE_PATH_PATTERN.test(name));
-  if (!scoreEntry) throw new ImportError('not_a_score', 'archive has no MusicXML entry');
+  const scoreEntry = entries.find(({ name }) => name === rootPath) ?? findXmlEntry(entries);
   return yield* inflateEntry(archive, scoreEntry);
 }

@@ -49,9 +49,7 @@ function getFileTicksPerQuarter({
 /** midi-file returns one character per byte. */
 function decodeTrackName(text: string): string {
   const bytes = Uint8Array.from(text, (character) => character.charCodeAt(0));
-  return legacyHookDecode(bytes, 'utf-8')
-    .replace(/[\p{Cc}\s]+/gu, ' ')
-    .trim();
+  return legacyHookDecode(bytes, 'utf-8');
 }
 
 function startNote(state: ReaderState, track: TrackState, channel: number, note: MidiNote): void {
