@@ -133,7 +133,7 @@ export function PlayerSession(props: PlayerSessionProps): ReactElement {
       <CalibrationOfferDialog
         isVisible={isOfferVisible}
         onCalibrate={() => navigation.navigate('Calibration')}
-        onDecline={calibrationOffer.decline}
+        onDecline={calibrationOffer.declineOffer}
       />
       <LeaveDialog
         isVisible={leaveGuard.isConfirming}

@@ -66,7 +66,7 @@ function AskedRhythm({ question, isFirstItem, keyStates, listeners }: QuestionPr
       <CalibrationOfferDialog
         isVisible={isOfferVisible}
         onCalibrate={() => navigation.navigate('Calibration')}
-        onDecline={calibrationOffer.decline}
+        onDecline={calibrationOffer.declineOffer}
       />
     </>
   );

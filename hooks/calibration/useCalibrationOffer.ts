@@ -4,7 +4,7 @@ import { useSettings } from '@/context/SettingsContext';
 interface CalibrationOffer {
   /** True until the current input has been calibrated or the offer declined for it. */
   isOffered: boolean;
-  decline(): void;
+  declineOffer(): void;
 }
 
 export function useCalibrationOffer(): CalibrationOffer {
@@ -12,6 +12,6 @@ export function useCalibrationOffer(): CalibrationOffer {
   const { updateInputProfile } = useSettings();
   return {
     isOffered: profile.latencyMs === undefined && !profile.isCalibrationDeclined,
-    decline: () => updateInputProfile(inputId, { isCalibrationDeclined: true }),
+    declineOffer: () => updateInputProfile(inputId, { isCalibrationDeclined: true }),
   };
 }
