@@ -5,7 +5,13 @@ import type { Timeline } from '@/types/timeline';
 
 import { type Allowance, findAllowance, indexAllowances } from './allowances';
 import { classifyOffset, getLatestDueMs, MATCH_WINDOW_MS } from './noteTiming';
-import { type AlignedPair, alignKey, type PitchAlignment } from './pitchAlignment';
+import {
+  type AlignedPair,
+  alignKey,
+  compareAlignments,
+  getBestPair,
+  type PitchAlignment,
+} from './pitchAlignment';
 import { isScoredNote, type ScoringScope } from './scoredNotes';
 
 export interface MatcherOptions extends ScoringScope {
@@ -20,6 +26,7 @@ export interface MatchListener {
 }
 
 export interface Matcher {
+  /** A later key of the same pitch can change the returned match. */
   addKey(key: KeyPress): KeyMatch;
   /** Reports the notes that are missed by `timeMs`. It has no effect on matching. */
   advanceTo(timeMs: number): void;
@@ -49,9 +56,11 @@ export function createMatcher(options: MatcherOptions, listener?: MatchListener)
   let closedCount = 0;
 
   function setKey(keyIndex: number, kind: KeyMatch['kind'], noteIndex: number, offsetMs: number): void {
-    const { timeMs, pitch, velocity, kind: previousKind } = keys[keyIndex];
-    const key = { timeMs, pitch, velocity, kind, noteIndex, offsetMs };
-    keys[keyIndex] = key;
+    const key = keys[keyIndex];
+    const previousKind = key.kind;
+    key.kind = kind;
+    key.noteIndex = noteIndex;
+    key.offsetMs = offsetMs;
     if (kind === 'wrong') listener?.onWrongKeyChange(keyIndex, key);
     else if (previousKind === 'wrong') listener?.onWrongKeyChange(keyIndex, undefined);
   }
@@ -59,18 +68,18 @@ export function createMatcher(options: MatcherOptions, listener?: MatchListener)
   /** The nearest scored note in time and, of the notes at that onset, in pitch. */
   function findNearestNoteIndex({ timeMs, pitch }: KeyPress): number {
     const getOnsetMs = (noteIndex: number): number => notes[noteIndex].onsetMs;
-    const nextPosition = findLowerBound(scoredIndexes, timeMs, getOnsetMs);
-    const nextMs = getOnsetMs(scoredIndexes[Math.min(nextPosition, scoredIndexes.length - 1)]);
-    const previousMs = getOnsetMs(scoredIndexes[Math.max(nextPosition - 1, 0)]);
+    const nextIndex = findLowerBound(scoredIndexes, timeMs, getOnsetMs);
+    const nextMs = getOnsetMs(scoredIndexes[Math.min(nextIndex, scoredIndexes.length - 1)]);
+    const previousMs = getOnsetMs(scoredIndexes[Math.max(nextIndex - 1, 0)]);
     const onsetMs = nextMs - timeMs < timeMs - previousMs ? nextMs : previousMs;
     const getDistance = (noteIndex: number): number => Math.abs(notes[noteIndex].pitch - pitch);
-    let position = findLowerBound(scoredIndexes, onsetMs, getOnsetMs);
-    let nearestIndex = scoredIndexes[position];
-    for (; position < scoredIndexes.length && getOnsetMs(scoredIndexes[position]) === onsetMs; position++) {
-      if (getDistance(scoredIndexes[position]) < getDistance(nearestIndex))
-        nearestIndex = scoredIndexes[position];
+    let index = findLowerBound(scoredIndexes, onsetMs, getOnsetMs);
+    let nearestNoteIndex = scoredIndexes[index];
+    for (; index < scoredIndexes.length && getOnsetMs(scoredIndexes[index]) === onsetMs; index++) {
+      if (getDistance(scoredIndexes[index]) < getDistance(nearestNoteIndex))
+        nearestNoteIndex = scoredIndexes[index];
     }
-    return nearestIndex;
+    return nearestNoteIndex;
   }
 
   function classifyUnmatchedKey(keyIndex: number): void {
@@ -99,7 +108,13 @@ export function createMatcher(options: MatcherOptions, listener?: MatchListener)
     listener?.onNoteChange(noteIndex, classifyOffset(offsetMs));
   }
 
-  function applyChange(removedPairs: AlignedPair[], addedPairs: AlignedPair[]): void {
+  function replaceAlignment(oldPair: AlignedPair | undefined, newPair: AlignedPair | undefined): void {
+    // Nearly every key only extends the alignment.
+    if (newPair && newPair.previous === oldPair) {
+      addPair(newPair);
+      return;
+    }
+    const { removedPairs, addedPairs } = compareAlignments(oldPair, newPair);
     for (const { noteIndex } of removedPairs) isMatched[noteIndex] = 0;
     addedPairs.forEach(addPair);
     for (const { keyIndex, noteIndex } of removedPairs) {
@@ -116,8 +131,9 @@ export function createMatcher(options: MatcherOptions, listener?: MatchListener)
       keys.push({ timeMs, pitch, velocity, kind: 'ignored', noteIndex: -1, offsetMs: 0 });
       const alignment = alignmentsByPitch.get(pitch);
       if (alignment) {
-        const { removedPairs, addedPairs } = alignKey(alignment, notes, keyIndex, timeMs);
-        applyChange(removedPairs, addedPairs);
+        const oldPair = getBestPair(alignment);
+        alignKey(alignment, notes, keyIndex, timeMs);
+        replaceAlignment(oldPair, getBestPair(alignment));
       }
       if (keys[keyIndex].kind !== 'matched') classifyUnmatchedKey(keyIndex);
       return keys[keyIndex];

@@ -49,7 +49,7 @@ const timelineArbitrary = fc
     return buildTimeline(compileNotation(text));
   });
 
-function playBadly(timeline, seed) {
+function simulateFaultyRun(timeline, seed) {
   const random = createRandom(seed);
   const keystrokes = addExtraKeys(replaceWithNeighbors(createKeystrokes(timeline), 0.2, random), 0.2, random);
   return convertToEvents(addOnsetJitter(keystrokes, 90, random), timeline.pedals);
@@ -79,7 +79,7 @@ function gradeKeystrokes(timeline, keystrokes) {
   return gradeRun(createGradingInput(timeline, convertToEvents(keystrokes, timeline.pedals)));
 }
 
-/** The textbook alignment table, without a band. */
+/** The full dynamic programming table, without a band. */
 function computeBestWeight(notes, keys) {
   let row = new Array(notes.length + 1).fill(0);
   for (const key of keys) {
@@ -138,7 +138,7 @@ it('never raises Notes when one more key is wrong', () => {
 
 it('ends with the same live colours as the report', () => {
   const property = fc.property(timelineArbitrary, fc.nat(), (timeline, seed) => {
-    const events = playBadly(timeline, seed);
+    const events = simulateFaultyRun(timeline, seed);
     const results = gradeRun(createGradingInput(timeline, events)).passes.flatMap((pass) => pass.noteResults);
     const reported = results.map(({ noteIndex, result }) => `${noteIndex},${result}`).sort();
     expect(collectLiveResults(timeline, events, () => 0)).toEqual(reported);
@@ -152,7 +152,7 @@ it('ends with the same colours when events are delivered late or in batches', ()
     fc.nat(),
     fc.integer({ min: 1, max: 3000 }),
     (timeline, seed, periodMs) => {
-      const events = playBadly(timeline, seed);
+      const events = simulateFaultyRun(timeline, seed);
       const expected = collectLiveResults(timeline, events, () => 0);
       expect(collectLiveResults(timeline, events, () => periodMs)).toEqual(expected);
       expect(
@@ -165,7 +165,9 @@ it('ends with the same colours when events are delivered late or in batches', ()
 
 it('finds an alignment as good as an exhaustive search', () => {
   const property = fc.property(timelineArbitrary, fc.nat(), (timeline, seed) => {
-    const keys = playBadly(timeline, seed).filter(({ type, pitch }) => type === 'noteOn' && pitch === 60);
+    const keys = simulateFaultyRun(timeline, seed).filter(
+      ({ type, pitch }) => type === 'noteOn' && pitch === 60,
+    );
     const matcher = createMatcher({ timeline, hands: ['L', 'R'], pitchRange: PIANO_RANGE });
     keys.forEach(matcher.addKey);
     const matches = matcher.getKeys().filter(({ kind }) => kind === 'matched');

@@ -32,13 +32,13 @@ export function findPedalPress(presses: PedalPress[], timeMs: number): PedalPres
 /** The release time of each `noteOn` event, in order. `Infinity` for a key that was never released. */
 export function getReleaseTimes(events: InputEvent[]): number[] {
   const releaseTimes: number[] = [];
-  const heldKeyIndexes = new Map<number, number>();
+  const heldKeyIndexesByPitch: (number | undefined)[] = [];
   for (const event of events) {
     if (event.type === 'sustain') continue;
-    const heldKeyIndex = heldKeyIndexes.get(event.pitch);
+    const heldKeyIndex = heldKeyIndexesByPitch[event.pitch];
     if (heldKeyIndex !== undefined) releaseTimes[heldKeyIndex] = event.timeMs;
-    if (event.type === 'noteOff') heldKeyIndexes.delete(event.pitch);
-    else heldKeyIndexes.set(event.pitch, releaseTimes.push(Infinity) - 1);
+    heldKeyIndexesByPitch[event.pitch] =
+      event.type === 'noteOn' ? releaseTimes.push(Infinity) - 1 : undefined;
   }
   return releaseTimes;
 }

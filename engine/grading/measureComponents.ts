@@ -4,12 +4,13 @@ import { COMPONENT_NAMES } from './componentNames';
 import { measureChords } from './components/measureChords';
 import { measureDynamics } from './components/measureDynamics';
 import { measureEvenness } from './components/measureEvenness';
-import { measureLength } from './components/measureLength';
+import { measureLength, type ReleaseData } from './components/measureLength';
 import type { Measurement } from './components/measurement';
-import { measureNotes, measureTiming } from './components/measureOnsets';
+import { measureNotesAndTiming } from './components/measureNotesAndTiming';
 import { measurePedal } from './components/measurePedal';
+import { listOnsets } from './components/onsets';
 import { getPedalPresses, getReleaseTimes } from './keyReleases';
-import type { PerformedRun } from './performedBars';
+import type { PerformedBar, PerformedRun } from './performedBars';
 
 export interface MeasuredComponent {
   name: ComponentName;
@@ -20,6 +21,20 @@ export interface MeasuredComponent {
 export interface MeasuredRun {
   components: MeasuredComponent[];
   exclusions: RunGrade['exclusions'];
+}
+
+/** The components that depend on one bar only. */
+function measurePerformedBar(
+  bar: PerformedBar,
+  releases: ReleaseData,
+): Record<Exclude<ComponentName, 'dynamics' | 'pedal'>, Measurement> {
+  const onsets = listOnsets(bar);
+  return {
+    ...measureNotesAndTiming(bar),
+    length: measureLength(bar, releases),
+    chords: measureChords(onsets),
+    evenness: measureEvenness(onsets),
+  };
 }
 
 /** Measures each component that the music has and the input can supply. */
@@ -33,15 +48,14 @@ export function measureComponents(
   const endMs = input.stopMs ?? timeline.durationMs;
   const pedalPresses = getPedalPresses(events);
   const releases = { releaseTimesMs: getReleaseTimes(events), pedalPresses, endMs };
-  const measures: Record<ComponentName, () => Measurement[]> = {
-    notes: () => bars.map(measureNotes),
-    timing: () => bars.map(measureTiming),
-    length: () => bars.map((bar) => measureLength(bar, releases)),
-    dynamics: () => measureDynamics(bars),
-    chords: () => bars.map(measureChords),
-    evenness: () => bars.map(measureEvenness),
-    pedal: () => measurePedal(performedRun, timeline.pedals, pedalPresses, endMs),
-  };
+  const barMeasurements = bars.map((bar) => measurePerformedBar(bar, releases));
+
+  function listMeasurements(name: ComponentName): Measurement[] {
+    if (name === 'dynamics') return measureDynamics(bars);
+    if (name === 'pedal') return measurePedal(performedRun, timeline.pedals, pedalPresses, endMs);
+    return barMeasurements.map((measurements) => measurements[name]);
+  }
+
   const hasCapability: Partial<Record<ComponentName, boolean>> = {
     dynamics: capabilities.hasTouchSensitivity ?? keys.some(({ velocity }) => velocity !== keys[0].velocity),
     pedal: capabilities.hasPedal ?? pedalPresses.length > 0,
@@ -60,7 +74,7 @@ export function measureComponents(
       measuredRun.exclusions[name] = 'wait_mode';
       continue;
     }
-    const measurements = measures[name]();
+    const measurements = listMeasurements(name);
     const exclusion = findExclusion(name, measurements);
     if (exclusion) measuredRun.exclusions[name] = exclusion;
     else measuredRun.components.push({ name, measurements });

@@ -3,7 +3,7 @@ import type { GradingInput, KeyMatch } from '@/types/grading';
 import type { Hand } from '@/types/score';
 import type { ExpectedNote } from '@/types/timeline';
 
-import { getLatestDueMs, isEmbellished, MATCH_WINDOW_MS } from './noteTiming';
+import { getLatestDueMs, MATCH_WINDOW_MS } from './noteTiming';
 import { isScoredNote } from './scoredNotes';
 
 interface PerformedNote {
@@ -14,19 +14,10 @@ interface PerformedNote {
   keyIndex: number;
 }
 
-/** The notes of one hand that start together, without embellished notes. */
-interface Onset {
-  hand: Hand;
-  onsetMs: number;
-  noteCount: number;
-  keyTimesMs: number[];
-}
-
-/** What was asked for and what was played in one `PlayedBar`. */
+/** The scored notes and the keys of one `PlayedBar`. */
 export interface PerformedBar {
   barIndex: number;
   notes: PerformedNote[];
-  onsets: Onset[];
   wrongKeys: KeyMatch[];
 }
 
@@ -35,20 +26,6 @@ export interface PerformedRun {
   bars: PerformedBar[];
   firstPlayedBarIndex: number;
   isStoppedEarly: boolean;
-}
-
-function addToOnsets(onsets: Onset[], { note, key }: PerformedNote): void {
-  if (isEmbellished(note)) return;
-  // The notes of the two hands interleave, so a hand's onset is one of the last two.
-  const isSameOnset = (other?: Onset): boolean => other?.hand === note.hand && other.onsetMs === note.onsetMs;
-  let onset = onsets[onsets.length - 1];
-  if (!isSameOnset(onset)) onset = onsets[onsets.length - 2];
-  if (!isSameOnset(onset)) {
-    onset = { hand: note.hand, onsetMs: note.onsetMs, noteCount: 0, keyTimesMs: [] };
-    onsets.push(onset);
-  }
-  onset.noteCount++;
-  if (key) onset.keyTimesMs.push(key.timeMs);
 }
 
 /**
@@ -63,29 +40,24 @@ export function buildPerformedRun(input: GradingInput, keys: KeyMatch[]): Perfor
     if (key.kind === 'matched') keyIndexes[key.noteIndex] = keyIndex;
   });
 
-  const scoredNotes: PerformedNote[] = [];
-  timeline.notes.forEach((note, noteIndex) => {
-    if (!isScoredNote(note, scope)) return;
-    const keyIndex = keyIndexes[noteIndex];
-    scoredNotes.push({ note, noteIndex, keyIndex, key: keyIndex < 0 ? undefined : keys[keyIndex] });
-  });
-  const firstScoredBarIndex = scoredNotes[0]?.note.playedBarIndex ?? 0;
-  const lastScoredBarIndex = scoredNotes[scoredNotes.length - 1]?.note.playedBarIndex ?? 0;
+  const isScored = (note: ExpectedNote): boolean => isScoredNote(note, scope);
+  const firstScoredBarIndex = timeline.notes.find(isScored)?.playedBarIndex ?? 0;
+  const lastScoredBarIndex = timeline.notes.findLast(isScored)?.playedBarIndex ?? 0;
   const stopBarIndex = Math.max(findPlayedBarIndex(timeline, stopMs), firstScoredBarIndex);
   const isStoppedEarly = stopBarIndex < lastScoredBarIndex;
 
   const bars = timeline.bars
     .slice(0, isStoppedEarly ? stopBarIndex + 1 : undefined)
-    .map(({ barIndex }): PerformedBar => ({ barIndex, notes: [], onsets: [], wrongKeys: [] }));
-  for (const performedNote of scoredNotes) {
-    const { note, key } = performedNote;
+    .map(({ barIndex }): PerformedBar => ({ barIndex, notes: [], wrongKeys: [] }));
+  timeline.notes.forEach((note, noteIndex) => {
     const bar = bars[note.playedBarIndex];
-    if (!bar) break;
+    if (!bar || !isScoredNote(note, scope)) return;
+    const keyIndex = keyIndexes[noteIndex];
+    const key = keyIndex < 0 ? undefined : keys[keyIndex];
     const isPending = isStoppedEarly && !key && getLatestDueMs(note) + MATCH_WINDOW_MS >= stopMs;
-    if (isPending && note.playedBarIndex > firstScoredBarIndex) continue;
-    bar.notes.push(performedNote);
-    addToOnsets(bar.onsets, performedNote);
-  }
+    if (isPending && note.playedBarIndex > firstScoredBarIndex) return;
+    bar.notes.push({ note, noteIndex, keyIndex, key });
+  });
   for (const key of keys) {
     if (key.kind === 'wrong') bars[timeline.notes[key.noteIndex].playedBarIndex]?.wrongKeys.push(key);
   }

@@ -21,7 +21,7 @@ export interface PitchAlignment {
   bestPairs: (AlignedPair | undefined)[];
 }
 
-export interface AlignmentChange {
+interface AlignmentChange {
   removedPairs: AlignedPair[];
   addedPairs: AlignedPair[];
 }
@@ -31,7 +31,7 @@ function getWeight(pair: AlignedPair | undefined): number {
 }
 
 /** Walks both alignments back to the pair that they share, which is nearly always within a few pairs. */
-function compareAlignments(
+export function compareAlignments(
   oldPair: AlignedPair | undefined,
   newPair: AlignedPair | undefined,
 ): AlignmentChange {
@@ -48,13 +48,18 @@ function compareAlignments(
   return change;
 }
 
-/** Adds a key to `alignment`, maximising the sum of `PAIR_WEIGHT` − |offsetMs| over its pairs. */
+/** The last pair of the best alignment of the keys so far. */
+export function getBestPair({ bestPairs }: PitchAlignment): AlignedPair | undefined {
+  return bestPairs[bestPairs.length - 1];
+}
+
+/** Adds a key to the alignment, maximising the sum of `PAIR_WEIGHT` − |offsetMs| over its pairs. */
 export function alignKey(
   { noteIndexes, bestPairs }: PitchAlignment,
   notes: ExpectedNote[],
   keyIndex: number,
   timeMs: number,
-): AlignmentChange {
+): void {
   let noteCount = bestPairs.length - 1;
   const oldBestPair = bestPairs[noteCount];
   while (
@@ -80,5 +85,4 @@ export function alignKey(
     if (getWeight(bestPairs[index - 1]) >= getWeight(bestPairs[index]))
       bestPairs[index] = bestPairs[index - 1];
   }
-  return compareAlignments(oldBestPair, bestPairs[noteCount]);
 }

@@ -1,4 +1,3 @@
-import type { PerformedBar } from '../performedBars';
 import {
   addPlayedItem,
   computeRampScore,
@@ -6,19 +5,20 @@ import {
   FAULT_SCORE,
   type Measurement,
 } from './measurement';
+import type { Onset } from './onsets';
 
 const FULL_SCORE_SPREAD_MS = 30;
 const ZERO_SCORE_SPREAD_MS = 90;
 
-export function measureChords(bar: PerformedBar): Measurement {
+export function measureChords(onsets: Onset[]): Measurement {
   const measurement = createMeasurement();
-  for (const { hand, noteCount, keyTimesMs } of bar.onsets) {
+  for (const { hand, noteCount, keyCount, earliestKeyMs, latestKeyMs } of onsets) {
     if (noteCount < 2) continue;
-    if (keyTimesMs.length < 2) {
+    if (keyCount < 2) {
       measurement.itemCount++;
       continue;
     }
-    const spreadMs = Math.max(...keyTimesMs) - Math.min(...keyTimesMs);
+    const spreadMs = latestKeyMs - earliestKeyMs;
     const score = computeRampScore(spreadMs, FULL_SCORE_SPREAD_MS, ZERO_SCORE_SPREAD_MS);
     addPlayedItem(measurement, score);
     if (score < FAULT_SCORE) measurement.faults.push({ score, diagnosis: { kind: 'split_chords', hand } });

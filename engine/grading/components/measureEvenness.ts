@@ -1,7 +1,6 @@
 import { computeMean, computeStandardDeviation } from '@/engine/math/statistics';
 import type { Hand } from '@/types/score';
 
-import type { PerformedBar } from '../performedBars';
 import {
   addPlayedItem,
   computeRampScore,
@@ -9,30 +8,35 @@ import {
   FAULT_SCORE,
   type Measurement,
 } from './measurement';
+import type { Onset } from './onsets';
 
 const MIN_INTERVAL_COUNT = 3;
 const FULL_SCORE_VARIATION = 0.1;
 const ZERO_SCORE_VARIATION = 0.4;
 
+function getMeanKeyMs({ keyTimeSumMs, keyCount }: Onset): number {
+  return keyTimeSumMs / keyCount;
+}
+
 /** Played ÷ written length of each interval between two played onsets of one hand. */
-function getIntervalRatios(bar: PerformedBar): number[] {
+function getIntervalRatios(onsets: Onset[]): number[] {
   const ratios: number[] = [];
-  const previousByHand: Partial<Record<Hand, { onsetMs: number; playedMs: number }>> = {};
-  for (const { hand, onsetMs, keyTimesMs } of bar.onsets) {
-    if (keyTimesMs.length === 0) continue;
-    const playedMs = keyTimesMs.length === 1 ? keyTimesMs[0] : computeMean(keyTimesMs);
-    const previous = previousByHand[hand];
-    if (previous) ratios.push((playedMs - previous.playedMs) / (onsetMs - previous.onsetMs));
-    previousByHand[hand] = { onsetMs, playedMs };
+  const previousByHand: Record<Hand, Onset | undefined> = { L: undefined, R: undefined };
+  for (const onset of onsets) {
+    if (onset.keyCount === 0) continue;
+    const previous = previousByHand[onset.hand];
+    if (previous)
+      ratios.push((getMeanKeyMs(onset) - getMeanKeyMs(previous)) / (onset.onsetMs - previous.onsetMs));
+    previousByHand[onset.hand] = onset;
   }
   return ratios;
 }
 
-export function measureEvenness(bar: PerformedBar): Measurement {
+export function measureEvenness(onsets: Onset[]): Measurement {
   const measurement = createMeasurement();
-  const handCount = bar.onsets.some(({ hand }) => hand !== bar.onsets[0].hand) ? 2 : 1;
-  if (bar.onsets.length - handCount < MIN_INTERVAL_COUNT) return measurement;
-  const ratios = getIntervalRatios(bar);
+  const handCount = onsets.some(({ hand }) => hand !== onsets[0].hand) ? 2 : 1;
+  if (onsets.length - handCount < MIN_INTERVAL_COUNT) return measurement;
+  const ratios = getIntervalRatios(onsets);
   const meanRatio = computeMean(ratios);
   if (ratios.length < 2 || meanRatio <= 0) return { ...measurement, itemCount: 1 };
   const variation = computeStandardDeviation(ratios) / meanRatio;

@@ -20,7 +20,7 @@ export interface ReleaseData {
   /** By key index. */
   releaseTimesMs: number[];
   pedalPresses: PedalPress[];
-  /** When the app stopped listening. */
+  /** The end of the recording. */
   endMs: number;
 }
 

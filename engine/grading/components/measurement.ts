@@ -30,5 +30,6 @@ export function addPlayedItem(measurement: Measurement, score: number): void {
 
 /** 100 up to `fullLimit`, falling linearly to 0 at `zeroLimit`. */
 export function computeRampScore(value: number, fullLimit: number, zeroLimit: number): number {
+  if (value < fullLimit) return 100;
   return clampValue((100 * (zeroLimit - value)) / (zeroLimit - fullLimit), 0, 100);
 }
