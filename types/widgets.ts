@@ -29,7 +29,7 @@ export interface WeekContent {
   minutesText: string;
   /** `fraction` is the height of the day's bar, from 0 to 1. */
   days: { initial: string; fraction: number; isToday: boolean }[];
-  spokenText: string;
+  accessibilityText: string;
   url: string;
 }
 
@@ -54,6 +54,6 @@ export interface StaffNote {
 }
 
 export interface NoteQuestion extends StaffNote {
-  spokenText: string;
+  accessibilityText: string;
   choices: { name: string; isRight: boolean; feedback: string }[];
 }

@@ -2,12 +2,12 @@ import { computeSum } from '@/engine/math/statistics';
 import type { Bar, Hand } from '@/types/score';
 import type { Task } from '@/types/task';
 
-import { type Challenge, findChallenges } from './challenges';
+import { type DifficultyFactor, findDifficultyFactors } from './difficultyFactors';
 import { type BarOnsets, collectBarOnsets, type Onset } from './onsets';
 
 export interface BarAnalysis extends BarOnsets {
-  challenges: Challenge[];
-  /** The sum of the weights of `challenges`, by hand and in all. */
+  factors: DifficultyFactor[];
+  /** The sum of the weights of `factors`, by hand and in all. */
   difficulty: Record<Hand | 'total', number>;
   /** The index of the first bar with the same notes, in each hand and in both. A new bar has its own index. */
   firstOccurrence: Record<Hand | 'both', number>;
@@ -23,8 +23,8 @@ function formatRhythm(onsets: Onset[]): string {
   return onsets.map(({ tick }) => tick).join();
 }
 
-function sumWeights(challenges: Challenge[], hand?: Hand): number {
-  return computeSum(challenges.map((challenge) => (!hand || challenge.hand === hand ? challenge.weight : 0)));
+function sumWeights(factors: DifficultyFactor[], hand?: Hand): number {
+  return computeSum(factors.map((factor) => (!hand || factor.hand === hand ? factor.weight : 0)));
 }
 
 export function* analyzeBars(bars: Bar[]): Task<BarAnalysis[]> {
@@ -42,14 +42,14 @@ export function* analyzeBars(bars: Bar[]): Task<BarAnalysis[]> {
     const { R, L } = barOnsets.onsets;
     const rightIndex = getFirstIndex(`R ${formatNotes(R)}`);
     const leftIndex = getFirstIndex(`L ${formatNotes(L)}`);
-    const challenges = findChallenges(barOnsets, analyses.at(-1));
+    const factors = findDifficultyFactors(barOnsets, analyses.at(-1));
     analyses.push({
       ...barOnsets,
-      challenges,
+      factors,
       difficulty: {
-        R: sumWeights(challenges, 'R'),
-        L: sumWeights(challenges, 'L'),
-        total: sumWeights(challenges),
+        R: sumWeights(factors, 'R'),
+        L: sumWeights(factors, 'L'),
+        total: sumWeights(factors),
       },
       firstOccurrence: {
         R: rightIndex,

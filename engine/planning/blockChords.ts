@@ -4,7 +4,7 @@ import type { Bar, BarRange, Chord, Hand, ScoreExcerpt, Voice } from '@/types/sc
 import { type BrokenChord, findBrokenChords } from './brokenChords';
 
 /** Each block goes to the voice that has most of its notes. */
-function findOwner(voices: Voice[], { sources }: BrokenChord): Voice {
+function findTargetVoice(voices: Voice[], { sources }: BrokenChord): Voice {
   const countSources = (voice: Voice): number =>
     voice.chords.filter((chord) => sources.includes(chord)).length;
   return voices.reduce((best, voice) => (countSources(voice) > countSources(best) ? voice : best));
@@ -19,8 +19,10 @@ function removeCutBeams(chords: Chord[], replacedChords: Set<Chord>): Chord[] {
     else groups.push([chord]);
   }
   return groups.flatMap((group) => {
-    const kept = group.filter((chord) => !replacedChords.has(chord));
-    return kept.length === group.length ? kept : kept.map((chord) => ({ ...chord, beams: undefined }));
+    const keptChords = group.filter((chord) => !replacedChords.has(chord));
+    return keptChords.length === group.length
+      ? keptChords
+      : keptChords.map((chord) => ({ ...chord, beams: undefined }));
   });
 }
 
@@ -29,7 +31,7 @@ function blockBar(bar: Bar, hands: readonly Hand[]): Bar {
   const replacedChords = new Set(brokenChords.flatMap(({ sources }) => sources));
   const voices = bar.voices.map((voice) => {
     const blocks = brokenChords
-      .filter((found) => findOwner(bar.voices, found) === voice)
+      .filter((brokenChord) => findTargetVoice(bar.voices, brokenChord) === voice)
       .map(({ block }) => block);
     const chords = [...removeCutBeams(voice.chords, replacedChords), ...blocks];
     return { ...voice, chords: chords.sort((first, second) => first.tick - second.tick) };

@@ -11,7 +11,7 @@ const MIN_REPRISE_DISTANCE = 8;
 export interface Boundary {
   /** 0 within a section, `SECTION_LEVEL` or `MOVEMENT_LEVEL`. */
   level: number;
-  /** How much the music breathes here, from -1 to 3. */
+  /** The likelihood of a phrase end, from -1 to 3. */
   strength: number;
   /** The length of the piece up to here, in full bars. A pickup counts as its fraction of a bar. */
   position: number;
@@ -28,7 +28,7 @@ function getLevel(bar: Bar, next: Bar | undefined): number {
 }
 
 /** Long notes, rests and fermatas end a phrase, and a tie over the bar line continues one. */
-function measureRepose({ onsets, startMs, durationMs }: BarAnalysis, next: BarAnalysis): number {
+function measurePhraseEnd({ onsets, startMs, durationMs }: BarAnalysis, next: BarAnalysis): number {
   const endMs = startMs + durationMs;
   const melody = onsets.R.length > 0 ? onsets.R : onsets.L;
   const last = melody.at(-1);
@@ -99,7 +99,7 @@ export function findBoundaries(bars: BarAnalysis[]): Boundary[] {
       return { level, strength: 3, position };
     }
     const cueStrength =
-      measureRepose(analysis, next) + measureSlurs(bar) + (restatements.has(barIndex + 1) ? 0.8 : 0);
+      measurePhraseEnd(analysis, next) + measureSlurs(bar) + (restatements.has(barIndex + 1) ? 0.8 : 0);
     return { level, strength: Math.min(2.5, cueStrength + measureRegularity(sectionBarCount)), position };
   });
 }

@@ -67,10 +67,10 @@ function isSelfContained(chords: Chord[]): boolean {
   const tupletBalance = computeSum(
     chords.map(({ tuplet }) => Number(!!tuplet?.isStart) - Number(!!tuplet?.isStop)),
   );
-  const isPlain = chords.every(
+  const isUnornamented = chords.every(
     ({ grace, ornament, tremolo, isCue }) => !(grace ?? ornament ?? tremolo ?? isCue),
   );
-  return isPlain && tieBalance === 0 && tupletBalance === 0;
+  return isUnornamented && tieBalance === 0 && tupletBalance === 0;
 }
 
 function findInWindow(chords: Chord[], window: TickWindow, beatTicks: number): BrokenChord | undefined {
@@ -83,9 +83,11 @@ function findInWindow(chords: Chord[], window: TickWindow, beatTicks: number): B
   );
   const sounding = sources.filter(({ notes }) => notes.length > 0);
   const onsetTicks = [...new Set(sounding.map(({ tick }) => tick))].sort((first, second) => first - second);
-  const isFlowing = onsetTicks.some((tick, index) => index > 0 && tick - onsetTicks[index - 1] < beatTicks);
+  const hasSubdividedBeat = onsetTicks.some(
+    (tick, index) => index > 0 && tick - onsetTicks[index - 1] < beatTicks,
+  );
   const writtenValue = findWrittenValue(window.durationTicks);
-  if (!isFlowing || !writtenValue) return undefined;
+  if (!hasSubdividedBeat || !writtenValue) return undefined;
 
   const notes = listDistinctNotes(sounding);
   const heldNotes = listDistinctNotes(overlapping);

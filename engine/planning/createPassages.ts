@@ -13,14 +13,8 @@ export function createPassages(planId: string, chapters: Exercise[][], firstChap
   return chapters.flatMap((exercises, chapterIndex) => {
     const chapter = firstChapter + chapterIndex;
     return exercises.map((exercise): Passage => {
-      return {
-        ...exercise,
-        id: formatPassageId(exercise, chapter),
-        planId,
-        chapter,
-        order: ++order,
-        status: 'locked',
-      };
+      const id = formatPassageId(exercise, chapter);
+      return { ...exercise, id, planId, chapter, order: ++order, status: 'locked' };
     });
   });
 }

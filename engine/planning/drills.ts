@@ -6,17 +6,17 @@ import type { BarRange, Hand } from '@/types/score';
 
 import type { BarAnalysis } from './analyzeBars';
 import { countCoveredChords, findBrokenChords } from './brokenChords';
-import type { Challenge } from './challenges';
+import type { DifficultyFactor } from './difficultyFactors';
 import { createExercise, getExerciseRange } from './exercises';
-import { HANDS, listHandChords } from './onsets';
+import { HANDS_RIGHT_FIRST, listHandChords } from './onsets';
 import { getBarRange } from './phrases';
-import { chooseChallenge, describeChallenge } from './reasons';
+import { chooseMainFactor, describeFactor } from './reasons';
 
 const MIN_HAND_DIFFICULTY = 0.85;
 const MIN_SLOW_DIFFICULTY = 1.1;
-/** Whoever chooses an easy piece is a beginner, so the opening phrase is drilled at lower difficulty. */
+/** Scales the thresholds for the opening phrase, so that a beginner's piece also gets drills. */
 const OPENING_THRESHOLD_RATIO = 0.55;
-/** In a hard piece, bars below this share of its typical difficulty are easy for whoever can attempt it. */
+/** A phrase below this fraction of the piece's median difficulty gets no drills. */
 const EASY_RATIO = 0.5;
 /** A hand's bar below this difficulty is left off either end of its drill. */
 const TRIVIAL_BAR_DIFFICULTY = 0.45;
@@ -25,10 +25,10 @@ const MIN_BROKEN_CHORD_COUNT = 3;
 const BLOCKED_TEMPO_PCT = 80;
 const SEPARATE_TEMPO_GAIN_PCT = 10;
 
-type Part = Hand | 'total';
+type DifficultyKey = Hand | 'total';
 
-/** The hardest bar counts as much as all the bars together. */
-function measureDifficulty(bars: BarAnalysis[], part: Part): number {
+/** The average of the mean and the maximum difficulty of `bars`. */
+function measureDifficulty(bars: BarAnalysis[], part: DifficultyKey): number {
   const values = bars.map(({ difficulty }) => difficulty[part]);
   return values.length === 0 ? 0 : (computeMean(values) + Math.max(...values)) / 2;
 }
@@ -60,18 +60,18 @@ function chooseDrillRange(phrase: BarAnalysis[], focusBars: BarAnalysis[]): BarR
 }
 
 /** Leaves out what a hand has played before, and a leap from a bar outside `range`. */
-function listChallenges(phrase: BarAnalysis[], range: BarRange): Challenge[] {
+function listFactors(phrase: BarAnalysis[], range: BarRange): DifficultyFactor[] {
   return phrase
     .filter(({ bar }) => isBarInRange(bar.index, range))
-    .flatMap(({ challenges, firstOccurrence }) =>
-      challenges.filter(({ hand }) => firstOccurrence[hand ?? 'both'] >= phrase[0].bar.index),
+    .flatMap(({ factors, firstOccurrence }) =>
+      factors.filter(({ hand }) => firstOccurrence[hand ?? 'both'] >= phrase[0].bar.index),
     )
     .filter(({ isEntry, barIndex }) => !(isEntry && barIndex === range.firstBarIndex));
 }
 
-function describeHardest(phrase: BarAnalysis[], challenges: Challenge[]): string {
-  const challenge = chooseChallenge(challenges);
-  return describeChallenge(challenge, phrase[challenge.barIndex - phrase[0].bar.index].bar);
+function describeMainFactor(phrase: BarAnalysis[], factors: DifficultyFactor[]): string {
+  const factor = chooseMainFactor(factors);
+  return describeFactor(factor, phrase[factor.barIndex - phrase[0].bar.index].bar);
 }
 
 function hasBrokenChords(phrase: BarAnalysis[], hand: Hand): boolean {
@@ -87,13 +87,11 @@ function hasBrokenChords(phrase: BarAnalysis[], hand: Hand): boolean {
 
 function createBlockedDrill(phrase: BarAnalysis[], hands: Hand[]): Exercise {
   const hand = hands.length === 1 ? hands[0] : undefined;
-  const accidentals = listChallenges(phrase, getBarRange(phrase)).filter(
-    ({ kind }) => kind === 'accidentals',
-  );
+  const accidentals = listFactors(phrase, getBarRange(phrase)).filter(({ kind }) => kind === 'accidentals');
   const instruction = `Play ${hand ? `the ${HAND_NAMES[hand]}’s broken chords` : 'the broken chords'} as blocks`;
   const reason =
     !hand && accidentals.length > 0
-      ? `${instruction}. ${describeHardest(phrase, accidentals)}.`
+      ? `${instruction}. ${describeMainFactor(phrase, accidentals)}.`
       : `${instruction}, to learn their shapes.`;
   return createExercise(getBarRange(phrase), 'blocked_chords', reason, { hand, tempoPct: BLOCKED_TEMPO_PCT });
 }
@@ -105,24 +103,24 @@ function createHandDrills(
   tempoPct: number,
   minDifficulty: number,
 ): Exercise[] {
-  const hardHands = hands
+  const drilledHands = hands
     .map((hand) => ({ hand, newBars: listNewBars(phrase, hand) }))
     .map((entry) => ({ ...entry, difficulty: measureDifficulty(entry.newBars, entry.hand) }))
     .filter(({ difficulty }) => difficulty >= minDifficulty)
     .sort((first, second) => second.difficulty - first.difficulty);
-  return hardHands.map(({ hand, newBars }, index) => {
+  return drilledHands.map(({ hand, newBars }, index) => {
     const focusBars = newBars.filter(({ difficulty }) => difficulty[hand] >= TRIVIAL_BAR_DIFFICULTY);
     const range = chooseDrillRange(phrase, focusBars);
-    const challenges = listChallenges(phrase, range).filter((challenge) => challenge.hand === hand);
-    const ending = index === 0 && hardHands.length > 1 ? ', so it goes first.' : '.';
-    return createExercise(range, 'hands_separate', describeHardest(phrase, challenges) + ending, {
+    const factors = listFactors(phrase, range).filter((factor) => factor.hand === hand);
+    const ending = index === 0 && drilledHands.length > 1 ? ', so it goes first.' : '.';
+    return createExercise(range, 'hands_separate', describeMainFactor(phrase, factors) + ending, {
       hand,
       tempoPct,
     });
   });
 }
 
-function explainSlowDrill(
+function describeSlowDrill(
   phrase: BarAnalysis[],
   range: BarRange,
   earlierDrills: Exercise[],
@@ -131,12 +129,14 @@ function explainSlowDrill(
   if (earlierDrills.some(({ job, hand }) => job === 'blocked_chords' && hand === soloHand)) {
     return 'Spread the chords out again, keeping every note even.';
   }
-  const challenges = listChallenges(phrase, range).filter(
+  const factors = listFactors(phrase, range).filter(
     ({ hand, kind }) => earlierDrills.length === 0 || (!hand && kind !== 'alignment'),
   );
-  if (challenges.length > 0) return `${describeHardest(phrase, challenges)}, so take it slowly.`;
-  const drilledHand = earlierDrills.length === 1 ? earlierDrills[0].hand : undefined;
-  const action = drilledHand ? `Add the ${HAND_NAMES[getOtherHand(drilledHand)]}` : 'Put the hands together';
+  if (factors.length > 0) return `${describeMainFactor(phrase, factors)}, so take it slowly.`;
+  const previousHand = earlierDrills.length === 1 ? earlierDrills[0].hand : undefined;
+  const action = previousHand
+    ? `Add the ${HAND_NAMES[getOtherHand(previousHand)]}`
+    : 'Put the hands together';
   return `${action}, with time to think ahead.`;
 }
 
@@ -161,7 +161,9 @@ export function chooseDrills(
   const difficulty = measureDifficulty(listNewBars(phrase, 'both'), 'total');
   if (difficulty < Math.max(MIN_SLOW_DIFFICULTY * thresholdRatio, typicalDifficulty * EASY_RATIO)) return [];
 
-  const playingHands = HANDS.filter((hand) => phrase.some(({ onsets }) => onsets[hand].length > 0));
+  const playingHands = HANDS_RIGHT_FIRST.filter((hand) =>
+    phrase.some(({ onsets }) => onsets[hand].length > 0),
+  );
   const blockedHands = playingHands.filter((hand) => hasBrokenChords(phrase, hand));
   const hasNewChords = blockedHands.some((hand) => listNewBars(phrase, hand).length > 0);
   const drills = hasNewChords ? [createBlockedDrill(phrase, blockedHands)] : [];
@@ -183,6 +185,6 @@ export function chooseDrills(
     ),
   );
   const range = chooseSlowRange(phrase, drills);
-  const reason = explainSlowDrill(phrase, range, drills, soloHand);
+  const reason = describeSlowDrill(phrase, range, drills, soloHand);
   return [...drills, createExercise(range, 'slow', reason, { hand: soloHand, tempoPct })];
 }

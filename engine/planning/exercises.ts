@@ -1,8 +1,8 @@
+import { BOTH_HANDS } from '@/engine/score/hands';
 import type { Exercise, PassageJob } from '@/types/plan';
 import type { BarRange, Hand, ScoreExcerpt } from '@/types/score';
 
 import { blockChords } from './blockChords';
-import { HANDS } from './onsets';
 
 const MAX_PREVIEW_BAR_COUNT = 8;
 
@@ -27,7 +27,7 @@ export function getExerciseRange({ startBar, endBar }: Exercise): BarRange {
 }
 
 export function getExerciseHands({ hand }: Exercise): Hand[] {
-  return hand ? [hand] : [...HANDS];
+  return hand ? [hand] : BOTH_HANDS;
 }
 
 /** The music that the Player shows and expects. */

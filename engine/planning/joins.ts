@@ -28,7 +28,7 @@ export function findJoins(phrases: BarRange[], boundaries: Boundary[]): Join[] {
   function chooseSplitIndex(first: number, last: number): number {
     const start = phraseEnds[first - 1]?.position ?? 0;
     const length = phraseEnds[last].position - start;
-    const getMerit = (index: number): number => {
+    const getSplitScore = (index: number): number => {
       const { level, strength, position } = phraseEnds[index];
       const isolationCost = last - first >= 3 && (index === first || index === last - 1) ? 5 : 0;
       const imbalanceCost = 10 * Math.abs((position - start) / length - 0.5);
@@ -39,7 +39,7 @@ export function findJoins(phrases: BarRange[], boundaries: Boundary[]): Join[] {
     };
     let bestIndex = first;
     for (let index = first + 1; index < last; index++)
-      if (getMerit(index) > getMerit(bestIndex)) bestIndex = index;
+      if (getSplitScore(index) > getSplitScore(bestIndex)) bestIndex = index;
     return bestIndex;
   }
 

@@ -4,7 +4,8 @@ import type { Bar, Chord, Hand } from '@/types/score';
 import type { Task } from '@/types/task';
 import type { ExpectedNote } from '@/types/timeline';
 
-export const HANDS: readonly Hand[] = ['R', 'L'];
+/** The order decides ties between the hands. */
+export const HANDS_RIGHT_FIRST: readonly Hand[] = ['R', 'L'];
 
 /** The keys that one hand presses together. */
 export interface Onset {

@@ -20,7 +20,7 @@ function describeRepetition(score: Score, phrase: BarAnalysis[], bars: BarAnalys
   const isOneSource = phrase.every(
     ({ firstOccurrence }, offset) => firstOccurrence.both === bars[sourceIndex + offset].firstOccurrence.both,
   );
-  if (!isOneSource) return 'You have met each of these bars already.';
+  if (!isOneSource) return 'You have played each of these bars already.';
   const source = { startBar: sourceIndex + 1, endBar: sourceIndex + phrase.length };
   return `The same music as ${describePassageBars(source, score.bars)}.`;
 }
@@ -47,7 +47,8 @@ function createPhraseChapter(
     return [createExercise(range, 'as_written', describeRepetition(score, phrase, bars))];
   }
   const drills = chooseDrills(phrase, typicalDifficulty, previousRange === undefined);
-  const reason = drills.length > 0 ? 'Now play it as written, at full tempo.' : 'Nothing here needs a drill.';
+  const reason =
+    drills.length > 0 ? 'Now play it as written, at full tempo.' : 'No drills needed: play it as written.';
   return [...drills, createExercise(range, 'as_written', reason)];
 }
 
@@ -69,11 +70,11 @@ function createJoiningExercise(score: Score, phrases: BarRange[], join: Join): E
   return createExercise(range, 'as_written', reason, { scope: 'joining' });
 }
 
-/** A join adds nothing when it has the range of the chapter before it, or only music that was joined earlier. */
-function isUsefulJoin(join: Exercise, previousChapter: Exercise[], bars: BarAnalysis[]): boolean {
-  if (join.scope === 'whole_piece') return true;
+/** True when `join` starts where `previousChapter` does, or has only bars that occur earlier in the piece. */
+function isRedundantJoin(join: Exercise, previousChapter: Exercise[], bars: BarAnalysis[]): boolean {
+  if (join.scope === 'whole_piece') return false;
   const hasNewBars = listNewBars(sliceBars(bars, getExerciseRange(join)), 'both').length > 0;
-  return hasNewBars && join.startBar !== previousChapter[previousChapter.length - 1].startBar;
+  return !hasNewBars || join.startBar === previousChapter[previousChapter.length - 1].startBar;
 }
 
 /** Reads the whole score and returns the chapters in the order that they are practised. */
@@ -95,7 +96,7 @@ export function* preparePlanOutline(score: Score): Task<PlanOutline> {
     const joiningExercises = joins
       .filter(({ lastPhraseIndex }) => lastPhraseIndex === phraseIndex)
       .map((join) => createJoiningExercise(score, phrases, join))
-      .filter((exercise) => isUsefulJoin(exercise, chapter, bars));
+      .filter((exercise) => !isRedundantJoin(exercise, chapter, bars));
     chapters.push(chapter, ...joiningExercises.map((exercise) => [exercise]));
   }
   return { chapters };

@@ -12,8 +12,8 @@ const ROUNDING_MARGIN = 0.01;
 const CUT_COST = 1.5;
 const SECTION_CROSSING_COST = 6;
 /** The workload of a phrase is its difficulty multiplied by its duration in seconds. */
-const MAX_COMFORTABLE_WORKLOAD = 32;
-const MIN_USEFUL_WORKLOAD = 5;
+const MAX_TARGET_WORKLOAD = 32;
+const MIN_TARGET_WORKLOAD = 5;
 const KNOWN_BAR_WORKLOAD_RATIO = 0.5;
 
 function getWorkload({ bar, difficulty, durationMs, firstOccurrence }: BarAnalysis): number {
@@ -22,8 +22,8 @@ function getWorkload({ bar, difficulty, durationMs, firstOccurrence }: BarAnalys
 }
 
 function getWorkloadCost(workload: number): number {
-  const excess = Math.max(0, workload / MAX_COMFORTABLE_WORKLOAD - 1);
-  return 3 * excess ** 2 + 2 * Math.max(0, 1 - workload / MIN_USEFUL_WORKLOAD);
+  const excess = Math.max(0, workload / MAX_TARGET_WORKLOAD - 1);
+  return 3 * excess ** 2 + 2 * Math.max(0, 1 - workload / MIN_TARGET_WORKLOAD);
 }
 
 /** A range that held two endings would be played by the later one only. */
@@ -39,7 +39,7 @@ function getLengthCost(bars: BarAnalysis[], boundaries: Boundary[], first: numbe
   return LENGTH_COSTS[barCount] ?? LENGTH_COSTS[0];
 }
 
-/** The cheapest division of all bars into phrases, by dynamic programming over the last bar of each. */
+/** The minimum-cost division of all bars into phrases, by dynamic programming over the last bar of each. */
 function chooseRanges(bars: BarAnalysis[], boundaries: Boundary[]): BarRange[] {
   const totalCosts = [0];
   const firstBarIndexes: number[] = [];

@@ -19,7 +19,7 @@ const PLAN = createTestPlan(
   [1, 8, 'joining'],
 );
 
-function passAll(plan, passageIds, date = PLAN_DATE) {
+function recordPasses(plan, passageIds, date = PLAN_DATE) {
   return passageIds.reduce(
     (current, passageId) => recordResult(current, { passageId, score: 90, isPassed: true }, date),
     plan,
@@ -35,17 +35,19 @@ describe('unlocking', () => {
   });
 
   it('opens the next passage after a drill', () => {
-    expect(listStatuses(passAll(PLAN, ['1-4-hands_separate-L']))).toBe(
+    expect(listStatuses(recordPasses(PLAN, ['1-4-hands_separate-L']))).toBe(
       'passed open open locked locked locked',
     );
   });
 
   it('completes a chapter with its as-written passage', () => {
-    expect(listStatuses(passAll(PLAN, ['1-4-as_written']))).toBe('passed passed passed open open locked');
+    expect(listStatuses(recordPasses(PLAN, ['1-4-as_written']))).toBe(
+      'passed passed passed open open locked',
+    );
   });
 
   it('completes the chapters that a joining chapter holds', () => {
-    expect(getNextId(passAll(skipToPassage(PLAN, '1-8-joining'), ['1-8-joining']))).toBeUndefined();
+    expect(getNextId(recordPasses(skipToPassage(PLAN, '1-8-joining'), ['1-8-joining']))).toBeUndefined();
   });
 
   it('keeps the best score of attempts that did not pass', () => {
@@ -66,19 +68,19 @@ describe('skipping', () => {
 
   it('returns to what was skipped at the end', () => {
     const plan = createTestPlan([1, 4, 'as_written'], [5, 8, 'as_written']);
-    expect(getNextId(passAll(skipToPassage(plan, '5-8-as_written'), ['5-8-as_written']))).toBe(
+    expect(getNextId(recordPasses(skipToPassage(plan, '5-8-as_written'), ['5-8-as_written']))).toBe(
       '1-4-as_written',
     );
   });
 
-  it('has nowhere to go from the only passage left', () => {
+  it('finds no target from the only remaining passage', () => {
     const plan = createTestPlan([1, 4, 'as_written']);
     expect(findPassageAfter(plan, plan.passages[0])).toBeUndefined();
   });
 });
 
 describe('reviews', () => {
-  const passedPlan = passAll(PLAN, ['1-4-as_written']);
+  const passedPlan = recordPasses(PLAN, ['1-4-as_written']);
 
   it.each([
     [6, false],
@@ -89,16 +91,18 @@ describe('reviews', () => {
 
   it('is no longer due once it is passed again', () => {
     const date = addDays(PLAN_DATE, 8);
-    expect(isReviewDue(findOldestPass(passAll(passedPlan, ['1-4-as_written'], date)), date)).toBe(false);
+    expect(isReviewDue(findOldestPass(recordPasses(passedPlan, ['1-4-as_written'], date)), date)).toBe(false);
   });
 
   it("leaves the player's position as it was", () => {
     const plan = skipToPassage(passedPlan, '1-8-joining');
-    expect(getNextId(passAll(plan, ['1-4-as_written']))).toBe('1-8-joining');
+    expect(getNextId(recordPasses(plan, ['1-4-as_written']))).toBe('1-8-joining');
   });
 
   it('offers the joined passage rather than each of its parts', () => {
-    expect(findOldestPass(passAll(passedPlan, ['5-8-as_written', '1-8-joining'])).id).toBe('1-8-joining');
+    expect(findOldestPass(recordPasses(passedPlan, ['5-8-as_written', '1-8-joining'])).id).toBe(
+      '1-8-joining',
+    );
   });
 });
 
@@ -122,8 +126,8 @@ describe('a Grade run', () => {
     );
   });
 
-  it('gives way to the plan once its bars are passed', () => {
-    expect(getNextId(passAll(weakPlan, ['weak-7-7-as_written']))).toBe('1-4-hands_separate-L');
+  it('returns to the current passage once its bars are passed', () => {
+    expect(getNextId(recordPasses(weakPlan, ['weak-7-7-as_written']))).toBe('1-4-hands_separate-L');
   });
 
   it('replaces the weak bars of an earlier run', () => {

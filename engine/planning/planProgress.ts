@@ -1,4 +1,4 @@
-/** Where the player is in a plan, and how a result or a skip moves that position. */
+/** The current position in a plan, and its update by a result or a skip. */
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Chapter, Passage, Plan } from '@/types/plan';

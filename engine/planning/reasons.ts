@@ -1,9 +1,9 @@
-/** What the music asks of the player, in the user's words. */
+/** Describes difficulty factors in the user's words. */
 import { HAND_NAMES } from '@/engine/score/hands';
 import { formatNoteName } from '@/engine/theory/pitch';
 import type { Bar, Spelling } from '@/types/score';
 
-import type { Challenge } from './challenges';
+import type { DifficultyFactor } from './difficultyFactors';
 
 const INTERVAL_NAMES: Record<number, string> = {
   4: 'a fifth',
@@ -18,9 +18,9 @@ const INTERVAL_NAMES: Record<number, string> = {
 };
 const FAST_ONSETS_PER_SECOND = 5;
 const MOVING_ONSETS_PER_SECOND = 2.5;
-/** Most bars have these challenges, so a rarer one of a similar weight makes the better reason. */
-const COMMON_KINDS: Challenge['kind'][] = ['density', 'alignment'];
-const COMMON_KIND_INTEREST = 0.35;
+/** Most bars have these factors, so a rarer one of a similar weight makes the better reason. */
+const COMMON_KINDS: DifficultyFactor['kind'][] = ['density', 'alignment'];
+const COMMON_KIND_PRIORITY_RATIO = 0.35;
 
 function formatInterval(stepCount: number): string {
   return INTERVAL_NAMES[stepCount] ?? (stepCount > 14 ? 'over two octaves' : 'over an octave');
@@ -36,20 +36,20 @@ function describeDensity(onsetsPerSecond: number, isRepeatedNote: boolean): stri
   return onsetsPerSecond >= FAST_ONSETS_PER_SECOND ? 'has fast notes' : 'has running notes';
 }
 
-function describePredicate(challenge: Challenge): string {
-  switch (challenge.kind) {
+function describePredicate(factor: DifficultyFactor): string {
+  switch (factor.kind) {
     case 'leap':
-      return `leaps ${formatInterval(challenge.stepCount)}`;
+      return `leaps ${formatInterval(factor.stepCount)}`;
     case 'stretch':
-      return `stretches ${formatInterval(challenge.stepCount)}`;
+      return `stretches ${formatInterval(factor.stepCount)}`;
     case 'accidentals':
-      return challenge.spellings.length > 2
+      return factor.spellings.length > 2
         ? 'has several accidentals'
-        : `has ${challenge.spellings.map(formatAccidental).join(' and ')}`;
+        : `has ${factor.spellings.map(formatAccidental).join(' and ')}`;
     case 'tuplet':
-      return challenge.actualCount === 3 ? 'has triplets' : `has a group of ${challenge.actualCount}`;
+      return factor.actualCount === 3 ? 'has triplets' : `has a group of ${factor.actualCount}`;
     case 'density':
-      return describeDensity(challenge.onsetsPerSecond, challenge.isRepeatedNote);
+      return describeDensity(factor.onsetsPerSecond, factor.isRepeatedNote);
     case 'chords':
       return 'has chords to find';
     case 'syncopation':
@@ -71,19 +71,16 @@ function describePredicate(challenge: Challenge): string {
   }
 }
 
-/** The challenge most worth naming. `challenges` must not be empty. */
-export function chooseChallenge(challenges: Challenge[]): Challenge {
-  const getInterest = ({ kind, weight }: Challenge): number =>
-    weight * (COMMON_KINDS.includes(kind) ? COMMON_KIND_INTEREST : 1);
-  return challenges.reduce((best, challenge) =>
-    getInterest(challenge) > getInterest(best) ? challenge : best,
-  );
+/** The factor with the highest priority. `factors` must not be empty. */
+export function chooseMainFactor(factors: DifficultyFactor[]): DifficultyFactor {
+  const getPriority = ({ kind, weight }: DifficultyFactor): number =>
+    weight * (COMMON_KINDS.includes(kind) ? COMMON_KIND_PRIORITY_RATIO : 1);
+  return factors.reduce((best, factor) => (getPriority(factor) > getPriority(best) ? factor : best));
 }
 
 /** A clause without a full stop: "The left hand leaps an octave in bar 8". */
-export function describeChallenge(challenge: Challenge, bar: Bar): string {
-  const subject = challenge.hand ? `The ${HAND_NAMES[challenge.hand]}` : 'The hands';
-  const location =
-    bar.number === 0 ? 'in the upbeat' : `${challenge.isEntry ? 'into' : 'in'} bar ${bar.number}`;
-  return `${subject} ${describePredicate(challenge)} ${location}`;
+export function describeFactor(factor: DifficultyFactor, bar: Bar): string {
+  const subject = factor.hand ? `The ${HAND_NAMES[factor.hand]}` : 'The hands';
+  const location = bar.number === 0 ? 'in the upbeat' : `${factor.isEntry ? 'into' : 'in'} bar ${bar.number}`;
+  return `${subject} ${describePredicate(factor)} ${location}`;
 }

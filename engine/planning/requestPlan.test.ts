@@ -8,7 +8,7 @@ import { outlinePlan } from './outlinePlan';
 import { findNextPassage, listChapters, recordResult } from './planProgress';
 import { requestPlan } from './requestPlan';
 
-const SPENT_QUOTA = { weekStart: '2027-01-11', plansUsed: 1 };
+const CONSUMED_QUOTA = { weekStart: '2027-01-11', plansUsed: 1 };
 const PLAN = createTestPlan([1, 4, 'slow', 'as_written'], [5, 8, 'slow', 'as_written']);
 const PASSED_PLAN = recordResult(PLAN, { passageId: '1-4-as_written', score: 91, isPassed: true }, PLAN_DATE);
 
@@ -31,35 +31,40 @@ function requestPlanWith(changes) {
 }
 
 describe('the quota', () => {
-  it('is spent by a new plan', () => {
-    expect(requestPlanWith({}).spentQuota).toEqual(SPENT_QUOTA);
+  it('is consumed by a new plan', () => {
+    expect(requestPlanWith({}).updatedQuota).toEqual(CONSUMED_QUOTA);
   });
 
   it('refuses a second new plan in the week', () => {
-    expect(requestPlanWith({ quota: SPENT_QUOTA }).plan).toMatchObject({
+    expect(requestPlanWith({ quota: CONSUMED_QUOTA }).plan).toMatchObject({
       failureReason: 'weekly_limit',
       passages: [],
     });
   });
 
   it('allows the refused plan on Monday', () => {
-    const previousPlan = requestPlanWith({ quota: SPENT_QUOTA }).plan;
-    const { spentQuota } = requestPlanWith({ previousPlan, quota: SPENT_QUOTA, date: addDays(PLAN_DATE, 5) });
-    expect(spentQuota).toEqual({ weekStart: '2027-01-18', plansUsed: 1 });
+    const previousPlan = requestPlanWith({ quota: CONSUMED_QUOTA }).plan;
+    const { updatedQuota } = requestPlanWith({
+      previousPlan,
+      quota: CONSUMED_QUOTA,
+      date: addDays(PLAN_DATE, 5),
+    });
+    expect(updatedQuota).toEqual({ weekStart: '2027-01-18', plansUsed: 1 });
   });
 
-  it('is not spent by a failure', () => {
-    expect(requestPlanWith({ outline: { failureReason: 'no_notes' } }).spentQuota).toBeUndefined();
+  it('is not consumed by a failure', () => {
+    expect(requestPlanWith({ outline: { failureReason: 'no_notes' } }).updatedQuota).toBeUndefined();
   });
 
-  it('does not hide a failure that waiting would not cure', () => {
+  it('does not hide a permanent failure', () => {
     expect(
-      requestPlanWith({ outline: { failureReason: 'too_complex' }, quota: SPENT_QUOTA }).plan.failureReason,
+      requestPlanWith({ outline: { failureReason: 'too_complex' }, quota: CONSUMED_QUOTA }).plan
+        .failureReason,
     ).toBe('too_complex');
   });
 
   it('neither limits nor counts regeneration', () => {
-    expect(requestPlanWith({ previousPlan: PLAN, quota: SPENT_QUOTA })).toEqual({ plan: PLAN });
+    expect(requestPlanWith({ previousPlan: PLAN, quota: CONSUMED_QUOTA })).toEqual({ plan: PLAN });
   });
 });
 

@@ -1,4 +1,4 @@
-import { isPlanAvailable, spendQuota } from '@/engine/progress/planQuota';
+import { isPlanAvailable, consumeQuota } from '@/engine/progress/planQuota';
 import type { Exercise, Passage, Plan, PlanOutline, WeeklyQuota } from '@/types/plan';
 
 import { createPassages } from './createPassages';
@@ -15,11 +15,11 @@ interface PlanRequest {
 
 interface PlanResponse {
   plan: Plan;
-  /** Present when the request spends the week's plan. */
-  spentQuota?: WeeklyQuota;
+  /** Present when the request consumes the week's plan. */
+  updatedQuota?: WeeklyQuota;
 }
 
-/** The passed chapter that vouches for `finalPassage`. The chapters may have been cut differently. */
+/** An item of `passes` that covers the bars of `finalPassage`, whose chapter may have different bounds. */
 function findCoveringPass(finalPassage: Passage, passes: Passage[]): Passage | undefined {
   const containing = passes.find((pass) => containsExercise(pass, finalPassage));
   if (containing || finalPassage.scope) return containing;
@@ -56,7 +56,7 @@ function regeneratePlan(previousPlan: Plan, chapters: Exercise[][]): Plan {
   return unlockPassages({ ...previousPlan, passages: [...weakBars, ...passages] });
 }
 
-/** Only a piece's first successful plan spends the quota. A failure never replaces a working plan. */
+/** Only a piece's first successful plan consumes the quota. A failure never replaces a working plan. */
 export function requestPlan({ pieceId, outline, previousPlan, quota, date }: PlanRequest): PlanResponse {
   if (previousPlan && !previousPlan.failureReason) {
     return { plan: outline.failureReason ? previousPlan : regeneratePlan(previousPlan, outline.chapters) };
@@ -66,6 +66,6 @@ export function requestPlan({ pieceId, outline, previousPlan, quota, date }: Pla
   if (!isPlanAvailable(quota, date)) return { plan: { ...emptyPlan, failureReason: 'weekly_limit' } };
   return {
     plan: unlockPassages({ ...emptyPlan, passages: createPassages(emptyPlan.id, outline.chapters, 1) }),
-    spentQuota: spendQuota(quota, date),
+    updatedQuota: consumeQuota(quota, date),
   };
 }

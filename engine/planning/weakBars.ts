@@ -7,7 +7,7 @@ import type { BarRange } from '@/types/score';
 
 import { createPassages } from './createPassages';
 import { createExercise } from './exercises';
-import { HANDS } from './onsets';
+import { HANDS_RIGHT_FIRST } from './onsets';
 import { removeWeakBars, unlockPassages, WEAK_BARS_CHAPTER } from './planProgress';
 
 /** One hand is drilled alone when it made at least this share of the errors. */
@@ -17,9 +17,9 @@ function createWeakBarsChapter(grade: RunGrade, range: BarRange): Exercise[] {
   const results = grade.passes.flatMap(({ barIndex, noteResults }) =>
     isBarInRange(barIndex, range) ? noteResults : [],
   );
-  const playingHands = HANDS.filter((hand) => results.some((result) => result.hand === hand));
+  const playingHands = HANDS_RIGHT_FIRST.filter((hand) => results.some((result) => result.hand === hand));
   const errors = results.filter(({ result }) => result !== 'right');
-  const weakHand = HANDS.find(
+  const weakHand = HANDS_RIGHT_FIRST.find(
     (hand) =>
       errors.filter((error) => error.hand === hand).length >=
       Math.max(1, errors.length * MIN_HAND_ERROR_RATIO),

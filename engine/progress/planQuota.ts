@@ -17,12 +17,12 @@ export function isPlanAvailable(quota: WeeklyQuota | undefined, date: Date): boo
 }
 
 /** The quota after a new plan is made on `date`. */
-export function spendQuota(quota: WeeklyQuota | undefined, date: Date): WeeklyQuota {
+export function consumeQuota(quota: WeeklyQuota | undefined, date: Date): WeeklyQuota {
   const weekStart = getWeekStart(date);
   return { weekStart, plansUsed: (quota?.weekStart === weekStart ? quota.plansUsed : 0) + 1 };
 }
 
-/** The local midnight at which a spent quota stops applying. */
+/** The local midnight at which a consumed quota stops applying. */
 export function getRenewalDate({ weekStart }: WeeklyQuota): Date {
   return getNextWeekStart(parseISO(weekStart));
 }

@@ -14,7 +14,7 @@ const DAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 /** Keeps a short practice visible beside a long one. */
 const MIN_BAR_FRACTION = 0.25;
 
-const FIRST_STEP: NextStepContent = {
+const EMPTY_STEP: NextStepContent = {
   title: 'Ready to play?',
   detail: 'Start the path or import a piece.',
   url: TODAY_URL,
@@ -47,7 +47,7 @@ export function getWeekContent(summary: WidgetSummary | undefined, date: Date): 
       fraction: minutes === 0 ? 0 : Math.max(MIN_BAR_FRACTION, minutes / maxMinutes),
       isToday: isCurrent && dayIndex === getWeekdayIndex(date),
     })),
-    spokenText: `${formatCount(totalMinutes, 'minute')} of practice this week`,
+    accessibilityText: `${formatCount(totalMinutes, 'minute')} of practice this week`,
     url: TODAY_URL,
   };
 }
@@ -59,7 +59,7 @@ export function listWeekChangeDates(date: Date): Date[] {
 }
 
 export function getNextStepContent(summary: WidgetSummary | undefined): NextStepContent {
-  return summary?.nextStep ?? FIRST_STEP;
+  return summary?.nextStep ?? EMPTY_STEP;
 }
 
 export function listQuickActions(summary: WidgetSummary | undefined): QuickAction[] {

@@ -13,11 +13,11 @@ it.each([
   ['bass', 2, 'F', 'fourth line'],
   ['bass', 10, 'E', 'first ledger line below the staff'],
 ])('names %s position %i as %s, spoken as the %s', (clef, position, name, description) => {
-  const { choices, spokenText } = findQuestion(clef, position);
+  const { choices, accessibilityText } = findQuestion(clef, position);
   expect(choices.filter(({ isRight }) => isRight)).toEqual([
     { name, isRight: true, feedback: `Right, it’s ${name}` },
   ]);
-  expect(spokenText).toBe(`A note in the ${clef} clef, ${description}`);
+  expect(accessibilityText).toBe(`A note in the ${clef} clef, ${description}`);
 });
 
 it('gives the right name after a wrong choice', () => {

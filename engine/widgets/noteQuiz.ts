@@ -33,7 +33,7 @@ function createQuestion(note: StaffNote, random: Random): NoteQuestion {
   ).slice(0, WRONG_CHOICE_COUNT);
   return {
     ...note,
-    spokenText: `A note in the ${note.clef} clef, ${describePosition(note.position)}`,
+    accessibilityText: `A note in the ${note.clef} clef, ${describePosition(note.position)}`,
     choices: [answer, ...wrongNames].sort().map((name) => ({
       name,
       isRight: name === answer,

@@ -24,10 +24,10 @@ function storePlan(storage: AppStorage, pieceId: string, outline: PlanOutline, d
   return storage.runTransaction(async (transaction) => {
     const previousPlan = await transaction.getRecord({ name: 'plan', id: pieceId });
     const quota = await transaction.getRecord({ name: 'weeklyQuota' });
-    const { plan, spentQuota } = requestPlan({ pieceId, outline, previousPlan, quota, date });
+    const { plan, updatedQuota } = requestPlan({ pieceId, outline, previousPlan, quota, date });
     await transaction.setRecord({ name: 'plan', id: pieceId }, plan);
-    if (spentQuota) {
-      await transaction.setRecord({ name: 'weeklyQuota' }, spentQuota);
+    if (updatedQuota) {
+      await transaction.setRecord({ name: 'weeklyQuota' }, updatedQuota);
       await transaction.setRecord({ name: 'lastActivity' }, { kind: 'plan', pieceId });
     }
     return plan;

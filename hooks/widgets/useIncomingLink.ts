@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { isAppLink } from '@/engine/widgets/links';
+import type { ReportSink } from '@/types/reports';
 
 export interface IncomingLink {
   /** The newest link that has not been opened yet. */
@@ -10,7 +11,7 @@ export interface IncomingLink {
 }
 
 /** Holds the link that launched the app, or that arrived while it ran, until a screen can open it. */
-export function useIncomingLink(): IncomingLink {
+export function useIncomingLink(reportSink: ReportSink): IncomingLink {
   const [url, setUrl] = useState<string>();
 
   useEffect(() => {
@@ -20,11 +21,10 @@ export function useIncomingLink(): IncomingLink {
     async function readLaunchUrl(): Promise<void> {
       acceptUrl(await Linking.getInitialURL());
     }
-    // If the launch link cannot be read, the app opens on Today, as it does for an unknown link.
-    readLaunchUrl().catch(() => undefined);
+    readLaunchUrl().catch(() => reportSink.send({ area: 'widgets', code: 'launch_url_unreadable' }));
     const subscription = Linking.addEventListener('url', (event) => acceptUrl(event.url));
     return () => subscription.remove();
-  }, []);
+  }, [reportSink]);
 
   const clear = useCallback(() => setUrl(undefined), []);
   return { url, clear };

@@ -63,7 +63,7 @@ export function NoteQuizWidget({ state, size }: { state: QuizState; size: Widget
       />
       <SvgWidget
         {...getLinkProps(formatLink(TOOL_ROUTES.noteReading))}
-        accessibilityLabel={question.spokenText}
+        accessibilityLabel={question.accessibilityText}
         svg={drawStaffSvg(question)}
         style={{ width: size.width - 2 * PADDING, height: staffHeight }}
       />

@@ -47,7 +47,7 @@ export function WeekWidget({ week, size }: { week: WeekContent; size: WidgetSize
   return (
     <FlexWidget
       {...getLinkProps(week.url)}
-      accessibilityLabel={week.spokenText}
+      accessibilityLabel={week.accessibilityText}
       style={{ ...FRAME_STYLE, padding: Spacing.md, alignItems: 'center', backgroundColor: Colors.card }}
     >
       <TextWidget

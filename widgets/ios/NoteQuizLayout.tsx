@@ -75,7 +75,7 @@ export function NoteQuizLayout(
           resizable(),
           aspectRatio({ contentMode: 'fit' }),
           frame({ maxHeight: Infinity }),
-          accessibilityLabel(question.spokenText),
+          accessibilityLabel(question.accessibilityText),
         ]}
       />
       <HStack spacing={4}>

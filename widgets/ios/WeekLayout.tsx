@@ -29,7 +29,7 @@ export function WeekLayout(props: LayoutProps<{ week: WeekContent }>): ReactElem
         frame({ maxWidth: Infinity, maxHeight: Infinity }),
         containerBackground(colors.card, 'widget'),
         accessibilityElement('ignore'),
-        accessibilityLabel(week.spokenText),
+        accessibilityLabel(week.accessibilityText),
         widgetURL(week.url),
       ]}
     >

@@ -3,9 +3,16 @@ import { type Beat, getBeats } from '@/engine/playback/beats';
 import { getDiatonicIndex, getKeyAlter } from '@/engine/theory/pitch';
 import type { Bar, Hand, Spelling, Tuplet } from '@/types/score';
 
-import { type BarOnsets, getHighestPitch, getLowestPitch, HANDS, listHandChords, type Onset } from './onsets';
+import {
+  type BarOnsets,
+  getHighestPitch,
+  getLowestPitch,
+  HANDS_RIGHT_FIRST,
+  listHandChords,
+  type Onset,
+} from './onsets';
 
-type ChallengeDetail =
+type FactorDetail =
   | { kind: 'leap' | 'stretch'; stepCount: number }
   | { kind: 'accidentals'; spellings: Spelling[] }
   | { kind: 'tuplet'; actualCount: number }
@@ -13,9 +20,9 @@ type ChallengeDetail =
   | { kind: 'chords' | 'syncopation' | 'dotted_rhythm' | 'ornament' | 'held_notes' }
   | { kind: 'cross_rhythm' | 'independence' | 'alternation' | 'alignment' };
 
-type WeightedDetail = ChallengeDetail & { weight: number };
+type WeightedDetail = FactorDetail & { weight: number };
 
-export type Challenge = WeightedDetail & {
+export type DifficultyFactor = WeightedDetail & {
   barIndex: number;
   /** Absent when the difficulty lies between the hands. */
   hand?: Hand;
@@ -25,7 +32,7 @@ export type Challenge = WeightedDetail & {
 
 const MIN_LEAP_SEMITONES = 8;
 /** A leap with more time than this is proportionally easier. */
-const HURRIED_LEAP_MS = 600;
+const FAST_LEAP_MS = 600;
 const MAX_LEAP_MS = 1500;
 const OCTAVE_SEMITONES = 12;
 /** Note ends are computed in floating point, so a legato pair can overlap by a rounding error. */
@@ -46,7 +53,7 @@ function measureLeap(from: Onset, to: Onset): WeightedDetail | undefined {
   const [start, end] = [from, to].map(
     ({ notes }) => notes[lowDistance <= highDistance ? 0 : notes.length - 1],
   );
-  const weight = Math.min(2, (semitoneCount - 6) / 6) * Math.min(1, HURRIED_LEAP_MS / intervalMs);
+  const weight = Math.min(2, (semitoneCount - 6) / 6) * Math.min(1, FAST_LEAP_MS / intervalMs);
   return { kind: 'leap', stepCount: countSteps(start.spelling, end.spelling), weight };
 }
 
@@ -140,7 +147,7 @@ function findHeldNotes(onsets: Onset[]): WeightedDetail | undefined {
 function hasCrossRhythm({ bar, onsets }: BarOnsets, beats: Beat[]): boolean {
   if ((findTuplet(bar, 'R') === undefined) === (findTuplet(bar, 'L') === undefined)) return false;
   return beats.some(({ tick: startTick, durationTicks }) => {
-    const [right, left] = HANDS.map((hand) =>
+    const [right, left] = HANDS_RIGHT_FIRST.map((hand) =>
       onsets[hand]
         .map(({ tick }) => tick)
         .filter((tick) => tick > startTick && tick < startTick + durationTicks),
@@ -158,7 +165,7 @@ function findCoordination(barOnsets: BarOnsets, beats: Beat[]): WeightedDetail |
   const sharedCount = onsets.R.filter(({ tick }) => leftTicks.has(tick)).length;
   const weight = Math.min(1.2, (0.25 * slowerCount * 1000) / durationMs);
   if (sharedCount === slowerCount) return { kind: 'alignment', weight: weight * 0.8 };
-  const [right, left] = HANDS.map((hand) => onsets[hand].filter(({ tick }) => tick > 0));
+  const [right, left] = HANDS_RIGHT_FIRST.map((hand) => onsets[hand].filter(({ tick }) => tick > 0));
   const startsAfter = (first: Onset[], second: Onset[]): boolean =>
     first[0].tick > second[second.length - 1].tick;
   const isAlternating = startsAfter(right, left) || startsAfter(left, right);
@@ -171,12 +178,15 @@ function measureDensity(onsets: Onset[], durationMs: number): WeightedDetail {
   return { kind: 'density', onsetsPerSecond, isRepeatedNote, weight: onsetsPerSecond / 3 };
 }
 
-export function findChallenges(barOnsets: BarOnsets, previousBar: BarOnsets | undefined): Challenge[] {
+export function findDifficultyFactors(
+  barOnsets: BarOnsets,
+  previousBar: BarOnsets | undefined,
+): DifficultyFactor[] {
   const { bar, durationMs } = barOnsets;
   if (!barOnsets.hasNotes || durationMs === 0) return [];
   const beats = getBeats(bar);
-  const challenges: Challenge[] = [];
-  for (const hand of HANDS) {
+  const factors: DifficultyFactor[] = [];
+  for (const hand of HANDS_RIGHT_FIRST) {
     const onsets = barOnsets.onsets[hand];
     if (onsets.length === 0) continue;
     const details: (WeightedDetail | undefined)[] = [
@@ -189,9 +199,9 @@ export function findChallenges(barOnsets: BarOnsets, previousBar: BarOnsets | un
       findOrnament(onsets),
       findHeldNotes(onsets),
     ];
-    for (const detail of details) if (detail) challenges.push({ ...detail, barIndex: bar.index, hand });
+    for (const detail of details) if (detail) factors.push({ ...detail, barIndex: bar.index, hand });
   }
   const coordination = findCoordination(barOnsets, beats);
-  if (coordination) challenges.push({ ...coordination, barIndex: bar.index });
-  return challenges;
+  if (coordination) factors.push({ ...coordination, barIndex: bar.index });
+  return factors;
 }
