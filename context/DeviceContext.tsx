@@ -33,7 +33,8 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
   const { settings, updateSettings } = useSettings();
   const [devices, setDevices] = useState<MidiDevice[]>([]);
   const [device, setDevice] = useState<MidiDevice>();
-  const hasChosenScreenKeysRef = useRef(false);
+  /** The keyboards that the user declined in favour of the on-screen keys, each until it is unplugged. */
+  const declinedIdsRef = useRef<string[]>([]);
   const pendingConnectionCountRef = useRef(0);
 
   useEffect(() => {
@@ -47,7 +48,7 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
 
   const connectDevice = useCallback(
     async (deviceId: string) => {
-      hasChosenScreenKeysRef.current = false;
+      declinedIdsRef.current = [];
       pendingConnectionCountRef.current++;
       try {
         setDevice(await midiInput.connect(deviceId));
@@ -60,17 +61,19 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
   );
 
   const forgetDevice = useCallback(async () => {
-    hasChosenScreenKeysRef.current = true;
+    declinedIdsRef.current = devices.map(({ id }) => id);
     setDevice(undefined);
     updateSettings({ deviceId: undefined });
     await midiInput.disconnect();
-  }, [midiInput, updateSettings]);
+  }, [devices, midiInput, updateSettings]);
 
   useEffect(() => {
-    if (device || hasChosenScreenKeysRef.current || pendingConnectionCountRef.current > 0) return;
+    declinedIdsRef.current = declinedIdsRef.current.filter((id) => devices.some((other) => other.id === id));
+    if (device || pendingConnectionCountRef.current > 0) return;
+    const candidates = devices.filter(({ id }) => !declinedIdsRef.current.includes(id));
     const candidate =
-      devices.find(({ id }) => id === settings.deviceId) ??
-      devices.find(({ transport }) => transport === 'usb');
+      candidates.find(({ id }) => id === settings.deviceId) ??
+      candidates.find(({ transport }) => transport === 'usb');
     if (candidate)
       connectDevice(candidate.id).catch(() => reportSink.send({ area: 'midi', code: 'reconnect_failed' }));
   }, [device, devices, settings.deviceId, connectDevice, reportSink]);
