@@ -4,11 +4,11 @@ import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 import { Poppins_800ExtraBold } from '@expo-google-fonts/poppins/800ExtraBold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AppStatusBar } from '@/components/ui/AppStatusBar';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Colors } from '@/constants/colors';
 import { Fonts } from '@/constants/typography';
@@ -46,7 +46,7 @@ export function App({ services, navigationRef, onReady }: AppProps): ReactElemen
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [queryClient] = useState(() => createStorageQueryClient(storage));
   // Above the error boundary, so that a retry does not open the launch link again.
-  const link = useIncomingLink();
+  const link = useIncomingLink(reportSink);
 
   useEffect(() => {
     void storage.recoverOnLaunch();
@@ -60,7 +60,7 @@ export function App({ services, navigationRef, onReady }: AppProps): ReactElemen
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <StatusBar style="dark" />
+      <AppStatusBar />
       {(areFontsLoaded || fontError) && (
         <ServicesProvider services={services}>
           <QueryClientProvider client={queryClient}>

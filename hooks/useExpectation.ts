@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { Expectation } from '@/types/expectation';
 
-/** Publishes what the screen asks the player to play, while it is in front. Memoise `expectation`. */
+/** Publishes what the screen asks the player to play, while it is focused. Memoise `expectation`. */
 export function useExpectation(expectation: Expectation): void {
   const { onExpectationChange } = useServices();
   useFocusEffect(

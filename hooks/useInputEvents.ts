@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useInput } from '@/context/InputContext';
 import type { InputListener } from '@/engine/input/createInputStream';
 
-/** Calls the latest `listener` for each key and pedal event while the screen is in front. */
+/** Calls the latest `listener` for each key and pedal event while the screen is focused. */
 export function useInputEvents(listener: InputListener): void {
   const { subscribeToEvents } = useInput();
   const isFocused = useIsFocused();

@@ -19,7 +19,7 @@ export type NavigationRef = Ref<NavigationContainerRef<StackParamList>>;
 
 interface NavigationProps {
   ref?: NavigationRef;
-  /** It waits until the first session is complete. */
+  /** Opened once the first session is complete. */
   link: IncomingLink;
   onReady?(): void;
 }

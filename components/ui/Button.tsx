@@ -59,7 +59,7 @@ export function Button({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        (variant === 'text' || isDisabled) && styles.tight,
+        (variant === 'text' || isDisabled) && styles.compact,
         { backgroundColor: pressed ? pressedFill : fill },
         style,
       ]}
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.xs,
     borderRadius: Radius.control,
   },
-  tight: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: Spacing.sm },
+  compact: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: Spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -56,7 +56,9 @@ function DialogCard({
         { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <Animated.View style={[styles.card, (isWide || isLargeText) && styles.wideCard, entranceStyle]}>
+      <Animated.View
+        style={[styles.card, isWide && styles.wideCard, isLargeText && styles.largeTextCard, entranceStyle]}
+      >
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
     boxShadow: Shadows.raised,
   },
   wideCard: { maxWidth: 640 },
+  largeTextCard: { maxWidth: 720 },
   content: { gap: Spacing.lg, paddingHorizontal: 20, paddingTop: 20 },
   heading: { flexDirection: 'row', gap: Spacing.md },
   text: { flex: 1, justifyContent: 'center', gap: 2 },

@@ -10,6 +10,7 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconWell } from './IconWell';
 import type { Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 
 const MESSAGE_WIDTH = 440;
@@ -56,12 +57,14 @@ interface LoadErrorStateProps {
 }
 
 export function LoadErrorState({ subject, onRetry }: LoadErrorStateProps): ReactElement {
+  const title = `${subject} could not be opened`;
+  useAnnouncement(title);
   return (
     <EmptyState
       icon="alert"
       tone="danger"
-      title={`${subject} could not be opened`}
-      message="The device's storage did not answer. Nothing has been changed or lost."
+      title={title}
+      message="This device’s storage could not be read. Nothing has been changed or lost."
     >
       <Button label="Try again" onPress={onRetry} />
     </EmptyState>

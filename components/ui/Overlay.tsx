@@ -6,7 +6,7 @@ import { Colors } from '@/constants/colors';
 
 interface OverlayProps {
   label: string;
-  /** Called for Android's back button and for a tap outside the content. */
+  /** Called for Android's back button, VoiceOver's escape gesture and a tap outside the content. */
   onClose(): void;
   children: ReactNode;
 }
@@ -23,7 +23,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       supportedOrientations={['landscape', 'portrait']}
       onRequestClose={onClose}
     >
-      <View style={[styles.frame, { left: x, top: y, width, height }]}>
+      <View onAccessibilityEscape={onClose} style={[styles.frame, { left: x, top: y, width, height }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}

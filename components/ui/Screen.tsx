@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Colors } from '@/constants/colors';
@@ -31,6 +31,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Lets a list run to the bottom edge. The list pads its own end with `useScreenPadding`. */
   isBottomFlush?: boolean;
+  /** For a screen with a text field: its content ends above the software keyboard. */
+  isKeyboardAvoiding?: boolean;
 }
 
 export function Screen({
@@ -40,6 +42,7 @@ export function Screen({
   isBesideRail,
   isScrollable,
   isBottomFlush,
+  isKeyboardAvoiding,
 }: ScreenProps): ReactElement {
   const padding = useScreenPadding(isBesideRail);
   const { isTablet } = useLayout();
@@ -50,7 +53,7 @@ export function Screen({
     paddingTop: header ? 0 : padding.top,
     paddingBottom: isBottomFlush ? 0 : bottomPadding,
   };
-  return (
+  const screen = (
     <View style={styles.screen}>
       {header && (
         <View style={[sides, { paddingTop: padding.top, paddingBottom: isTablet ? Spacing.lg : 10 }]}>
@@ -71,6 +74,12 @@ export function Screen({
       )}
       {footer}
     </View>
+  );
+  if (!isKeyboardAvoiding) return screen;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {screen}
+    </KeyboardAvoidingView>
   );
 }
 

@@ -35,7 +35,14 @@ export function SegmentedControl<Value extends string | number | boolean>({
             style={styles.target}
           >
             {({ pressed }) => (
-              <View style={[styles.segment, pressed && styles.pressed, isSelected && styles.selected]}>
+              <View
+                style={[
+                  styles.segment,
+                  value === undefined && styles.unset,
+                  pressed && styles.pressed,
+                  isSelected && styles.selected,
+                ]}
+              >
                 <AppText variant="captionStrong" color={isSelected ? Colors.primary : Colors.secondaryText}>
                   {option.label}
                 </AppText>
@@ -65,6 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.md,
     borderRadius: 9,
   },
+  // With no thumb, the options would look like plain text.
+  unset: { marginHorizontal: 2, backgroundColor: Colors.card },
   pressed: { backgroundColor: Colors.primaryTintPressed },
   selected: { backgroundColor: Colors.card, boxShadow: Shadows.thumb },
 });

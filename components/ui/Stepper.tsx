@@ -6,6 +6,7 @@ import { Radius } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   /** Names the quantity in lower case: the buttons read "Decrease tempo" and "Increase tempo". */
@@ -18,6 +19,7 @@ interface StepperProps {
 }
 
 export function Stepper({ label, valueText, onDecrease, onIncrease, maxScale }: StepperProps): ReactElement {
+  useChangeAnnouncement(valueText);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -27,7 +29,7 @@ export function Stepper({ label, valueText, onDecrease, onIncrease, maxScale }: 
         isDisabled={!onDecrease}
         onPress={() => onDecrease?.()}
       />
-      <AppText variant="bodyStrong" isCentered aria-live="polite" maxScale={maxScale} style={styles.value}>
+      <AppText variant="bodyStrong" isCentered maxScale={maxScale} style={styles.value}>
         {valueText}
       </AppText>
       <IconButton

@@ -1,5 +1,5 @@
-function drawCircle(centreX: number, centreY: number, radius: number): string {
-  return `M${centreX - radius} ${centreY}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+function drawCircle(centerX: number, centerY: number, radius: number): string {
+  return `M${centerX - radius} ${centerY}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
 }
 
 const SPEAKER = 'M4 9.5h3l4.5-4v13L7 14.5H4z';

@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 const MAX_FONT_SCALE = 2;
 const LARGE_FONT_SCALE = 1.3;
 const MIN_TABLET_SIDE = 600;
+const MIN_TALL_TABLET_HEIGHT = 740;
 const MIN_REGULAR_WIDTH = 740;
 
 /** Replaces the system's text size for the tree below it. */
@@ -24,6 +25,8 @@ interface Layout {
   width: number;
   height: number;
   isTablet: boolean;
+  /** False on a small tablet in landscape, such as 960 × 600. */
+  isTallTablet: boolean;
   isPortrait: boolean;
   /** A small phone, such as 667 × 375. */
   isNarrow: boolean;
@@ -34,10 +37,12 @@ interface Layout {
 export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
   const fontScale = useFontScale();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   return {
     width,
     height,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
+    isTablet,
+    isTallTablet: isTablet && height >= MIN_TALL_TABLET_HEIGHT,
     isPortrait: height > width,
     isNarrow: width < MIN_REGULAR_WIDTH,
     fontScale,

@@ -15,7 +15,7 @@ interface SoundPlaybackApi {
   stop(): void;
 }
 
-/** Plays one program at a time. It stops when the screen or the app leaves the front, and on an interruption. */
+/** Plays one program at a time. It stops on blur, in the background and on an audio interruption. */
 export function useSoundPlayback(): SoundPlaybackApi {
   const { audioOutput, clock } = useServices();
   const [startTimeMs, setStartTimeMs] = useState<number>();
