@@ -38,7 +38,7 @@ const generator = createGenerator({
   // A record that a later release has extended stays readable.
   additionalProperties: true,
 });
-const ajv = new Ajv({ allowUnionTypes: true, inlineRefs: false, code: { source: true, esm: true } });
+const ajv = new Ajv({ allowUnionTypes: true, code: { source: true, esm: true } });
 const schemaReferences: Record<string, string> = {};
 const recordEntries: string[] = [];
 let declarations = DECLARATION_HEADER;
