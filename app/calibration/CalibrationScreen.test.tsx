@@ -3,6 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { FAKE_USB_DEVICE } from '@/dev/fakeMidi';
 import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
 import { tapKeys } from '@/test/harness/screenKeys';
+import { getLastAnnouncement, setAppState } from '@/test/harness/system';
 
 async function openCalibration(options = {}) {
   const app = await renderApp({ hasKeyboard: true, settings: { inputProfiles: {} }, ...options });
@@ -77,6 +78,22 @@ it('discards the attempt when the keyboard is unplugged', async () => {
   await advanceTime(2000);
   expect(screen.getByText('Play along with the click')).toBeOnTheScreen();
   expect((await readProfiles(app))[FAKE_USB_DEVICE.id]?.latencyMs).toBeUndefined();
+});
+
+it('discards the attempt when the app moves to the background', async () => {
+  const app = await openCalibration({ playingStyle: 'perfect' });
+  await pressControl('Start');
+  await advanceTime(10_500);
+  setAppState('background');
+  await advanceTime(2000);
+  expect((await readProfiles(app))[FAKE_USB_DEVICE.id]?.latencyMs).toBeUndefined();
+});
+
+it('announces the result', async () => {
+  await openCalibration();
+  await pressControl('Start');
+  await advanceTime(12_100);
+  expect(getLastAnnouncement()).toMatch(/^Nothing was heard/);
 });
 
 it('stores the answer about the pedal', async () => {

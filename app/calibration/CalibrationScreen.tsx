@@ -17,7 +17,7 @@ function InputCalibration({ onBack }: { onBack(): void }): ReactElement {
   const { device } = useDevice();
   const { inputId, profile, pressScreenKey, releaseScreenKey } = useInput();
   const { updateInputProfile } = useSettings();
-  const { isRunning, playedBeatIndexes, result, start, stop } = useCalibration();
+  const { isRunning, playedBeatIndexes, result, startAttempt, stopAttempt } = useCalibration();
   return (
     <CalibrationView
       deviceName={device?.name}
@@ -25,8 +25,8 @@ function InputCalibration({ onBack }: { onBack(): void }): ReactElement {
       isRunning={isRunning}
       playedBeatIndexes={playedBeatIndexes}
       result={result}
-      onStart={start}
-      onStop={stop}
+      onStart={startAttempt}
+      onStop={stopAttempt}
       onChangeProfile={(changes) => updateInputProfile(inputId, changes)}
       onKeyDown={pressScreenKey}
       onKeyUp={releaseScreenKey}

@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FAKE_BLUETOOTH_DEVICE } from '@/dev/fakeMidi';
 import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
+import { tapKeys } from '@/test/harness/screenKeys';
+import { getLastAnnouncement } from '@/test/harness/system';
 
 async function scanWithScenario(scenario) {
   const app = await renderApp();
@@ -63,6 +65,44 @@ it('reconnects a USB keyboard that is plugged in again', async () => {
   await advanceTime();
 
   expect(screen.getByRole('button', { name: /Digital Piano, connected/ })).toBeOnTheScreen();
+});
+
+it('connects a USB keyboard that is plugged in after the on-screen keys were chosen', async () => {
+  const app = await renderApp({ isFreshInstall: true });
+  await pressControl('Use on-screen keys');
+
+  act(() => app.midi.plugIn());
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /Digital Piano, connected/ })).toBeOnTheScreen();
+});
+
+it('connects a declined keyboard when it is plugged in again', async () => {
+  const app = await renderApp({ isFreshInstall: true, hasKeyboard: true });
+  await pressControl('Use on-screen keys');
+
+  act(() => app.midi.unplug());
+  act(() => app.midi.plugIn());
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /Digital Piano, connected/ })).toBeOnTheScreen();
+});
+
+it('announces a connection', async () => {
+  await scanWithScenario('found');
+
+  await pressControl(/Stage Piano/);
+
+  expect(getLastAnnouncement()).toBe('Stage Piano connected');
+});
+
+it('names a pressed key on a phone with large text', async () => {
+  await renderApp({ isFreshInstall: true, fontScale: 2 });
+
+  tapKeys(62);
+
+  expect(screen.getByText('On-screen key')).toBeOnTheScreen();
+  expect(getLastAnnouncement()).toBe('D4');
 });
 
 it('stays on the on-screen keys once they are chosen over a plugged-in keyboard', async () => {

@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { InputSetupView } from '@/components/input/InputSetupView';
-import { KeyNamePanel } from '@/components/input/KeyNamePanel';
 import { PianoKeyboard } from '@/components/keyboard/PianoKeyboard';
 import { useLayout } from '@/components/ui/useLayout';
 import { useInput } from '@/context/InputContext';
@@ -15,6 +14,10 @@ const KEY_RANGES: Record<InputKind, PitchRange> = {
   midi: { lowestPitch: 36, highestPitch: 84 },
   screen: { lowestPitch: 48, highestPitch: 72 },
 };
+/** The keyboard's share of the window's height. */
+const KEYBOARD_FRACTION = 0.26;
+const LARGE_TEXT_KEYBOARD_FRACTION = 0.2;
+const MAX_KEYBOARD_HEIGHT = 200;
 const FIVE_FINGER_PITCHES = [60, 62, 64, 65, 67];
 
 interface InputSetupProps {
@@ -27,28 +30,22 @@ interface InputSetupProps {
 export function InputSetup({ heading, actionLabel, onDone }: InputSetupProps): ReactElement {
   const { audioOutput } = useServices();
   const { inputKind, pressScreenKey, releaseScreenKey } = useInput();
-  const { isTablet } = useLayout();
+  const { isLargeText, height } = useLayout();
+  const heightFraction = isLargeText ? LARGE_TEXT_KEYBOARD_FRACTION : KEYBOARD_FRACTION;
   const choice = useInputChoice(onDone);
-  const { keyStates, lastPress } = useKeyMonitor();
+  const { keyStates, presses } = useKeyMonitor();
   useEffect(() => audioOutput.preloadPitches(FIVE_FINGER_PITCHES), [audioOutput]);
 
   return (
     <InputSetupView
       heading={heading}
       choice={choice}
-      panel={
-        <KeyNamePanel
-          lastPress={lastPress}
-          isKeyboardConnected={inputKind === 'midi'}
-          actionLabel={actionLabel}
-          onAction={onDone}
-        />
-      }
+      panel={{ presses, isKeyboardConnected: inputKind === 'midi', actionLabel, onAction: onDone }}
       keyboard={
         <PianoKeyboard
           range={KEY_RANGES[inputKind]}
           keyStates={keyStates}
-          height={isTablet ? 200 : 100}
+          height={Math.min(MAX_KEYBOARD_HEIGHT, Math.round(height * heightFraction))}
           onKeyDown={pressScreenKey}
           onKeyUp={releaseScreenKey}
         />

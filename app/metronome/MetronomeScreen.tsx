@@ -31,7 +31,7 @@ interface LoadedMetronomeProps {
 }
 
 function LoadedMetronome({ settings, onChange, onBack }: LoadedMetronomeProps): ReactElement {
-  const { isRunning, beat, bpm, toggleRunning, tapTempo } = useMetronome(settings, onChange);
+  const { isRunning, beat, bpm, changeBpm, toggleRunning, tapTempo } = useMetronome(settings, onChange);
   return (
     <MetronomeView
       settings={settings}
@@ -39,6 +39,7 @@ function LoadedMetronome({ settings, onChange, onBack }: LoadedMetronomeProps): 
       beat={beat}
       bpm={bpm}
       onChange={onChange}
+      onChangeBpm={changeBpm}
       onToggleRunning={toggleRunning}
       onTap={tapTempo}
       onBack={onBack}

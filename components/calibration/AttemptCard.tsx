@@ -60,7 +60,7 @@ interface AttemptCardProps extends AttemptProps {
 }
 
 export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
   const { isRunning, playedBeatIndexes, result } = attempt;
   const playedBeats = new Set(isRunning || result ? playedBeatIndexes : []);
   const promptText = isRunning ? RUNNING_TEXT : READY_TEXT;
@@ -69,7 +69,7 @@ export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps):
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
       <View style={styles.heading}>
-        <ResultIcon result={result} />
+        {(isTablet || !isLargeText) && <ResultIcon result={result} />}
         <View style={styles.text}>
           <AppText role="heading" variant={isTablet ? 'title' : 'heading'} color={Colors.inverseText}>
             {title}
@@ -100,7 +100,7 @@ export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between', gap: Spacing.sm },
+  card: { justifyContent: 'space-between', gap: 10 },
   tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
   heading: { flexDirection: 'row', gap: Spacing.md },
   text: { flex: 1, gap: 2 },

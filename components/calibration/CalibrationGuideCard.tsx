@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
-import { IconWell } from '@/components/ui/IconWell';
-import { ListRow } from '@/components/ui/ListRow';
-import { Spacing } from '@/constants/layout';
+import { type Tip, TipsCard } from '@/components/ui/TipsCard';
 
-const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
+const TIPS: Tip[] = [
   {
     icon: 'speaker',
     title: 'Go by ear',
@@ -27,25 +21,5 @@ const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
 ];
 
 export function CalibrationGuideCard(): ReactElement {
-  return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="section">
-        For a good measurement
-      </AppText>
-      {TIPS.map(({ icon, title, subtitle }) => (
-        <ListRow
-          key={title}
-          leading={<IconWell icon={icon} />}
-          title={title}
-          subtitle={subtitle}
-          style={styles.tip}
-        />
-      ))}
-    </Card>
-  );
+  return <TipsCard title="For a good measurement" tips={TIPS} />;
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: Spacing.lg },
-  tip: { flexGrow: 1 },
-});

@@ -19,7 +19,7 @@ export function CalibrationOfferDialog({
       isVisible={isVisible}
       icon="target"
       title="Calibrate your timing first?"
-      message="Keys and speakers add a small delay that can make good notes count as late. Play along with a click for 12 seconds to take it out. You can also do this later in Settings."
+      message="Keys and speakers add a delay that can make good notes count as late. Play along with a click for 12 seconds to measure it, now or later in Settings."
       onClose={onDecline}
       actions={
         <>

@@ -14,8 +14,8 @@ import { CalibrationGuideCard } from './CalibrationGuideCard';
 import { InputProfileCard } from './InputProfileCard';
 
 const KEY_RANGE = { lowestPitch: MIDDLE_C_PITCH, highestPitch: MIDDLE_C_PITCH + 12 };
-const PHONE_KEYBOARD_HEIGHT = 124;
-const TABLET_KEYBOARD_HEIGHT = 200;
+const KEYBOARD_HEIGHT = 116;
+const TALL_KEYBOARD_HEIGHT = 200;
 
 interface CalibrationViewProps extends AttemptProps {
   /** Undefined for the on-screen keys. */
@@ -34,12 +34,13 @@ export function CalibrationView({
   onKeyUp,
   ...attempt
 }: CalibrationViewProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || isLargeText;
+  const isLargePhoneText = isLargeText && !isTablet;
   const isKeyboard = deviceName !== undefined;
   // With large text on a phone the keys would cover Start, so they appear with the attempt.
-  const areKeysVisible = !isKeyboard && (attempt.isRunning || isTablet || !isLargeText);
-  const keyboardHeight = isTablet ? TABLET_KEYBOARD_HEIGHT : PHONE_KEYBOARD_HEIGHT;
+  const areKeysVisible = !isKeyboard && (attempt.isRunning || !isLargePhoneText);
+  const keyboardHeight = isTallTablet ? TALL_KEYBOARD_HEIGHT : KEYBOARD_HEIGHT;
   return (
     <Screen
       isScrollable
@@ -59,7 +60,7 @@ export function CalibrationView({
       <View style={[styles.content, !isStacked && styles.columns, { gap: isTablet ? Spacing.lg : 10 }]}>
         <AttemptCard
           {...attempt}
-          hasFigure={isKeyboard || isTablet}
+          hasFigure={isTablet || (isKeyboard && !isLargeText)}
           style={isStacked ? styles.content : { flex: isKeyboard ? 1 : 1.6 }}
         />
         <View style={[styles.details, !isStacked && styles.detailsColumn]}>
@@ -67,9 +68,9 @@ export function CalibrationView({
             isKeyboard={isKeyboard}
             profile={profile}
             onChange={onChangeProfile}
-            style={!isTablet && styles.content}
+            style={!isTallTablet && styles.content}
           />
-          {isTablet && <CalibrationGuideCard />}
+          {isTallTablet && <CalibrationGuideCard />}
         </View>
       </View>
     </Screen>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -33,25 +32,23 @@ export function InputProfileCard({
   const { latencyMs } = profile;
   return (
     <Card style={[styles.card, style]}>
-      <ListRow
-        title="Delay allowed for"
-        trailing={
-          latencyMs === undefined ? (
-            <Pill tone="neutral" label="Not measured" />
-          ) : (
-            <Pill label={formatLatency(latencyMs)} />
-          )
-        }
-      />
-      <AppText variant="caption" color={Colors.mutedText} style={styles.note}>
-        Use the speaker or headphones that you practise with, and measure again when you change them.
-      </AppText>
+      <View style={styles.delay}>
+        <AppText variant="captionStrong" color={Colors.secondaryText}>
+          Saved delay
+        </AppText>
+        <AppText variant="heading">
+          {latencyMs === undefined ? 'Not measured yet' : formatLatency(latencyMs)}
+        </AppText>
+        <AppText variant="caption" color={Colors.mutedText}>
+          Use the speaker or headphones that you practise with, and measure again when you change them.
+        </AppText>
+      </View>
       {isKeyboard && (
         <>
           <ListRow
             hasDivider
-            title="Touch-sensitive keys?"
-            subtitle="Louder when you press harder"
+            title="Touch-sensitive?"
+            subtitle="Harder means louder"
             style={styles.question}
             trailing={
               <SegmentedControl
@@ -65,7 +62,7 @@ export function InputProfileCard({
           <ListRow
             hasDivider
             title="Sustain pedal?"
-            subtitle="Without one, pedal is not scored"
+            subtitle="Needed to score pedalling"
             style={styles.question}
             trailing={
               <SegmentedControl
@@ -84,6 +81,6 @@ export function InputProfileCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: Spacing.xs, paddingHorizontal: Spacing.lg },
-  note: { marginBottom: Spacing.lg },
-  question: { flexGrow: 1, minHeight: 72 },
+  delay: { flexGrow: 1, justifyContent: 'center', gap: Spacing.xs, paddingVertical: Spacing.md },
+  question: { flexGrow: 1, minHeight: 64 },
 });

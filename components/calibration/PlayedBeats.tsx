@@ -8,9 +8,9 @@ import { BEATS_PER_BAR, MEASURED_BEAT_COUNT } from '@/engine/calibration/calibra
 
 /** A dot fills when its click is played. Nothing moves with the click itself, which would be followed by eye. */
 export function PlayedBeats({ playedBeats }: { playedBeats: ReadonlySet<number> }): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
-  // A tablet has the height for a line to each bar.
-  const isGrid = isTablet && !isLargeText;
+  const { isTallTablet, isLargeText } = useLayout();
+  // One row for each bar.
+  const isGrid = isTallTablet && !isLargeText;
   return (
     <View
       accessible
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   barStart: { marginLeft: Spacing.md },
   dot: {
     width: '70%',
+    maxWidth: 42,
     aspectRatio: 1,
     borderRadius: Radius.round,
     backgroundColor: Colors.heroOverlayPressed,

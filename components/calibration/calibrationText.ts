@@ -7,7 +7,7 @@ interface AttemptText {
 
 export const READY_TEXT: AttemptText = {
   title: 'Play along with the click',
-  message: 'Listen to four clicks, then press any one key on each of the next sixteen.',
+  message: 'Listen to four clicks, then press a key on each of the next sixteen.',
 };
 
 export const RUNNING_TEXT: AttemptText = {
@@ -34,7 +34,7 @@ export function describeResult(result: CalibrationResult): AttemptText {
     case 'erratic':
       return {
         title: 'Too uneven to measure',
-        message: 'Nothing was changed. Use one finger and land with each click.',
+        message: 'Nothing was changed. Use one finger and press exactly on each click.',
       };
     case 'too_few_presses':
       return {

@@ -5,6 +5,8 @@ import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { RowCard } from '@/components/ui/RowCard';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Radius, Spacing } from '@/constants/layout';
 import type { InputChoice } from '@/types/inputChoice';
@@ -22,6 +24,7 @@ function DeviceRow({ device, choice }: { device: MidiDevice; choice: InputChoice
   ) : (
     <Pill label="Connect" />
   );
+  useAnnouncement(`${device.name} ${isConnected ? 'connected' : 'found'}`);
   return (
     <RowCard
       icon={device.transport}
@@ -30,20 +33,22 @@ function DeviceRow({ device, choice }: { device: MidiDevice; choice: InputChoice
       isSelected={isConnected}
       trailing={isConnecting ? <ActivityIndicator aria-hidden color={Colors.primary} /> : status}
       onPress={() => choice.onSelectDevice(device.id)}
+      style={styles.row}
     />
   );
 }
 
-/** The keyboards in reach, and the ways to find another or do without. */
+/** The available keyboards, the Bluetooth scan and the on-screen keys. */
 export function InputList({ choice }: { choice: InputChoice }): ReactElement {
+  const { isTablet } = useLayout();
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, !isTablet && styles.phoneList]}>
       {choice.devices.length === 0 && (
         <ListRow
           title="No keyboard connected"
           subtitle="Plug one in by USB and it appears here."
           leading={<IconWell icon="usb" tone="neutral" />}
-          style={styles.emptyRow}
+          style={[styles.row, styles.emptyRow]}
         />
       )}
       {choice.devices.map((device) => (
@@ -54,8 +59,14 @@ export function InputList({ choice }: { choice: InputChoice }): ReactElement {
         title={choice.isScanning ? 'Looking for keyboards…' : 'Find Bluetooth keyboards'}
         trailing={choice.isScanning && <ActivityIndicator aria-hidden color={Colors.primary} />}
         onPress={choice.onScan}
+        style={styles.row}
       />
-      <RowCard icon="keyboard" title="Use on-screen keys" onPress={choice.onSelectScreenKeys} />
+      <RowCard
+        icon="keyboard"
+        title="Use on-screen keys"
+        onPress={choice.onSelectScreenKeys}
+        style={styles.row}
+      />
       <InputProblemDialog choice={choice} />
     </View>
   );
@@ -63,6 +74,8 @@ export function InputList({ choice }: { choice: InputChoice }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: Spacing.sm },
+  phoneList: { flexGrow: 1 },
+  row: { flexGrow: 1 },
   emptyRow: {
     paddingHorizontal: 10,
     borderRadius: Radius.row,

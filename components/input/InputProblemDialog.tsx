@@ -12,11 +12,11 @@ const PROBLEM_TEXTS: Record<InputProblem['kind'], { title: string; message: stri
   blocked: {
     title: 'Bluetooth is blocked for Clefstep',
     message:
-      "To use a wireless keyboard, allow Bluetooth for Clefstep in your device's settings. A USB cable works without it.",
+      'To use a wireless keyboard, allow Bluetooth for Clefstep in your device’s settings. A USB cable works without it.',
   },
   powered_off: {
     title: 'Bluetooth is off',
-    message: "Turn Bluetooth on in your device's settings, then try again.",
+    message: 'Turn Bluetooth on in your device’s settings, then try again.',
   },
   location_off: {
     title: 'Location is off',
@@ -42,7 +42,7 @@ const PROBLEM_TEXTS: Record<InputProblem['kind'], { title: string; message: stri
 export function InputProblemDialog({ choice }: { choice: InputChoice }): ReactElement | null {
   const { problem } = choice;
   if (!problem) return null;
-  const retry =
+  const handleRetry =
     problem.kind === 'connection_failed' ? () => choice.onSelectDevice(problem.deviceId) : choice.onScan;
   return (
     <Dialog
@@ -58,7 +58,7 @@ export function InputProblemDialog({ choice }: { choice: InputChoice }): ReactEl
             <Button label="Open settings" onPress={choice.onOpenSystemSettings} />
           )}
           {problem.kind !== 'blocked' && problem.kind !== 'unsupported' && (
-            <Button label="Try again" onPress={retry} />
+            <Button label="Try again" onPress={handleRetry} />
           )}
         </>
       }

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -16,8 +15,9 @@ import type { KeyPress } from '@/types/inputChoice';
 
 import { PressedNoteStaff } from './PressedNoteStaff';
 
-interface KeyNamePanelProps {
-  lastPress: KeyPress | undefined;
+export interface KeyNamePanelProps {
+  /** The latest presses, oldest first. */
+  presses: readonly KeyPress[];
   isKeyboardConnected: boolean;
   actionLabel: string;
   onAction(): void;
@@ -28,32 +28,34 @@ function describePitch(pitch: number): string {
   return pitch > MIDDLE_C_PITCH ? 'Above middle C' : 'Below middle C';
 }
 
+export function describeVelocity({ velocity }: KeyPress): string {
+  return velocity === undefined ? 'On-screen key' : `Velocity ${velocity}`;
+}
+
 /** Names each key as it is pressed, which shows that the input works. */
 export function KeyNamePanel({
-  lastPress,
+  presses,
   isKeyboardConnected,
   actionLabel,
   onAction,
 }: KeyNamePanelProps): ReactElement {
-  const { isLargeText, isTablet } = useLayout();
+  const { isTablet } = useLayout();
   const textStyle = isTablet ? styles.tabletText : styles.phoneText;
-  useAnnouncement(lastPress && formatPitch(lastPress.pitch));
+  const lastPress = presses.at(-1);
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard]}>
-      {(!isLargeText || isTablet) && (
-        <Pill label={lastPress ? 'You played' : 'Try it'} tone="hero" style={styles.pill} />
-      )}
+      <Pill label={lastPress ? 'You played' : 'Try it'} tone="hero" style={styles.pill} />
       {lastPress ? (
         <View testID="key-name-panel" style={[styles.press, textStyle]}>
           <AppText variant="display" color={Colors.inverseText}>
             {formatPitch(lastPress.pitch)}
           </AppText>
           <View style={styles.details}>
-            <AppText variant="label" color={Colors.inverseText} maxScale={1.3}>
+            <AppText variant="label" color={Colors.inverseText}>
               {describePitch(lastPress.pitch)}
             </AppText>
-            <AppText variant="caption" color={Colors.heroSecondaryText} maxScale={1.3}>
-              {lastPress.velocity === undefined ? 'On-screen key' : `Velocity ${lastPress.velocity}`}
+            <AppText variant="caption" color={Colors.heroSecondaryText}>
+              {describeVelocity(lastPress)}
             </AppText>
             {lastPress.velocity !== undefined && (
               <ProgressBar fraction={lastPress.velocity / MAX_VELOCITY} isOnHero />
@@ -65,14 +67,14 @@ export function KeyNamePanel({
           <AppText variant="title" color={Colors.inverseText}>
             Press any key
           </AppText>
-          <AppText color={Colors.heroSecondaryText} maxScale={1.4}>
+          <AppText color={Colors.heroSecondaryText}>
             {isKeyboardConnected
-              ? 'Play a note on your keyboard and see its name here.'
-              : 'Touch a key below and see its name here.'}
+              ? 'Play your keyboard to see each note’s name.'
+              : 'Touch a key below to see its name.'}
           </AppText>
         </View>
       )}
-      {isTablet && <PressedNoteStaff pitch={lastPress?.pitch} />}
+      {isTablet && <PressedNoteStaff presses={presses} />}
       <Button label={actionLabel} variant="hero" onPress={onAction} />
     </HeroCard>
   );

@@ -5,29 +5,41 @@ import { ScorePreview } from '@/components/score/ScorePreview';
 import { Card } from '@/components/ui/Card';
 import { compileNotation } from '@/engine/notation/compileNotation';
 import { formatPitch, isInRange, MIDDLE_C_PITCH, PIANO_RANGE } from '@/engine/theory/pitch';
+import type { KeyPress } from '@/types/inputChoice';
 
 const STAFF_SPACE = 14;
-const EMPTY_BAR = 's/1';
+const NOTE_COUNT = 5;
 
-function writeNotation(pitch: number | undefined): string {
-  if (pitch === undefined) return `R: ${EMPTY_BAR} |\nL: ${EMPTY_BAR} |`;
-  const note = `${formatPitch(pitch).replace('♯', '#').replace('♭', 'b')}/1`;
-  return pitch >= MIDDLE_C_PITCH ? `R: ${note} |\nL: ${EMPTY_BAR} |` : `R: ${EMPTY_BAR} |\nL: ${note} |`;
+/** One staff's part: a semibreve for each pitch that `isOnStaff` accepts, and a spacer for every other beat. */
+function writePart(pitches: number[], isOnStaff: (pitch: number) => boolean): string {
+  return Array.from({ length: NOTE_COUNT }, (_, index) => {
+    if (index >= pitches.length || !isOnStaff(pitches[index])) return 's/1';
+    return `${formatPitch(pitches[index]).replace('♯', '#').replace('♭', 'b')}/1`;
+  }).join(' ');
 }
 
-/** A grand staff with the key that was pressed. It is empty for a key beyond a piano's. */
-export function PressedNoteStaff({ pitch }: { pitch: number | undefined }): ReactElement {
-  const shownPitch = pitch !== undefined && isInRange(pitch, PIANO_RANGE) ? pitch : undefined;
-  const score = useMemo(() => compileNotation(writeNotation(shownPitch)), [shownPitch]);
+function writeNotation(pitches: number[]): string {
+  const treblePart = writePart(pitches, (pitch) => pitch >= MIDDLE_C_PITCH);
+  const bassPart = writePart(pitches, (pitch) => pitch < MIDDLE_C_PITCH);
+  return `meter: ${NOTE_COUNT * 4}/4\nR: ${treblePart} |\nL: ${bassPart} |`;
+}
+
+/** A grand staff with the latest keys pressed. Keys beyond a piano's range are left out. */
+export function PressedNoteStaff({ presses }: { presses: readonly KeyPress[] }): ReactElement {
+  const pitches = presses
+    .map(({ pitch }) => pitch)
+    .filter((pitch) => isInRange(pitch, PIANO_RANGE))
+    .slice(-NOTE_COUNT);
+  const notation = writeNotation(pitches);
+  const score = useMemo(() => compileNotation(notation), [notation]);
+  const names = pitches.map((pitch) => formatPitch(pitch)).join(', ');
   return (
     <Card variant="score" style={styles.card}>
       <ScorePreview
         score={score}
         isMeterHidden
         maxStaffSpace={STAFF_SPACE}
-        accessibilityLabel={
-          shownPitch === undefined ? 'Empty staff' : `${formatPitch(shownPitch)} on the staff`
-        }
+        accessibilityLabel={pitches.length === 0 ? 'Empty staff' : `${names} on the staff`}
       />
     </Card>
   );

@@ -6,15 +6,14 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 
 export function WelcomeHeading(): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
+  const phoneVariant = isLargeText ? 'heading' : 'title';
   return (
     <View>
-      <AppText role="heading" variant={isTablet ? 'figure' : 'title'}>
+      <AppText role="heading" variant={isTablet ? 'figure' : phoneVariant}>
         Welcome to Clefstep
       </AppText>
-      <AppText color={Colors.secondaryText} maxScale={1.3}>
-        Connect a keyboard, or start on the screen.
-      </AppText>
+      <AppText color={Colors.secondaryText}>Connect a keyboard, or start on the screen.</AppText>
     </View>
   );
 }

@@ -17,12 +17,14 @@ interface BeatIndicatorProps {
   beat: MetronomeBeat | undefined;
 }
 
-/** One dot per beat, wider for a long beat. In a silent bar none is lit, so that the player counts unaided. */
+/** One dot per beat, wider for a long beat. In a silent bar none is filled, so that the player counts unaided. */
 export function BeatIndicator({ beatGroups, beat }: BeatIndicatorProps): ReactElement {
   const scale = useLayout().isTablet ? TABLET_SCALE : 1;
-  const litIndex = beat && !beat.isSilent ? beat.beatIndex : undefined;
+  const activeIndex = beat && !beat.isSilent ? beat.beatIndex : undefined;
   const label =
-    litIndex === undefined ? `${beatGroups.length} in a bar` : `Beat ${litIndex + 1} of ${beatGroups.length}`;
+    activeIndex === undefined
+      ? `${beatGroups.length} in a bar`
+      : `Beat ${activeIndex + 1} of ${beatGroups.length}`;
   return (
     <View
       accessible
@@ -40,7 +42,7 @@ export function BeatIndicator({ beatGroups, beat }: BeatIndicatorProps): ReactEl
               styles.dot,
               { width, height },
               beat?.isSilent && styles.silent,
-              index === litIndex && styles.lit,
+              index === activeIndex && styles.active,
             ]}
           />
         );
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   dot: { borderRadius: Radius.round, backgroundColor: Colors.heroOverlayPressed },
   silent: { backgroundColor: Colors.transparent, borderWidth: 2, borderColor: Colors.heroOverlayPressed },
-  lit: { backgroundColor: Colors.inverseText },
+  active: { backgroundColor: Colors.inverseText },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -19,6 +19,7 @@ interface MetronomeViewProps {
   beat: MetronomeBeat | undefined;
   bpm: number;
   onChange(settings: MetronomeSettings): void;
+  onChangeBpm(bpm: number): void;
   onToggleRunning(): void;
   onTap(): void;
   onBack(): void;
@@ -32,11 +33,20 @@ export function MetronomeView({
   ...tempoProps
 }: MetronomeViewProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
+  // Held here, because the rows remount when the layout changes.
+  const [editedTitle, setEditedTitle] = useState<string>();
   const isStacked = isPortrait || (isLargeText && !isTablet);
   const columnStyle = isStacked ? styles.stackedColumn : styles.column;
   const gapStyle = { gap: isTablet ? Spacing.lg : 10 };
   const rhythmRows = <RhythmRows settings={settings} onChange={onChange} />;
-  const practiceAids = <PracticeAidRows settings={settings} onChange={onChange} />;
+  const practiceAids = (
+    <PracticeAidRows
+      settings={settings}
+      editedTitle={editedTitle}
+      onChange={onChange}
+      onEdit={setEditedTitle}
+    />
+  );
   // On a tablet each practice aid is a card of its own.
   const cards = (
     <>
@@ -58,7 +68,6 @@ export function MetronomeView({
           {...tempoProps}
           beatGroups={(beat?.settings ?? settings).beatGroups}
           beat={beat}
-          onChangeBpm={(bpm) => onChange({ ...settings, bpm })}
           style={columnStyle}
         />
         {isStacked ? (
@@ -81,7 +90,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   stack: { flexGrow: 1 },
   column: { width: '44%' },
-  stackedColumn: { flexGrow: 1, minHeight: 290 },
+  stackedColumn: { flexGrow: 1 },
   settingsCard: { flexGrow: 1, paddingVertical: 0, paddingHorizontal: Spacing.lg },
   settingsColumn: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
+import { useChangeAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -37,7 +38,8 @@ export function TempoCard({
   onTap,
   style,
 }: TempoCardProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
+  useChangeAnnouncement(`${bpm} beats per minute`);
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
       <BeatIndicator beatGroups={beatGroups} beat={beat} />
@@ -49,7 +51,7 @@ export function TempoCard({
           isDisabled={bpm <= MIN_BPM}
           onPress={() => onChangeBpm(bpm - 1)}
         />
-        <View style={styles.tempo}>
+        <View style={[styles.tempo, isLargeText && !isTablet && styles.inlineTempo]}>
           <AppText
             variant={isTablet && !isPortrait ? 'poster' : 'display'}
             color={Colors.inverseText}
@@ -71,7 +73,7 @@ export function TempoCard({
       </View>
       <View style={isTablet && styles.tabletControls}>
         <TempoSlider bpm={bpm} onChange={onChangeBpm} />
-        {isTablet && !isPortrait && !isLargeText && <TempoMarkings bpm={bpm} onChange={onChangeBpm} />}
+        {isTallTablet && !isPortrait && !isLargeText && <TempoMarkings bpm={bpm} onChange={onChangeBpm} />}
         <View style={styles.actions}>
           <Button variant="heroSecondary" label="Tap tempo" onPress={onTap} />
           <Button
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   tabletCard: { padding: Spacing.xl, gap: Spacing.lg },
   tempoRow: { flexDirection: 'row', alignItems: 'center' },
   tempo: { flex: 1 },
+  inlineTempo: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: Spacing.md },
   tabletControls: { gap: Spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: Spacing.md },
   primaryAction: { flexGrow: 1 },

@@ -25,14 +25,14 @@ export function DisplaySettings({ settings, onChange }: DisplaySettingsProps): R
       <ToggleRow
         icon="eye"
         title="Key labels"
-        subtitle="Name every white key on screen."
+        subtitle="Name every white key."
         isOn={settings.keyLabels}
         onChange={(keyLabels) => onChange({ keyLabels })}
       />
       <ToggleRow
         icon="finger"
         title="Fingering"
-        subtitle="Show finger numbers on the keys."
+        subtitle="Show which finger to use."
         hasDivider
         isOn={settings.showFingering}
         onChange={(showFingering) => onChange({ showFingering })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatLatency } from '@/components/calibration/calibrationText';
 import { Stepper } from '@/components/ui/Stepper';
 import type { InputCapabilities } from '@/types/input';
 import type { MidiDevice } from '@/types/midi';
@@ -20,7 +21,7 @@ export interface InputSettingsProps {
 
 function describeLatency(latencyMs: number | undefined): string {
   if (latencyMs === undefined) return 'Not calibrated yet';
-  return latencyMs === 0 ? 'Calibrated, with no delay' : `Allowing for ${Math.abs(Math.round(latencyMs))} ms`;
+  return latencyMs === 0 ? 'Calibrated · no delay' : `Calibrated · ${formatLatency(latencyMs)} delay`;
 }
 
 export function InputSettings({
@@ -59,7 +60,7 @@ export function InputSettings({
           <SettingsRow
             icon="keyboard"
             title="Keyboard size"
-            subtitle="Notes beyond it are not scored."
+            subtitle="Only its notes are scored."
             hasDivider
             trailing={
               <Stepper
@@ -75,7 +76,7 @@ export function InputSettings({
             title="Touch-sensitive keys"
             subtitle={
               capabilities.hasTouchSensitivity === undefined
-                ? 'Turns on when you play.'
+                ? 'Detected when you play.'
                 : 'Needed to score dynamics.'
             }
             hasDivider
@@ -87,7 +88,7 @@ export function InputSettings({
             title="Sustain pedal"
             subtitle={
               capabilities.hasPedal === undefined
-                ? 'Turns on when you press it.'
+                ? 'Detected when you press it.'
                 : 'Needed to score pedalling.'
             }
             hasDivider

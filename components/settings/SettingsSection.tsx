@@ -14,7 +14,7 @@ import { Spacing } from '@/constants/layout';
 export function SettingsSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const { isTablet } = useLayout();
   return (
-    <Card style={[styles.card, isTablet && styles.growing]}>
+    <Card style={[styles.card, styles.growing]}>
       <AppText
         role="heading"
         variant={isTablet ? 'section' : 'captionStrong'}
@@ -29,14 +29,16 @@ export function SettingsSection({ title, children }: { title: string; children: 
 
 type SettingsRowProps = Omit<ComponentProps<typeof ListRow>, 'leading'> & { icon: IconName };
 
-/** Only a tablet has the width for an icon beside a control. */
+/** A small phone's two columns are too narrow for an icon beside a control. */
 export function SettingsRow({ icon, ...rowProps }: SettingsRowProps): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isNarrow, isLargeText } = useLayout();
   return (
     <ListRow
       {...rowProps}
-      leading={(isTablet || !rowProps.trailing) && <IconWell icon={icon} />}
-      style={isTablet && styles.growing}
+      leading={
+        (!isNarrow || isLargeText) && <IconWell icon={icon} size={isTablet || isLargeText ? 40 : 32} />
+      }
+      style={styles.growing}
     />
   );
 }

@@ -1,18 +1,18 @@
 import { createMetronomeProgram } from './createMetronomeProgram';
 import { changeMeter, DEFAULT_METRONOME_SETTINGS } from './settings';
 
-const BASE = { ...DEFAULT_METRONOME_SETTINGS, bpm: 60 };
-const WALTZ = changeMeter(BASE, { beatCount: 3, beatValue: 4 }, [1, 1, 1]);
-const SIX_EIGHT = changeMeter(BASE, { beatCount: 6, beatValue: 8 }, [3, 3]);
-const SEVEN_EIGHT = changeMeter(BASE, { beatCount: 7, beatValue: 8 }, [2, 2, 3]);
-const TRAINER = { ...BASE, tempoTrainer: { isEnabled: true, stepBpm: 20, intervalBarCount: 2 } };
+const FOUR_FOUR = { ...DEFAULT_METRONOME_SETTINGS, bpm: 60 };
+const THREE_FOUR = changeMeter(FOUR_FOUR, { beatCount: 3, beatValue: 4 }, [1, 1, 1]);
+const SIX_EIGHT = changeMeter(FOUR_FOUR, { beatCount: 6, beatValue: 8 }, [3, 3]);
+const SEVEN_EIGHT = changeMeter(FOUR_FOUR, { beatCount: 7, beatValue: 8 }, [2, 2, 3]);
+const TRAINER = { ...FOUR_FOUR, tempoTrainer: { isEnabled: true, stepBpm: 20, intervalBarCount: 2 } };
 
 const getTimes = (events) => events.map(({ timeMs }) => Math.round(timeMs));
 const getClickTimes = (settings, toMs) => getTimes(createMetronomeProgram(settings).getEvents(0, toMs));
 
 describe('clicks', () => {
   it('accents the first beat of each bar', () => {
-    const accents = createMetronomeProgram(WALTZ)
+    const accents = createMetronomeProgram(THREE_FOUR)
       .getEvents(0, 4000)
       .map(({ accent }) => accent);
     expect(accents).toEqual(['downbeat', 'beat', 'beat', 'downbeat']);
@@ -33,11 +33,11 @@ describe('clicks', () => {
   });
 
   it('delays every second subdivision by the swing', () => {
-    expect(getClickTimes({ ...BASE, subdivision: 4, swingPct: 66 }, 1000)).toEqual([0, 330, 500, 830]);
+    expect(getClickTimes({ ...FOUR_FOUR, subdivision: 4, swingPct: 66 }, 1000)).toEqual([0, 330, 500, 830]);
   });
 
   it('does not swing triplets', () => {
-    expect(getClickTimes({ ...BASE, subdivision: 3, swingPct: 66 }, 1000)).toEqual([0, 333, 667]);
+    expect(getClickTimes({ ...FOUR_FOUR, subdivision: 3, swingPct: 66 }, 1000)).toEqual([0, 333, 667]);
   });
 
   it('gives the same clicks in windows as in one read', () => {
@@ -51,7 +51,9 @@ describe('clicks', () => {
 
   it('is silent for one bar after every two', () => {
     const silentBars = { isEnabled: true, playedBarCount: 2, silentBarCount: 1 };
-    expect(getClickTimes({ ...WALTZ, silentBars }, 10_000)).toEqual([0, 1000, 2000, 3000, 4000, 5000, 9000]);
+    expect(getClickTimes({ ...THREE_FOUR, silentBars }, 10_000)).toEqual([
+      0, 1000, 2000, 3000, 4000, 5000, 9000,
+    ]);
   });
 });
 
@@ -83,16 +85,16 @@ describe('tempo trainer', () => {
 
 describe('changes while running', () => {
   it('finishes the current beat before a new tempo', () => {
-    const program = createMetronomeProgram(BASE);
+    const program = createMetronomeProgram(FOUR_FOUR);
     program.getEvents(0, 1200);
-    program.updateSettings({ ...BASE, bpm: 120 });
+    program.updateSettings({ ...FOUR_FOUR, bpm: 120 });
     expect(getTimes(program.getEvents(1200, 3100))).toEqual([2000, 2500, 3000]);
   });
 
   it('finishes the current bar before a new meter', () => {
-    const program = createMetronomeProgram(BASE);
+    const program = createMetronomeProgram(FOUR_FOUR);
     program.getEvents(0, 1200);
-    program.updateSettings(WALTZ);
+    program.updateSettings(THREE_FOUR);
     const downbeats = program.getEvents(1200, 11_000).filter(({ accent }) => accent === 'downbeat');
     expect(getTimes(downbeats)).toEqual([4000, 7000, 10_000]);
   });

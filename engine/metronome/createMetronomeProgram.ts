@@ -8,6 +8,8 @@ import { canSwing, changeMeter, clampBpm, MAX_BPM, STRAIGHT_SWING_PCT } from './
 export interface MetronomeProgram extends SoundProgram {
   /** Applies from the first beat that has not been read; a new meter starts on the next bar line. */
   updateSettings(settings: MetronomeSettings): void;
+  /** Replaces the tempo that the tempo trainer has reached, from the first beat that has not been read. */
+  setBpm(bpm: number): void;
   /** The beat that is under way at `timeMs`, or `undefined` before time 0. */
   getBeat(timeMs: number): MetronomeBeat | undefined;
 }
@@ -86,6 +88,11 @@ export function createMetronomeProgram(initialSettings: MetronomeSettings): Metr
     return beats[index]?.timeMs === timeMs ? index : index - 1;
   }
 
+  function setBpm(nextBpm: number): void {
+    bpm = nextBpm;
+    barCountAtTempo = 0;
+  }
+
   return {
     durationMs: Infinity,
     isLive: true,
@@ -97,11 +104,9 @@ export function createMetronomeProgram(initialSettings: MetronomeSettings): Metr
         .filter(({ timeMs }) => timeMs >= fromMs && timeMs < toMs);
     },
     getBeat: (timeMs) => beats[findBeatIndex(timeMs)],
+    setBpm,
     updateSettings(nextSettings) {
-      if (nextSettings.bpm !== settings.bpm || !nextSettings.tempoTrainer.isEnabled) {
-        bpm = nextSettings.bpm;
-        barCountAtTempo = 0;
-      }
+      if (nextSettings.bpm !== settings.bpm || !nextSettings.tempoTrainer.isEnabled) setBpm(nextSettings.bpm);
       settings = nextSettings;
     },
   };

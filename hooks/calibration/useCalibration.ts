@@ -24,8 +24,8 @@ interface Calibration {
   /** The measured beats that have had a press. */
   playedBeatIndexes: number[];
   result: CalibrationResult | undefined;
-  start(): void;
-  stop(): void;
+  startAttempt(): void;
+  stopAttempt(): void;
 }
 
 /** Measures the current input against the click, and stores its latency when the attempt is steady. */
@@ -79,5 +79,5 @@ export function useCalibration(): Calibration {
     play(createCalibrationProgram(), finishAttempt);
   }
 
-  return { isRunning: isPlaying, playedBeatIndexes, result, start: startAttempt, stop };
+  return { isRunning: isPlaying, playedBeatIndexes, result, startAttempt, stopAttempt: stop };
 }

@@ -7,19 +7,24 @@ import type { KeyState } from '@/types/scoreView';
 import type { ReadonlyKeyedStore } from '@/types/store';
 
 const PRESSED_KEY: KeyState = { highlight: 'pressed' };
+const MAX_PRESS_COUNT = 8;
 
-/** The keys that are down and the last one pressed, on either input. */
-export function useKeyMonitor(): {
+interface KeyMonitor {
   keyStates: ReadonlyKeyedStore<KeyState>;
-  lastPress: KeyPress | undefined;
-} {
+  /** The latest presses, oldest first. */
+  presses: KeyPress[];
+}
+
+/** The keys that are down and the latest ones pressed, on either input. */
+export function useKeyMonitor(): KeyMonitor {
   const [keyStates] = useState(createKeyedStore<KeyState>);
-  const [lastPress, setLastPress] = useState<KeyPress>();
+  const [presses, setPresses] = useState<KeyPress[]>([]);
   useInputEvents((event, source) => {
     if (event.type === 'sustain') return;
     keyStates.set(event.pitch, event.type === 'noteOn' ? PRESSED_KEY : undefined);
-    if (event.type === 'noteOn')
-      setLastPress({ pitch: event.pitch, velocity: source === 'midi' ? event.velocity : undefined });
+    if (event.type !== 'noteOn') return;
+    const press = { pitch: event.pitch, velocity: source === 'midi' ? event.velocity : undefined };
+    setPresses((earlierPresses) => [...earlierPresses, press].slice(-MAX_PRESS_COUNT));
   });
-  return { keyStates, lastPress };
+  return { keyStates, presses };
 }

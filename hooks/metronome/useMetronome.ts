@@ -12,6 +12,7 @@ interface Metronome {
   beat: MetronomeBeat | undefined;
   /** The set tempo plus what the tempo trainer has added. */
   bpm: number;
+  changeBpm(bpm: number): void;
   toggleRunning(): void;
   tapTempo(): void;
 }
@@ -30,13 +31,13 @@ export function useMetronome(
 
   useEffect(() => {
     if (!program || startTimeMs === undefined) return;
-    const followBeat = (): void => {
+    const updateBeat = (): void => {
       const positionMs = clock.getTimeMs() - startTimeMs;
       const beat = program.getBeat(positionMs);
       setLatestBeat(beat);
-      timer = setTimeout(followBeat, Math.ceil((beat ? beat.timeMs + beat.durationMs : 0) - positionMs));
+      timer = setTimeout(updateBeat, Math.ceil((beat ? beat.timeMs + beat.durationMs : 0) - positionMs));
     };
-    let timer = setTimeout(followBeat, 0);
+    let timer = setTimeout(updateBeat, 0);
     return () => clearTimeout(timer);
   }, [program, startTimeMs, clock]);
 
@@ -47,10 +48,16 @@ export function useMetronome(
     play(newProgram);
   }
 
+  function changeBpm(bpm: number): void {
+    // The tempo trainer may have moved away from `settings.bpm`, so an equal value is a change too.
+    program?.setBpm(bpm);
+    onChange({ ...settings, bpm });
+  }
+
   function tapTempo(): void {
     tapTimesRef.current = appendTap(tapTimesRef.current, clock.getTimeMs());
     const bpm = computeTapBpm(tapTimesRef.current);
-    if (bpm !== undefined) onChange({ ...settings, bpm });
+    if (bpm !== undefined) changeBpm(bpm);
   }
 
   const beat = isPlaying ? latestBeat : undefined;
@@ -59,6 +66,7 @@ export function useMetronome(
     isRunning: isPlaying,
     beat,
     bpm: isTempoTrained ? beat.bpm : settings.bpm,
+    changeBpm,
     toggleRunning: isPlaying ? stop : startRunning,
     tapTempo,
   };

@@ -1,4 +1,4 @@
-/** Makes the preview's storage, sound and app state misbehave. */
+/** Injects storage, audio and app-state faults into the preview. */
 import type { Page } from '@playwright/test';
 
 import type { AppStorage } from '@/types/storage';
@@ -26,6 +26,18 @@ export async function fillDisk(page: Page): Promise<void> {
       setItem.call(this, key, value);
     };
   });
+}
+
+/** Reloads the page with storage that cannot be read, as at a failed launch. */
+export async function relaunchWithUnreadableStorage(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key !== 'dev-panel') throw new Error('EIO: input/output error');
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
 }
 
 export async function failAudio(page: Page): Promise<void> {

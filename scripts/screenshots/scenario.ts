@@ -21,13 +21,19 @@ const SETTLE_INTERVAL_MS = 130;
 /** A playing score never settles. */
 const MAX_SETTLE_CHECK_COUNT = 6;
 
+async function hideDevPanel(page: Page): Promise<void> {
+  await page.addStyleTag({ content: '[data-testid=dev-panel-tab] { display: none }' });
+}
+
 export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
   const { name, hasHistory, isTransient, open, ...previewOptions } = scenario;
   await page.clock.install();
   await openPreview(page, previewOptions);
-  await page.addStyleTag({ content: '[data-testid=dev-panel-tab] { display: none }' });
+  await hideDevPanel(page);
   if (hasHistory) await page.evaluate(() => clefstep.loadSampleHistory());
   await open(page);
+  // A scenario may have reloaded the page.
+  await hideDevPanel(page);
 }
 
 /** Skips the app's time forward until `locator` is visible. The simulated pianist keeps up. */

@@ -21,6 +21,25 @@ export const CALIBRATION_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'calibration-running',
+    isTransient: true,
+    async open(page) {
+      await navigateTo(page, 'Calibration');
+      await pressButton(page, 'Start');
+      await waitForText(page, 'One key on every click');
+    },
+  },
+  {
+    name: 'calibration-nothing-heard',
+    isPluggedIn: true,
+    settings: { inputProfiles: {} },
+    async open(page) {
+      await navigateTo(page, 'Calibration');
+      await pressButton(page, 'Start');
+      await skipTimeUntil(page.getByText('Nothing was heard'));
+    },
+  },
+  {
     name: 'calibration-measured',
     isPluggedIn: true,
     playingStyle: 'perfect',

@@ -1,3 +1,4 @@
+import { fillDisk } from '@/scripts/preview/faults';
 import { navigateTo, pressButton } from '@/scripts/preview/previewPage';
 
 import { type Scenario, waitForText } from '../scenario';
@@ -16,6 +17,16 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
     async open(page) {
       await navigateTo(page, 'Settings');
       await waitForText(page, 'Notation size');
+    },
+  },
+  {
+    name: 'settings-full-disk',
+    isTransient: true,
+    async open(page) {
+      await navigateTo(page, 'Settings');
+      await fillDisk(page);
+      await page.getByRole('switch', { name: 'Key labels' }).click();
+      await waitForText(page, 'This setting was not saved');
     },
   },
   {
