@@ -8,7 +8,7 @@ import { Colors } from '@/constants/colors';
 
 const SIZE = 1024;
 const KEY_WIDTH = 112;
-const KEY_PITCH = 126;
+const KEY_SPACING = 126;
 const KEYS_LEFT = 490;
 const KEYS_TOP = 236;
 const KEY_LENGTHS = [570, 490, 410];
@@ -23,10 +23,10 @@ const BACKDROP = `<rect width="${SIZE}" height="${SIZE}" fill="${Colors.hero}"/>
 function drawKeys(): string {
   const whiteKeys = KEY_LENGTHS.map(
     (length, index) =>
-      `<rect x="${KEYS_LEFT + index * KEY_PITCH}" y="${KEYS_TOP}" width="${KEY_WIDTH}" height="${length}" rx="24"/>`,
+      `<rect x="${KEYS_LEFT + index * KEY_SPACING}" y="${KEYS_TOP}" width="${KEY_WIDTH}" height="${length}" rx="24"/>`,
   );
   const blackKeys = [1, 2].map((index) => {
-    const x = KEYS_LEFT + index * KEY_PITCH - (KEY_PITCH - KEY_WIDTH + BLACK_KEY_WIDTH) / 2;
+    const x = KEYS_LEFT + index * KEY_SPACING - (KEY_SPACING - KEY_WIDTH + BLACK_KEY_WIDTH) / 2;
     return `<rect x="${x}" y="0" width="${BLACK_KEY_WIDTH}" height="${KEYS_TOP + BLACK_KEY_LENGTH}" rx="20"/>`;
   });
   return `<mask id="keys"><g fill="white">${whiteKeys.join('')}</g><g fill="black">${blackKeys.join('')}</g></mask>

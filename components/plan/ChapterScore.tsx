@@ -5,7 +5,7 @@ import { WrappedScore } from '@/components/score/WrappedScore';
 import { Card } from '@/components/ui/Card';
 import { Radius, Spacing } from '@/constants/layout';
 import { getExerciseRange } from '@/engine/planning/exercises';
-import { sliceExcerpt } from '@/engine/score/cacheSegments';
+import { sliceExcerpt } from '@/engine/score/barRange';
 import type { Passage } from '@/types/plan';
 import type { Score } from '@/types/score';
 

@@ -7,7 +7,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Radius, Spacing } from '@/constants/layout';
 import { getPreviewRange } from '@/engine/planning/exercises';
 import { describePassageBars } from '@/engine/progress/progressText';
-import { sliceExcerpt } from '@/engine/score/cacheSegments';
+import { sliceExcerpt } from '@/engine/score/barRange';
 import type { Passage } from '@/types/plan';
 import type { Score } from '@/types/score';
 

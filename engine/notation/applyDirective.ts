@@ -15,11 +15,13 @@ import { NotationError } from './notationError';
 import { parseClef, parseKey, parseMeter } from './parseSettings';
 
 type LineSpan = HairpinSpan | OttavaSpan | PedalSpan;
+/** A voice has at most one open span of each group. */
+type SpanGroup = 'hairpin' | 'ottava' | 'pedal';
 
 /** The spans of one voice: those that are complete, and those still waiting for their end. */
 export interface SpanState {
   closedSpans: Span[];
-  openSpans: Map<'hairpin' | 'ottava' | 'pedal', LineSpan>;
+  openSpans: Map<SpanGroup, LineSpan>;
 }
 
 const DYNAMIC_ACCENTS = ['sf', 'sfz', 'fz'];
@@ -41,17 +43,12 @@ export function convertToQuarterBpm(beatBpm: number, meter: Meter): number {
   return beatBpm / convertToBeatBpm(1, meter);
 }
 
-/** Ends the open span of this type at `position`, and opens `nextSpan` there if it is given. */
-function replaceSpan(
-  state: SpanState,
-  type: 'hairpin' | 'ottava' | 'pedal',
-  position: BarPosition,
-  nextSpan?: LineSpan,
-): void {
-  const openSpan = state.openSpans.get(type);
+/** Ends the open span of `group` at `position`, and opens `nextSpan` there if it is given. */
+function replaceSpan(state: SpanState, group: SpanGroup, position: BarPosition, nextSpan?: LineSpan): void {
+  const openSpan = state.openSpans.get(group);
   if (openSpan) state.closedSpans.push({ ...openSpan, end: position });
-  if (nextSpan) state.openSpans.set(type, nextSpan);
-  else state.openSpans.delete(type);
+  if (nextSpan) state.openSpans.set(group, nextSpan);
+  else state.openSpans.delete(group);
 }
 
 /** Applies a token such as "!mf" or "!clef=bass" at `tick` of `bar`. */
@@ -71,7 +68,10 @@ export function applyDirective(
     (bar.marks ??= []).push({ kind: 'dynamic', tick, staff, text: name, ...(level && { level }) });
     return replaceSpan(spans, 'hairpin', position);
   }
-  if (BAR_DIRECTIVES[name]) return void Object.assign(bar, BAR_DIRECTIVES[name](value));
+  if (BAR_DIRECTIVES[name]) {
+    Object.assign(bar, BAR_DIRECTIVES[name](value));
+    return;
+  }
 
   switch (name) {
     case '<':

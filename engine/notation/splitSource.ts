@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { Hand } from '@/types/score';
 
 import { NotationError } from './notationError';
@@ -26,6 +27,7 @@ export interface NotationSource {
 const HEADER_PATTERN = /^(title|composer|key|meter|tempo|clefs):\s*(.+)$/;
 const VOICE_PATTERN = /^(([RL])([2-4]?))(?:@(\d+))?:\s*(.+)$/;
 const TOKEN_PATTERN = /"[^"]*"|\(*\[[^\]]*\]\S*|\S+/g;
+const HAND_ORDER: readonly Hand[] = ['R', 'L'];
 const BARLINES = ['|', '||', '|:', ':|', ':|:'];
 
 /** Splits one line at its bar lines. The end of the line also ends a bar. */
@@ -57,19 +59,20 @@ export function splitSource(text: string): NotationSource {
     const voiceMatch = VOICE_PATTERN.exec(line);
     if (!voiceMatch) throw new NotationError(`line "${line}" is neither a header field nor a voice`);
     const [, label, hand, layer, barOrdinal, music] = voiceMatch;
-    const voice = voicesByLabel.get(label) ?? {
+    const voice = getOrCreate(voicesByLabel, label, () => ({
       label,
       hand: hand as Hand,
       layerIndex: Number(layer || 1) - 1,
       bars: [],
-    };
-    voicesByLabel.set(label, voice);
+    }));
     const firstBarIndex = barOrdinal ? Number(barOrdinal) - 1 : voice.bars.length;
     splitBars(music).forEach((bar, offset) => (voice.bars[firstBarIndex + offset] = bar));
   }
   if (voicesByLabel.size === 0) throw new NotationError('the text has no R: or L: line');
   const voices = [...voicesByLabel.values()].sort(
-    (first, second) => second.hand.localeCompare(first.hand) || first.layerIndex - second.layerIndex,
+    (first, second) =>
+      HAND_ORDER.indexOf(first.hand) - HAND_ORDER.indexOf(second.hand) ||
+      first.layerIndex - second.layerIndex,
   );
   return { header, voices };
 }

@@ -12,8 +12,8 @@ import { readMusicXmlSource } from './musicxml/readMusicXmlSource';
 import { unzipScore } from './musicxml/unzipScore';
 import { recognizeContent } from './recognizeContent';
 
-const UNZIP_PROGRESS_SHARE = 0.6;
-const CONVERSION_PROGRESS_SHARE = 0.9;
+const UNZIP_PROGRESS_FRACTION = 0.6;
+const CONVERSION_PROGRESS_FRACTION = 0.9;
 const VALIDATION_SLICE_BAR_COUNT = 32;
 
 /** The parser libraries throw their own errors, and strings, on malformed input. */
@@ -32,8 +32,8 @@ function* openSource(bytes: Uint8Array): ImportTask<ScoreSource> {
   const content = recognizeContent(bytes);
   if (content === 'midi') return yield* readMidiSource(bytes);
   if (content === 'text') return yield* readMusicXmlSource(bytes);
-  const document = yield* scaleProgress(unzipScore(bytes), 0, UNZIP_PROGRESS_SHARE);
-  return yield* scaleProgress(readMusicXmlSource(document), UNZIP_PROGRESS_SHARE, 1);
+  const document = yield* scaleProgress(unzipScore(bytes), 0, UNZIP_PROGRESS_FRACTION);
+  return yield* scaleProgress(readMusicXmlSource(document), UNZIP_PROGRESS_FRACTION, 1);
 }
 
 function* checkScore(score: Score): ImportTask<void> {
@@ -58,8 +58,8 @@ function hasNotes({ bars }: Score): boolean {
 }
 
 function* convertSource(source: ScoreSource, partIds: string[], fileName: string): ImportTask<ImportResult> {
-  const { score, notices } = yield* scaleProgress(source.convert(partIds), 0, CONVERSION_PROGRESS_SHARE);
-  yield* scaleProgress(checkScore(score), CONVERSION_PROGRESS_SHARE, 1);
+  const { score, notices } = yield* scaleProgress(source.convert(partIds), 0, CONVERSION_PROGRESS_FRACTION);
+  yield* scaleProgress(checkScore(score), CONVERSION_PROGRESS_FRACTION, 1);
   return {
     score: { ...score, title: normalizeDisplayText(score.title) || getFileTitle(fileName) },
     notices: hasNotes(score) ? notices : [{ kind: 'no_notes' }, ...notices],

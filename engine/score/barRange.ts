@@ -1,4 +1,4 @@
-import type { BarRange, Score } from '@/types/score';
+import type { BarRange, Score, ScoreExcerpt } from '@/types/score';
 
 export function getWholeRange(score: Score): BarRange {
   return { firstBarIndex: 0, lastBarIndex: score.bars.length - 1 };
@@ -14,4 +14,8 @@ export function isBarInRange(barIndex: number, range: BarRange): boolean {
 
 export function areRangesEqual(first?: BarRange, second?: BarRange): boolean {
   return first?.firstBarIndex === second?.firstBarIndex && first?.lastBarIndex === second?.lastBarIndex;
+}
+
+export function sliceExcerpt({ staffCount, bars }: ScoreExcerpt, range: BarRange): ScoreExcerpt {
+  return { staffCount, bars: bars.filter(({ index }) => isBarInRange(index, range)) };
 }

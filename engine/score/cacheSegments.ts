@@ -5,9 +5,7 @@ import {
 } from '@/assets/generated/validators';
 import { parseJson } from '@/engine/store/parseJson';
 import type { ScoreCacheHeader, ScoreCacheSegment } from '@/types/pieces';
-import type { BarRange, Score, ScoreExcerpt } from '@/types/score';
-
-import { isBarInRange } from './barRange';
+import type { Score } from '@/types/score';
 
 /** Raise this when `Score` or the output of an importer changes, so that every cache is rebuilt. */
 const SCORE_CACHE_VERSION = 1;
@@ -51,11 +49,4 @@ export function decodeSegment(text: string | undefined): ScoreCacheSegment | und
 
 export function getSegmentIndex(barIndex: number): number {
   return Math.floor(barIndex / BARS_PER_SEGMENT);
-}
-
-export function sliceExcerpt({ staffCount, bars }: ScoreExcerpt, range: BarRange): ScoreExcerpt {
-  return {
-    staffCount,
-    bars: bars.filter(({ index }) => isBarInRange(index, range)),
-  };
 }

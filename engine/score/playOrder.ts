@@ -44,10 +44,10 @@ function isVoltaSkipped(bars: Bar[], { barIndex, pass, activeJump }: Position): 
   const { volta, isRepeatStart } = bars[barIndex];
   if (!volta?.isStart) return false;
   const endIndex = findVoltaEndIndex(bars, barIndex);
-  // An ending that leads on is played whatever its number, so that no bar is unreachable.
-  const leadsBack = bars[endIndex].repeatCount !== undefined && !isRepeatStart;
-  const leadsOn = !leadsBack && !bars[endIndex + 1]?.volta;
-  if (leadsOn) return false;
+  // A last ending is played whatever its number, so that no bar is unreachable.
+  const isRepeated = bars[endIndex].repeatCount !== undefined && !isRepeatStart;
+  const isLastEnding = !isRepeated && !bars[endIndex + 1]?.volta;
+  if (isLastEnding) return false;
   return activeJump ? activeJump.exitIndex > endIndex : !volta.passes.includes(pass);
 }
 

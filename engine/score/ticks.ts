@@ -3,6 +3,7 @@ import type { Meter, NoteValue, Tuplet } from '@/types/score';
 
 /** Divisible by 64, 9, 5 and 7, so 256th notes and the common tuplets are whole numbers of ticks. */
 export const TICKS_PER_QUARTER = 20160;
+export const TICKS_PER_EIGHTH = TICKS_PER_QUARTER / 2;
 export const TICKS_PER_WHOLE = 4 * TICKS_PER_QUARTER;
 
 export function getValueTicks(

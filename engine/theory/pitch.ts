@@ -3,6 +3,8 @@ import type { Spelling, Step } from '@/types/score';
 
 export const MIDDLE_C_PITCH = 60;
 export const PIANO_RANGE: PitchRange = { lowestPitch: 21, highestPitch: 108 };
+/** The most sharps or flats that a key signature has. */
+export const MAX_FIFTHS = 7;
 export const STEPS: readonly Step[] = ['C', 'D', 'E', 'F', 'G', 'A', 'B'];
 
 const STEP_SEMITONES: Record<Step, number> = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 };

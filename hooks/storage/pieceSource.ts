@@ -1,6 +1,6 @@
 /** Reads a piece from the built-in content or from storage, whichever has it. */
 import { BUILT_IN_PIECES } from '@/content/pieces';
-import { sliceExcerpt } from '@/engine/score/cacheSegments';
+import { sliceExcerpt } from '@/engine/score/barRange';
 import type { LibraryEntry, Piece } from '@/types/pieces';
 import type { BarRange, Score, ScoreExcerpt } from '@/types/score';
 import type { AppStorage } from '@/types/storage';

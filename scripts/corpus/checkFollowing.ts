@@ -1,9 +1,11 @@
-/** Usage: tsx scripts/corpus/checkFollowing.ts CORPUS_DIRECTORY. Exits with 1 when a target is missed. */
+/** Checks the follower against recorded performances, and measures its recovery from a jump. */
 import path from 'node:path';
 
 import { createRandom } from '@/engine/math/random';
 import { computeMedian, computeQuantile } from '@/engine/math/statistics';
 
+import { printCheck } from './checkResults';
+import { getCorpusDirectory } from './corpusFiles';
 import { type Jump, measureRecovery } from './followingFaults';
 import { computeFMeasure, countMatches, readPerformancesByPiece } from './performances';
 import type { Performance } from '../inspect/performanceFiles';
@@ -22,17 +24,16 @@ const JUMPS: Record<string, Jump> = {
   'skipped bar': { barOffset: 1, pauseMs: 0 },
 };
 
-/** Prints the F-measure of `performances` and returns whether it meets both targets. */
-function checkMatching(label: string, performances: Performance[]): boolean {
+function checkMatching(label: string, performances: Performance[]): void {
   const counts = performances.map((performance) =>
     countMatches(performance, getFollowedNoteIds(performance.events, buildPerformanceTimeline(performance))),
   );
   const fMeasure = computeFMeasure(counts);
-  const lowest = Math.min(...counts.map((count) => computeFMeasure([count])));
-  console.log(
-    `F ${fMeasure.toFixed(4)}, lowest of ${counts.length} performances ${lowest.toFixed(4)}: ${label}`,
+  const lowestFMeasure = Math.min(...counts.map((count) => computeFMeasure([count])));
+  printCheck(
+    fMeasure >= MIN_F_MEASURE && lowestFMeasure >= MIN_PERFORMANCE_F_MEASURE,
+    `F ${fMeasure.toFixed(4)}, lowest of ${counts.length} performances ${lowestFMeasure.toFixed(4)}: ${label}`,
   );
-  return fMeasure >= MIN_F_MEASURE && lowest >= MIN_PERFORMANCE_F_MEASURE;
 }
 
 function printRecovery(label: string, jump: Jump, performances: Performance[]): void {
@@ -47,19 +48,14 @@ function printRecovery(label: string, jump: Jump, performances: Performance[]): 
   console.log(`Found after a median of ${computeMedian(keyCounts)} keys, 90% within ${percentile}: ${label}`);
 }
 
-function checkFollowing(corpusDirectory: string): boolean {
+function checkFollowing(corpusDirectory: string): void {
   const pieces = readPerformancesByPiece(path.join(corpusDirectory, 'performances'));
   const heldOutPieces = pieces.filter((_, index) => (index + 1) % HELD_OUT_INTERVAL === 0);
-  const results = [
-    checkMatching('tuning pieces', pieces.filter((piece) => !heldOutPieces.includes(piece)).flat()),
-    checkMatching('held-out pieces', heldOutPieces.flat()),
-    checkMatching('all pieces', pieces.flat()),
-  ];
+  checkMatching('tuning pieces', pieces.filter((piece) => !heldOutPieces.includes(piece)).flat());
+  checkMatching('held-out pieces', heldOutPieces.flat());
+  checkMatching('all pieces', pieces.flat());
   for (const [label, jump] of Object.entries(JUMPS))
     printRecovery(`${label}, held-out pieces`, jump, heldOutPieces.flat());
-  return results.every(Boolean);
 }
 
-const [corpusDirectory] = process.argv.slice(2);
-if (!corpusDirectory) throw new Error('argument CORPUS_DIRECTORY is missing');
-process.exitCode = checkFollowing(corpusDirectory) ? 0 : 1;
+checkFollowing(getCorpusDirectory());

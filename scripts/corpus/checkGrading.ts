@@ -1,4 +1,4 @@
-/** Checks the grader against recorded performances and injected faults. Exits with 1 on a miss. */
+/** Checks the grader against recorded performances and injected faults. */
 import { join } from 'node:path';
 
 import { gradeRun } from '@/engine/grading/gradeRun';
@@ -10,6 +10,8 @@ import { addOnsetJitter, replaceWithNeighbors } from '@/engine/simulation/faults
 import { convertToEvents, createKeystrokes } from '@/engine/simulation/keystrokes';
 import type { GradingInput } from '@/types/grading';
 
+import { printCheck } from './checkResults';
+import { getCorpusDirectory } from './corpusFiles';
 import { GRADING_CASES, type GradingCase } from './gradingCases';
 import { computeFMeasure, countMatches, readPerformancesByPiece } from './performances';
 import type { Performance } from '../inspect/performanceFiles';
@@ -24,11 +26,6 @@ const SCORE_TOLERANCE = 4;
 const MAX_DEGENERATE_SCORE = 35;
 const EXPECTED_RECORDED_SCORE = 89;
 const RECOVERY_TRIAL_COUNT = 10;
-
-function printCheck(isPassing: boolean, text: string): void {
-  console.log(`${isPassing ? 'ok  ' : 'MISS'} ${text}`);
-  if (!isPassing) process.exitCode = 1;
-}
 
 function checkScores(
   scores: number[],
@@ -54,10 +51,10 @@ function checkMatching(performances: Performance[]): void {
     return countMatches(performance, getMatchedNoteIds(createGradingInput(performance, timeline), timeline));
   });
   const fMeasure = computeFMeasure(counts);
-  const lowest = Math.min(...counts.map((count) => computeFMeasure([count])));
+  const lowestFMeasure = Math.min(...counts.map((count) => computeFMeasure([count])));
   printCheck(
     fMeasure >= MIN_F_MEASURE,
-    `Matching F: ${fMeasure.toFixed(4)} (lowest performance ${lowest.toFixed(4)})`,
+    `Matching F: ${fMeasure.toFixed(4)} (lowest performance ${lowestFMeasure.toFixed(4)})`,
   );
 }
 
@@ -110,9 +107,4 @@ function checkGrading(corpusDirectory: string): void {
   for (const barCount of [1, 2, 3, 4]) printRecovery(inputs, barCount);
 }
 
-if (process.argv[2]) {
-  checkGrading(process.argv[2]);
-} else {
-  console.error('Usage: npx tsx scripts/corpus/checkGrading.ts CORPUS_DIRECTORY');
-  process.exitCode = 2;
-}
+checkGrading(getCorpusDirectory());

@@ -1,13 +1,15 @@
-/** Usage: tsx scripts/corpus/checkHands.ts CORPUS_DIRECTORY. Measures hand splitting with the tracks merged. */
+/** Measures hand splitting on MIDI files whose two hand tracks are merged. */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { computeSum } from '@/engine/math/statistics';
 import { readSequence } from '@/engine/parsing/midi/file/readSequence';
 import { splitHands } from '@/engine/parsing/midi/hands/splitHands';
-import { addNoteTimes, createTickToMs } from '@/engine/parsing/midi/timing/tempoMap';
+import { addNoteTimes, createTickConverter } from '@/engine/parsing/midi/timing/tempoMap';
 import type { MidiNote } from '@/engine/parsing/midi/types';
 import { drainTask } from '@/engine/tasks/runTask';
+
+import { type Agreement, checkAgreements } from './checkResults';
+import { getCorpusDirectory, readExpectedValues } from './corpusFiles';
 
 const MIN_AGREEMENT = 0.95;
 /** Every third file, in name order, is excluded when the splitter's weights are fitted. */
@@ -16,11 +18,6 @@ const HELD_OUT_INTERVAL = 3;
 interface HandTracks {
   right: number;
   left: number;
-}
-
-interface Agreement {
-  noteCount: number;
-  matchCount: number;
 }
 
 function getNoteIdentity({ startTick, endTick, pitch }: MidiNote): string {
@@ -38,42 +35,26 @@ function measureAgreement(filePath: string, handTracks: HandTracks): Agreement {
     L: new Set(leftNotes.map(getNoteIdentity)),
   };
 
-  const tickToMs = createTickToMs(tempos);
-  const mergedNotes = [...rightNotes, ...leftNotes].map((note) => addNoteTimes(note, tickToMs));
+  const convertTickToMs = createTickConverter(tempos);
+  const mergedNotes = [...rightNotes, ...leftNotes].map((note) => addNoteTimes(note, convertTickToMs));
   const matches = drainTask(splitHands(mergedNotes)).filter((note) =>
     expectedIdentities[note.hand].has(getNoteIdentity(note)),
   );
-  return { noteCount: mergedNotes.length, matchCount: matches.length };
+  return { labelCount: mergedNotes.length, matchCount: matches.length };
 }
 
-/** Prints and returns the share of matching notes. */
-function printAgreement(label: string, agreements: Agreement[]): number {
-  const noteCount = computeSum(agreements.map((agreement) => agreement.noteCount));
-  const share = computeSum(agreements.map((agreement) => agreement.matchCount)) / noteCount;
-  console.log(`${(100 * share).toFixed(1)}% of ${noteCount} notes: ${label}`);
-  return share;
+function checkHands(midiDirectory: string): void {
+  const expectedByFile = readExpectedValues<{ handTracks?: HandTracks }>(midiDirectory);
+  const files = Object.keys(expectedByFile)
+    .sort()
+    .flatMap((fileName) => {
+      const { handTracks } = expectedByFile[fileName];
+      return handTracks
+        ? { fileName, ...measureAgreement(path.join(midiDirectory, fileName), handTracks) }
+        : [];
+    })
+    .map((file, index) => ({ ...file, isHeldOut: (index + 1) % HELD_OUT_INTERVAL === 0 }));
+  checkAgreements(files, 'notes', MIN_AGREEMENT);
 }
 
-function checkHands(corpusDirectory: string): boolean {
-  const midiDirectory = path.join(corpusDirectory, 'midi');
-  const expectedByFile: Record<string, { handTracks?: HandTracks }> = JSON.parse(
-    readFileSync(path.join(midiDirectory, 'expected.json'), 'utf8'),
-  );
-  const fitted: Agreement[] = [];
-  const heldOut: Agreement[] = [];
-  for (const fileName of Object.keys(expectedByFile).sort()) {
-    const { handTracks } = expectedByFile[fileName];
-    if (!handTracks) continue;
-    const agreement = measureAgreement(path.join(midiDirectory, fileName), handTracks);
-    const isHeldOut = (fitted.length + heldOut.length + 1) % HELD_OUT_INTERVAL === 0;
-    (isHeldOut ? heldOut : fitted).push(agreement);
-    printAgreement(isHeldOut ? `${fileName} (held out)` : fileName, [agreement]);
-  }
-  printAgreement('fitted files', fitted);
-  printAgreement('held-out files', heldOut);
-  return printAgreement('all files', [...fitted, ...heldOut]) >= MIN_AGREEMENT;
-}
-
-const [corpusDirectory] = process.argv.slice(2);
-if (!corpusDirectory) throw new Error('argument CORPUS_DIRECTORY is missing');
-process.exitCode = checkHands(corpusDirectory) ? 0 : 1;
+checkHands(path.join(getCorpusDirectory(), 'midi'));

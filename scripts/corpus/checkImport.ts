@@ -1,7 +1,4 @@
-/**
- * Imports every file of a corpus and compares it with the values that independent readers agree on.
- * Usage: tsx scripts/corpus/checkImport.ts CORPUS_DIRECTORY
- */
+/** Imports every file of a corpus and compares it with the values that independent readers agree on. */
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -10,6 +7,8 @@ import { ImportError } from '@/engine/parsing/importError';
 import { readScoreSource } from '@/engine/parsing/readScore';
 import { drainTask } from '@/engine/tasks/runTask';
 
+import { reportDifference } from './checkResults';
+import { getCorpusDirectory, readExpectedValues } from './corpusFiles';
 import { EXPLAINED_DIFFERENCES, EXPLAINED_REFUSALS } from './importDifferences';
 import { measureMidi } from './measureMidi';
 import { listWrittenNotes } from '../inspect/describeScore';
@@ -33,12 +32,6 @@ function measureFile(filePath: string): Values {
     pitchSum: computeSum(notes.map(({ pitch }) => pitch)),
     pianoPartIds: source.preselectedPartIds,
   };
-}
-
-/** Prints the difference with its explanation, and fails the run when there is none. */
-function reportDifference(description: string, explanation: string | undefined): void {
-  console.log(`  ${description}: ${explanation ?? 'UNEXPLAINED'}`);
-  if (!explanation) process.exitCode = 1;
 }
 
 /** Returns whether each expected value of the file matched. */
@@ -65,9 +58,7 @@ function checkFile(filePath: string, expectedValues: Values): boolean[] {
 
 function checkDirectory(directory: string): void {
   console.log(path.basename(directory));
-  const expected: Record<string, Values> = JSON.parse(
-    readFileSync(path.join(directory, 'expected.json'), 'utf8'),
-  );
+  const expected = readExpectedValues<Values>(directory);
   const fileNames = readdirSync(directory).filter((fileName) => SCORE_FILE_PATTERN.test(fileName));
   const matches = fileNames.flatMap((fileName) =>
     checkFile(path.join(directory, fileName), expected[fileName] ?? {}),
@@ -80,10 +71,4 @@ function checkDirectory(directory: string): void {
   if (!(matchRatio >= MIN_MATCH_RATIO)) process.exitCode = 1;
 }
 
-const corpusDirectory = process.argv.at(2);
-if (corpusDirectory) {
-  for (const name of DIRECTORY_NAMES) checkDirectory(path.join(corpusDirectory, name));
-} else {
-  console.error('Usage: tsx scripts/corpus/checkImport.ts CORPUS_DIRECTORY');
-  process.exitCode = 2;
-}
+for (const name of DIRECTORY_NAMES) checkDirectory(path.join(getCorpusDirectory(), name));

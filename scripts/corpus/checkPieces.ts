@@ -1,13 +1,12 @@
-/**
- * Compares the notes and repeats of the built-in pieces with independent editions, bar by bar.
- * Usage: tsx scripts/corpus/checkPieces.ts CORPUS_DIRECTORY
- */
+/** Compares the notes and repeats of the built-in pieces with independent editions, bar by bar. */
 import path from 'node:path';
 
 import { BUILT_IN_PIECES } from '@/content/pieces';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import type { Bar, Chord, Score, ScoreNote } from '@/types/score';
 
+import { reportDifference } from './checkResults';
+import { getCorpusDirectory } from './corpusFiles';
 import { type Edition, EDITIONS } from './pieceEditions';
 import { readScoreFile } from '../inspect/scoreFiles';
 
@@ -20,12 +19,6 @@ function formatNote({ pitch, isTieStop }: ScoreNote, { tick, durationTicks }: Ch
 function listNotes(bar: Bar | undefined): string[] {
   const chords = bar?.voices.flatMap((voice) => voice.chords) ?? [];
   return chords.flatMap((chord) => chord.notes.map((note) => formatNote(note, chord)));
-}
-
-/** Prints the difference with its explanation, and fails the run when there is none. */
-function reportDifference(description: string, explanation?: string): void {
-  console.log(`  ${description}: ${explanation ?? 'UNEXPLAINED'}`);
-  if (!explanation) process.exitCode = 1;
 }
 
 /** Returns whether the bars have the same notes. */
@@ -49,16 +42,10 @@ function checkPiece(score: Score, editionScore: Score, { isLonger, explanations 
   console.log(`  ${matchingBars.length} of ${score.bars.length} bars match`);
 }
 
-const corpusDirectory = process.argv.at(2);
-if (corpusDirectory) {
-  for (const piece of BUILT_IN_PIECES) {
-    const edition = EDITIONS[piece.id];
-    if (!edition) continue;
-    console.log(piece.title);
-    const { score } = readScoreFile(path.join(corpusDirectory, 'scores', edition.fileName));
-    checkPiece(piece.getScore(), score, edition);
-  }
-} else {
-  console.error('Usage: tsx scripts/corpus/checkPieces.ts CORPUS_DIRECTORY');
-  process.exitCode = 2;
+const scoresDirectory = path.join(getCorpusDirectory(), 'scores');
+for (const piece of BUILT_IN_PIECES) {
+  const edition = EDITIONS[piece.id];
+  if (!edition) continue;
+  console.log(piece.title);
+  checkPiece(piece.getScore(), readScoreFile(path.join(scoresDirectory, edition.fileName)).score, edition);
 }

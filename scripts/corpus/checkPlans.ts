@@ -15,6 +15,8 @@ import { readScoreFile } from '@/scripts/inspect/scoreFiles';
 import type { Passage, Plan } from '@/types/plan';
 import type { Score } from '@/types/score';
 
+import { getCorpusDirectory } from './corpusFiles';
+
 function listPassageFaults(score: Score, passage: Passage): string[] {
   const music = getExerciseMusic(score, passage);
   const barRange = getExerciseRange(passage);
@@ -61,10 +63,4 @@ function checkPlans(scoresDirectory: string): void {
   process.exitCode = counts.invalid || counts.too_complex ? 1 : 0;
 }
 
-const [corpusDirectory] = process.argv.slice(2);
-if (corpusDirectory) {
-  checkPlans(path.join(corpusDirectory, 'scores'));
-} else {
-  console.error('Usage: npx tsx scripts/corpus/checkPlans.ts CORPUS_DIRECTORY');
-  process.exitCode = 2;
-}
+checkPlans(path.join(getCorpusDirectory(), 'scores'));

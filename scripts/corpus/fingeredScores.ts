@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createFingerLookup } from '@/engine/fingering/createFingerLookup';
 import type { Score } from '@/types/score';
 
+import type { Agreement } from './checkResults';
+import { readExpectedValues } from './corpusFiles';
 import { readScoreFile } from '../inspect/scoreFiles';
 
 /** Every third fingered file, in name order, is excluded when the weights are fitted. */
@@ -15,16 +16,9 @@ export interface FingeredScore {
   isHeldOut: boolean;
 }
 
-export interface FingerAgreement {
-  writtenCount: number;
-  agreedCount: number;
-}
-
 export function readFingeredScores(corpusDirectory: string): FingeredScore[] {
   const scoresDirectory = path.join(corpusDirectory, 'scores');
-  const expectedByFile: Record<string, { hasFingering?: boolean }> = JSON.parse(
-    readFileSync(path.join(scoresDirectory, 'expected.json'), 'utf8'),
-  );
+  const expectedByFile = readExpectedValues<{ hasFingering?: boolean }>(scoresDirectory);
   return Object.keys(expectedByFile)
     .filter((fileName) => expectedByFile[fileName].hasFingering)
     .sort()
@@ -40,7 +34,7 @@ function removeFingers(score: Score): Score {
 }
 
 /** Compares every written finger with the finger that is suggested when none is written. */
-export function measureFingerAgreement(score: Score): FingerAgreement {
+export function measureFingerAgreement(score: Score): Agreement {
   const getFinger = createFingerLookup(removeFingers(score));
   const results = score.bars.flatMap(({ index: barIndex, voices }) =>
     voices.flatMap(({ hand, chords }) =>
@@ -54,5 +48,5 @@ export function measureFingerAgreement(score: Score): FingerAgreement {
       ),
     ),
   );
-  return { writtenCount: results.length, agreedCount: results.filter(Boolean).length };
+  return { labelCount: results.length, matchCount: results.filter(Boolean).length };
 }

@@ -1,8 +1,9 @@
-/** Usage: tsx scripts/corpus/fitFingering.ts CORPUS_DIRECTORY. Rewrites engine/fingering/weights.json. */
+/** Rewrites engine/fingering/weights.json from the written fingers of a corpus. */
 import { writeFileSync } from 'node:fs';
 
 import weights from '@/engine/fingering/weights.json';
 
+import { getCorpusDirectory } from './corpusFiles';
 import { readFingeredScores } from './fingeredScores';
 import { fitWeights } from './fingeringFit/fitWeights';
 
@@ -10,9 +11,9 @@ const OUTPUT_PATH = 'engine/fingering/weights.json';
 /** Costs are stored as integers, in tenths. */
 const COST_SCALE = 10;
 
-const [corpusDirectory] = process.argv.slice(2);
-if (!corpusDirectory) throw new Error('argument CORPUS_DIRECTORY is missing');
-fitWeights(readFingeredScores(corpusDirectory).flatMap(({ score, isHeldOut }) => (isHeldOut ? [] : score)));
+fitWeights(
+  readFingeredScores(getCorpusDirectory()).flatMap(({ score, isHeldOut }) => (isHeldOut ? [] : score)),
+);
 writeFileSync(
   OUTPUT_PATH,
   JSON.stringify(weights, (_, value) => (typeof value === 'number' ? Math.round(value * COST_SCALE) : value)),

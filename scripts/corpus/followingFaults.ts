@@ -7,7 +7,7 @@ import type { Performance } from '../inspect/performanceFiles';
 import type { PerformanceTimeline } from '../inspect/performanceTimeline';
 
 const KEY_COUNT_AFTER_JUMP = 40;
-/** The player counts as found from the first of this many consecutive keys that are matched in their bar. */
+/** The follower has recovered from the first of this many consecutive keys that are matched in their bar. */
 const CONFIRMING_KEY_COUNT = 3;
 
 export interface Jump {
@@ -18,7 +18,7 @@ export interface Jump {
 
 /**
  * Cuts a recorded performance at a random bar line and continues it elsewhere. Returns the number of keys
- * before the follower finds the player. A bar with the same notes counts as the right one, since no
+ * before the follower recovers. A bar with the same notes counts as the right one, since no
  * follower can tell them apart.
  */
 export function measureRecovery(

@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { computeSum } from '@/engine/math/statistics';
+
 import { type Performance, readPerformanceFile } from '../inspect/performanceFiles';
 
 export interface MatchCounts {
@@ -39,6 +41,6 @@ export function countMatches(performance: Performance, matchedNoteIds: (string |
 
 /** The F-measure over all keys of all performances. */
 export function computeFMeasure(counts: MatchCounts[]): number {
-  const sumField = (field: keyof MatchCounts): number => counts.reduce((sum, count) => sum + count[field], 0);
+  const sumField = (field: keyof MatchCounts): number => computeSum(counts.map((count) => count[field]));
   return (2 * sumField('agreedCount')) / (sumField('matchedCount') + sumField('labeledCount'));
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { convertToFrames, FULL_SCALE, SAMPLE_RATE } from '@/engine/audio/pcm';
 import { encodeWav } from '@/engine/audio/wav';
+import { roundToMultiple } from '@/engine/math/rounding';
 import { clampValue, computeSum } from '@/engine/math/statistics';
 import { PIANO_RANGE } from '@/engine/theory/pitch';
 
@@ -26,7 +27,7 @@ const CUTOFF_HZ = 9000;
 const FILTER_RADIUS = 24;
 const ONSET_THRESHOLD = 0.03;
 const PRE_ONSET_FRAME_COUNT = 44;
-const FADE_OUT_SHARE = 0.35;
+const FADE_OUT_FRACTION = 0.35;
 const PEAK_AMPLITUDE = 0.9;
 
 /** A Hann-windowed sinc kernel with unit gain. */
@@ -85,7 +86,7 @@ function createSample(recording: Float32Array, semitoneShift: number, frameCount
     const index = Math.floor(position);
     const value = recording[index] + (recording[index + 1] - recording[index]) * (position - index);
     const fadeIn = position / PRE_ONSET_FRAME_COUNT;
-    const fadeOut = (frameCount - 1 - frame) / (frameCount * FADE_OUT_SHARE);
+    const fadeOut = (frameCount - 1 - frame) / (frameCount * FADE_OUT_FRACTION);
     return Math.round(value * gain * Math.min(1, fadeIn, fadeOut));
   });
 }
@@ -96,7 +97,7 @@ async function generateSamples(): Promise<void> {
   const entries: string[] = [];
 
   for (let pitch = PIANO_RANGE.lowestPitch; pitch <= PIANO_RANGE.highestPitch; pitch++) {
-    const sourcePitch = Math.min(HIGHEST_SOURCE_PITCH, Math.round(pitch / SOURCE_INTERVAL) * SOURCE_INTERVAL);
+    const sourcePitch = Math.min(HIGHEST_SOURCE_PITCH, roundToMultiple(pitch, SOURCE_INTERVAL));
     const recording = recordings.get(sourcePitch) ?? (await readRecording(sourcePitch));
     recordings.set(sourcePitch, recording);
     const sample = createSample(recording, pitch - sourcePitch, convertToFrames(getSampleDurationMs(pitch)));

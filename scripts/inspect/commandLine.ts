@@ -1,5 +1,7 @@
 import { parseArgs, type ParseArgsConfig } from 'node:util';
 
+export const USAGE_EXIT_CODE = 2;
+
 /** The arguments do not fit the command, so nothing was run. */
 export class UsageError extends Error {}
 

@@ -2,6 +2,8 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { writeMusicXml, writeNote, writeTitle } from '@/test/fixtures/musicXmlFile';
+
 import { UsageError } from './commandLine';
 import * as content from './commands/content';
 import * as engrave from './commands/engrave';
@@ -11,18 +13,11 @@ import * as score from './commands/score';
 import * as sightReading from './commands/sight-reading';
 
 const COMMANDS = { content, engrave, grade, plan, score, 'sight-reading': sightReading };
-const MUSIC_XML = `<score-partwise>
-  <work><work-title>One note</work-title></work>
-  <part-list><score-part id="P1"><part-name>Piano</part-name></score-part></part-list>
-  <part id="P1"><measure number="1">
-    <attributes><divisions>1</divisions></attributes>
-    <direction><sound tempo="60"/></direction>
-    <note>
-      <pitch><step>C</step><octave>5</octave></pitch><duration>4</duration><type>whole</type>
-      <notations><technical><fingering>2</fingering></technical></notations>
-    </note>
-  </measure></part>
-</score-partwise>`;
+const FINGERING = '<notations><technical><fingering>2</fingering></technical></notations>';
+const MUSIC_XML = writeMusicXml(
+  [{ bars: [`<sound tempo="60"/>${writeNote('C5', 4, FINGERING)}`] }],
+  writeTitle('One note'),
+);
 const NOTE = { id: 'n1', pitch: 60, onsetBeat: 0, durationBeats: 4, staff: 1, bar: 1 };
 const KEY_PRESS = { type: 'noteOn', pitch: 60, velocity: 64 };
 const PERFORMANCE = {

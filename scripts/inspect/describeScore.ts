@@ -26,7 +26,7 @@ function roundMs(timeMs: number): number {
 }
 
 /** Leaves out grace and cue chords, and gives each chord of a tremolo its written length. */
-function keepSoundingChords(bar: Bar): Bar {
+function filterSoundingChords(bar: Bar): Bar {
   const voices = bar.voices.map((voice) => ({
     ...voice,
     chords: voice.chords.filter(({ grace, isCue }) => !grace && !isCue).map(({ tremolo, ...chord }) => chord),
@@ -36,7 +36,7 @@ function keepSoundingChords(bar: Bar): Bar {
 
 /** The notes in written order, with ties merged and repeats not expanded. */
 export function listWrittenNotes(score: Score): WrittenNote[] {
-  const bars = score.bars.map(keepSoundingChords);
+  const bars = score.bars.map(filterSoundingChords);
   const getFinger = createFingerLookup(score);
   const writtenOrder = bars.map(({ index }) => index);
   return buildExpectedNotes(bars, buildPlayedBars(score.bars, writtenOrder)).map((note) => ({

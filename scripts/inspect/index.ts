@@ -1,7 +1,6 @@
 /** Runs the app's engine on files and prints one JSON object per line. Each command is a module in commands/. */
-import { UsageError } from './commandLine';
+import { USAGE_EXIT_CODE, UsageError } from './commandLine';
 
-const USAGE_EXIT_CODE = 2;
 const SYNOPSES = new Map([
   ['score', 'score FILE...'],
   ['engrave', 'engrave FILE... [--output-directory DIRECTORY]'],

@@ -1,4 +1,4 @@
-import { tolerateStorageError } from '@/services/storage/guardedStores';
+import { suppressStorageError } from '@/services/storage/guardedStores';
 import type { RecordStore } from '@/services/storage/recordStore';
 import { createSerialQueue } from '@/services/storage/serialQueue';
 import type { Transaction } from '@/services/storage/transaction';
@@ -46,13 +46,13 @@ export function createReportQueue(recordStore: RecordStore, downstreamSink?: Dow
   }
 
   return {
-    drainQueue: () => tolerateStorageError(enqueueTask(deliverEvents)),
+    drainQueue: () => suppressStorageError(enqueueTask(deliverEvents)),
     send({ area, code }) {
       const queued = enqueueTask(async () => {
         await updateQueue((events) => [...events, { area, code }].slice(-MAX_QUEUED_EVENTS));
         await deliverEvents();
       });
-      void tolerateStorageError(queued);
+      void suppressStorageError(queued);
     },
   };
 }

@@ -4,7 +4,7 @@ import type { ReportSink } from '@/types/reports';
 import type { AppStorage } from '@/types/storage';
 
 import { createFeatureStorage } from './featureStorage';
-import { guardStores, tolerateStorageError, type Stores } from './guardedStores';
+import { guardStores, suppressStorageError, type Stores } from './guardedStores';
 import { createPendingOperations } from './pendingOperations';
 import { createPieceStorage } from './pieceStorage';
 import { createRecordStore } from './recordStore';
@@ -55,7 +55,7 @@ export function createStorageServices({ clock, downstreamSink, ...stores }: Stor
       ...createRunStorage(context),
       onChange: recordStore.onChange,
       async recoverOnLaunch() {
-        await tolerateStorageError(
+        await suppressStorageError(
           context.enqueueFileTask(() => context.pendingOperations.cleanUpOperations()),
         );
         await reportQueue.drainQueue();

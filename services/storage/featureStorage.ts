@@ -13,7 +13,7 @@ export function createFeatureStorage({ recordStore, fileStore }: StorageContext)
     const [summary] = await readSummaries(transaction, fileStore, [pieceId]);
     const plan = await transaction.getRecord({ name: 'plan', id: pieceId });
     transaction.setRecord({ name: 'pieceSummary', id: pieceId }, { ...summary, plan: summarizePlan(plan) });
-    if (!plan?.failureReason) await addRecentPlan(transaction, pieceId);
+    if (plan && !plan.failureReason) await addRecentPlan(transaction, pieceId);
   }
 
   /** Updates the records that follow from the one at `key`, in the same transaction. */
@@ -28,7 +28,11 @@ export function createFeatureStorage({ recordStore, fileStore }: StorageContext)
 
   function restrictTransaction(transaction: Transaction): FeatureTransaction {
     return {
-      getRecord: (key) => transaction.getRecord<(typeof key)['name']>(key),
+      async getRecord(key) {
+        const record = await transaction.getRecord<(typeof key)['name']>(key);
+        if (key.name === 'plan' && transaction.isCorrupt(key)) await updatePlanSummary(transaction, key.id);
+        return record;
+      },
       async setRecord(key, record) {
         transaction.setRecord<(typeof key)['name']>(key, record);
         await updateDependents(transaction, key);

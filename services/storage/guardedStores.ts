@@ -55,7 +55,7 @@ export function guardStores(
 }
 
 /** For work that a later operation or launch repeats. The guarded stores have reported the failure. */
-export async function tolerateStorageError(work: Promise<unknown>): Promise<void> {
+export async function suppressStorageError(work: Promise<unknown>): Promise<void> {
   try {
     await work;
   } catch (error) {

@@ -3,7 +3,7 @@ import { parseJson } from '@/engine/store/parseJson';
 import { StorageError } from '@/engine/store/StorageError';
 import type { KeyValueStore, StoredRecords } from '@/types/storage';
 
-import { tolerateStorageError } from './guardedStores';
+import { suppressStorageError } from './guardedStores';
 import { formatKey } from './layout';
 
 /** Android cannot read back a value of about 2 MB. */
@@ -36,7 +36,7 @@ export function createJournaledStore(store: KeyValueStore, onCorrupt: (key: stri
     const writes = text === null ? null : parseJson(text, validateJournal);
     if (writes === undefined) onCorrupt(JOURNAL_KEY);
     journal = writes === undefined ? {} : writes;
-    await tolerateStorageError(applyJournal());
+    await suppressStorageError(applyJournal());
     return journal;
   }
 
@@ -84,7 +84,7 @@ export function createJournaledStore(store: KeyValueStore, onCorrupt: (key: stri
       journal = undefined;
       await store.setValue(JOURNAL_KEY, text);
       journal = writes;
-      await tolerateStorageError(applyJournal());
+      await suppressStorageError(applyJournal());
     },
 
     async removeValues(keys) {

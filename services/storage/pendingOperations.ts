@@ -1,6 +1,6 @@
 import type { FileStore, PendingOperation } from '@/types/storage';
 
-import { tolerateStorageError } from './guardedStores';
+import { suppressStorageError } from './guardedStores';
 import { getCacheDirectory, getOwnedKey, getRunDirectory, getRunPath, getScorePath } from './layout';
 import type { RecordStore } from './recordStore';
 import type { Transaction } from './transaction';
@@ -35,7 +35,7 @@ export interface PendingOperations {
 }
 
 export function createPendingOperations(recordStore: RecordStore, fileStore: FileStore): PendingOperations {
-  async function removeRemains(operation: PendingOperation): Promise<void> {
+  async function deleteOperationData(operation: PendingOperation): Promise<void> {
     const { pieceId } = operation;
     if (operation.kind === 'run') return fileStore.deleteFile(getRunPath(pieceId, operation.runId));
     await fileStore.deleteFile(getScorePath(pieceId));
@@ -48,7 +48,7 @@ export function createPendingOperations(recordStore: RecordStore, fileStore: Fil
   async function cleanUpOperations(pieceId?: string): Promise<void> {
     for (const operation of await recordStore.runRead(getPendingOperations)) {
       if (pieceId !== undefined && operation.pieceId !== pieceId) continue;
-      await removeRemains(operation);
+      await deleteOperationData(operation);
       await recordStore.runWrite((transaction) => clearPending(transaction, operation.pieceId));
     }
   }
@@ -65,7 +65,7 @@ export function createPendingOperations(recordStore: RecordStore, fileStore: Fil
           return writeRecords(transaction);
         });
       } catch (error) {
-        await tolerateStorageError(cleanUpOperations(operation.pieceId));
+        await suppressStorageError(cleanUpOperations(operation.pieceId));
         throw error;
       }
     },

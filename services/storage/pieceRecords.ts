@@ -1,3 +1,4 @@
+import { countPrintedBars } from '@/engine/library/countPrintedBars';
 import { formatMeter } from '@/engine/score/meter';
 import { StorageError } from '@/engine/store/StorageError';
 import type { ImportedPiece, NewPiece } from '@/types/pieces';
@@ -19,7 +20,7 @@ export function describePiece(id: string, newPiece: NewPiece, importDate: Date):
     format,
     filePath: getScorePath(id),
     importedAt: importDate.toISOString(),
-    barCount: score.bars.length,
+    barCount: countPrintedBars(score.bars),
     meter: formatMeter(score.bars[0].meter),
     partIds,
     notices,

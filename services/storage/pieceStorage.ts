@@ -1,11 +1,12 @@
-import { sliceExcerpt } from '@/engine/score/cacheSegments';
+import { countPrintedBars } from '@/engine/library/countPrintedBars';
+import { sliceExcerpt } from '@/engine/score/barRange';
 import { scaleTempo } from '@/engine/score/scaleTempo';
 import { StorageError } from '@/engine/store/StorageError';
 import type { ImportedPiece, NewPiece } from '@/types/pieces';
 import type { Score } from '@/types/score';
 import type { AppStorage } from '@/types/storage';
 
-import { tolerateStorageError } from './guardedStores';
+import { suppressStorageError } from './guardedStores';
 import { computePieceId } from './identifiers';
 import { readSummaries } from './indexRecords';
 import { getScorePath, SCORE_DIRECTORY } from './layout';
@@ -60,7 +61,7 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
     // The cache still reflects the parts that the user chose.
     const score = (await readCachedScore(fileStore, pieceId)) ?? parsedPiece.score;
     const piece = describePiece(pieceId, { ...parsedPiece, score }, getDate());
-    await tolerateStorageError(recordStore.runWrite((transaction) => addPieceRecords(transaction, piece)));
+    await suppressStorageError(recordStore.runWrite((transaction) => addPieceRecords(transaction, piece)));
     return piece;
   }
 
@@ -96,8 +97,15 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
         context.reportCorruption(getScorePath(id));
         throw new StorageError('unreadable', `${getScorePath(id)} is missing or is not a score`);
       }
-      await tolerateStorageError(writeCache(fileStore, id, parsedPiece.score));
+      await suppressStorageError(writeCache(fileStore, id, parsedPiece.score));
       return parsedPiece.score;
+    });
+  }
+
+  function updatePiece(pieceId: string, changes: Partial<ImportedPiece>): Promise<void> {
+    return recordStore.runWrite(async (transaction) => {
+      const piece = await requirePiece(transaction, pieceId);
+      transaction.setRecord({ name: 'piece', id: pieceId }, { ...piece, ...changes });
     });
   }
 
@@ -121,6 +129,7 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
 
   return {
     getImportedPiece,
+    updatePiece,
     findPieceByContent: (bytes) => enqueueFileTask(() => findAndRepairPiece(getPieceId(bytes), bytes)),
 
     async listImportedPieces() {
@@ -143,12 +152,6 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
         return (await findAndRepairPiece(pieceId, newPiece.bytes)) ?? addPiece(pieceId, newPiece);
       }),
 
-    updatePiece: (pieceId, changes) =>
-      recordStore.runWrite(async (transaction) => {
-        const piece = await requirePiece(transaction, pieceId);
-        transaction.setRecord({ name: 'piece', id: pieceId }, { ...piece, ...changes });
-      }),
-
     deletePiece: (pieceId) =>
       enqueueFileTask(async () => {
         await pendingOperations.cleanUpOperations(pieceId);
@@ -157,12 +160,15 @@ export function createPieceStorage(context: StorageContext): PieceStorage {
           await markPending(transaction, { kind: 'delete', pieceId });
           await removePieceRecords(transaction, pieceId);
         });
-        await tolerateStorageError(pendingOperations.cleanUpOperations(pieceId));
+        await suppressStorageError(pendingOperations.cleanUpOperations(pieceId));
       }),
 
     async getScore(pieceId) {
       const piece = await requireImportedPiece(pieceId);
       const score = (await readCachedScore(fileStore, pieceId)) ?? (await rebuildCache(piece));
+      // A stored record may have a barCount that includes the pickup.
+      const barCount = countPrintedBars(score.bars);
+      if (barCount !== piece.barCount) await suppressStorageError(updatePiece(pieceId, { barCount }));
       return scaleTempo({ ...score, title: piece.title }, piece.tempoRatio);
     },
 

@@ -2,7 +2,7 @@ import { createEmitter } from '@/engine/store/createEmitter';
 import type { KeyValueStore, RecordKey } from '@/types/storage';
 import type { Unsubscribe } from '@/types/store';
 
-import { tolerateStorageError } from './guardedStores';
+import { suppressStorageError } from './guardedStores';
 import { createJournaledStore } from './journaledStore';
 import { formatKey } from './layout';
 import { createSerialQueue } from './serialQueue';
@@ -33,7 +33,7 @@ export function createRecordStore(
       enqueueTask(async () => {
         const transaction = openTransaction(store, onCorrupt);
         const result = await work(transaction);
-        await tolerateStorageError(store.commitWrites(transaction.writes));
+        await suppressStorageError(store.commitWrites(transaction.writes));
         return result;
       }),
 

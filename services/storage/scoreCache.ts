@@ -1,12 +1,7 @@
 import { ImportError } from '@/engine/parsing/importError';
 import { readScore } from '@/engine/parsing/readScore';
-import {
-  decodeHeader,
-  decodeSegment,
-  encodeScore,
-  getSegmentIndex,
-  sliceExcerpt,
-} from '@/engine/score/cacheSegments';
+import { sliceExcerpt } from '@/engine/score/barRange';
+import { decodeHeader, decodeSegment, encodeScore, getSegmentIndex } from '@/engine/score/cacheSegments';
 import type { NewPiece, ScoreCacheSegment } from '@/types/pieces';
 import type { Bar, BarRange, Score, ScoreExcerpt } from '@/types/score';
 import type { FileStore } from '@/types/storage';

@@ -42,6 +42,15 @@ describe('a corrupt record', () => {
     expect(downstreamSink.events).toEqual([{ area: 'storage', code: 'corrupt_record' }]);
   });
 
+  it('that is a plan is no longer counted in the summary of its piece', async () => {
+    const { storage, stores, pieceId } = await launchWithHistory();
+    stores.values.set(`v1:plan:${pieceId}`, '{');
+
+    await storage.getRecord({ name: 'plan', id: pieceId });
+
+    expect(await storage.getPieceSummaries([pieceId])).toMatchObject([{ plan: { status: 'none' } }]);
+  });
+
   it('does not stop a read on a full disk', async () => {
     const { storage, stores } = await launchWithHistory();
     stores.values.set('v1:settings', '{');

@@ -56,7 +56,7 @@ afterEach(() => jest.restoreAllMocks());
 describe.each(Object.entries(OPERATIONS))('%s', (_name, runOperation) => {
   it.each([
     ['one write fails', 1],
-    ['the app dies at a write', Infinity],
+    ['the app crashes at a write', Infinity],
   ])('is whole if it resolved and absent if it rejected, when %s', async (_fault, count) => {
     const { before, after, writeCount } = await runWithoutFault(runOperation);
     expect(writeCount).toBeGreaterThan(3);
@@ -71,7 +71,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, runOperation) => {
     }
   });
 
-  it('is whole or absent when the recovery at the next launch dies too', async () => {
+  it('is whole or absent when the recovery at the next launch crashes too', async () => {
     const { before, after, writeCount } = await runWithoutFault(runOperation);
 
     for (let afterCount = 0; afterCount < writeCount; afterCount++) {

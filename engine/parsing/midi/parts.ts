@@ -56,8 +56,8 @@ export function describeParts(
   const preselectedPartIds = preselectParts(parts).map((part) => part.id);
   return {
     parts: parts.map((part, index) => {
-      const neighbours = [parts[index - 1], parts[index + 1]];
-      const isTrackShared = neighbours.some((neighbour) => neighbour?.trackIndex === part.trackIndex);
+      const neighbors = [parts[index - 1], parts[index + 1]];
+      const isTrackShared = neighbors.some((neighbor) => neighbor?.trackIndex === part.trackIndex);
       return { id: part.id, name: getPartName(part, isTrackShared), noteCount: part.notes.length };
     }),
     preselectedPartIds,

@@ -27,17 +27,18 @@ const FILE_BYTES = writeMidiFile({
 
 /** Random notes, each of its own pitch, on a grid of `stepsPerQuarter`. 480 is a free recording. */
 const fixtureArbitrary = fc.constantFrom(4, 12, 480).chain((stepsPerQuarter) => {
-  const timeArbitrary = (maximum) => fc.nat(maximum * stepsPerQuarter).map((step) => step / stepsPerQuarter);
+  const createTimeArbitrary = (maximum) =>
+    fc.nat(maximum * stepsPerQuarter).map((step) => step / stepsPerQuarter);
   return fc.record({
     tempos: fc.tuple(fc.tuple(fc.constant(0), fc.integer({ min: 30, max: 240 }))),
     meters: fc.array(
-      fc.tuple(timeArbitrary(4), fc.integer({ min: 1, max: 12 }), fc.constantFrom(2, 4, 8, 16)),
+      fc.tuple(createTimeArbitrary(4), fc.integer({ min: 1, max: 12 }), fc.constantFrom(2, 4, 8, 16)),
       { maxLength: 3 },
     ),
     tracks: fc.tuple(
       fc.record({
         notes: fc.uniqueArray(
-          fc.tuple(fc.integer({ min: 21, max: 108 }), timeArbitrary(12), timeArbitrary(3)),
+          fc.tuple(fc.integer({ min: 21, max: 108 }), createTimeArbitrary(12), createTimeArbitrary(3)),
           {
             selector: ([pitch]) => pitch,
             size: 'medium',

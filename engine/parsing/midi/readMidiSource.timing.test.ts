@@ -48,13 +48,14 @@ const QUARTER_PICKUP = {
 
 describe('bar lines', () => {
   it("follows the file's meter changes", () => {
-    const score = convertNotes(createMelody(new Array(11).fill(60)), {
+    const score = convertNotes(createMelody(new Array(14).fill(60)), {
       meters: [
         [0, 3, 4],
-        [3, 4, 4],
-      ].concat([[7, 2, 2]]),
+        [6, 4, 4],
+        [10, 2, 2],
+      ],
     });
-    expect(listMeters(score).slice(1)).toEqual(['4/4', '2/2']);
+    expect(listMeters(score)).toEqual(['3/4', '3/4', '4/4', '2/2']);
   });
 
   it('reads a short first meter as a pickup', () => {

@@ -11,7 +11,7 @@ import { describeParts } from './parts';
 import { alignBarLines } from './timing/alignBarLines';
 import { classifyFileGrid } from './timing/fileGrid';
 import { getTempoSource } from './timing/steadyTempo';
-import { createTickToMs } from './timing/tempoMap';
+import { createTickConverter } from './timing/tempoMap';
 import { trackBeats } from './timing/trackBeats';
 import type { HandNote, KeyEvent, MetricalPiece, MidiPart, MidiSequence } from './types';
 
@@ -60,7 +60,7 @@ function* convertParts(sequence: MidiSequence, partIds: Set<string>): ImportTask
     .filter((part) => part.notes.length > 0);
   const omittedCount = countNotes(chosenParts) - countNotes(parts);
 
-  const notes = yield* scaleProgress(assignHands(parts, createTickToMs(sequence.tempos)), 0, 0.4);
+  const notes = yield* scaleProgress(assignHands(parts, createTickConverter(sequence.tempos)), 0, 0.4);
   const piece = yield* scaleProgress(
     createMetricalPiece(sequence, selectKeyEvents(sequence, parts), notes),
     0.4,

@@ -1,21 +1,21 @@
 import type { Bar, Mark, StaffIndex } from '@/types/score';
 
-import type { UnplacedMark } from './events';
+import type { UnpositionedMark } from './events';
 import type { TimedPart } from './partBar';
-import { getStaffTarget, type PlacedPart } from './staffLayout';
+import { getStaffTarget, type MappedPart } from './staffLayout';
 
 function getMarkKey(mark: Mark): string {
   return `${mark.kind} ${mark.tick} ${mark.staff} ${mark.text} ${mark.kind === 'tempo' ? mark.metronome?.bpm : ''}`;
 }
 
 /** Adds dynamics and text to `bar`. Of `contextParts`, which are not played, only the tempo marks are shown. */
-export function addMarks(bar: Bar, parts: PlacedPart[], contextParts: TimedPart[]): void {
+export function addMarks(bar: Bar, parts: MappedPart[], contextParts: TimedPart[]): void {
   const marksByKey = new Map<string, Mark>();
-  const addMark = (unplacedMark: UnplacedMark, tick: number, staff: StaffIndex): void => {
+  const addMark = (unpositionedMark: UnpositionedMark, tick: number, staff: StaffIndex): void => {
     const mark = {
-      ...unplacedMark,
+      ...unpositionedMark,
       tick: Math.min(tick, bar.durationTicks),
-      staff: unplacedMark.kind === 'tempo' ? 0 : staff,
+      staff: unpositionedMark.kind === 'tempo' ? 0 : staff,
     };
     marksByKey.set(getMarkKey(mark), mark);
   };

@@ -3,7 +3,7 @@ import type { Bar } from '@/types/score';
 import type { NavigationSign } from './events';
 import type { TimedPart } from './partBar';
 
-interface PlacedSign {
+interface PositionedSign {
   sign: NavigationSign;
   bar: Bar;
   tick: number;
@@ -11,20 +11,20 @@ interface PlacedSign {
 
 const TRIO_HEADING = /^(trio\b|[a-zé]+ (II|2)\.?$)/i;
 
-function listSigns(bars: Bar[], parts: TimedPart[]): PlacedSign[] {
-  const placedSigns: PlacedSign[] = [];
+function listSigns(bars: Bar[], parts: TimedPart[]): PositionedSign[] {
+  const positionedSigns: PositionedSign[] = [];
   for (const bar of bars) {
     for (const part of parts) {
       const { directions, barlines } = part.bars[bar.index];
       for (const { event, tick } of directions) {
-        for (const sign of event.signs) placedSigns.push({ sign, bar, tick });
+        for (const sign of event.signs) positionedSigns.push({ sign, bar, tick });
       }
       for (const { signs, isLeft } of barlines) {
-        for (const sign of signs) placedSigns.push({ sign, bar, tick: isLeft ? 0 : bar.durationTicks });
+        for (const sign of signs) positionedSigns.push({ sign, bar, tick: isLeft ? 0 : bar.durationTicks });
       }
     }
   }
-  return placedSigns;
+  return positionedSigns;
 }
 
 function endsSection(bar: Bar | undefined): boolean {
@@ -32,12 +32,12 @@ function endsSection(bar: Bar | undefined): boolean {
 }
 
 /** A sign that marks the start of a bar may be written at the end of the bar before. */
-function getStartedBar(bars: Bar[], { bar, tick }: PlacedSign): Bar {
+function getStartedBar(bars: Bar[], { bar, tick }: PositionedSign): Bar {
   return (tick >= bar.durationTicks && bars[bar.index + 1]) || bar;
 }
 
 /** An instruction belongs to the section's closing bar line, also when it is anchored just beside it. */
-function getEndedBar(bars: Bar[], { bar, tick }: PlacedSign): Bar {
+function getEndedBar(bars: Bar[], { bar, tick }: PositionedSign): Bar {
   if (endsSection(bar)) return bar;
   if (tick === 0 && bar.index < bars.length - 1 && endsSection(bars[bar.index - 1]))
     return bars[bar.index - 1];
@@ -56,15 +56,16 @@ function addImpliedFine(bars: Bar[], jumpIndex: number): void {
 
 /** Adds segno, coda, Fine, D.C. and D.S. Call it after the bar lines and marks are set. */
 export function addNavigation(bars: Bar[], parts: TimedPart[]): void {
-  const placedSigns = listSigns(bars, parts);
-  for (const placedSign of placedSigns) {
-    if (placedSign.sign.kind === 'jump') getEndedBar(bars, placedSign).jump ??= placedSign.sign.jump;
+  const positionedSigns = listSigns(bars, parts);
+  for (const positionedSign of positionedSigns) {
+    if (positionedSign.sign.kind === 'jump')
+      getEndedBar(bars, positionedSign).jump ??= positionedSign.sign.jump;
   }
   const firstJumpIndex = bars.findIndex(({ jump }) => jump);
-  for (const placedSign of placedSigns) {
-    const { sign, bar, tick } = placedSign;
-    const startedBar = getStartedBar(bars, placedSign);
-    if (sign.kind === 'fine') getEndedBar(bars, placedSign).hasFine = true;
+  for (const positionedSign of positionedSigns) {
+    const { sign, bar, tick } = positionedSign;
+    const startedBar = getStartedBar(bars, positionedSign);
+    if (sign.kind === 'fine') getEndedBar(bars, positionedSign).hasFine = true;
     // A segno beside the words "D.S." is a part of that instruction.
     else if (sign.kind === 'segno' && !(bar.jump && tick > 0)) startedBar.hasSegno = true;
     else if (sign.kind === 'to_coda') bar.hasToCoda = true;

@@ -4,16 +4,16 @@ import type { Bar, BarPosition, ChordPosition, Span, StaffIndex } from '@/types/
 
 import type { PartVoices } from './addVoices';
 import type { SpanEnd } from './events';
-import { getStaffTarget, type PlacedPart } from './staffLayout';
+import { getStaffTarget, type MappedPart } from './staffLayout';
 
-interface PlacedEnd<Position extends BarPosition> {
+interface PositionedEnd<Position extends BarPosition> {
   spanEnd: SpanEnd;
   position: Position;
   /** The voice or staff, which tells apart open spans that share a number. */
   ownerId: number;
 }
 
-type DirectionEnd = PlacedEnd<BarPosition> & { staff: StaffIndex };
+type DirectionEnd = PositionedEnd<BarPosition> & { staff: StaffIndex };
 
 /** A longer slur or hairpin comes from a stop that the exporter lost. */
 const MAX_SPAN_BAR_COUNT = 32;
@@ -24,7 +24,7 @@ function comparePositions(first: BarPosition, second: BarPosition): number {
 }
 
 /** `ends` is in time order. An end without a partner is dropped, but a hairpin may be ended by the next one. */
-function pairEnds<End extends PlacedEnd<BarPosition>>(ends: End[]): [start: End, stop: End][] {
+function pairEnds<End extends PositionedEnd<BarPosition>>(ends: End[]): [start: End, stop: End][] {
   const pairs: [End, End][] = [];
   const openStarts = new Map<string, Map<number, End>>();
   for (const end of ends) {
@@ -52,12 +52,12 @@ function listChordSpans(ends: PartVoices['chordSpanEnds']): Span[] {
       (first.isGrace ? first.position.chordIndex - second.position.chordIndex : 0) ||
       Number(first.spanEnd.isStart) - Number(second.spanEnd.isStart),
   );
-  const placedEnds = sortedEnds.map<PlacedEnd<ChordPosition>>(({ spanEnd, position }) => ({
+  const positionedEnds = sortedEnds.map<PositionedEnd<ChordPosition>>(({ spanEnd, position }) => ({
     spanEnd,
     position,
     ownerId: position.voiceId,
   }));
-  return pairEnds(placedEnds).map(([{ spanEnd, position }, stop]) => ({
+  return pairEnds(positionedEnds).map(([{ spanEnd, position }, stop]) => ({
     kind: spanEnd.group === 'slur' ? 'slur' : 'glissando',
     start: position,
     end: stop.position,
@@ -65,7 +65,7 @@ function listChordSpans(ends: PartVoices['chordSpanEnds']): Span[] {
   }));
 }
 
-function listDirectionEnds(bars: Bar[], part: PlacedPart): DirectionEnd[] {
+function listDirectionEnds(bars: Bar[], part: MappedPart): DirectionEnd[] {
   const ends: DirectionEnd[] = [];
   for (const { index: barIndex, durationTicks } of bars) {
     for (const { event, tick, printedTick } of part.bars[barIndex].directions) {
@@ -122,7 +122,7 @@ function listPedalSpans(bars: Bar[], ends: DirectionEnd[]): Span[] {
 }
 
 /** Adds one part's slurs, glissandi, hairpins, ottavas and pedal marks to `bars`. */
-export function addSpans(bars: Bar[], part: PlacedPart, { chordSpanEnds }: PartVoices): void {
+export function addSpans(bars: Bar[], part: MappedPart, { chordSpanEnds }: PartVoices): void {
   const directionEnds = listDirectionEnds(bars, part);
   const spans = [
     ...listChordSpans(chordSpanEnds),

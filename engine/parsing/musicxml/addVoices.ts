@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { getDiatonicIndex, getPitch, isInRange, PIANO_RANGE, STEPS } from '@/engine/theory/pitch';
 import type { Bar, Chord, ChordPosition, Finger, ScoreNote, Spelling, Voice } from '@/types/score';
 
@@ -5,7 +6,7 @@ import { ImportError } from '../importError';
 import type { NoteEvent, SpanEnd, Transposition } from './events';
 import { inferNoteValue } from './noteValues';
 import type { TimedNote } from './partBar';
-import { getStaffTarget, type PlacedPart, type StaffTarget } from './staffLayout';
+import { getStaffTarget, type MappedPart, type StaffTarget } from './staffLayout';
 
 /** One voice in one bar, with what is needed to choose its hand. */
 export interface VoiceDraft {
@@ -73,7 +74,7 @@ function findDraft(drafts: Map<number, VoiceDraft>, firstId: number, note: Timed
   const { voiceNumber } = note.event;
   for (let layer = 0; layer < MAX_LAYER_COUNT; layer++) {
     const id = firstId + layer * LAYER_ID_STRIDE + voiceNumber;
-    const draft = drafts.get(id) ?? {
+    const draft = getOrCreate(drafts, id, (): VoiceDraft => ({
       voice: { id, hand: 'R', chords: [] },
       barIndex: bar.index,
       voiceNumber,
@@ -81,8 +82,7 @@ function findDraft(drafts: Map<number, VoiceDraft>, firstId: number, note: Timed
       leftChordCount: 0,
       rightChordCount: 0,
       stackedFingers: [],
-    };
-    drafts.set(id, draft);
+    }));
     if (draft.endTick <= note.tick) return draft;
   }
   throw new ImportError(
@@ -114,7 +114,7 @@ function finishChord(chord: Chord): void {
 }
 
 /** Groups one part's notes of `bar` into chords and voices, and adds those to `bar` and `result`. */
-export function addVoices(bar: Bar, part: PlacedPart, partIndex: number, result: PartVoices): void {
+export function addVoices(bar: Bar, part: MappedPart, partIndex: number, result: PartVoices): void {
   const { notes, transposition } = part.bars[bar.index];
   const drafts = new Map<number, VoiceDraft>();
   let draft: VoiceDraft | undefined;

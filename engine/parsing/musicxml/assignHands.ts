@@ -2,7 +2,7 @@ import { computeSum } from '@/engine/math/statistics';
 import type { Hand } from '@/types/score';
 
 import type { VoiceDraft } from './addVoices';
-import type { PlacedPart } from './staffLayout';
+import type { MappedPart } from './staffLayout';
 
 /** MuseScore and others number the voices of the first staff from 1, of the second from 5, and so on. */
 const VOICES_PER_STAFF = 4;
@@ -16,7 +16,7 @@ function isNumberedByStaff(drafts: VoiceDraft[]): boolean {
   );
 }
 
-function assignByVoiceNumber(drafts: VoiceDraft[], { targets }: PlacedPart): void {
+function assignByVoiceNumber(drafts: VoiceDraft[], { targets }: MappedPart): void {
   for (const { voice, voiceNumber, leftChordCount, rightChordCount } of drafts) {
     const homeTarget = targets[Math.floor((voiceNumber - 1) / VOICES_PER_STAFF)];
     voice.hand = (homeTarget?.isLeftHand ?? leftChordCount > rightChordCount) ? 'L' : 'R';
@@ -59,7 +59,7 @@ function distributeFingers({ voice, stackedFingers }: VoiceDraft): void {
 }
 
 /** Gives each voice of one part its hand. A voice that crosses to the other staff keeps its hand. */
-export function assignHands(drafts: VoiceDraft[], part: PlacedPart): void {
+export function assignHands(drafts: VoiceDraft[], part: MappedPart): void {
   if (isNumberedByStaff(drafts)) assignByVoiceNumber(drafts, part);
   else assignByUsualStaff(drafts);
   drafts.forEach(distributeFingers);

@@ -18,9 +18,9 @@ import { createEventReader } from './eventReader';
 import type { PartState, TimedPart } from './partBar';
 import type { DescribedPart } from './parts';
 import { alignStaves, timeBar } from './repairLengths';
-import { placeParts, type PlacedPart } from './staffLayout';
+import { mapStaves, type MappedPart } from './staffLayout';
 
-const PARSING_PROGRESS_SHARE = 0.85;
+const PARSING_PROGRESS_FRACTION = 0.85;
 const CONTEXT_ELEMENT = /<(direction|sound|barline|divisions)/;
 
 /** Of a part that is not played, only bars that may hold a tempo or a repeat are parsed. */
@@ -50,7 +50,7 @@ function* readParts(
 }
 
 /** Returns the number of notes that were left out because a piano does not have them. */
-function* addNotes(bars: Bar[], parts: PlacedPart[]): ImportTask<number> {
+function* addNotes(bars: Bar[], parts: MappedPart[]): ImportTask<number> {
   let outOfRangeNoteCount = 0;
   for (const [partIndex, part] of parts.entries()) {
     const partVoices: PartVoices = { drafts: [], chordSpanEnds: [], outOfRangeNoteCount: 0 };
@@ -78,19 +78,19 @@ export function* convertParts(
     part.bars.length > longest.bars.length ? part : longest,
   ).bars;
   const readingTask = readParts(parts, parts.includes(topPart) ? [] : [topPart], outlineBars.length);
-  const timedParts = yield* scaleProgress(readingTask, 0, PARSING_PROGRESS_SHARE);
-  const placedParts = placeParts(timedParts.slice(0, parts.length));
+  const timedParts = yield* scaleProgress(readingTask, 0, PARSING_PROGRESS_FRACTION);
+  const mappedParts = mapStaves(timedParts.slice(0, parts.length));
   const contextParts = timedParts.slice(parts.length);
   const staffCount = parts.length === 1 && parts[0].staffCount === 1 ? 1 : 2;
-  const bars = createBars(placedParts, outlineBars, staffCount);
-  const noteCount = yield* scaleProgress(addNotes(bars, placedParts), PARSING_PROGRESS_SHARE, 1);
-  for (const bar of bars) addMarks(bar, placedParts, contextParts);
+  const bars = createBars(mappedParts, outlineBars, staffCount);
+  const omittedNoteCount = yield* scaleProgress(addNotes(bars, mappedParts), PARSING_PROGRESS_FRACTION, 1);
+  for (const bar of bars) addMarks(bar, mappedParts, contextParts);
   yield 1;
   addRepeats(bars, timedParts);
   addNavigation(bars, timedParts);
   const tempoSource = addTempo(bars, timedParts);
   return {
     score: { ...credits, staffCount, bars, tempoSource, playOrder: computePlayOrder(bars) },
-    notices: noteCount > 0 ? [{ kind: 'notes_out_of_range', noteCount }] : [],
+    notices: omittedNoteCount > 0 ? [{ kind: 'notes_out_of_range', noteCount: omittedNoteCount }] : [],
   };
 }

@@ -5,7 +5,7 @@ import { ImportError } from '../importError';
 import type { OutlineBar } from './outline';
 import type { PartBar } from './partBar';
 import { limitFifths, UNMETERED } from './readAttributes';
-import { getStaffTarget, type PlacedPart } from './staffLayout';
+import { getStaffTarget, type MappedPart } from './staffLayout';
 
 const MAX_BAR_TICKS = 4_096 * TICKS_PER_QUARTER;
 const DEFAULT_CLEFS: readonly Clef[] = ['treble', 'bass'];
@@ -38,7 +38,7 @@ function getSoundingKey(key: KeySignature, { transposition }: PartBar): KeySigna
   };
 }
 
-function listClefChanges(parts: PlacedPart[], barIndex: number): ClefChange[] {
+function listClefChanges(parts: MappedPart[], barIndex: number): ClefChange[] {
   const changes: ClefChange[] = [];
   for (const part of parts) {
     for (const { event, tick } of part.bars[barIndex].attributes) {
@@ -87,7 +87,7 @@ function isCountedPickup([firstBar, secondBar]: Bar[]): boolean {
 }
 
 /** Creates the bars with their number, length, key, meter and clefs. Voices and tempo are added later. */
-export function createBars(parts: PlacedPart[], outlineBars: OutlineBar[], staffCount: number): Bar[] {
+export function createBars(parts: MappedPart[], outlineBars: OutlineBar[], staffCount: number): Bar[] {
   const bars: Bar[] = [];
   const clefs = DEFAULT_CLEFS.slice(0, staffCount);
   let meter = UNMETERED;

@@ -1,3 +1,5 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
+
 import { ImportError } from '../importError';
 import type { BarEvent } from './events';
 import { readAttributes } from './readAttributes';
@@ -19,7 +21,7 @@ const EVENT_READERS = new Map<string, (element: XmlElement) => BarEvent>([
 /** Captures an element's text, its name, its attributes and, unless it is empty, its content. */
 const NEXT_ELEMENT = /[^<]*(<([\w:.-]+)(\s[^<>]*?)?(?:\/>|>([^]*?)<\/\2\s*>))/y;
 const LAYOUT_ATTRIBUTE = / (?:default-[xy]|relative-[xy]|bezier-\w+|(?:end-)?dynamics)="[^"]*"/g;
-/** A bar is read in one step. The first allows a whole piece without bar lines, and the second any real element. */
+/** A bar is read in one step, so its length is limited. This allows a whole piece without bar lines. */
 const MAX_BAR_LENGTH = 1_000_000;
 const MAX_ELEMENT_LENGTH = 20_000;
 
@@ -49,16 +51,6 @@ function splitElements(content: string): ElementSource[] {
   return sources;
 }
 
-/** Returns a function that parses each distinct text once. */
-function createCachingParser(): (text: string) => XmlElement {
-  const elementsByText = new Map<string, XmlElement>();
-  return (text) => {
-    const element = elementsByText.get(text) ?? parseXml(text);
-    elementsByText.set(text, element);
-    return element;
-  };
-}
-
 /**
  * Returns a function from the content of a `<measure>` to its events.
  *
@@ -66,8 +58,9 @@ function createCachingParser(): (text: string) => XmlElement {
  * a score occur many times, and a new note is usually made of known children. Both are therefore cached by text.
  */
 export function createEventReader(): (content: string) => BarEvent[] {
-  const parseElement = createCachingParser();
+  const elementsByText = new Map<string, XmlElement>();
   const eventsByText = new Map<string, BarEvent>();
+  const parseElement = (text: string): XmlElement => getOrCreate(elementsByText, text, parseXml);
 
   function assembleElement({ name, attributesText, content }: ElementSource): XmlElement {
     checkLength(name, attributesText + content, MAX_ELEMENT_LENGTH);
@@ -85,10 +78,8 @@ export function createEventReader(): (content: string) => BarEvent[] {
     const events: BarEvent[] = [];
     for (const source of splitElements(content.replace(LAYOUT_ATTRIBUTE, ''))) {
       const readEvent = EVENT_READERS.get(source.name);
-      if (!readEvent) continue;
-      const event = eventsByText.get(source.text) ?? readEvent(assembleElement(source));
-      eventsByText.set(source.text, event);
-      events.push(event);
+      if (readEvent)
+        events.push(getOrCreate(eventsByText, source.text, () => readEvent(assembleElement(source))));
     }
     return events;
   };

@@ -42,7 +42,7 @@ export interface NoteEvent {
   noteDetails: Omit<ScoreNote, 'pitch' | 'spelling' | 'staff'>;
   /** More than one when the fingers of a whole chord are written on this note. */
   fingers: Finger[];
-  dynamics?: UnplacedMark[];
+  dynamics?: UnpositionedMark[];
   spanEnds: SpanEnd[];
 }
 
@@ -72,13 +72,13 @@ export type NavigationSign =
   | { kind: 'coda_symbol' }
   | { kind: 'jump'; jump: Jump };
 
-export type UnplacedMark = Omit<DynamicMark, 'tick' | 'staff'> | Omit<TextMark, 'tick' | 'staff'>;
+export type UnpositionedMark = Omit<DynamicMark, 'tick' | 'staff'> | Omit<TextMark, 'tick' | 'staff'>;
 
 export interface DirectionEvent {
   kind: 'direction';
   staff: number;
   offset: number;
-  marks: UnplacedMark[];
+  marks: UnpositionedMark[];
   quarterBpm?: number;
   /** The usual tempo of a tempo word, in beats per minute. */
   wordBpm?: number;

@@ -1,10 +1,11 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import type { ImportTask } from '@/types/importing';
 
 import { ImportError } from '../importError';
 import { checkLimit } from '../limits';
 import { findChild, findChildren, parseXml, type XmlElement } from './xmlElement';
 
-/** One part's share of a bar. Its content is still text, to be parsed only if the part is needed. */
+/** One part's content of a bar. Its content is still text, to be parsed only if the part is needed. */
 export interface OutlineBar {
   attributes: XmlElement['attributes'];
   content: string;
@@ -45,16 +46,16 @@ function findEndTagIndex(text: string, tagName: string, fromIndex: number): numb
 }
 
 /** Moves the content of each `tagName` element to `contents` and leaves its index there as the element's text. */
-function extractContents(text: string, tagName: string): { skeleton: string; contents: string[] } {
+function extractContents(text: string, tagName: string): { outlineText: string; contents: string[] } {
   const startTag = new RegExp(`<${tagName}(?:\\s[^<>]*)?>`, 'g');
   const contents: string[] = [];
-  let skeleton = '';
+  let outlineText = '';
   let copiedIndex = 0;
   for (let match = startTag.exec(text); match; match = startTag.exec(text)) {
     if (match[0].endsWith('/>')) continue;
     const endIndex = findEndTagIndex(text, tagName, startTag.lastIndex);
     if (endIndex < 0) throw new ImportError('damaged', `<${tagName}> at index ${match.index} has no end tag`);
-    skeleton += text.slice(copiedIndex, startTag.lastIndex) + contents.length;
+    outlineText += text.slice(copiedIndex, startTag.lastIndex) + contents.length;
     if (contents.push(text.slice(startTag.lastIndex, endIndex)) > MAX_PART_BAR_COUNT) {
       throw new ImportError(
         'too_many_bars',
@@ -63,7 +64,7 @@ function extractContents(text: string, tagName: string): { skeleton: string; con
     }
     copiedIndex = startTag.lastIndex = endIndex;
   }
-  return { skeleton: skeleton + text.slice(copiedIndex), contents };
+  return { outlineText: outlineText + text.slice(copiedIndex), contents };
 }
 
 function listParts(root: XmlElement, contents: string[]): OutlinePart[] {
@@ -72,10 +73,13 @@ function listParts(root: XmlElement, contents: string[]): OutlinePart[] {
   const partsById = new Map<string, OutlinePart>();
   const addBar = (part: XmlElement, partIndex: number, measure: XmlElement, contentIndex: string): void => {
     const id = part.attributes.id || definitions[partIndex]?.attributes.id || `P${partIndex + 1}`;
-    const outlinePart = partsById.get(id) ?? { id, definition: definitionsById.get(id), bars: [] };
+    const outlinePart = getOrCreate(partsById, id, () => ({
+      id,
+      definition: definitionsById.get(id),
+      bars: [],
+    }));
     const content = contentIndex === '' ? '' : contents[Number(contentIndex)];
     checkLimit('barCount', outlinePart.bars.push({ attributes: measure.attributes, content }));
-    partsById.set(id, outlinePart);
   };
   if (root.name === 'score-timewise') {
     for (const measure of findChildren(root, 'measure')) {
@@ -89,13 +93,16 @@ function listParts(root: XmlElement, contents: string[]): OutlinePart[] {
   return [...partsById.values()];
 }
 
-/** The skeleton is parsed in one step, so its size is limited before that. */
-function checkSkeletonSize(skeleton: string, partBarCount: number): void {
-  const partCount = Math.max(1, skeleton.split(/<score-part[\s>]/).length - 1);
+/** `outlineText` is parsed in one step, so its size is limited before that. */
+function checkOutlineLength(outlineText: string, partBarCount: number): void {
+  const partCount = Math.max(1, outlineText.split(/<score-part[\s>]/).length - 1);
   checkLimit('barCount', Math.floor(partBarCount / partCount));
   const maxLength = MAX_HEADER_LENGTH + partBarCount * MAX_BAR_TAG_LENGTH;
-  if (skeleton.length > maxLength) {
-    throw new ImportError('damaged', `skeleton length ${skeleton.length} exceeds maxLength ${maxLength}`);
+  if (outlineText.length > maxLength) {
+    throw new ImportError(
+      'damaged',
+      `outlineText length ${outlineText.length} exceeds maxLength ${maxLength}`,
+    );
   }
 }
 
@@ -110,9 +117,12 @@ export function* readOutline(documentText: string): ImportTask<Outline> {
   if (documentLength === 0) throw new ImportError('truncated', `<${rootName}> has no end tag`);
   yield 0.3;
   const barTagName = rootName === 'score-timewise' ? 'part' : 'measure';
-  const { skeleton, contents } = extractContents(text.slice(text.indexOf('<'), documentLength), barTagName);
-  checkSkeletonSize(skeleton, contents.length);
+  const { outlineText, contents } = extractContents(
+    text.slice(text.indexOf('<'), documentLength),
+    barTagName,
+  );
+  checkOutlineLength(outlineText, contents.length);
   yield 0.5;
-  const root = parseXml(skeleton.replace(PAGE_LAYOUT, ''));
+  const root = parseXml(outlineText.replace(PAGE_LAYOUT, ''));
   return { root, parts: listParts(root, contents) };
 }

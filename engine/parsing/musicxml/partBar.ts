@@ -1,3 +1,4 @@
+import { roundToMultiple } from '@/engine/math/rounding';
 import { getMeterTicks, getValueTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 
 import type {
@@ -48,7 +49,7 @@ export interface PartState {
 const ROUNDING_TOLERANCE_RATIO = 0.03;
 const SHORTEST_NOTE_TICKS = getValueTicks(256);
 
-/** A tuplet that the divisions cannot express is rounded in the file, so its written length is used. Not rounded. */
+/** May be fractional. A tuplet that the divisions cannot express is rounded in the file, so it takes its written length. */
 function getExactTicks({ duration, value, chordDetails }: NoteEvent, ticksPerDivision: number): number {
   const { grace, tuplet, dotCount } = chordDetails;
   if (grace) return 0;
@@ -63,7 +64,7 @@ function getExactTicks({ duration, value, chordDetails }: NoteEvent, ticksPerDiv
 /** The nearest multiple of a 32nd note or of a triplet 16th within `toleranceTicks`, else `tick`. */
 function snapTick(tick: number, toleranceTicks: number): number {
   for (const gridTicks of [TICKS_PER_QUARTER, TICKS_PER_QUARTER / 8, TICKS_PER_QUARTER / 6]) {
-    const snappedTick = Math.round(tick / gridTicks) * gridTicks;
+    const snappedTick = roundToMultiple(tick, gridTicks);
     if (Math.abs(snappedTick - tick) <= toleranceTicks) return snappedTick;
   }
   return tick;

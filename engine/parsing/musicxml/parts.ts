@@ -69,6 +69,6 @@ export function preselectParts(allParts: DescribedPart[]): { parts: DescribedPar
   if (!candidates) return { parts: parts.slice(0, parts.length === 2 ? 2 : 1), isAmbiguous: true };
   if (candidates[0].staffCount === 1)
     return { parts: candidates.slice(0, 2), isAmbiguous: candidates.length !== 2 };
-  const fullestPart = candidates.reduce((best, part) => (part.noteCount > best.noteCount ? part : best));
-  return { parts: [fullestPart], isAmbiguous: candidates.length > 1 || namedParts.length > 1 };
+  const largestPart = candidates.reduce((best, part) => (part.noteCount > best.noteCount ? part : best));
+  return { parts: [largestPart], isAmbiguous: candidates.length > 1 || namedParts.length > 1 };
 }

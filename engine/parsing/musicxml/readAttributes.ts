@@ -1,4 +1,5 @@
 import { clampValue, computeSum } from '@/engine/math/statistics';
+import { MAX_FIFTHS } from '@/engine/theory/pitch';
 import type { Clef, KeySignature, Meter } from '@/types/score';
 
 import type { AttributesEvent, Transposition } from './events';
@@ -15,7 +16,6 @@ import {
 
 export const UNMETERED: Meter = { beatCount: 4, beatValue: 4, isHidden: true };
 const MAX_METER_TERM = 256;
-const MAX_FIFTHS = 7;
 
 /** Keys beyond seven sharps or flats are shown as seven; the notes carry the remaining accidentals. */
 export function limitFifths(fifths: number): number {

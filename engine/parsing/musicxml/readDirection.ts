@@ -2,7 +2,7 @@ import { getValueTicks, TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import type { Placement } from '@/types/score';
 
 import { cleanDirectionText, type Metronome, parseMetronomeText } from './directionText';
-import type { DirectionEvent, SpanEnd, UnplacedMark } from './events';
+import type { DirectionEvent, SpanEnd, UnpositionedMark } from './events';
 import { parseNoteValue } from './noteValues';
 import { createDynamicOrText, readDynamics } from './readDynamics';
 import { readNavigation } from './readNavigation';
@@ -78,7 +78,7 @@ export function readDirection(direction: XmlElement): DirectionEvent {
   const signs = readNavigation(text, sound, symbolNames);
   const wordBpm = signs.length === 0 ? findTempoWordBpm(text) : undefined;
 
-  const marks: UnplacedMark[] = elements.flatMap((element) =>
+  const marks: UnpositionedMark[] = elements.flatMap((element) =>
     element.name === 'dynamics' ? readDynamics(element, placement) : [],
   );
   const isTextDrawnAsSign = signs.some(({ kind }) => kind !== 'segno' && kind !== 'coda');

@@ -2,7 +2,7 @@ import { DYNAMIC_LEVELS } from '@/engine/score/dynamicLevels';
 import type { DynamicLevel, Placement } from '@/types/score';
 
 import { cleanDirectionText } from './directionText';
-import type { UnplacedMark } from './events';
+import type { UnpositionedMark } from './events';
 import { isPrinted, type XmlElement } from './xmlElement';
 
 const DYNAMIC_LETTERS = /^(p{1,6}|f{1,6}|m[pf]|s?f+z?p{0,2}|rfz?|pf|n)$/;
@@ -15,14 +15,14 @@ function getLevel(text: string): DynamicLevel | undefined {
 }
 
 /** A dynamic mark when `text` is made of dynamic letters, and expression text otherwise. */
-export function createDynamicOrText(text: string, placement: Placement | undefined): UnplacedMark {
+export function createDynamicOrText(text: string, placement: Placement | undefined): UnpositionedMark {
   const position = placement && { placement };
   if (!DYNAMIC_LETTERS.test(text)) return { kind: 'expression', text, ...position };
   const level = getLevel(text);
   return { kind: 'dynamic', text, ...position, ...(level && { level }) };
 }
 
-export function readDynamics(dynamics: XmlElement, placement: Placement | undefined): UnplacedMark[] {
+export function readDynamics(dynamics: XmlElement, placement: Placement | undefined): UnpositionedMark[] {
   if (!isPrinted(dynamics)) return [];
   return dynamics.children
     .map(({ name, text }) => (name === 'other-dynamics' ? cleanDirectionText(text) : name))

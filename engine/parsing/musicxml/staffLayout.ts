@@ -11,11 +11,11 @@ export interface StaffTarget {
   isLeftHand: boolean;
 }
 
-export interface PlacedPart extends TimedPart {
+export interface MappedPart extends TimedPart {
   targets: StaffTarget[];
 }
 
-export function getStaffTarget({ targets }: PlacedPart, sourceStaff: number): StaffTarget {
+export function getStaffTarget({ targets }: MappedPart, sourceStaff: number): StaffTarget {
   return targets[Math.min(sourceStaff, targets.length - 1)];
 }
 
@@ -34,7 +34,7 @@ function hasLowClef(part: TimedPart, sourceStaff: number): boolean {
 }
 
 /** Maps the staves of `parts` onto one or two. Staves other than the outer two are folded by their clef. */
-export function placeParts(parts: TimedPart[]): PlacedPart[] {
+export function mapStaves(parts: TimedPart[]): MappedPart[] {
   const sources = parts.flatMap((part) =>
     Array.from({ length: part.staffCount }, (_, staff) => ({ part, isLow: hasLowClef(part, staff) })),
   );

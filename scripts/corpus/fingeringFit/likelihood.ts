@@ -83,11 +83,11 @@ function addPairGradient(
   earlier: Finger[][],
   later: Finger[][],
   amounts: number[],
-  add: AddGradient,
+  addGradient: AddGradient,
 ): void {
   for (const term of terms) {
     amounts.forEach((amount, index) =>
-      add(
+      addGradient(
         term.costs,
         getPairIndex(term, earlier[Math.floor(index / later.length)], later[index % later.length]),
         amount,
@@ -101,14 +101,14 @@ function addExpectedCounts(
   sequence: TrainingStep[],
   isLabeled: boolean,
   scale: number,
-  add: AddGradient,
+  addGradient: AddGradient,
 ): void {
   const getCandidates = (index: number): Finger[][] => sequence[index]?.candidates ?? NO_STEP;
-  const toFactors = (costs: number[]): number[] => costs.map((cost) => Math.exp(-cost));
+  const convertToFactors = (costs: number[]): number[] => costs.map((cost) => Math.exp(-cost));
   const factors = sequence.map(
     ({ candidates, labelWeights, omissionWeights, noteTerms, chordTerms, moveTerms, shiftTerms }, index) => {
-      const stepFactors = toFactors(computeStepCosts(noteTerms, chordTerms, candidates));
-      const move = toFactors(computePairCosts(moveTerms, getCandidates(index - 1), candidates)).map(
+      const stepFactors = convertToFactors(computeStepCosts(noteTerms, chordTerms, candidates));
+      const move = convertToFactors(computePairCosts(moveTerms, getCandidates(index - 1), candidates)).map(
         (factor, pair) => {
           const current = pair % candidates.length;
           return (
@@ -118,7 +118,10 @@ function addExpectedCounts(
           );
         },
       );
-      return { move, shift: toFactors(computePairCosts(shiftTerms, getCandidates(index - 2), candidates)) };
+      return {
+        move,
+        shift: convertToFactors(computePairCosts(shiftTerms, getCandidates(index - 2), candidates)),
+      };
     },
   );
 
@@ -148,29 +151,29 @@ function addExpectedCounts(
   for (let index = sequence.length - 1; index >= 0; index--) {
     const { candidates, noteTerms, chordTerms, moveTerms, shiftTerms } = sequence[index];
     const earlierBackward = forward[index].map(() => 0);
-    const moveShares = factors[index].move.map(() => 0);
-    const shiftShares = factors[index].shift.map(() => 0);
+    const moveProbabilities = factors[index].move.map(() => 0);
+    const shiftProbabilities = factors[index].shift.map(() => 0);
     visitTriples(index, (source, move, shift, weight) => {
       earlierBackward[source] += weight * backward[move];
-      moveShares[move] += forward[index][source] * weight * backward[move];
-      shiftShares[shift] += forward[index][source] * weight * backward[move];
+      moveProbabilities[move] += forward[index][source] * weight * backward[move];
+      shiftProbabilities[shift] += forward[index][source] * weight * backward[move];
     });
-    const [moveAmounts, shiftAmounts] = [moveShares, shiftShares].map((shares) =>
-      normalizeValues(shares).map((share) => share * scale),
+    const [moveAmounts, shiftAmounts] = [moveProbabilities, shiftProbabilities].map((probabilities) =>
+      normalizeValues(probabilities).map((probability) => probability * scale),
     );
-    addPairGradient(moveTerms, getCandidates(index - 1), candidates, moveAmounts, add);
-    addPairGradient(shiftTerms, getCandidates(index - 2), candidates, shiftAmounts, add);
+    addPairGradient(moveTerms, getCandidates(index - 1), candidates, moveAmounts, addGradient);
+    addPairGradient(shiftTerms, getCandidates(index - 2), candidates, shiftAmounts, addGradient);
     candidates.forEach((fingers, current) => {
       const amount = computeSum(moveAmounts.filter((_, pair) => pair % candidates.length === current));
-      for (const { costs, noteIndex } of noteTerms) add(costs, fingers[noteIndex] - 1, amount);
-      for (const term of chordTerms) add(term.costs, getPairIndex(term, fingers, fingers), amount);
+      for (const { costs, noteIndex } of noteTerms) addGradient(costs, fingers[noteIndex] - 1, amount);
+      for (const term of chordTerms) addGradient(term.costs, getPairIndex(term, fingers, fingers), amount);
     });
     backward = normalizeValues(earlierBackward);
   }
 }
 
 /** Adds the gradient of the negative log-likelihood of the written fingers, summed over the unwritten ones. */
-export function addLikelihoodGradient(sequence: TrainingStep[], add: AddGradient): void {
-  addExpectedCounts(sequence, true, 1, add);
-  addExpectedCounts(sequence, false, -1, add);
+export function addLikelihoodGradient(sequence: TrainingStep[], addGradient: AddGradient): void {
+  addExpectedCounts(sequence, true, 1, addGradient);
+  addExpectedCounts(sequence, false, -1, addGradient);
 }

@@ -47,21 +47,9 @@ describe('readSequence', () => {
 
   it('unwraps an RMID container whose first chunk is padded', () => {
     const file = createFile(MIDDLE_C_QUARTER);
-    const bytes = [
-      ...encodeText('RIFF\0\0\0\0RMIDDISP'),
-      1,
-      0,
-      0,
-      0,
-      65,
-      0,
-      ...encodeText('data'),
-      file.length,
-      0,
-      0,
-      0,
-      ...file,
-    ];
+    const paddedChunk = [...encodeText('DISP'), 1, 0, 0, 0, 65, 0];
+    const dataChunk = [...encodeText('data'), file.length, 0, 0, 0, ...file];
+    const bytes = [...encodeText('RIFF\0\0\0\0RMID'), ...paddedChunk, ...dataChunk];
     expect(readNotes(bytes)).toEqual([[60, 0, 1]]);
   });
 

@@ -1,8 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { type MidiEvent, type MidiHeader, parseMidi } from 'midi-file';
 
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { PITCH_COUNT } from '@/engine/input/midiValues';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import { MAX_FIFTHS } from '@/engine/theory/pitch';
 import type { ImportTask } from '@/types/importing';
 
 import { ImportError } from '../../importError';
@@ -13,7 +15,6 @@ import { joinChunks, splitChunks } from './chunks';
 import { scanTrack } from './scanTrack';
 
 const DRUM_CHANNEL = 9;
-const MAX_FIFTHS = 7;
 const MAX_BEAT_COUNT = 32;
 const BEAT_VALUES = [1, 2, 4, 8, 16, 32];
 /** Bounds the memory of each event map. A tempo on every 16th of 5,000 bars stays below it. */
@@ -56,23 +57,21 @@ function startNote(state: ReaderState, track: TrackState, channel: number, note:
   if (note.pitch >= PITCH_COUNT) throw new ImportError('damaged', `pitch ${note.pitch} exceeds 127`);
   checkLimit('noteCount', ++state.noteCount);
   const { trackIndex, partsByChannel, openNotes } = track;
-  const part = partsByChannel.get(channel) ?? {
+  const part = getOrCreate(partsByChannel, channel, () => ({
     id: `${trackIndex}:${channel}`,
     trackIndex,
     channel,
     trackName: '',
     program: state.programs.get(channel) ?? 0,
     notes: [],
-  };
-  partsByChannel.set(channel, part);
+  }));
   part.notes.push(note);
 
   const noteKey = channel * PITCH_COUNT + note.pitch;
-  const soundingNotes = openNotes.get(noteKey) ?? [];
+  const soundingNotes = getOrCreate(openNotes, noteKey, () => []);
   // Two voices may overlap on one key. A third strike means that a note-off is missing.
   if (soundingNotes.length === 2) endNote(track, noteKey, soundingNotes[1].startTick);
   soundingNotes.push(note);
-  openNotes.set(noteKey, soundingNotes);
 }
 
 function endNote(track: TrackState, noteKey: number, tick: number): void {

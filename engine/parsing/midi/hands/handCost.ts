@@ -24,7 +24,7 @@ const WEIGHTS = {
   octave: 0.17,
   crossing: 0.17,
   proximity: 0.17,
-  handover: 0.38,
+  handSwitch: 0.38,
   velocityChange: 0.015,
 };
 
@@ -53,7 +53,7 @@ export function createHandState(hand: Hand): HandState {
   return { hand, notes: [], heldNotes: [], meanPitch: MIDDLE_C_PITCH + (hand === 'R' ? 10 : -10) };
 }
 
-function getCentrePitch(notes: TimedNote[]): number {
+function getCenterPitch(notes: TimedNote[]): number {
   return (notes[0].pitch + notes[notes.length - 1].pitch) / 2;
 }
 
@@ -98,16 +98,16 @@ function getHoldCost({ hand, heldNotes }: HandState, notes: TimedNote[]): number
 }
 
 function getContinuityCost(state: HandState, notes: TimedNote[]): number {
-  const centrePitch = getCentrePitch(notes);
-  const wrongSideDistance = (state.hand === 'R' ? 1 : -1) * (MIDDLE_C_PITCH - centrePitch);
+  const centerPitch = getCenterPitch(notes);
+  const wrongSideDistance = (state.hand === 'R' ? 1 : -1) * (MIDDLE_C_PITCH - centerPitch);
   const positionCost =
     WEIGHTS.register * Math.max(0, wrongSideDistance) +
-    WEIGHTS.drift * Math.abs(centrePitch - state.meanPitch);
+    WEIGHTS.drift * Math.abs(centerPitch - state.meanPitch);
   if (state.notes.length === 0) return positionCost + WEIGHTS.entry;
 
   const [previousNote] = state.notes;
   const [note] = notes;
-  const leap = Math.abs(centrePitch - getCentrePitch(state.notes));
+  const leap = Math.abs(centerPitch - getCenterPitch(state.notes));
   const speed = FAST_INTERVAL_MS / Math.max(FAST_INTERVAL_MS / 2, note.startMs - previousNote.startMs);
   const silenceMs = Math.max(0, note.startMs - previousNote.endMs);
   return (
@@ -141,9 +141,9 @@ export function getSeparationCost(left: HandState, right: HandState, timeMs: num
 }
 
 /** The cost of `idle` releasing its notes just as the other hand plays, which divides a line between hands. */
-export function getHandoverCost(idle: HandState, timeMs: number): number {
+export function getHandSwitchCost(idle: HandState, timeMs: number): number {
   const isReleasing = idle.notes.length > 0 && Math.abs(idle.notes[0].endMs - timeMs) < LEGATO_OVERLAP_MS;
-  return isReleasing ? WEIGHTS.handover : 0;
+  return isReleasing ? WEIGHTS.handSwitch : 0;
 }
 
 export function advanceHand(state: HandState, notes: TimedNote[]): HandState {
@@ -156,6 +156,6 @@ export function advanceHand(state: HandState, notes: TimedNote[]): HandState {
     hand: state.hand,
     notes,
     heldNotes: stillHeldNotes.length === 0 ? notes : [...stillHeldNotes, ...notes].slice(-FINGER_COUNT),
-    meanPitch: state.meanPitch + gain * (getCentrePitch(notes) - state.meanPitch),
+    meanPitch: state.meanPitch + gain * (getCenterPitch(notes) - state.meanPitch),
   };
 }

@@ -3,7 +3,7 @@ import type { Hand } from '@/types/score';
 
 import type { Onset } from '../types';
 
-const MAX_POLYPHONIC_SHARE = 0.05;
+const MAX_POLYPHONIC_FRACTION = 0.05;
 /** Three octaves. A wider single line is passage work that the hands share. */
 const MAX_MELODY_RANGE = 36;
 const MIN_RIGHT_HAND_MEAN_PITCH = 55;
@@ -14,7 +14,7 @@ export function findSoloHand(onsets: Onset[]): Hand | undefined {
   const polyphonicOnsets = onsets.filter(
     ({ notes }, index) => notes.length > 1 || notes[0].endMs > (onsets[index + 2]?.timeMs ?? Infinity),
   );
-  if (polyphonicOnsets.length > MAX_POLYPHONIC_SHARE * onsets.length) return undefined;
+  if (polyphonicOnsets.length > MAX_POLYPHONIC_FRACTION * onsets.length) return undefined;
   const pitches = onsets.map(({ notes }) => notes[0].pitch);
   const distinctPitches = [...new Set(pitches)];
   if (Math.max(...distinctPitches) - Math.min(...distinctPitches) > MAX_MELODY_RANGE) return undefined;

@@ -6,7 +6,7 @@ import {
   advanceHand,
   createHandState,
   getChordCost,
-  getHandoverCost,
+  getHandSwitchCost,
   getSeparationCost,
   type HandState,
 } from './handCost';
@@ -43,8 +43,8 @@ function extendPaths(paths: Path[], { notes, timeMs }: Onset): Path[] {
     for (const path of paths) {
       let cost = path.cost + getChordCost(path.left, leftNotes) + getChordCost(path.right, rightNotes);
       if (cost > lowestCost + BEAM_MARGIN) continue;
-      if (leftNotes.length === 0) cost += getHandoverCost(path.left, timeMs);
-      if (rightNotes.length === 0) cost += getHandoverCost(path.right, timeMs);
+      if (leftNotes.length === 0) cost += getHandSwitchCost(path.left, timeMs);
+      if (rightNotes.length === 0) cost += getHandSwitchCost(path.right, timeMs);
       const left = advanceHand(path.left, leftNotes);
       const right = advanceHand(path.right, rightNotes);
       cost += getSeparationCost(left, right, timeMs);
@@ -53,16 +53,16 @@ function extendPaths(paths: Path[], { notes, timeMs }: Onset): Path[] {
     }
   }
 
-  // Paths that agree on each hand's latest chord have nearly the same future, so only the cheapest is kept.
-  const survivors: Path[] = [];
+  // Paths that agree on each hand's latest chord have nearly the same future, so only the lowest-cost one is kept.
+  const retainedPaths: Path[] = [];
   for (const path of candidates.sort((first, second) => first.cost - second.cost)) {
-    if (survivors.length === BEAM_WIDTH || path.cost > lowestCost + BEAM_MARGIN) break;
-    const isDominated = survivors.some(
+    if (retainedPaths.length === BEAM_WIDTH || path.cost > lowestCost + BEAM_MARGIN) break;
+    const isDominated = retainedPaths.some(
       ({ left, right }) => left.notes === path.left.notes && right.notes === path.right.notes,
     );
-    if (!isDominated) survivors.push(path);
+    if (!isDominated) retainedPaths.push(path);
   }
-  return survivors;
+  return retainedPaths;
 }
 
 /** Gives each note a hand, by a beam search for the assignment that is easiest to play. */

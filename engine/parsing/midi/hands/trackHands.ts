@@ -10,8 +10,8 @@ const HAND_NAME_PATTERNS: Record<Hand, RegExp> = {
   L: /(^|[^a-z])(left|l\.?h|links|linke|gauche|sinistra|izquierda|lower)([^a-z]|$)/i,
 };
 
-/** A part needs two hands when over this share of its onsets span more than a tenth. */
-const MAX_WIDE_ONSET_SHARE = 0.15;
+/** A part needs two hands when over this fraction of its onsets span more than a tenth. */
+const MAX_WIDE_ONSET_FRACTION = 0.15;
 const MAX_HAND_SPAN = 16;
 const CHORD_SPREAD_TICKS = TICKS_PER_QUARTER / 12;
 
@@ -25,7 +25,7 @@ function isPlayableByOneHand({ notes }: MidiPart): boolean {
     }
     spans[spans.length - 1] = Math.max(spans[spans.length - 1], Math.abs(note.pitch - firstNote.pitch));
   }
-  return spans.filter((span) => span > MAX_HAND_SPAN).length <= MAX_WIDE_ONSET_SHARE * spans.length;
+  return spans.filter((span) => span > MAX_HAND_SPAN).length <= MAX_WIDE_ONSET_FRACTION * spans.length;
 }
 
 function getNamedHand({ trackName }: MidiPart): Hand | undefined {

@@ -4,7 +4,7 @@ import { getDiatonicIndex } from '@/engine/theory/pitch';
 import type { ImportTask } from '@/types/importing';
 import type { Bar, BarPosition, Chord, Clef, StaffIndex } from '@/types/score';
 
-import { findCheapestPath } from './cheapestPath';
+import { findLowestCostPath } from './lowestCostPath';
 
 /** A way to write one staff. `middleIndex` is the diatonic index of the note on the middle line. */
 interface Register {
@@ -34,8 +34,8 @@ const EASY_STEP_COUNT = 6;
 interface Segment {
   start: BarPosition;
   end: BarPosition;
-  /** The share of its bar's length. */
-  barShare: number;
+  /** The fraction of its bar's length. */
+  barFraction: number;
   chords: Chord[];
 }
 
@@ -54,14 +54,14 @@ function listSegments(bar: Bar, staff: StaffIndex): Segment[] {
     return {
       start: { barIndex: bar.index, tick: startTick },
       end: { barIndex: bar.index, tick: endTick },
-      barShare: (endTick - startTick) / bar.durationTicks,
+      barFraction: (endTick - startTick) / bar.durationTicks,
       chords: chords.filter(({ tick }) => tick >= startTick && tick < endTick),
     };
   });
 }
 
 /** Grows with the mean squared number of further ledger lines. */
-function getRegisterCost({ chords, barShare }: Segment, { middleIndex, barCost }: Register): number {
+function getRegisterCost({ chords, barFraction }: Segment, { middleIndex, barCost }: Register): number {
   let ledgerCost = 0;
   for (const { notes } of chords) {
     const stepsAbove = getDiatonicIndex(notes[notes.length - 1].spelling) - middleIndex;
@@ -69,7 +69,7 @@ function getRegisterCost({ chords, barShare }: Segment, { middleIndex, barCost }
     ledgerCost +=
       Math.max(0, stepsAbove - EASY_STEP_COUNT, stepsBelow - EASY_STEP_COUNT) ** 2 / 2 / chords.length;
   }
-  return barShare * (barCost + ledgerCost);
+  return barFraction * (barCost + ledgerCost);
 }
 
 /** Chooses the clefs and 8va lines of `bars`, trading ledger lines against changes. */
@@ -84,7 +84,7 @@ export function* assignClefs(bars: Bar[]): ImportTask<void> {
       }
       yield (staff + bar.index / bars.length) / 2;
     }
-    const states = findCheapestPath(costs, (_previous, _next, index) =>
+    const states = findLowestCostPath(costs, (_previous, _next, index) =>
       segments[index].start.tick === 0 ? CHANGE_COSTS.atBarLine : CHANGE_COSTS.withinBar,
     );
     let runStart = segments[0].start;

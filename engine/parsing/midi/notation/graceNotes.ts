@@ -1,4 +1,6 @@
-import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
+import { roundToMultiple } from '@/engine/math/rounding';
+import { computeMean } from '@/engine/math/statistics';
+import { TICKS_PER_EIGHTH } from '@/engine/score/ticks';
 
 import { isOnGrid } from '../timing/fileGrid';
 import type { Onset } from '../types';
@@ -10,7 +12,6 @@ const MAX_GRACE_COUNT = 3;
 /** A grace note is released within this time of the next note. */
 const MAX_GRACE_OVERLAP_MS = 60;
 const MIN_PRINCIPAL_INTERVAL_MS = 110;
-const EIGHTH_TICKS = TICKS_PER_QUARTER / 2;
 
 /** An onset with the grace notes that lead into it. `tick` is not yet quantised. */
 export interface OrnamentedOnset extends Onset {
@@ -19,7 +20,7 @@ export interface OrnamentedOnset extends Onset {
 }
 
 function getOnsetTick({ notes }: Onset): number {
-  return notes.reduce((sum, note) => sum + note.startTick, 0) / notes.length;
+  return computeMean(notes.map((note) => note.startTick));
 }
 
 function getPitches({ notes }: Onset): number[] {
@@ -31,7 +32,7 @@ function isReleasedBy({ notes }: Onset, timeMs: number): boolean {
 }
 
 function getDistanceToEighth(tick: number): number {
-  return Math.abs(tick - EIGHTH_TICKS * Math.round(tick / EIGHTH_TICKS));
+  return Math.abs(tick - roundToMultiple(tick, TICKS_PER_EIGHTH));
 }
 
 function isHeldThrough({ notes }: Onset, timeMs: number): boolean {
@@ -40,7 +41,7 @@ function isHeldThrough({ notes }: Onset, timeMs: number): boolean {
 
 /** `run` is a series of onsets in quick succession: grace notes and their principal, a rolled chord or a scale. */
 function readRun(run: Onset[], nextTimeMs: number): OrnamentedOnset[] {
-  const leaders = run.slice(0, -1);
+  const leadingOnsets = run.slice(0, -1);
   const principal = run[run.length - 1];
   // An ornament is played either before the beat or on it, delaying its last note.
   const [firstTick, principalTick] = [run[0], principal].map(getOnsetTick);
@@ -49,10 +50,10 @@ function readRun(run: Onset[], nextTimeMs: number): OrnamentedOnset[] {
 
   if (nextTimeMs - principal.timeMs >= MIN_PRINCIPAL_INTERVAL_MS) {
     if (
-      leaders.length <= MAX_GRACE_COUNT &&
-      leaders.every((onset) => isReleasedBy(onset, principal.timeMs))
+      leadingOnsets.length <= MAX_GRACE_COUNT &&
+      leadingOnsets.every((onset) => isReleasedBy(onset, principal.timeMs))
     ) {
-      return [{ ...principal, tick, gracePitches: leaders.map(getPitches) }];
+      return [{ ...principal, tick, gracePitches: leadingOnsets.map(getPitches) }];
     }
     if (run.every((onset) => isHeldThrough(onset, principal.timeMs))) {
       return [{ ...principal, tick, notes: run.flatMap((onset) => onset.notes), gracePitches: [] }];

@@ -3,7 +3,7 @@ import { computeSum } from '@/engine/math/statistics';
 import type { KeySignature } from '@/types/score';
 
 import type { BarFrame, GridChord, KeyEvent } from '../types';
-import { findCheapestPath } from './cheapestPath';
+import { findLowestCostPath } from './lowestCostPath';
 
 /** In order of preference between equally good keys. */
 const SIGNATURES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, -6];
@@ -77,7 +77,7 @@ function detectSignatures(bars: BarPitches[]): number[] {
   const costs = bars.map((bar) => SIGNATURES.map((fifths) => countAccidentals([bar], fifths)));
   const getChangeCost = (previous: number, next: number): number =>
     Math.abs(SIGNATURES[previous] - SIGNATURES[next]) >= MIN_CHANGE_FIFTHS ? CHANGE_COST : Infinity;
-  return findCheapestPath(costs, getChangeCost).map((state) => SIGNATURES[state]);
+  return findLowestCostPath(costs, getChangeCost).map((state) => SIGNATURES[state]);
 }
 
 /** An event in the first half of a bar applies to that bar. Before the first event the key is C major. */

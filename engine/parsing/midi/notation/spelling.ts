@@ -1,3 +1,4 @@
+import { roundToMultiple } from '@/engine/math/rounding';
 import { findLowerBound } from '@/engine/math/search';
 import { getNoteKey } from '@/engine/score/noteKey';
 import { getKeyAlter, spellPitch } from '@/engine/theory/pitch';
@@ -14,18 +15,18 @@ const NEARBY_CHORD_COUNT = 2;
 const RESOLUTION_CHORD_COUNT = 3;
 /** Preferences between two names, in steps on the line of fifths. */
 const RESOLUTION_WEIGHT = 4;
-const NEIGHBOUR_NOTE_WEIGHT = 14;
+const NEIGHBOR_NOTE_WEIGHT = 14;
 const LEADING_NOTE_WEIGHT = 3;
 const CHORD_WEIGHT = 0.4;
 const NEARBY_WEIGHT = 0.12;
 const DOUBLE_ACCIDENTAL_COST = 2;
 /** The mean position of a key's notes lies this far above its signature. */
-const KEY_CENTRES = { major: 2, minor: 2.8 };
+const KEY_CENTERS = { major: 2, minor: 2.8 };
 /** Notes further apart on the line of fifths make an interval rarer than a tritone. */
 const TRITONE_FIFTHS = 6;
 /** The position of a minor key's leading note above its signature. */
 const LEADING_NOTE_FIFTHS = 8;
-const KEY_CENTRE_WEIGHT = 0.5;
+const KEY_CENTER_WEIGHT = 0.5;
 
 /** A chord with each pitch's name as a position on the line of fifths, where C is 0 and G is 1. */
 interface NamedChord {
@@ -35,14 +36,14 @@ interface NamedChord {
   positions: number[];
 }
 
-function getKeyCentre({ fifths, mode = 'major' }: KeySignature): number {
-  return fifths + KEY_CENTRES[mode];
+function getKeyCenter({ fifths, mode = 'major' }: KeySignature): number {
+  return fifths + KEY_CENTERS[mode];
 }
 
-/** The position of the name of `pitch` that is nearest to `centre`. */
-function getNearestPosition(pitch: number, centre: number): number {
+/** The position of the name of `pitch` that is nearest to `center`. */
+function getNearestPosition(pitch: number, center: number): number {
   // Seven fifths make one semitone modulo 12.
-  return 7 * pitch + 12 * Math.round((centre - 7 * pitch) / 12);
+  return 7 * pitch + roundToMultiple(center - 7 * pitch, 12);
 }
 
 /** `spellPitch` names the twelve positions from `fifths - 3`, so this one is in the middle of them. */
@@ -50,7 +51,7 @@ function getSpelling(pitch: number, position: number): Spelling {
   return spellPitch(pitch, position - 2);
 }
 
-function getContextCentre(chords: NamedChord[], index: number): number {
+function getContextCenter(chords: NamedChord[], index: number): number {
   const { key } = chords[index];
   let sum = 0;
   let count = 0;
@@ -62,7 +63,7 @@ function getContextCentre(chords: NamedChord[], index: number): number {
     for (const position of chord.positions) sum += position;
     count += chord.positions.length;
   }
-  return KEY_CENTRE_WEIGHT * getKeyCentre(key) + ((1 - KEY_CENTRE_WEIGHT) * sum) / count;
+  return KEY_CENTER_WEIGHT * getKeyCenter(key) + ((1 - KEY_CENTER_WEIGHT) * sum) / count;
 }
 
 /** 1 when the nearest of `chords` to have a semitone neighbour of `pitch` has the upper one, -1 when the lower. */
@@ -92,14 +93,14 @@ function choosePosition(chords: NamedChord[], index: number, noteIndex: number):
   const { step, alter } = getSpelling(pitch, positions[noteIndex]);
   if (alter === getKeyAlter(step, key.fifths)) return positions[noteIndex];
 
-  const centre = getContextCentre(chords, index);
+  const center = getContextCenter(chords, index);
   const resolution = findSemitoneDirection(
     chords.slice(index + 1, index + 1 + RESOLUTION_CHORD_COUNT),
     pitch,
   );
   // A neighbour note, which returns to the note that it came from, never shares that note's letter.
   const approach = findSemitoneDirection(chords.slice(Math.max(0, index - 2), index).reverse(), pitch);
-  const resolutionWeight = approach === resolution ? NEIGHBOUR_NOTE_WEIGHT : RESOLUTION_WEIGHT;
+  const resolutionWeight = approach === resolution ? NEIGHBOR_NOTE_WEIGHT : RESOLUTION_WEIGHT;
   const leadingNotePosition = key.mode === 'minor' ? key.fifths + LEADING_NOTE_FIFTHS : undefined;
   const nearbyChords = chords.slice(Math.max(0, index - NEARBY_CHORD_COUNT), index + NEARBY_CHORD_COUNT + 1);
   const flatPosition = getNearestPosition(pitch, key.fifths - 4);
@@ -107,7 +108,7 @@ function choosePosition(chords: NamedChord[], index: number, noteIndex: number):
     const accidentalCount = Math.abs(getSpelling(pitch, position).alter);
     if (accidentalCount > 2) return Infinity;
     return (
-      Math.abs(position - centre) +
+      Math.abs(position - center) +
       CHORD_WEIGHT * getClashCost([chords[index]], pitch, position) +
       NEARBY_WEIGHT * getClashCost(nearbyChords, pitch, position) +
       (accidentalCount === 2 ? DOUBLE_ACCIDENTAL_COST : 0) -
@@ -133,7 +134,7 @@ function listNamedChords(chords: GridChord[], frames: BarFrame[], keys: KeySigna
         tick,
         key,
         pitches,
-        positions: pitches.map((pitch) => getNearestPosition(pitch, getKeyCentre(key))),
+        positions: pitches.map((pitch) => getNearestPosition(pitch, getKeyCenter(key))),
       };
     });
 }

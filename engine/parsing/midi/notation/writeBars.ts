@@ -12,7 +12,7 @@ import type { BarFrame, GridChord, MetricalPiece } from '../types';
 import { assignClefs } from './clefs';
 import { findBarKeys } from './keys';
 import { createEndTickFinder } from './noteEnds';
-import { quantiseOnsets } from './quantiseOnsets';
+import { quantizeOnsets } from './quantizeOnsets';
 import { separateVoices } from './separateVoices';
 import { createNoteSpeller } from './spelling';
 import { findEnclosingTuplet } from './tuplets';
@@ -27,14 +27,14 @@ function* createGridStaff(
   quarterBpms: number[],
 ): ImportTask<GridStaff> {
   const notes = piece.notes.filter((note) => note.hand === hand);
-  const quantised = yield* scaleProgress(
-    quantiseOnsets(notes, frames, quarterBpms, piece.isPerformed),
+  const quantized = yield* scaleProgress(
+    quantizeOnsets(notes, frames, quarterBpms, piece.isPerformed),
     0,
     0.6,
   );
-  const findEndTick = createEndTickFinder(quantised, frames, piece.isPerformed);
-  const voices = yield* scaleProgress(separateVoices(quantised.onsets, findEndTick), 0.6, 1);
-  return { hand, voices, tuplets: quantised.tuplets };
+  const findEndTick = createEndTickFinder(quantized, frames, piece.isPerformed);
+  const voices = yield* scaleProgress(separateVoices(quantized.onsets, findEndTick), 0.6, 1);
+  return { hand, voices, tuplets: quantized.tuplets };
 }
 
 /** The tick of the first note, or of the tuplet that it is in. */

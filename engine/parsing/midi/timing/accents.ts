@@ -17,8 +17,8 @@ const ACCENT_WEIGHTS = {
 const CUE_NAMES = Object.keys(ACCENT_WEIGHTS) as (keyof Cues)[];
 const ONSETS_PER_SLICE = 128;
 const MIN_LENGTH_MS = 100;
-const NEIGHBOURHOOD_MS = 900;
-const MAX_NEIGHBOUR_COUNT = 8;
+const NEIGHBORHOOD_MS = 900;
+const MAX_NEIGHBOR_COUNT = 8;
 const MAX_ACCENT = 2.5;
 
 /** The standardised value of each cue at each onset. */
@@ -27,21 +27,21 @@ export type Cues = Record<keyof typeof ACCENT_WEIGHTS, number[]>;
 type HandOnset = Onset<HandNote>;
 
 /** Rescales to a mean of 0 and a standard deviation of 1. */
-export function standardiseValues(values: number[]): number[] {
+export function standardizeValues(values: number[]): number[] {
   const mean = computeMean(values);
   const deviation = computeStandardDeviation(values);
   return values.map((value) => (deviation < 1e-9 ? 0 : (value - mean) / deviation));
 }
 
 /** The onsets just before (`direction` -1) or just after (1) the one at `index`, nearest first. */
-function getNeighbours(onsets: HandOnset[], index: number, direction: -1 | 1): HandOnset[] {
-  const neighbours: HandOnset[] = [];
-  for (let distance = 1; distance <= MAX_NEIGHBOUR_COUNT; distance++) {
+function getNeighbors(onsets: HandOnset[], index: number, direction: -1 | 1): HandOnset[] {
+  const neighbors: HandOnset[] = [];
+  for (let distance = 1; distance <= MAX_NEIGHBOR_COUNT; distance++) {
     const onset = onsets[index + direction * distance];
-    if (!onset || (distance > 1 && Math.abs(onset.timeMs - onsets[index].timeMs) > NEIGHBOURHOOD_MS)) break;
-    neighbours.push(onset);
+    if (!onset || (distance > 1 && Math.abs(onset.timeMs - onsets[index].timeMs) > NEIGHBORHOOD_MS)) break;
+    neighbors.push(onset);
   }
-  return neighbours;
+  return neighbors;
 }
 
 function getDurationCue({ notes }: HandOnset): number {
@@ -65,7 +65,7 @@ function countBits(mask: number): number {
   return mask === 0 ? 0 : 1 + countBits(mask & (mask - 1));
 }
 
-/** The share of pitch classes that are heard on only one side of the onset. */
+/** The fraction of pitch classes that are heard on only one side of the onset. */
 function getHarmonyCue(onset: HandOnset, [before, after]: HandOnset[][]): number {
   const previousMask = getPitchClassMask(before);
   const nextMask = getPitchClassMask([onset, ...after.slice(0, -1)]);
@@ -90,7 +90,7 @@ export function* computeCues(onsets: HandOnset[]): ImportTask<Cues> {
   };
   for (const [index, onset] of onsets.entries()) {
     const { notes } = onset;
-    const sides = [getNeighbours(onsets, index, -1), getNeighbours(onsets, index, 1)];
+    const sides = [getNeighbors(onsets, index, -1), getNeighbors(onsets, index, 1)];
     cues.duration.push(getDurationCue(onset));
     cues.gap.push(getGapCue(onset, sides));
     cues.bass.push(getBassCue(onset, sides));
@@ -102,7 +102,7 @@ export function* computeCues(onsets: HandOnset[]): ImportTask<Cues> {
     if (index % ONSETS_PER_SLICE === 0) yield index / onsets.length;
   }
   for (const name of CUE_NAMES) {
-    cues[name] = standardiseValues(cues[name]);
+    cues[name] = standardizeValues(cues[name]);
     yield 1;
   }
   return cues;
@@ -113,5 +113,5 @@ export function computeAccents(cues: Cues): number[] {
   const accents = cues.bass.map((_, index) =>
     CUE_NAMES.reduce((sum, name) => sum + ACCENT_WEIGHTS[name] * cues[name][index], 0),
   );
-  return standardiseValues(accents).map((accent) => clampValue(accent, -MAX_ACCENT, MAX_ACCENT));
+  return standardizeValues(accents).map((accent) => clampValue(accent, -MAX_ACCENT, MAX_ACCENT));
 }

@@ -12,17 +12,17 @@ const TRIPLE_TIME: Meter = { beatCount: 3, beatValue: 4 };
 const PULSE_TICKS = TICKS_PER_QUARTER / 4;
 const COMMON_BAR_PULSES = getMeterTicks(COMMON_TIME) / PULSE_TICKS;
 const TRIPLE_BAR_PULSES = getMeterTicks(TRIPLE_TIME) / PULSE_TICKS;
-const MAX_ANALYSED_NOTE_COUNT = 1000;
+const MAX_ANALYZED_NOTE_COUNT = 1000;
 /** Shorter pieces keep the file's bar lines, since their accents prove little. */
-const MIN_ANALYSED_BAR_COUNT = 7;
+const MIN_ANALYZED_BAR_COUNT = 7;
 const TRIPLE_TIME_MARGIN = 0.02;
 /** The mean accent by which another position must exceed the file's downbeat to replace it. */
-const DOWNBEAT_MARGINS = { leftHandWaits: 0.5, leftHandStarts: 1 };
+const DOWNBEAT_MARGINS = { leftHandEntersLater: 0.5, leftHandEntersFirst: 1 };
 /** Of positions this close in mean accent, the one that gives the shortest pickup is the downbeat. */
 const DOWNBEAT_TOLERANCE = 0.45;
 
 function* getPulseOnsets(notes: HandNote[]): ImportTask<PulseOnset[]> {
-  const onsets = groupOnsets(notes.slice(0, MAX_ANALYSED_NOTE_COUNT));
+  const onsets = groupOnsets(notes.slice(0, MAX_ANALYZED_NOTE_COUNT));
   const accents = computeAccents(yield* computeCues(onsets));
   return onsets.map((onset, index) => ({
     pulse: Math.round(onset.notes[0].startTick / PULSE_TICKS),
@@ -33,7 +33,7 @@ function* getPulseOnsets(notes: HandNote[]): ImportTask<PulseOnset[]> {
 
 function inferMeter(pulseOnsets: PulseOnset[]): Meter {
   const firstPulse = pulseOnsets[0].pulse;
-  if (pulseOnsets[pulseOnsets.length - 1].pulse - firstPulse < MIN_ANALYSED_BAR_COUNT * TRIPLE_BAR_PULSES)
+  if (pulseOnsets[pulseOnsets.length - 1].pulse - firstPulse < MIN_ANALYZED_BAR_COUNT * TRIPLE_BAR_PULSES)
     return COMMON_TIME;
   const measurePeriodicity = createPeriodicityMeasure(
     pulseOnsets.map((pulseOnset) => ({ ...pulseOnset, pulse: pulseOnset.pulse - firstPulse })),
@@ -47,7 +47,7 @@ function inferMeter(pulseOnsets: PulseOnset[]): Meter {
 function findPickupTicks(pulseOnsets: PulseOnset[], meter: Meter): number {
   const pulsesPerBar = Math.ceil(getMeterTicks(meter) / PULSE_TICKS);
   const barCount = pulseOnsets[pulseOnsets.length - 1].pulse / pulsesPerBar;
-  if (barCount < MIN_ANALYSED_BAR_COUNT) return 0;
+  if (barCount < MIN_ANALYZED_BAR_COUNT) return 0;
   const strengths = new Array<number>(pulsesPerBar).fill(0);
   // A position without an onset counts as an accent of -1.
   for (const { pulse, accent } of pulseOnsets) strengths[pulse % pulsesPerBar] += (accent + 1) / barCount;
@@ -55,7 +55,8 @@ function findPickupTicks(pulseOnsets: PulseOnset[], meter: Meter): number {
   const leftEntryIndex = pulseOnsets.findIndex(({ onset }) => onset.notes.some((note) => note.hand === 'L'));
   // A melody alone has too few cues to overrule the file.
   if (leftEntryIndex < 0) return 0;
-  const margin = leftEntryIndex > 0 ? DOWNBEAT_MARGINS.leftHandWaits : DOWNBEAT_MARGINS.leftHandStarts;
+  const margin =
+    leftEntryIndex > 0 ? DOWNBEAT_MARGINS.leftHandEntersLater : DOWNBEAT_MARGINS.leftHandEntersFirst;
   if (highestStrength < strengths[0] + margin) return 0;
   return PULSE_TICKS * strengths.findIndex((strength) => strength > highestStrength - DOWNBEAT_TOLERANCE);
 }
@@ -88,7 +89,7 @@ function isDeclaredPickup([first, second]: MeterEvent[]): boolean {
 }
 
 /** The last event at each tick, starting from tick 0. */
-function normaliseMeters(meters: MeterEvent[]): MeterEvent[] {
+function normalizeMeters(meters: MeterEvent[]): MeterEvent[] {
   return [{ tick: 0, meter: COMMON_TIME }, ...meters].filter(
     (event, index, events) => event.tick !== events[index + 1]?.tick,
   );
@@ -96,7 +97,7 @@ function normaliseMeters(meters: MeterEvent[]): MeterEvent[] {
 
 /** Supplies a missing meter and completes a pickup bar, for a file whose ticks are already metrical. */
 export function* alignBarLines(piece: MetricalPiece): ImportTask<MetricalPiece> {
-  const meters = normaliseMeters(piece.meters);
+  const meters = normalizeMeters(piece.meters);
   if (isDeclaredPickup(meters)) {
     const { tick, meter } = meters[1];
     return delayPiece(piece, getMeterTicks(meter) - tick, [{ tick: 0, meter }, ...meters.slice(2)]);

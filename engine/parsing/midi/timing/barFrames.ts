@@ -1,3 +1,4 @@
+import { roundToMultiple } from '@/engine/math/rounding';
 import { getMeterTicks, TICKS_PER_WHOLE } from '@/engine/score/ticks';
 import type { Meter } from '@/types/score';
 
@@ -6,7 +7,7 @@ import type { BarFrame, MeterEvent } from '../types';
 
 const SHORTEST_BAR_TICKS = TICKS_PER_WHOLE / 32;
 /** The bar in which the last note is released, and the one after it, may both stay empty. */
-const SPARE_BAR_COUNT = 2;
+const MAX_TRAILING_EMPTY_BAR_COUNT = 2;
 
 /** The meter of a bar that a meter event cuts short. */
 function getShortenedMeter(durationTicks: number, meter: Meter): Meter {
@@ -26,17 +27,17 @@ function appendFrame(frames: BarFrame[], frame: BarFrame): void {
 }
 
 /**
- * Divides the ticks from 0 to `endTick` into bars, with a spare one for a note that is quantised forwards.
+ * Divides the ticks from 0 to `endTick` into bars, with one more for a note that is quantised forwards.
  * The first of `meters` is at tick 0.
  */
 export function createBarFrames(meters: MeterEvent[], endTick: number): BarFrame[] {
   const frames: BarFrame[] = [];
   const getEventTick = (index: number): number =>
-    SHORTEST_BAR_TICKS * Math.round((meters[index]?.tick ?? Infinity) / SHORTEST_BAR_TICKS);
+    roundToMultiple(meters[index]?.tick ?? Infinity, SHORTEST_BAR_TICKS);
   let meterIndex = 0;
   let startTick = 0;
   while (frames.length === 0 || frames[frames.length - 1].startTick < endTick + 1) {
-    checkLimit('barCount', frames.length - SPARE_BAR_COUNT);
+    checkLimit('barCount', frames.length - MAX_TRAILING_EMPTY_BAR_COUNT);
     while (getEventTick(meterIndex + 1) <= startTick) meterIndex++;
     const { meter } = meters[meterIndex];
     const fullTicks = getMeterTicks(meter);

@@ -58,7 +58,7 @@ function getStepCost(startPosition: number, endPosition: number): number {
   return isDuple || isTriple ? 0 : COSTS.mixedDivision;
 }
 
-/** Keeps only the cheapest path to each position in the bar. */
+/** Keeps only the lowest-cost path to each position in the bar. */
 function extendPaths(paths: Path[], model: RhythmModel, onsetIndex: number, timeMs: number): Path[] {
   const barLength = POSITIONS_PER_BEAT * model.beatCount;
   const pathsByPhase: Path[] = [];
@@ -70,12 +70,12 @@ function extendPaths(paths: Path[], model: RhythmModel, onsetIndex: number, time
     const minStep = Math.ceil(Math.max(playedStep / MAX_STRETCH, playedStep - barLength));
     const maxStep = Math.min(playedStep * MAX_STRETCH, playedStep + barLength / 2);
     const tempoCost = (Math.log(path.beatMs / model.beatMs) / TEMPO_DEVIATION) ** 2 / 2;
-    const beatShare = Math.min(1, playedStep / POSITIONS_PER_BEAT);
+    const beatFraction = Math.min(1, playedStep / POSITIONS_PER_BEAT);
     for (let step = minStep; step <= maxStep; step++) {
       const position = path.position + step;
       const phase = position % barLength;
       const priorCost =
-        path.cost + tempoCost * beatShare + (onsetCosts[phase] ??= model.getOnsetCost(onsetIndex, phase));
+        path.cost + tempoCost * beatFraction + (onsetCosts[phase] ??= model.getOnsetCost(onsetIndex, phase));
       const costLimit = Math.min(lowestCost + BEAM_MARGIN, pathsByPhase[phase]?.cost ?? Infinity);
       if (priorCost >= costLimit) continue;
       const logRatio = Math.log(playedStep / step);
@@ -84,7 +84,9 @@ function extendPaths(paths: Path[], model: RhythmModel, onsetIndex: number, time
       lowestCost = Math.min(lowestCost, cost);
       const beatMs =
         path.beatMs *
-        Math.exp(TEMPO_GAIN_PER_BEAT * beatShare * clampValue(logRatio, -MAX_TEMPO_ERROR, MAX_TEMPO_ERROR));
+        Math.exp(
+          TEMPO_GAIN_PER_BEAT * beatFraction * clampValue(logRatio, -MAX_TEMPO_ERROR, MAX_TEMPO_ERROR),
+        );
       pathsByPhase[phase] = { onsetIndex, timeMs, position, cost, beatMs, previous: path };
     }
   }

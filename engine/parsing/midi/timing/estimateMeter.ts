@@ -10,7 +10,7 @@ const MIN_PULSE_MS = 90;
 const MAX_PULSE_MS = 1500;
 const PULSE_SEARCH_RATIO = 1.02;
 const PULSE_TOLERANCE = 0.12;
-const MAX_ANALYSED_ONSET_COUNT = 600;
+const MAX_ANALYZED_ONSET_COUNT = 600;
 const TYPICAL_BEAT_MS = 560;
 const BEAT_PRIOR_WEIGHT = 0.025;
 /** With four notes to a beat slower than this, two beats make a bar. */
@@ -80,7 +80,7 @@ function chooseCountableBeat(grouping: Grouping, pulseMs: number): Grouping {
 
 /** Finds the meter and the tempo of a free recording: it counts pulses, then groups them as the music repeats. */
 export function* estimateMeter(onsets: Onset<HandNote>[], accents: number[]): ImportTask<MeterEstimate> {
-  const timesMs = onsets.slice(0, MAX_ANALYSED_ONSET_COUNT).map((onset) => onset.timeMs);
+  const timesMs = onsets.slice(0, MAX_ANALYZED_ONSET_COUNT).map((onset) => onset.timeMs);
   const pulseMs = estimatePulseMs(timesMs);
   const pulseModel = createAccentModel({ beatMs: pulseMs, beatCount: 1, pulsesPerBeat: 1 }, accents);
   const anchors = yield* decodeRhythm(timesMs, pulseModel);

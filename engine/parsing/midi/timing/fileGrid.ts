@@ -1,10 +1,11 @@
+import { roundToMultiple } from '@/engine/math/rounding';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 
 import type { MidiNote } from '../types';
 
 /** 32nd notes and triplet 16ths are multiples of this. */
 const FINEST_GRID_TICKS = TICKS_PER_QUARTER / 24;
-const MIN_EXACT_SHARE = 0.75;
+const MIN_EXACT_FRACTION = 0.75;
 const DIVISION_COUNTS = [1, 2, 3, 4, 6];
 const MIN_CONCENTRATION = 0.4;
 /** Fewer notes than this carry too little evidence for a beat of their own. */
@@ -21,7 +22,7 @@ interface FileGrid {
 }
 
 export function isOnGrid(tick: number): boolean {
-  return Math.abs(tick - FINEST_GRID_TICKS * Math.round(tick / FINEST_GRID_TICKS)) < 1;
+  return Math.abs(tick - roundToMultiple(tick, FINEST_GRID_TICKS)) < 1;
 }
 
 /** The circular mean of the onsets' phases: `concentration` is 0 when scattered and 1 when identical. */
@@ -41,7 +42,7 @@ function measurePhase(notes: MidiNote[], gridTicks: number): { concentration: nu
 
 export function classifyFileGrid(notes: MidiNote[]): FileGrid {
   const exactCount = notes.filter((note) => isOnGrid(note.startTick)).length;
-  if (exactCount >= MIN_EXACT_SHARE * notes.length) return { kind: 'exact', delayTicks: 0 };
+  if (exactCount >= MIN_EXACT_FRACTION * notes.length) return { kind: 'exact', delayTicks: 0 };
   if (notes.length < MIN_TRACKED_NOTE_COUNT) return { kind: 'approximate', delayTicks: 0 };
 
   const [{ concentration, delayTicks }] = DIVISION_COUNTS.map((divisionCount) =>

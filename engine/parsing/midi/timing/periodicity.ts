@@ -2,7 +2,7 @@ import { computeMean } from '@/engine/math/statistics';
 import type { Hand } from '@/types/score';
 
 import type { HandNote, Onset } from '../types';
-import { standardiseValues } from './accents';
+import { standardizeValues } from './accents';
 
 /** The opening of a piece is enough to find its meter, and bounds the work on a long one. */
 const MAX_PULSE_COUNT = 1024;
@@ -48,7 +48,7 @@ export function createPeriodicityMeasure(allPulseOnsets: PulseOnset[]): MeasureP
     accents,
     ...getHandSeries(pulseOnsets, 'L', pulseCount),
     ...getHandSeries(pulseOnsets, 'R', pulseCount),
-  ].map(standardiseValues);
+  ].map(standardizeValues);
   return (lags) =>
     computeMean(lags.flatMap((lag) => allSeries.map((series) => computeAutocorrelation(series, lag))));
 }

@@ -4,7 +4,7 @@ import { convertTicksToMs, TICKS_PER_WHOLE } from '@/engine/score/ticks';
 import type { TempoSource } from '@/types/score';
 
 import type { BarFrame, MetricalPiece } from '../types';
-import { createTickToMs } from './tempoMap';
+import { createTickConverter } from './tempoMap';
 
 const MIN_QUARTER_BPM = 20;
 const MAX_QUARTER_BPM = 400;
@@ -32,10 +32,10 @@ function getRatio(first: number, second: number): number {
 
 /** The tempo of each bar in quarter notes per minute, constant within each section of the piece. */
 export function computeSteadyTempos(piece: MetricalPiece, frames: BarFrame[]): number[] {
-  const tickToMs = createTickToMs(piece.tempos);
+  const convertTickToMs = createTickConverter(piece.tempos);
   const barTempos = frames.map(
     ({ startTick, endTick }) =>
-      convertTicksToMs(endTick - startTick, 1) / (tickToMs(endTick) - tickToMs(startTick)),
+      convertTicksToMs(endTick - startTick, 1) / (convertTickToMs(endTick) - convertTickToMs(startTick)),
   );
   const { barCount, ratio } = getTempoSource(piece) === 'estimated' ? RUBATO_CHANGE : MARKED_CHANGE;
 

@@ -6,9 +6,9 @@ import type { MidiNote, TempoEvent, TimedNote } from '../types';
 /** The tempo of a MIDI file until its first tempo event. */
 export const DEFAULT_QUARTER_BPM = 120;
 
-export type TickToMs = (tick: number) => number;
+export type ConvertTickToMs = (tick: number) => number;
 
-export function createTickToMs(tempos: TempoEvent[]): TickToMs {
+export function createTickConverter(tempos: TempoEvent[]): ConvertTickToMs {
   const segments = [{ tick: 0, quarterBpm: DEFAULT_QUARTER_BPM, timeMs: 0 }];
   const getTimeMs = (segment: (typeof segments)[number], tick: number): number =>
     segment.timeMs + convertTicksToMs(tick - segment.tick, segment.quarterBpm);
@@ -23,7 +23,14 @@ export function createTickToMs(tempos: TempoEvent[]): TickToMs {
 
 export function addNoteTimes(
   { pitch, velocity, startTick, endTick }: MidiNote,
-  tickToMs: TickToMs,
+  convertTickToMs: ConvertTickToMs,
 ): TimedNote {
-  return { pitch, velocity, startTick, endTick, startMs: tickToMs(startTick), endMs: tickToMs(endTick) };
+  return {
+    pitch,
+    velocity,
+    startTick,
+    endTick,
+    startMs: convertTickToMs(startTick),
+    endMs: convertTickToMs(endTick),
+  };
 }

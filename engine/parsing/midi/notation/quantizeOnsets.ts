@@ -13,7 +13,7 @@ const PERFORMED_TOLERANCE_MS = 35;
 const MAX_TOLERANCE_TICKS = TICKS_PER_QUARTER / 12;
 const BARS_PER_SLICE = 4;
 
-export interface QuantisedOnsets {
+export interface QuantizedOnsets {
   /** Each has its own `tick`, in ascending order. */
   onsets: OrnamentedOnset[];
   tuplets: TupletSpan[];
@@ -26,12 +26,12 @@ function appendOnset(onsets: OrnamentedOnset[], onset: OrnamentedOnset): void {
 }
 
 /** Moves the onsets of one hand to written positions. `quarterBpms` has the tempo of each frame. */
-export function* quantiseOnsets(
+export function* quantizeOnsets(
   notes: TimedNote[],
   frames: BarFrame[],
   quarterBpms: number[],
   isPerformed: boolean,
-): ImportTask<QuantisedOnsets> {
+): ImportTask<QuantizedOnsets> {
   const chordOnsets = groupOnsets(notes);
   yield 0;
   const playedOnsets = attachGraceNotes(chordOnsets, isPerformed).sort(
@@ -39,7 +39,7 @@ export function* quantiseOnsets(
   );
   yield 0;
   const toleranceMs = isPerformed ? PERFORMED_TOLERANCE_MS : EXACT_TOLERANCE_MS;
-  const result: QuantisedOnsets = { onsets: [], tuplets: [] };
+  const result: QuantizedOnsets = { onsets: [], tuplets: [] };
   let onsetIndex = 0;
   for (const [barIndex, frame] of frames.entries()) {
     const toleranceTicks = Math.min(

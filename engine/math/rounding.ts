@@ -1,0 +1,3 @@
+export function roundToMultiple(value: number, step: number): number {
+  return step * Math.round(value / step);
+}
