@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LevelList } from '@/components/trainers/LevelList';
 import { RoundSummary } from '@/components/trainers/RoundSummary';
@@ -9,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Colors } from '@/constants/colors';
+import { Spacing } from '@/constants/layout';
 import { useInput } from '@/context/InputContext';
 import { useSettings } from '@/context/SettingsContext';
 import { createKeyedStore } from '@/engine/store/createKeyedStore';
@@ -39,6 +41,7 @@ export function TrainerSession({
   const { round, listeners, startNewRound } = useTrainerRound(trainer, initialProgress, isReview);
   const [keyStates] = useState(() => createKeyedStore<KeyState>());
   const [isChoosingLevel, setIsChoosingLevel] = useState(false);
+  const isItemMissed = round.results[round.itemIndex] === false;
   useKeepAwake(round.item !== undefined);
 
   function startLevel(level: number): void {
@@ -58,7 +61,7 @@ export function TrainerSession({
           keyboard={{
             range: round.item.keyRange,
             keyStates,
-            labels: settings.keyLabels ? 'all' : 'octaves',
+            labels: settings.keyLabels || isItemMissed ? 'all' : 'octaves',
             onKeyDown: pressScreenKey,
             onKeyUp: releaseScreenKey,
           }}
@@ -82,11 +85,15 @@ export function TrainerSession({
         </Screen>
       )}
       <Sheet isVisible={isChoosingLevel} title="Levels" onClose={() => setIsChoosingLevel(false)}>
-        <AppText variant="caption" color={Colors.secondaryText}>
+        <AppText variant="caption" color={Colors.secondaryText} style={styles.levelRule}>
           {LEVEL_RULE_TEXT}
         </AppText>
-        <LevelList round={round} onChoose={startLevel} />
+        <LevelList round={round} selectedLevel={round.level} onChoose={startLevel} />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  levelRule: { paddingTop: Spacing.sm, paddingBottom: Spacing.xs },
+});

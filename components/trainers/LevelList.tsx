@@ -12,10 +12,11 @@ import { CleanRoundPips, formatCleanRounds } from './CleanRoundPips';
 
 interface LevelListProps {
   round: Round;
+  selectedLevel: number;
   onChoose(level: number): void;
 }
 
-export function LevelList({ round, onChoose }: LevelListProps): ReactElement {
+export function LevelList({ round, selectedLevel, onChoose }: LevelListProps): ReactElement {
   const { trainer, progress } = round;
   return (
     <>
@@ -23,12 +24,12 @@ export function LevelList({ round, onChoose }: LevelListProps): ReactElement {
         const level = index + 1;
         const isOpen = level <= progress.level;
         const cleanRounds = countCleanRounds(progress, level);
-        const openTone = level === round.level ? 'solid' : 'primary';
+        const openTone = level === selectedLevel ? 'solid' : 'primary';
         return (
           <ListRow
             key={level}
-            title={isOpen ? `Level ${level}` : `Level ${level} · locked`}
-            subtitle={summary}
+            title={summary}
+            subtitle={isOpen ? formatCleanRounds(cleanRounds) : 'Locked'}
             leading={<IconWell text={String(level)} tone={isOpen ? openTone : 'neutral'} size={36} />}
             trailing={
               isOpen ? (

@@ -23,7 +23,7 @@ export function MissList({ round }: { round: Round }): ReactElement {
         {labels.map((label) => (
           <Pill key={label} label={label} tone="danger" isLarge={label.length <= MAX_LARGE_LABEL_LENGTH} />
         ))}
-        {labels.length === 0 && <Pill label="No misses" tone="neutral" />}
+        {labels.length === 0 && <Pill label="Nothing" tone="neutral" />}
       </View>
     </View>
   );

@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { IconWell } from '@/components/ui/IconWell';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { describeMiss, formatStep, getAnswerMarks } from '@/engine/trainers/answerDisplay';
@@ -14,6 +12,7 @@ import { CountDots } from './CountDots';
 import type { QuestionAction } from './QuestionActions';
 import { QuestionCard, type QuestionText } from './QuestionCard';
 import { QuestionStaff } from './QuestionStaff';
+import { ReplayButton } from './ReplayButton';
 
 interface PitchQuestionCardProps {
   question: Question;
@@ -26,6 +25,7 @@ interface PitchQuestionCardProps {
 
 /** A longer chord symbol takes smaller text on a phone. */
 const MAX_DISPLAY_SYMBOL_LENGTH = 5;
+const REPLAY_LABEL = 'Hear again';
 
 function getQuestionText(question: Question, answer: PlayedAnswer): QuestionText {
   const { prompt, instruction, name } = question.item;
@@ -36,14 +36,15 @@ function getQuestionText(question: Question, answer: PlayedAnswer): QuestionText
 
 /** The notes of an echo: named once they have been played, and the first from the start. */
 function EchoDots({ question, answer }: Pick<PitchQuestionCardProps, 'question' | 'answer'>): ReactElement {
-  const { isTablet, isNarrow } = useLayout();
+  const { isTablet, isNarrow, isLargeText } = useLayout();
+  const phoneSize = isLargeText ? 44 : isNarrow ? 36 : 40;
   const dots = question.steps.map((_, index) => {
     const text = index === 0 || index < answer.stepIndex ? formatStep(question, index) : '?';
     if (index < answer.stepIndex) return { text, tone: 'success' as const };
     return { text, tone: index === answer.stepIndex ? ('solid' as const) : ('neutral' as const) };
   });
   const label = `${answer.stepIndex} of ${dots.length} notes played. The first is ${dots[0].text}.`;
-  return <CountDots dots={dots} size={isTablet ? 64 : isNarrow ? 34 : 38} label={label} />;
+  return <CountDots dots={dots} size={isTablet ? 96 : phoneSize} label={label} />;
 }
 
 export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
@@ -53,34 +54,28 @@ export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
   const marks = useMemo(() => getAnswerMarks(question, answer), [question, answer]);
   const text = getQuestionText(question, answer);
   const isRevealed = text.result !== undefined;
+  const hasReplayFigure = isTablet && item.choices !== undefined && !isRevealed;
 
   function renderFigure(): ReactElement | null {
     if (item.choices && !isTablet) return null;
     if (isRevealed || !(item.symbol || item.soundNotation))
       return <QuestionStaff question={question} marks={marks} />;
     if (item.symbol) {
+      const phoneVariant = item.symbol.length <= MAX_DISPLAY_SYMBOL_LENGTH ? 'display' : 'figure';
       return (
-        <AppText
-          variant={isTablet || item.symbol.length <= MAX_DISPLAY_SYMBOL_LENGTH ? 'display' : 'figure'}
-          color={Colors.notation}
-          isCentered
-        >
+        <AppText variant={isTablet ? 'poster' : phoneVariant} color={Colors.notation} isCentered>
           {item.symbol}
         </AppText>
       );
     }
     if (!item.choices) return <EchoDots question={question} answer={answer} />;
-    return (
-      <View style={styles.listening}>
-        <IconWell icon="speaker" tone={isSounding ? 'solid' : 'primary'} size={96} isRound />
-      </View>
-    );
+    return <ReplayButton label={REPLAY_LABEL} isSounding={isSounding} onPress={onPlaySound} />;
   }
 
   const actions: QuestionAction[] = [];
   if (answer.miss) actions.push({ label: 'Next', icon: 'skip', onPress: onNext });
-  if (item.soundNotation)
-    actions.push({ label: 'Hear again', icon: 'speaker', variant: 'secondary', onPress: onPlaySound });
+  if (item.soundNotation && !hasReplayFigure)
+    actions.push({ label: REPLAY_LABEL, icon: 'speaker', variant: 'secondary', onPress: onPlaySound });
 
   return (
     <QuestionCard {...text} actions={actions}>
@@ -96,7 +91,3 @@ export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
     </QuestionCard>
   );
 }
-
-const styles = StyleSheet.create({
-  listening: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});

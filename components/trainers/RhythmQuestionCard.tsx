@@ -31,7 +31,11 @@ function getRhythmText({ item }: Question, { phase, judgement }: RhythmState): Q
     case 'judged':
       return judgement.isRight
         ? { title: 'Right', message: 'Every tap was in time.', result: 'right' }
-        : { title: describeTapFaults(judgement), message: `Taps fall on ${item.name}.`, result: 'missed' };
+        : {
+            title: describeTapFaults(judgement),
+            message: `Tap on these counts:\n${item.name}`,
+            result: 'missed',
+          };
   }
 }
 
@@ -43,7 +47,7 @@ export function RhythmQuestionCard({
   onNext,
 }: RhythmQuestionCardProps): ReactElement {
   const { phase, beatCount, beatIndex, judgement } = state;
-  const { isTablet } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
   const isJudged = phase === 'judged';
   const marks = useMemo(() => getTapMarks(question, judgement, isJudged), [question, judgement, isJudged]);
   const inactiveTone: Tone = phase === 'tapping' ? 'primary' : 'neutral';
@@ -63,14 +67,22 @@ export function RhythmQuestionCard({
 
   return (
     <QuestionCard {...getRhythmText(question, state)} actions={listActions()}>
-      <QuestionStaff question={question} marks={marks} />
+      <View style={[styles.staff, isTablet && styles.tabletStaff]}>
+        <QuestionStaff question={question} marks={marks} />
+      </View>
       <View style={styles.beats}>
-        <CountDots dots={dots} size={isTablet ? 52 : 30} label={`${beatCount} beats in the bar`} />
+        <CountDots
+          dots={dots}
+          size={isTablet ? 60 : isLargeText ? 38 : 30}
+          label={`${beatCount} beats in the bar`}
+        />
       </View>
     </QuestionCard>
   );
 }
 
 const styles = StyleSheet.create({
+  staff: { flex: 1 },
+  tabletStaff: { maxHeight: 200 },
   beats: { paddingBottom: Spacing.sm },
 });

@@ -14,20 +14,25 @@ import { MissList } from './MissList';
 import { ResultGrid } from './ResultGrid';
 
 const PANEL_WIDTHS = { narrow: 156, phone: 190, tablet: 300 };
+const LARGE_TEXT_WIDTH_FACTOR = 1.25;
 
 /** The streak and the recurring misses. A tablet adds every result and the level. */
 export function RoundPanel({ round }: { round: Round }): ReactElement {
-  const { isTablet, isNarrow, isPortrait } = useLayout();
-  const width = PANEL_WIDTHS[isTablet ? 'tablet' : isNarrow ? 'narrow' : 'phone'];
+  const { isTablet, isNarrow, isPortrait, isLargeText } = useLayout();
+  const width =
+    PANEL_WIDTHS[isTablet ? 'tablet' : isNarrow ? 'narrow' : 'phone'] *
+    (isLargeText ? LARGE_TEXT_WIDTH_FACTOR : 1);
   const streak = getStreak(round);
   const sectionStyle = isPortrait && styles.portraitSection;
   return (
     <Card style={[styles.card, isPortrait ? styles.portraitCard : { width }]}>
       <ScrollView
         alwaysBounceVertical={false}
+        tabIndex={0}
         contentContainerStyle={[
           styles.content,
           isTablet && styles.tabletContent,
+          isLargeText && styles.largeTextContent,
           isPortrait && styles.portraitContent,
         ]}
       >
@@ -39,7 +44,7 @@ export function RoundPanel({ round }: { round: Round }): ReactElement {
             {streak}
           </AppText>
         </View>
-        {isTablet && (
+        {isTablet && !isLargeText && (
           <View style={[styles.results, sectionStyle]}>
             <AppText variant="caption" color={Colors.mutedText}>
               This round
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
   portraitCard: { maxHeight: '35%' },
   content: { flexGrow: 1, justifyContent: 'space-between', padding: 14 },
   tabletContent: { justifyContent: 'flex-start', gap: Spacing.xl, padding: Spacing.xl },
+  largeTextContent: { gap: Spacing.md, padding: Spacing.lg },
   portraitContent: { flexDirection: 'row', flexWrap: 'wrap' },
   portraitSection: { width: '47%' },
   results: { gap: Spacing.sm },

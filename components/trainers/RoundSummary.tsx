@@ -18,7 +18,7 @@ import { LevelList } from './LevelList';
 import { LevelProgress } from './LevelProgress';
 import { MissList } from './MissList';
 import { ResultGrid } from './ResultGrid';
-import { describeRound } from './summaryText';
+import { describeRound, LEVEL_RULE_TEXT } from './summaryText';
 
 interface RoundSummaryProps {
   round: Round;
@@ -33,7 +33,7 @@ export function RoundSummary({
   onStartReview,
   onDone,
 }: RoundSummaryProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isNarrow, isPortrait, isLargeText } = useLayout();
   const { results, progress, hasOpenedLevel, isReview } = round;
   const nextLevel = hasOpenedLevel ? progress.level : round.level;
   const { title, message } = describeRound(round);
@@ -62,7 +62,7 @@ export function RoundSummary({
       <Pill label={`Best streak ${getBestStreak(round)}`} tone="hero" icon="trend" style={styles.pill} />
       <View role="status">
         <View style={styles.score}>
-          <AppText variant="display" color={Colors.inverseText}>
+          <AppText variant={isTablet && !isStacked ? 'poster' : 'display'} color={Colors.inverseText}>
             {countRightAnswers(round)}
           </AppText>
           <AppText variant="section" color={Colors.heroSecondaryText}>{`of ${results.length} right`}</AppText>
@@ -90,7 +90,7 @@ export function RoundSummary({
         <AppText variant="caption" color={Colors.mutedText}>
           Your answers
         </AppText>
-        <ResultGrid round={round} size={isTablet ? 44 : 26} />
+        <ResultGrid round={round} size={isTablet ? 44 : isNarrow ? 27 : 32} />
       </View>
       <View style={styles.misses}>
         <View style={styles.missList}>
@@ -100,14 +100,25 @@ export function RoundSummary({
           <Button label="Review misses" variant="secondary" onPress={onStartReview} />
         )}
       </View>
-      {!isTablet && <LevelProgress round={round} />}
+      {!isTablet && (
+        <View style={styles.level}>
+          <LevelProgress round={round} />
+        </View>
+      )}
     </Card>
   );
   const levels = (
-    <Card style={[cardStyle, styles.grow]}>
-      <LevelProgress round={round} />
-      <View style={styles.levels}>
-        <LevelList round={round} onChoose={onStartRound} />
+    <Card style={[cardStyle, styles.grow, { gap: Spacing.sm }]}>
+      <View>
+        <AppText role="heading" variant="section">
+          Levels
+        </AppText>
+        <AppText variant="caption" color={Colors.mutedText}>
+          {LEVEL_RULE_TEXT}
+        </AppText>
+      </View>
+      <View style={styles.grow}>
+        <LevelList round={round} selectedLevel={nextLevel} onChoose={onStartRound} />
       </View>
     </Card>
   );
@@ -135,8 +146,8 @@ const styles = StyleSheet.create({
   pill: { alignSelf: 'flex-start' },
   score: { flexDirection: 'row', alignItems: 'baseline', gap: Spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
+  level: { paddingTop: Spacing.md, borderTopWidth: 1, borderTopColor: Colors.border },
   results: { gap: 6 },
   misses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: Spacing.sm },
   missList: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  levels: { flexGrow: 1 },
 });

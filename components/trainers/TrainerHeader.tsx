@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useLayout } from '@/components/ui/useLayout';
 import { getItemCount } from '@/engine/trainers/round';
 import type { Round } from '@/types/trainers';
 
@@ -15,6 +16,8 @@ interface TrainerHeaderProps {
 }
 
 export function TrainerHeader({ round, onOpenLevels, onBack }: TrainerHeaderProps): ReactElement {
+  // A tablet's round summary lists the levels itself.
+  const hasLevelList = useLayout().isTablet && !round.item && round.results.length > 0;
   const itemCount = getItemCount(round);
   return (
     <ScreenHeader
@@ -28,7 +31,7 @@ export function TrainerHeader({ round, onOpenLevels, onBack }: TrainerHeaderProp
           <AppText variant="label" style={styles.count}>{`${round.itemIndex + 1} of ${itemCount}`}</AppText>
         </>
       )}
-      <Button label="Levels" icon="stairs" variant="secondary" onPress={onOpenLevels} />
+      {!hasLevelList && <Button label="Levels" icon="stairs" variant="secondary" onPress={onOpenLevels} />}
     </ScreenHeader>
   );
 }

@@ -4,6 +4,7 @@ import type { Round, TrainerReview } from '@/types/trainers';
 import { listMissedItems } from './progress';
 
 const MAX_PAIR_LENGTH = 14;
+const ASKED_ITEM_LABEL = 'This one';
 
 export function formatReviewTitle({ missCount }: Pick<TrainerReview, 'missCount'>): string {
   return `Review ${formatCount(missCount, 'miss', 'misses')}`;
@@ -18,11 +19,11 @@ export function formatMissNames(missNames: string[]): string {
 
 /**
  * The names of the misses that recur in `round`. They are sorted, because the order of asking would reveal the
- * next item, and the name of the item being asked is replaced by "?".
+ * next item, and the name of the item being asked is withheld.
  */
 export function listMissLabels({ trainer, progress, level, item, itemIndex, results }: Round): string[] {
   const askedName = results.length === itemIndex ? item?.name : undefined;
   const names = new Set(listMissedItems(trainer, progress, level).map(({ name }) => name));
   const otherNames = [...names].filter((name) => name !== askedName).sort();
-  return otherNames.length < names.size ? ['?', ...otherNames] : otherNames;
+  return otherNames.length < names.size ? [ASKED_ITEM_LABEL, ...otherNames] : otherNames;
 }

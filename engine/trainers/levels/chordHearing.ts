@@ -13,7 +13,7 @@ function createItem({ notes, name }: Voicing, isBrokenFirst: boolean): TrainerIt
     id: `${isBrokenFirst ? 'broken' : 'blocked'} ${notes.join(' ')}`,
     name,
     prompt: 'Which chord?',
-    instruction: 'Tap its name, or play it up from the marked key.',
+    instruction: 'Tap its name, or play it upwards from the lit key.',
     notation: `R: ${chordBar}`,
     soundNotation: `tempo: 150\nR: ${isBrokenFirst ? `${notes.join('/4 ')} r | ` : ''}${chordBar}`,
     keyRange: TREBLE_KEYS,

@@ -53,7 +53,7 @@ function createItem(key: string, notes: NoteName[]): TrainerItem {
     id: notes.join(' '),
     name: notes.map(formatLetter).join('–'),
     prompt: 'Play it back',
-    instruction: `${notes.length} notes from the marked key.`,
+    instruction: `${notes.length} notes, starting on the lit key.`,
     notation,
     soundNotation: notation,
     keyRange: TREBLE_KEYS,

@@ -46,7 +46,7 @@ function createItem(
     id: `${direction} ${firstNote} ${interval}`,
     name: INTERVAL_NAMES[interval],
     prompt: 'Which interval?',
-    instruction: 'Tap its name, or play it from the marked key.',
+    instruction: 'Tap its name, or play it from the lit key.',
     notation,
     soundNotation: notation,
     keyRange: TREBLE_KEYS,

@@ -67,7 +67,7 @@ export const TRAINER_SCENARIOS: Scenario[] = [
       await pressButton(page, 'Start');
       await skipTimeUntil(page.getByText('Tap now'));
       await tapKey(page, 'C4');
-      await skipTimeUntil(page.getByText(/^Taps fall on/));
+      await skipTimeUntil(page.getByText(/^Tap on these counts/));
     },
   },
   { name: 'trainer-echo', open: (page) => openTrainer(page, 'echo', 5) },
@@ -92,7 +92,7 @@ export const TRAINER_SCENARIOS: Scenario[] = [
     async open(page) {
       await openTrainer(page, 'chord_hearing', 2, 'broken C4 E4 G4');
       await pressButton(page, 'Levels');
-      await waitForText(page, 'Level 5 · locked');
+      await waitForText(page, 'Four kinds of seventh chord');
     },
   },
   { name: 'trainer-summary', isPluggedIn: true, playingStyle: 'learner', open: (page) => playRound(page, 0) },
