@@ -1,14 +1,14 @@
 /** Chooses the slope and height of a beam. */
 
 import { getBeamCount } from '../noteGlyphs';
-import { type Direction, MIDDLE_POSITION, POSITION_HEIGHT, STAFF_SPACE, STEM_THICKNESS, UP } from '../units';
+import { type Direction, MIDDLE_POSITION, STAFF_SPACE, STEM_THICKNESS, UP } from '../units';
 import {
   type BarCanvas,
   getHeadY,
   getOuterHead,
   getPositionY,
   getSegmentY,
-  type PlacedChord,
+  type PositionedChord,
   type Segment,
 } from './canvas';
 import { getNoteScale, getTremoloExtension } from './stems';
@@ -30,38 +30,44 @@ const OBSTACLE_CLEARANCE = 30;
 const MAXIMUM_OBSTACLE_SHIFT = 3 * STAFF_SPACE;
 const KNEE_SLOPE_STEP_COUNT = 3;
 
-function getNearHeadY(canvas: BarCanvas, { layout }: PlacedChord): number {
+function getNearHeadY(canvas: BarCanvas, { layout }: PositionedChord): number {
   return getHeadY(canvas, getOuterHead(layout, layout.direction));
 }
 
 /** From the centre of the primary beam to the centre of the chord's innermost beam. */
-function getStackDepth(placed: PlacedChord): number {
-  return (getBeamCount(placed.layout.chord.value) - 1) * BEAM_DISTANCE * getNoteScale(placed);
+function getStackDepth(positioned: PositionedChord): number {
+  return (getBeamCount(positioned.layout.chord.value) - 1) * BEAM_DISTANCE * getNoteScale(positioned);
 }
 
-/** A beam is level when an inner note is nearer to it than both outer notes. Otherwise it rises by half their interval. */
-function getMaximumSlope(stems: BeamStem[], direction: Direction): number {
-  const [first, last] = [stems[0], stems[stems.length - 1]];
-  const nearestEnd = Math.max(direction * first.position, direction * last.position);
-  if (last.x <= 0 || stems.some(({ position }) => direction * position > nearestEnd)) return 0;
-  const rise = Math.min(MAXIMUM_RISE, (Math.abs(last.position - first.position) * POSITION_HEIGHT) / 2);
-  return Math.min(MAXIMUM_SLOPE, rise / last.x);
+/**
+ * A beam is level when an inner note is nearer to it than both outer notes. Otherwise it follows half of their
+ * interval. The limit is along the direction of the stems, as `headDistances` are.
+ */
+function getSlopeLimit(headDistances: number[], width: number): number {
+  const [first, last] = [headDistances[0], headDistances[headDistances.length - 1]];
+  if (width <= 0 || Math.max(...headDistances) > Math.max(first, last)) return 0;
+  const rise = Math.min(MAXIMUM_RISE, Math.abs(last - first) / 2);
+  return Math.sign(last - first) * Math.min(MAXIMUM_SLOPE, rise / width);
 }
 
-/** Stems with positions from `referenceY`, and distances rounded so that similar groups share one shape. */
-function describeStems(canvas: BarCanvas, group: PlacedChord[], referenceY: number): BeamStem[] {
+/** The distances between stems are rounded, so that similar groups share one shape. */
+function describeStems(group: PositionedChord[], headDistances: number[]): BeamStem[] {
   const { direction } = group[0].layout;
   const isSharingStaff = group.some(({ layout }) => layout.side);
   const isPointingOutward = group.some(
     ({ layout }) => direction * (getOuterHead(layout, direction).position - MIDDLE_POSITION) > 0,
   );
-  const isShort = isSharingStaff || isPointingOutward || group.some((placed) => getStackDepth(placed) > 0);
+  const isShort =
+    isSharingStaff || isPointingOutward || group.some((positioned) => getStackDepth(positioned) > 0);
   const freeStem = isShort ? SHORT_FREE_STEM : PREFERRED_FREE_STEM;
   const meanDistance = (group[group.length - 1].stemX - group[0].stemX) / (group.length - 1);
-  return group.map((placed) => ({
-    x: Math.round((placed.stemX - group[0].stemX) / meanDistance) * NOMINAL_STEM_DISTANCE,
-    position: (getNearHeadY(canvas, placed) - referenceY) / POSITION_HEIGHT,
-    length: freeStem * getNoteScale(placed) + getStackDepth(placed) + getTremoloExtension(placed),
+  return group.map((positioned, index) => ({
+    x: Math.round((positioned.stemX - group[0].stemX) / meanDistance) * NOMINAL_STEM_DISTANCE,
+    tipDistance:
+      headDistances[index] +
+      freeStem * getNoteScale(positioned) +
+      getStackDepth(positioned) +
+      getTremoloExtension(positioned),
   }));
 }
 
@@ -92,15 +98,21 @@ function getObstacleShift(canvas: BarCanvas, line: Segment, direction: Direction
 }
 
 /** VexFlow's beam, moved outwards to reach the middle line, clear other voices and meet the staff lines cleanly. */
-function createOuterLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
+function createOuterLine(canvas: BarCanvas, group: PositionedChord[], startX: number, endX: number): Segment {
   const { direction, isSmall } = group[0].layout;
-  const referenceY = direction * Math.max(...group.map((placed) => direction * getNearHeadY(canvas, placed)));
-  const stems = describeStems(canvas, group, referenceY);
-  const slant = canvas.measured.shapes.getBeamSlant(stems, direction, getMaximumSlope(stems, direction));
+  // Distances are measured along `direction`.
+  const referenceDistance = Math.max(
+    ...group.map((positioned) => direction * getNearHeadY(canvas, positioned)),
+  );
+  const headDistances = group.map(
+    (positioned) => direction * getNearHeadY(canvas, positioned) - referenceDistance,
+  );
+  const stems = describeStems(group, headDistances);
+  const slopeLimit = direction * getSlopeLimit(headDistances, stems[stems.length - 1].x);
+  const slant = canvas.measured.shapes.getBeamSlant(stems, direction, slopeLimit);
   const rise = Math.round(slant.rise / BEAM_GRID) * BEAM_GRID;
 
-  // Distances are measured along `direction`.
-  let distance = direction * (referenceY + slant.startY);
+  let distance = referenceDistance + direction * slant.startY;
   if (!isSmall && !group.some(({ layout }) => layout.side)) {
     const middleY = getPositionY(
       canvas.staffTops,
@@ -112,7 +124,7 @@ function createOuterLine(canvas: BarCanvas, group: PlacedChord[], startX: number
   const line = { startX, startY: direction * distance, endX, endY: direction * distance + rise };
   distance += getObstacleShift(canvas, line, direction, Math.max(...group.map(getStackDepth)));
   let gridIndex = Math.ceil(distance / BEAM_GRID);
-  // A beam in the middle of a space would leave slivers of white on both sides.
+  // A beam in the middle of a space would leave thin gaps to the staff lines on both sides.
   if (Math.abs(gridIndex % 4) === 2) gridIndex++;
   const startY = direction * gridIndex * BEAM_GRID;
   return { startX, startY, endX, endY: startY + rise };
@@ -121,16 +133,17 @@ function createOuterLine(canvas: BarCanvas, group: PlacedChord[], startX: number
 /** The range of `startY` that leaves every stem of a kneed beam its shortest length at `slope`. */
 function getKneeRange(
   canvas: BarCanvas,
-  group: PlacedChord[],
+  group: PositionedChord[],
   slope: number,
 ): { minimum: number; maximum: number } {
   const stackDirection = group[0].layout.direction;
   let minimum = -Infinity;
   let maximum = Infinity;
-  for (const placed of group) {
-    const { direction } = placed.layout;
-    const length = SHORTEST_FREE_STEM + (direction === stackDirection ? getStackDepth(placed) : 0);
-    const limit = getNearHeadY(canvas, placed) + direction * length - slope * (placed.stemX - group[0].stemX);
+  for (const positioned of group) {
+    const { direction } = positioned.layout;
+    const length = SHORTEST_FREE_STEM + (direction === stackDirection ? getStackDepth(positioned) : 0);
+    const limit =
+      getNearHeadY(canvas, positioned) + direction * length - slope * (positioned.stemX - group[0].stemX);
     if (direction === UP) maximum = Math.min(maximum, limit);
     else minimum = Math.max(minimum, limit);
   }
@@ -141,7 +154,7 @@ function getKneeRange(
  * A beam between notes above and below it: level when there is room, and otherwise as steep as it must be.
  * VexFlow fits a beam to the direction of its first stem only.
  */
-function createKneeLine(canvas: BarCanvas, group: PlacedChord[], startX: number, endX: number): Segment {
+function createKneeLine(canvas: BarCanvas, group: PositionedChord[], startX: number, endX: number): Segment {
   const slopeSign = Math.sign(getNearHeadY(canvas, group[group.length - 1]) - getNearHeadY(canvas, group[0]));
   let slope = 0;
   let range = getKneeRange(canvas, group, slope);
@@ -161,7 +174,7 @@ function createKneeLine(canvas: BarCanvas, group: PlacedChord[], startX: number,
 }
 
 /** The centre line of the primary beam. Further beams stack towards the first chord's heads. */
-export function createBeamLine(canvas: BarCanvas, group: PlacedChord[]): Segment {
+export function createBeamLine(canvas: BarCanvas, group: PositionedChord[]): Segment {
   const startX = group[0].stemX;
   const endX = group[group.length - 1].stemX + STEM_THICKNESS;
   const isKneed = group.some(({ layout }) => layout.direction !== group[0].layout.direction);

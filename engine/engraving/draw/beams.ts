@@ -7,9 +7,9 @@ import {
   type BarCanvas,
   drawSegment,
   type DrawTarget,
-  getPlacedChord,
+  getPositionedChord,
   getSegmentY,
-  type PlacedChord,
+  type PositionedChord,
 } from './canvas';
 import { drawGraceSlash, drawStem, getNoteScale } from './stems';
 import type { BeamedValue, BeamStroke } from '../vexflow/beamShapes';
@@ -18,12 +18,16 @@ const HOOK_LENGTH = 115;
 /** A stem ends this far inside its beam, so that its corner does not show on a slope. */
 const STEM_INSET = 3;
 
-function countBeams({ layout }: PlacedChord): number {
+function countBeams({ layout }: PositionedChord): number {
   return getBeamCount(layout.chord.value);
 }
 
 /** Follows the file. Without it, a hook points towards the note that completes its beat. */
-function describeValue({ layout: { chord } }: PlacedChord, index: number, group: PlacedChord[]): BeamedValue {
+function describeValue(
+  { layout: { chord } }: PositionedChord,
+  index: number,
+  group: PositionedChord[],
+): BeamedValue {
   const { beams, tick, value } = chord;
   const next = group[index + 1]?.layout.chord;
   const isOnBeat = (tick - group[0].layout.chord.tick) % (2 * getValueTicks(value)) === 0;
@@ -35,7 +39,7 @@ function describeValue({ layout: { chord } }: PlacedChord, index: number, group:
 }
 
 function getStrokeExtent(
-  group: PlacedChord[],
+  group: PositionedChord[],
   { firstIndex, lastIndex, isHookForward }: BeamStroke,
 ): [number, number] {
   const left = group[firstIndex].stemX;
@@ -45,7 +49,7 @@ function getStrokeExtent(
   return isHookForward ? [left, left + hookLength] : [right - hookLength, right];
 }
 
-function drawBeamGroup(canvas: BarCanvas, group: PlacedChord[]): void {
+function drawBeamGroup(canvas: BarCanvas, group: PositionedChord[]): void {
   const [first] = group;
   const stackDirection = first.layout.direction;
   const isCrossStaff = group.some(({ layout }) => layout.heads.some(({ staff }) => staff !== first.staff));
@@ -58,14 +62,14 @@ function drawBeamGroup(canvas: BarCanvas, group: PlacedChord[]): void {
   const thickness = Math.round(BEAM_THICKNESS * getNoteScale(first));
   const levelOffset = -stackDirection * BEAM_DISTANCE * getNoteScale(first);
 
-  for (const placed of group) {
-    const { direction } = placed.layout;
-    const farLevel = direction === stackDirection ? 0 : countBeams(placed) - 1;
+  for (const positioned of group) {
+    const { direction } = positioned.layout;
+    const farLevel = direction === stackDirection ? 0 : countBeams(positioned) - 1;
     const tipY =
-      getSegmentY(line, placed.stemX + STEM_THICKNESS / 2) +
+      getSegmentY(line, positioned.stemX + STEM_THICKNESS / 2) +
       farLevel * levelOffset +
       direction * (thickness / 2 - STEM_INSET);
-    drawStem(canvas, placed, tipY, isCrossStaff ? target : placed);
+    drawStem(canvas, positioned, tipY, isCrossStaff ? target : positioned);
   }
   for (const stroke of canvas.measured.shapes.getBeamStrokes(group.map(describeValue))) {
     const { level } = stroke;
@@ -82,7 +86,7 @@ export function drawBeams(canvas: BarCanvas): void {
   for (const layouts of canvas.measured.beamGroups) {
     drawBeamGroup(
       canvas,
-      layouts.map((layout) => getPlacedChord(canvas, layout)),
+      layouts.map((layout) => getPositionedChord(canvas, layout)),
     );
   }
 }

@@ -27,7 +27,7 @@ export interface DrawTarget extends ElementSource {
   layer: Layer;
 }
 
-export interface PlacedChord extends DrawTarget {
+export interface PositionedChord extends DrawTarget {
   layout: ChordLayout;
   staff: StaffIndex;
   /** The left edge of the noteheads or the rest. */
@@ -50,7 +50,7 @@ export interface BarCanvas {
   /** The right end of the space for notes. */
   notesRight: number;
   tickPoints: TickPoint[];
-  chords: Map<ChordLayout, PlacedChord>;
+  chords: Map<ChordLayout, PositionedChord>;
   paths: Record<Layer, string>;
   noteheads: EngravedNotehead[];
   boxes: ElementBox[];
@@ -75,17 +75,17 @@ export function getOuterHead(layout: ChordLayout, direction: Direction): HeadLay
   return direction === UP ? getTopHead(layout) : getBottomHead(layout);
 }
 
-export function getOuterY(placed: PlacedChord, direction: Direction): number {
-  return direction === UP ? placed.top : placed.bottom;
+export function getOuterY(positioned: PositionedChord, direction: Direction): number {
+  return direction === UP ? positioned.top : positioned.bottom;
 }
 
-export function getCenterX(placed: PlacedChord): number {
-  return placed.x + placed.layout.headWidth / 2;
+export function getCenterX(positioned: PositionedChord): number {
+  return positioned.x + positioned.layout.headWidth / 2;
 }
 
-export function extendChord(placed: PlacedChord, y: number): void {
-  if (y < placed.top) placed.top = y;
-  if (y > placed.bottom) placed.bottom = y;
+export function extendChord(positioned: PositionedChord, y: number): void {
+  if (y < positioned.top) positioned.top = y;
+  if (y > positioned.bottom) positioned.bottom = y;
 }
 
 export function createCanvas(
@@ -105,7 +105,7 @@ export function createCanvas(
   });
   tickPoints.push({ tick: bar.durationTicks, x: width });
 
-  const chords = new Map<ChordLayout, PlacedChord>();
+  const chords = new Map<ChordLayout, PositionedChord>();
   for (const layout of measured.chords) {
     const x = columnXs[layout.columnIndex] + layout.offsetX;
     chords.set(layout, {
@@ -138,11 +138,11 @@ export function createCanvas(
   };
 }
 
-export function getPlacedChord(canvas: BarCanvas, layout: ChordLayout): PlacedChord {
-  const placed = canvas.chords.get(layout);
-  if (!placed)
+export function getPositionedChord(canvas: BarCanvas, layout: ChordLayout): PositionedChord {
+  const positioned = canvas.chords.get(layout);
+  if (!positioned)
     throw new RangeError(`chord at tick ${layout.chord.tick} is not in bar ${canvas.measured.bar.index}`);
-  return placed;
+  return positioned;
 }
 
 export function createGlyphBox(

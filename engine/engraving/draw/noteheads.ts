@@ -15,7 +15,7 @@ import {
   extendChord,
   getHeadY,
   getPositionY,
-  type PlacedChord,
+  type PositionedChord,
 } from './canvas';
 import { formatGlyph } from './shapes';
 
@@ -24,12 +24,12 @@ const ARPEGGIO_OVERHANG = 60;
 
 export function drawDots(
   canvas: BarCanvas,
-  placed: PlacedChord,
+  positioned: PositionedChord,
   target: DrawTarget,
   x: number,
   y: number,
 ): void {
-  const { chord, isSmall } = placed.layout;
+  const { chord, isSmall } = positioned.layout;
   for (let index = 0; index < (chord.dotCount ?? 0); index++) {
     drawGlyph(canvas, target, 'dot', getNoteGlyph('dot', isSmall), x + index * DOT_ADVANCE, y);
   }
@@ -37,12 +37,12 @@ export function drawDots(
 
 export function drawLedgerLine(
   canvas: BarCanvas,
-  placed: PlacedChord,
+  positioned: PositionedChord,
   target: DrawTarget,
   x: number,
   y: number,
 ): void {
-  const { headWidth, isSmall } = placed.layout;
+  const { headWidth, isSmall } = positioned.layout;
   const extension = isSmall ? LEDGER_EXTENSION * SMALL_NOTE_SCALE : LEDGER_EXTENSION;
   drawRectangle(
     canvas,
@@ -65,11 +65,11 @@ function hasCoveringHead(heads: HeadLayout[], head: HeadLayout): boolean {
   );
 }
 
-function drawHead(canvas: BarCanvas, placed: PlacedChord, head: HeadLayout): void {
-  const { chord, hand, heads, isSmall, voiceId, dotX } = placed.layout;
+function drawHead(canvas: BarCanvas, positioned: PositionedChord, head: HeadLayout): void {
+  const { chord, hand, heads, isSmall, voiceId, dotX } = positioned.layout;
   const { glyph, note, staff } = head;
-  const target: DrawTarget = staff === placed.staff ? placed : { layer: hand, staff, voiceId };
-  const x = placed.x + head.offsetX;
+  const target: DrawTarget = staff === positioned.staff ? positioned : { layer: hand, staff, voiceId };
+  const x = positioned.x + head.offsetX;
   const y = getHeadY(canvas, head);
   canvas.noteheads.push({
     noteKey: getNoteKey(chord.tick, note.pitch),
@@ -82,23 +82,23 @@ function drawHead(canvas: BarCanvas, placed: PlacedChord, head: HeadLayout): voi
     centerY: y,
   });
   canvas.boxes.push(createGlyphBox(target, 'notehead', glyph, x, y));
-  extendChord(placed, y + glyph.top);
-  extendChord(placed, y + glyph.bottom);
+  extendChord(positioned, y + glyph.top);
+  extendChord(positioned, y + glyph.bottom);
 
   if (head.accidental)
-    drawGlyph(canvas, target, 'accidental', head.accidental, placed.x + head.accidentalX, y);
+    drawGlyph(canvas, target, 'accidental', head.accidental, positioned.x + head.accidentalX, y);
   if (head.dotPosition !== undefined) {
     drawDots(
       canvas,
-      placed,
+      positioned,
       target,
-      placed.x + dotX,
+      positioned.x + dotX,
       getPositionY(canvas.staffTops, staff, head.dotPosition),
     );
   }
   if (needsLedgerLines(head.position) && !hasCoveringHead(heads, head)) {
     for (const position of getLedgerPositions(head.position)) {
-      drawLedgerLine(canvas, placed, target, x, getPositionY(canvas.staffTops, staff, position));
+      drawLedgerLine(canvas, positioned, target, x, getPositionY(canvas.staffTops, staff, position));
     }
   }
 }
@@ -127,8 +127,8 @@ function drawArpeggios(canvas: BarCanvas): void {
 
 /** Draws the noteheads with their accidentals, dots, ledger lines and arpeggio signs. */
 export function drawNoteheads(canvas: BarCanvas): void {
-  canvas.chords.forEach((placed) => {
-    for (const head of placed.layout.heads) drawHead(canvas, placed, head);
+  canvas.chords.forEach((positioned) => {
+    for (const head of positioned.layout.heads) drawHead(canvas, positioned, head);
   });
   drawArpeggios(canvas);
 }

@@ -65,7 +65,7 @@ export function getTopFromEdge(y: number, height: number, direction: Direction):
 }
 
 /** The top of a mark beyond the skyline and at least `staffDistance` from the staff. */
-export function placeOutsideStaff(
+export function findTopOutsideStaff(
   boxes: readonly ElementBox[],
   staffTops: number[],
   staff: StaffIndex,
@@ -89,7 +89,7 @@ export function getGapCenterY(staffTops: number[]): number {
 export type GapPlacement = { top: number } | { missingGap: number };
 
 /** The free top nearest to `preferredTop` between the staves, or how much wider the gap would need to be. */
-export function placeBetweenStaves(
+export function findTopBetweenStaves(
   boxes: readonly ElementBox[],
   staffTops: number[],
   height: number,

@@ -10,7 +10,7 @@ import {
   extendChord,
   getOuterHead,
   getPositionY,
-  type PlacedChord,
+  type PositionedChord,
 } from './canvas';
 import { drawDots, drawLedgerLine } from './noteheads';
 import { findFreeTop, selectBoxes } from './placement';
@@ -29,7 +29,7 @@ function isSimultaneous(first: ChordLayout, second: ChordLayout): boolean {
 /** A rest of the upper or lower voice moves a space that way, and beyond the notes that sound during it. */
 function getVoicePosition(
   canvas: BarCanvas,
-  { layout, staff }: PlacedChord,
+  { layout, staff }: PositionedChord,
   normalPosition: number,
   side: Direction,
 ): number {
@@ -56,33 +56,41 @@ function findFreeY(canvas: BarCanvas, glyph: Glyph, x: number, y: number, direct
   }
 }
 
-function drawRest(canvas: BarCanvas, placed: PlacedChord): void {
-  const { chord, isSmall, side } = placed.layout;
+function drawRest(canvas: BarCanvas, positioned: PositionedChord): void {
+  const { chord, isSmall, side } = positioned.layout;
   const value = chord.isBarRest ? 1 : chord.value;
   const glyph = getRestGlyph(value, isSmall);
-  if (chord.isBarRest) placed.x = (canvas.frame.leadingWidth + canvas.notesRight - glyph.right) / 2;
+  if (chord.isBarRest) positioned.x = (canvas.frame.leadingWidth + canvas.notesRight - glyph.right) / 2;
 
-  const { position: normalPosition, dotOffsetY } = canvas.measured.shapes.getRestShape(value);
-  const position = side ? getVoicePosition(canvas, placed, normalPosition, side) : normalPosition;
-  const preferredY = getPositionY(canvas.staffTops, placed.staff, position);
+  const { shapes } = canvas.measured;
+  const normalPosition = shapes.getRestPosition(value);
+  const position = side ? getVoicePosition(canvas, positioned, normalPosition, side) : normalPosition;
+  const preferredY = getPositionY(canvas.staffTops, positioned.staff, position);
   const [upperY, lowerY] = ([UP, DOWN] as const).map((direction) =>
-    findFreeY(canvas, glyph, placed.x, preferredY, direction),
+    findFreeY(canvas, glyph, positioned.x, preferredY, direction),
   );
   const isUpper = preferredY - upperY + (side ?? 0) * SIDE_BIAS <= lowerY - preferredY;
   const y = isUpper ? upperY : lowerY;
 
-  drawGlyph(canvas, placed, 'rest', glyph, placed.x, y);
-  extendChord(placed, y + glyph.top);
-  extendChord(placed, y + glyph.bottom);
-  const finalPosition = (y - canvas.staffTops[placed.staff]) / POSITION_HEIGHT;
+  drawGlyph(canvas, positioned, 'rest', glyph, positioned.x, y);
+  extendChord(positioned, y + glyph.top);
+  extendChord(positioned, y + glyph.bottom);
+  const finalPosition = (y - canvas.staffTops[positioned.staff]) / POSITION_HEIGHT;
   if (value <= 2 && (finalPosition < 0 || finalPosition > BOTTOM_POSITION))
-    drawLedgerLine(canvas, placed, placed, placed.x, y);
-  if (!chord.isBarRest) drawDots(canvas, placed, placed, placed.x + glyph.right + DOT_GAP, y + dotOffsetY);
+    drawLedgerLine(canvas, positioned, positioned, positioned.x, y);
+  if (chord.isBarRest || !chord.dotCount) return;
+  drawDots(
+    canvas,
+    positioned,
+    positioned,
+    positioned.x + glyph.right + DOT_GAP,
+    y + shapes.getRestDotOffsetY(value),
+  );
 }
 
 /** Draws the rests clear of the notes, stems and beams, which must be drawn first. */
 export function drawRests(canvas: BarCanvas): void {
-  canvas.chords.forEach((placed) => {
-    if (placed.layout.heads.length === 0) drawRest(canvas, placed);
+  canvas.chords.forEach((positioned) => {
+    if (positioned.layout.heads.length === 0) drawRest(canvas, positioned);
   });
 }

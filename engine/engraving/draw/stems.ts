@@ -11,7 +11,7 @@ import {
   getHeadY,
   getOuterHead,
   getPositionY,
-  type PlacedChord,
+  type PositionedChord,
 } from './canvas';
 
 const MAXIMUM_SHORTENING = 80;
@@ -24,77 +24,84 @@ const TREMOLO_STROKE_DISTANCE = 70;
 /** The slash of a grace note: its ends from the stem's left edge, and from its tip towards the notehead. */
 const GRACE_SLASH = { left: -45, right: 85, leftDepth: 155, rightDepth: 55, thickness: 15 };
 
-export function getNoteScale({ layout }: PlacedChord): number {
+export function getNoteScale({ layout }: PositionedChord): number {
   return layout.isSmall ? SMALL_NOTE_SCALE : 1;
 }
 
 /** How far a stem must grow to hold the chord's tremolo strokes. */
-export function getTremoloExtension({ layout }: PlacedChord): number {
+export function getTremoloExtension({ layout }: PositionedChord): number {
   const { tremolo, value } = layout.chord;
   if (tremolo?.kind !== 'single') return 0;
   return Math.max(0, tremolo.strokeCount - (value >= 8 ? 0.5 : 2)) * TREMOLO_STROKE_DISTANCE;
 }
 
 /** `target` is the chord itself unless the stem crosses between the staves. */
-export function drawStem(canvas: BarCanvas, placed: PlacedChord, tipY: number, target: DrawTarget): void {
-  const { direction } = placed.layout;
+export function drawStem(
+  canvas: BarCanvas,
+  positioned: PositionedChord,
+  tipY: number,
+  target: DrawTarget,
+): void {
+  const { direction } = positioned.layout;
   const baseY =
-    getHeadY(canvas, getOuterHead(placed.layout, reverseDirection(direction))) +
-    direction * STEM_ATTACHMENT * getNoteScale(placed);
+    getHeadY(canvas, getOuterHead(positioned.layout, reverseDirection(direction))) +
+    direction * STEM_ATTACHMENT * getNoteScale(positioned);
   drawRectangle(
     canvas,
     target,
     'stem',
-    placed.stemX,
+    positioned.stemX,
     Math.min(baseY, tipY),
     STEM_THICKNESS,
     Math.abs(tipY - baseY),
   );
-  placed.stemTipY = tipY;
-  extendChord(placed, tipY);
+  positioned.stemTipY = tipY;
+  extendChord(positioned, tipY);
 }
 
 /** VexFlow's stem, shortened where it points away from the staff and lengthened to reach the middle line. */
-function getFreeTipY(canvas: BarCanvas, placed: PlacedChord): number {
-  const { layout } = placed;
+function getFreeTipY(canvas: BarCanvas, positioned: PositionedChord): number {
+  const { layout } = positioned;
   const head = getOuterHead(layout, layout.direction);
   const outwardPositions = Math.max(0, layout.direction * (head.position - MIDDLE_POSITION));
   const flagExtension = layout.direction === UP ? 0 : DOWN_FLAG_EXTENSION;
   const shortening = hasFlag(layout) ? -flagExtension : outwardPositions * STEM_SHORTENING_PER_POSITION;
   const length =
     layout.shape.stemLength -
-    Math.min(MAXIMUM_SHORTENING, shortening) * getNoteScale(placed) +
-    getTremoloExtension(placed);
+    Math.min(MAXIMUM_SHORTENING, shortening) * getNoteScale(positioned) +
+    getTremoloExtension(positioned);
   const tipY = getHeadY(canvas, head) + layout.direction * length;
   if (layout.isSmall || layout.side) return tipY;
   const middleY = getPositionY(canvas.staffTops, head.staff, MIDDLE_POSITION);
   return layout.direction === UP ? Math.min(tipY, middleY) : Math.max(tipY, middleY);
 }
 
-export function drawGraceSlash(canvas: BarCanvas, placed: PlacedChord): void {
-  const { stemX, stemTipY, layout } = placed;
+export function drawGraceSlash(canvas: BarCanvas, positioned: PositionedChord): void {
+  const { stemX, stemTipY, layout } = positioned;
   const startY = stemTipY - layout.direction * GRACE_SLASH.leftDepth;
   const endY = stemTipY - layout.direction * GRACE_SLASH.rightDepth;
   const segment = { startX: stemX + GRACE_SLASH.left, startY, endX: stemX + GRACE_SLASH.right, endY };
-  drawSegment(canvas, placed, 'flag', segment, GRACE_SLASH.thickness);
+  drawSegment(canvas, positioned, 'flag', segment, GRACE_SLASH.thickness);
 }
 
-function drawFreeStem(canvas: BarCanvas, placed: PlacedChord): void {
-  const { layout } = placed;
+function drawFreeStem(canvas: BarCanvas, positioned: PositionedChord): void {
+  const { layout } = positioned;
   const { chord, direction, heads, shape } = layout;
   const isCrossStaff = heads[0].staff !== heads[heads.length - 1].staff;
-  const target: DrawTarget = isCrossStaff ? { layer: placed.layer, voiceId: placed.voiceId } : placed;
-  const tipY = getFreeTipY(canvas, placed);
-  drawStem(canvas, placed, tipY, target);
+  const target: DrawTarget = isCrossStaff
+    ? { layer: positioned.layer, voiceId: positioned.voiceId }
+    : positioned;
+  const tipY = getFreeTipY(canvas, positioned);
+  drawStem(canvas, positioned, tipY, target);
   if (!hasFlag(layout)) return;
   const flag = getFlagGlyph(chord.value, direction, layout.isSmall);
-  drawGlyph(canvas, target, 'flag', flag, placed.stemX, tipY + shape.flagOffsetY - flag.top);
-  if (chord.grace === 'slashed') drawGraceSlash(canvas, placed);
+  drawGlyph(canvas, target, 'flag', flag, positioned.stemX, tipY + shape.flagOffsetY - flag.top);
+  if (chord.grace === 'slashed') drawGraceSlash(canvas, positioned);
 }
 
 /** Draws the stems and flags of the chords that are not beamed. */
 export function drawFreeStems(canvas: BarCanvas): void {
-  canvas.chords.forEach((placed) => {
-    if (placed.layout.hasStem && !placed.layout.isBeamed) drawFreeStem(canvas, placed);
+  canvas.chords.forEach((positioned) => {
+    if (positioned.layout.hasStem && !positioned.layout.isBeamed) drawFreeStem(canvas, positioned);
   });
 }

@@ -8,7 +8,7 @@ import {
   getCenterX,
   getHeadY,
   getOuterHead,
-  type PlacedChord,
+  type PositionedChord,
 } from './canvas';
 
 /** From a whole note to its outermost stroke. */
@@ -20,37 +20,38 @@ const STROKE_THICKNESS = 40;
 const STEM_GAP = 55;
 
 /** Where the outermost stroke goes: at the stem's tip, inside any beams or flags. */
-function getOuterStrokeY(canvas: BarCanvas, placed: PlacedChord): number {
-  const { chord, direction, hasStem } = placed.layout;
-  const headY = getHeadY(canvas, getOuterHead(placed.layout, direction));
-  const tipY = hasStem ? placed.stemTipY : headY + direction * STEMLESS_REACH;
+function getOuterStrokeY(canvas: BarCanvas, positioned: PositionedChord): number {
+  const { chord, direction, hasStem } = positioned.layout;
+  const headY = getHeadY(canvas, getOuterHead(positioned.layout, direction));
+  const tipY = hasStem ? positioned.stemTipY : headY + direction * STEMLESS_REACH;
   return tipY - direction * (getBeamCount(chord.value) * BEAM_DISTANCE + BEAM_THICKNESS / 2);
 }
 
-function getStrokeX(placed: PlacedChord): number {
-  return placed.layout.hasStem ? placed.stemX + STEM_THICKNESS / 2 : getCenterX(placed);
+function getStrokeX(positioned: PositionedChord): number {
+  return positioned.layout.hasStem ? positioned.stemX + STEM_THICKNESS / 2 : getCenterX(positioned);
 }
 
-function drawSingleTremolo(canvas: BarCanvas, placed: PlacedChord, strokeCount: number): void {
-  const { direction } = placed.layout;
-  const x = getStrokeX(placed);
+function drawSingleTremolo(canvas: BarCanvas, positioned: PositionedChord, strokeCount: number): void {
+  const { direction } = positioned.layout;
+  const x = getStrokeX(positioned);
   for (let index = 0; index < strokeCount; index++) {
-    const y = getOuterStrokeY(canvas, placed) - direction * (index * BEAM_DISTANCE + STROKE_THICKNESS / 2);
+    const y =
+      getOuterStrokeY(canvas, positioned) - direction * (index * BEAM_DISTANCE + STROKE_THICKNESS / 2);
     const stroke = {
       startX: x - STROKE_HALF_WIDTH,
       startY: y + STROKE_HALF_RISE,
       endX: x + STROKE_HALF_WIDTH,
       endY: y - STROKE_HALF_RISE,
     };
-    drawSegment(canvas, placed, 'tremolo', stroke, STROKE_THICKNESS);
-    extendChord(placed, y + direction * STROKE_THICKNESS);
+    drawSegment(canvas, positioned, 'tremolo', stroke, STROKE_THICKNESS);
+    extendChord(positioned, y + direction * STROKE_THICKNESS);
   }
 }
 
 function drawAlternatingTremolo(
   canvas: BarCanvas,
-  first: PlacedChord,
-  second: PlacedChord,
+  first: PositionedChord,
+  second: PositionedChord,
   strokeCount: number,
 ): void {
   const startX = getStrokeX(first) + STEM_GAP;
@@ -64,13 +65,13 @@ function drawAlternatingTremolo(
 }
 
 export function drawTremolos(canvas: BarCanvas): void {
-  let start: PlacedChord | undefined;
-  canvas.chords.forEach((placed) => {
-    const { tremolo } = placed.layout.chord;
-    if (!tremolo || placed.layout.heads.length === 0) return;
-    if (tremolo.kind === 'single') drawSingleTremolo(canvas, placed, tremolo.strokeCount);
-    else if (tremolo.kind === 'start') start = placed;
-    else if (start && start.voiceId === placed.voiceId)
-      drawAlternatingTremolo(canvas, start, placed, tremolo.strokeCount);
+  let start: PositionedChord | undefined;
+  canvas.chords.forEach((positioned) => {
+    const { tremolo } = positioned.layout.chord;
+    if (!tremolo || positioned.layout.heads.length === 0) return;
+    if (tremolo.kind === 'single') drawSingleTremolo(canvas, positioned, tremolo.strokeCount);
+    else if (tremolo.kind === 'start') start = positioned;
+    else if (start && start.voiceId === positioned.voiceId)
+      drawAlternatingTremolo(canvas, start, positioned, tremolo.strokeCount);
   });
 }

@@ -10,7 +10,7 @@ import {
   getOuterHead,
   getOuterY,
   getStaffEdgeY,
-  type PlacedChord,
+  type PositionedChord,
 } from '../draw/canvas';
 import { findFreeTop, getTopFromEdge, selectBoxes } from '../draw/placement';
 import {
@@ -42,16 +42,20 @@ function snapToSpace(y: number, staffTop: number, direction: Direction): number 
   return firstSpaceY + direction * Math.ceil((direction * (y - firstSpaceY) - 1) / STAFF_SPACE) * STAFF_SPACE;
 }
 
-function drawArticulation(canvas: BarCanvas, placed: PlacedChord, articulation: Articulation): void {
-  const { layout } = placed;
+function drawArticulation(canvas: BarCanvas, positioned: PositionedChord, articulation: Articulation): void {
+  const { layout } = positioned;
   const direction = layout.side ?? (articulation === 'marcato' ? UP : reverseDirection(layout.direction));
   const glyph = SIGN_GLYPHS[`${articulation}${direction === UP ? 'Above' : 'Below'}`];
   const { staff } = getOuterHead(layout, direction);
   const height = glyph.bottom - glyph.top;
   const isOnStem = layout.hasStem && direction === layout.direction && articulation.startsWith('staccat');
-  const x = (isOnStem ? placed.stemX + STEM_THICKNESS / 2 : getCenterX(placed)) - glyph.right / 2;
+  const x = (isOnStem ? positioned.stemX + STEM_THICKNESS / 2 : getCenterX(positioned)) - glyph.right / 2;
 
-  let top = getTopFromEdge(getOuterY(placed, direction) + direction * ARTICULATION_GAP, height, direction);
+  let top = getTopFromEdge(
+    getOuterY(positioned, direction) + direction * ARTICULATION_GAP,
+    height,
+    direction,
+  );
   if (articulation === 'staccato' || articulation === 'tenuto') {
     top = snapToSpace(top + height / 2, canvas.staffTops[staff], direction) - height / 2;
   } else {
@@ -70,19 +74,19 @@ function drawArticulation(canvas: BarCanvas, placed: PlacedChord, articulation: 
     ARTICULATION_PADDING,
   );
 
-  const target: DrawTarget = { layer: placed.layer, staff, voiceId: placed.voiceId };
+  const target: DrawTarget = { layer: positioned.layer, staff, voiceId: positioned.voiceId };
   drawGlyph(canvas, target, 'articulation', glyph, x, top - glyph.top);
-  extendChord(placed, top);
-  extendChord(placed, top + height);
+  extendChord(positioned, top);
+  extendChord(positioned, top + height);
 }
 
 /** Articulations go at the notehead, or at the stem's end when two voices share the staff. */
 export function drawArticulations(canvas: BarCanvas): void {
-  canvas.chords.forEach((placed) => {
-    const { articulations } = placed.layout.chord;
-    if (!articulations || placed.layout.heads.length === 0) return;
+  canvas.chords.forEach((positioned) => {
+    const { articulations } = positioned.layout.chord;
+    if (!articulations || positioned.layout.heads.length === 0) return;
     for (const articulation of STACKING_ORDER) {
-      if (articulations.includes(articulation)) drawArticulation(canvas, placed, articulation);
+      if (articulations.includes(articulation)) drawArticulation(canvas, positioned, articulation);
     }
   });
 }

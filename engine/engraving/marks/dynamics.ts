@@ -8,7 +8,7 @@ import { drawRegionSegment, getRegionBoxes, type Region, type StageContext } fro
 import { hasGlyphs, shapeText } from '../glyphRuns';
 import { getTickX } from '../tickPoints';
 import { DOWN, LINE_THICKNESS, STAFF_HEIGHT, UP } from '../units';
-import { getExpressionDirection, placeExpression } from './expressionPlacement';
+import { getExpressionDirection, positionExpression } from './expressionPlacement';
 import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
 
 /** From the baseline of a dynamic or word to the middle of its small letters. */
@@ -31,7 +31,7 @@ function drawDynamic(canvas: BarCanvas, mark: DynamicMark): void {
     Math.max(BAR_LINE_GAP - glyph.left, canvas.notesRight - BAR_LINE_GAP - glyph.right),
   );
   const boxes = selectBoxes(canvas.boxes, x + glyph.left - BAR_LINE_GAP, x + glyph.right + BAR_LINE_GAP);
-  const { target, top } = placeExpression(canvas, boxes, {
+  const { target, top } = positionExpression(canvas, boxes, {
     staff: mark.staff,
     placement: mark.placement,
     height: glyph.bottom - glyph.top,
@@ -108,7 +108,7 @@ function drawHairpin(canvas: BarCanvas, region: Region, span: HairpinSpan): void
   const { left, right, neighbor } = findHairpinExtent(region, span);
   const isStubAfterBreak = span.start.barIndex < region.firstBarIndex && right - left <= SHORTEST_HAIRPIN;
   if (isStubAfterBreak) return;
-  const { target, top } = placeExpression(
+  const { target, top } = positionExpression(
     canvas,
     getRegionBoxes(region, left - MARK_PADDING / 2, right + MARK_PADDING / 2),
     {

@@ -2,7 +2,12 @@ import type { ElementBox } from '@/types/engraving';
 import type { Placement, StaffIndex } from '@/types/score';
 
 import type { BarCanvas, DrawTarget } from '../draw/canvas';
-import { getGapCenterY, isFacingOtherStaff, placeBetweenStaves, placeOutsideStaff } from '../draw/placement';
+import {
+  getGapCenterY,
+  isFacingOtherStaff,
+  findTopBetweenStaves,
+  findTopOutsideStaff,
+} from '../draw/placement';
 import { type Direction, DOWN, UP } from '../units';
 
 /** From a staff to the centre line of the dynamics outside it. */
@@ -29,7 +34,7 @@ export function getExpressionDirection(staff: StaffIndex, placement: Placement |
  * Places a dynamic, hairpin or word. They belong between the staves unless the file puts them outside. One that
  * does not fit there goes outside, and records the missing gap on `canvas`.
  */
-export function placeExpression(
+export function positionExpression(
   canvas: BarCanvas,
   boxes: ElementBox[],
   request: ExpressionRequest,
@@ -39,7 +44,7 @@ export function placeExpression(
   let direction = getExpressionDirection(staff, placement);
   if (isFacingOtherStaff(staffTops, staff, direction)) {
     const centerY = request.preferredCenterY ?? getGapCenterY(staffTops);
-    const result = placeBetweenStaves(boxes, staffTops, height, centerY - centerOffset);
+    const result = findTopBetweenStaves(boxes, staffTops, height, centerY - centerOffset);
     if ('top' in result) return { target: { layer: 'staff' }, top: result.top };
     canvas.missingGap = Math.max(canvas.missingGap, result.missingGap);
     direction = staff === 0 ? UP : DOWN;
@@ -48,6 +53,6 @@ export function placeExpression(
   const distance = Math.max(MINIMUM_STAFF_DISTANCE, OUTSIDE_CENTER_DISTANCE - nearOffset);
   return {
     target: { layer: 'staff', staff },
-    top: placeOutsideStaff(boxes, staffTops, staff, direction, height, distance),
+    top: findTopOutsideStaff(boxes, staffTops, staff, direction, height, distance),
   };
 }

@@ -4,7 +4,7 @@ import type { Glyph } from '@/types/engraving';
 import type { Bar } from '@/types/score';
 
 import { type BarCanvas, drawGlyph, type DrawTarget } from '../draw/canvas';
-import { findFreeTop, placeOutsideStaff, selectBoxes } from '../draw/placement';
+import { findFreeTop, findTopOutsideStaff, selectBoxes } from '../draw/placement';
 import { drawRegionGlyph, drawRegionRectangle, getRegionBoxes, type StageContext } from '../draw/region';
 import { joinGlyphs, shapeText } from '../glyphRuns';
 import { LINE_THICKNESS, UP } from '../units';
@@ -33,7 +33,7 @@ export function drawBarNumber({ canvas, isScrolling, options }: StageContext): v
 function drawStartSign(canvas: BarCanvas, glyph: Glyph): void {
   const x = canvas.frame.leadingWidth;
   const boxes = selectBoxes(canvas.boxes, x + glyph.left, x + glyph.right);
-  const top = placeOutsideStaff(boxes, canvas.staffTops, 0, UP, glyph.bottom - glyph.top, SIGN_DISTANCE);
+  const top = findTopOutsideStaff(boxes, canvas.staffTops, 0, UP, glyph.bottom - glyph.top, SIGN_DISTANCE);
   drawGlyph(canvas, createUpperStaffTarget(), 'text', glyph, x, top - glyph.top);
 }
 
@@ -43,7 +43,7 @@ function drawEndWords({ canvas, getRegion }: StageContext, glyph: Glyph): void {
   const region = getRegion(glyph.right > canvas.notesRight ? index - 1 : index, index);
   const x = Math.max(0, region.notesRight - glyph.right);
   const boxes = getRegionBoxes(region, x + glyph.left, x + glyph.right);
-  const top = placeOutsideStaff(boxes, canvas.staffTops, 0, UP, glyph.bottom - glyph.top, SIGN_DISTANCE);
+  const top = findTopOutsideStaff(boxes, canvas.staffTops, 0, UP, glyph.bottom - glyph.top, SIGN_DISTANCE);
   drawRegionGlyph(
     region,
     createUpperStaffTarget(),
@@ -102,7 +102,7 @@ export function drawVoltas(context: StageContext): void {
   if (!context.claimMark(`voltas ${firstBarIndex}`)) return;
 
   const boxes = getRegionBoxes(context.getRegion(firstBarIndex, lastBarIndex), -Infinity, Infinity);
-  const top = placeOutsideStaff(boxes, canvas.staffTops, 0, UP, VOLTA_HEIGHT, SIGN_DISTANCE);
+  const top = findTopOutsideStaff(boxes, canvas.staffTops, 0, UP, VOLTA_HEIGHT, SIGN_DISTANCE);
   const brackets: Bar[][] = [];
   for (let barIndex = firstBarIndex; barIndex <= lastBarIndex; barIndex++) {
     const bar = source.getBar(barIndex);

@@ -10,7 +10,7 @@ import {
   getOuterY,
   getStaffEdgeY,
   type Layer,
-  type PlacedChord,
+  type PositionedChord,
 } from '../draw/canvas';
 import { findFreeTop, getTopFromEdge, isFacingOtherStaff, selectBoxes } from '../draw/placement';
 import type { StageContext } from '../draw/region';
@@ -24,19 +24,19 @@ const FINGER_LINE_HEIGHT = 138;
 /** Takes the nearest free space beyond the chord, which can be inside a slur. */
 function drawOverChord(
   canvas: BarCanvas,
-  placed: PlacedChord,
+  positioned: PositionedChord,
   layer: Layer,
   kind: ElementKind,
   glyph: Glyph,
   direction: Direction,
 ): void {
-  const { layout } = placed;
-  const staff = layout.heads.length > 0 ? getOuterHead(layout, direction).staff : placed.staff;
+  const { layout } = positioned;
+  const staff = layout.heads.length > 0 ? getOuterHead(layout, direction).staff : positioned.staff;
   const height = glyph.bottom - glyph.top;
-  const x = getCenterX(placed) - (glyph.left + glyph.right) / 2;
+  const x = getCenterX(positioned) - (glyph.left + glyph.right) / 2;
   const staffEdgeY = getStaffEdgeY(canvas.staffTops, staff, direction);
   const edgeY =
-    direction * (Math.max(direction * staffEdgeY, direction * getOuterY(placed, direction)) + NOTE_GAP);
+    direction * (Math.max(direction * staffEdgeY, direction * getOuterY(positioned, direction)) + NOTE_GAP);
   const boxes = selectBoxes(canvas.boxes, x + glyph.left - PADDING / 2, x + glyph.right + PADDING / 2);
   const nearestTop = getTopFromEdge(edgeY, height, direction);
   const top = findFreeTop(boxes, nearestTop, height, direction, PADDING);
@@ -45,13 +45,13 @@ function drawOverChord(
     direction === UP ? top < STAFF_HEIGHT + PADDING : top + height > canvas.staffTops[1] - PADDING;
   if (isFacingOtherStaff(canvas.staffTops, staff, direction) && isInOtherStaff) {
     canvas.missingGap = Math.max(canvas.missingGap, height);
-    drawOverChord(canvas, placed, layer, kind, glyph, direction === UP ? DOWN : UP);
+    drawOverChord(canvas, positioned, layer, kind, glyph, direction === UP ? DOWN : UP);
     return;
   }
   drawGlyph(canvas, { layer, staff }, kind, glyph, x, top - glyph.top);
 }
 
-function isOnlyChordOfHand(canvas: BarCanvas, { layout }: PlacedChord): boolean {
+function isOnlyChordOfHand(canvas: BarCanvas, { layout }: PositionedChord): boolean {
   const { chords } = canvas.measured.columns[layout.columnIndex];
   return chords.every((other) => other === layout || other.hand !== layout.hand || other.heads.length === 0);
 }
@@ -60,8 +60,8 @@ function isOnlyChordOfHand(canvas: BarCanvas, { layout }: PlacedChord): boolean 
  * The right hand's fingers go above and the left hand's below. An inner voice's go between the staves, except
  * for a chord's tall stack that cannot be taken for the other voice's.
  */
-function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
-  const { heads, hand, side } = placed.layout;
+function drawFingering(canvas: BarCanvas, positioned: PositionedChord): void {
+  const { heads, hand, side } = positioned.layout;
   const digits: Glyph[] = [];
   for (const { note } of heads) {
     if (note.finger) digits.push(shapeText(String(note.finger), 'fingering'));
@@ -69,26 +69,34 @@ function drawFingering(canvas: BarCanvas, placed: PlacedChord): void {
   if (digits.length === 0) return;
   const glyph = digits.length === 1 ? digits[0] : stackGlyphs(digits, FINGER_LINE_HEIGHT);
   const handDirection = hand === 'R' ? UP : DOWN;
-  const direction = !side || (digits.length > 1 && isOnlyChordOfHand(canvas, placed)) ? handDirection : side;
-  drawOverChord(canvas, placed, `fingering${hand}`, 'fingering', glyph, direction);
+  const direction =
+    !side || (digits.length > 1 && isOnlyChordOfHand(canvas, positioned)) ? handDirection : side;
+  drawOverChord(canvas, positioned, `fingering${hand}`, 'fingering', glyph, direction);
 }
 
 export function drawNoteMarks({ canvas, options }: StageContext): void {
   const fermataKeys = new Set<number>();
-  if (!options.isFingeringHidden) canvas.chords.forEach((placed) => drawFingering(canvas, placed));
-  canvas.chords.forEach((placed) => {
-    const { chord, side } = placed.layout;
+  if (!options.isFingeringHidden) canvas.chords.forEach((positioned) => drawFingering(canvas, positioned));
+  canvas.chords.forEach((positioned) => {
+    const { chord, side } = positioned.layout;
     if (chord.ornament)
-      drawOverChord(canvas, placed, placed.layer, 'ornament', SIGN_GLYPHS[chord.ornament], side ?? UP);
+      drawOverChord(
+        canvas,
+        positioned,
+        positioned.layer,
+        'ornament',
+        SIGN_GLYPHS[chord.ornament],
+        side ?? UP,
+      );
     // Voices that pause together on one staff share a fermata.
-    const fermataKey = chord.tick * 2 + placed.staff;
+    const fermataKey = chord.tick * 2 + positioned.staff;
     if (!chord.hasFermata || fermataKeys.has(fermataKey)) return;
     fermataKeys.add(fermataKey);
-    const isBelow = placed.staff === 1;
+    const isBelow = positioned.staff === 1;
     drawOverChord(
       canvas,
-      placed,
-      placed.layer,
+      positioned,
+      positioned.layer,
       'fermata',
       SIGN_GLYPHS[isBelow ? 'fermataBelow' : 'fermataAbove'],
       isBelow ? DOWN : UP,

@@ -3,7 +3,7 @@ import type { Glyph } from '@/types/engraving';
 import type { OttavaSpan } from '@/types/score';
 
 import type { DrawTarget } from '../draw/canvas';
-import { placeOutsideStaff } from '../draw/placement';
+import { findTopOutsideStaff } from '../draw/placement';
 import {
   drawRegionGlyph,
   drawRegionRectangle,
@@ -55,7 +55,7 @@ function drawOttava(region: Region, span: OttavaSpan): void {
 
   const height = label.bottom - label.top;
   const boxes = getRegionBoxes(region, left, Math.max(right, left + label.right));
-  const top = placeOutsideStaff(boxes, region.staffTops, span.staff, direction, height, STAFF_DISTANCE);
+  const top = findTopOutsideStaff(boxes, region.staffTops, span.staff, direction, height, STAFF_DISTANCE);
   const target: DrawTarget = { layer: 'staff', staff: span.staff };
   drawRegionGlyph(region, target, 'ottava', label, left, top - label.top);
 

@@ -6,7 +6,7 @@ import {
   getOuterHead,
   getOuterY,
   getStaffEdgeY,
-  type PlacedChord,
+  type PositionedChord,
 } from '../draw/canvas';
 import { findRegionBar, type Region } from '../draw/region';
 import type { ChordLayout } from '../measure/model';
@@ -20,7 +20,7 @@ const HEAD_INSET = 12;
 const STEM_INSET = NOTE_GAP * 0.75;
 
 export interface SlurEnd {
-  placed: PlacedChord;
+  positioned: PositionedChord;
   barX: number;
 }
 
@@ -36,46 +36,51 @@ export function isAtPosition(layout: ChordLayout, { voiceId, chordIndex }: Chord
 export function findSlurEnd(region: Region, position: ChordPosition): SlurEnd | undefined {
   const bar = findRegionBar(region, position.barIndex);
   const layout = bar?.canvas.measured.chords.find((candidate) => isAtPosition(candidate, position));
-  const placed = layout && bar?.canvas.chords.get(layout);
-  return bar && placed && { placed, barX: bar.x };
+  const positioned = layout && bar?.canvas.chords.get(layout);
+  return bar && positioned && { positioned, barX: bar.x };
 }
 
 /** `inward` is 1 at the start of the slur and -1 at its end. */
 export function getAnchor(
   region: Region,
-  { placed, barX }: SlurEnd,
+  { positioned, barX }: SlurEnd,
   other: SlurEnd | undefined,
   direction: Direction,
   inward: number,
 ): Point {
-  const { layout } = placed;
-  const y = getOuterY(placed, direction) + direction * NOTE_GAP;
+  const { layout } = positioned;
+  const y = getOuterY(positioned, direction) + direction * NOTE_GAP;
   if (!layout.hasStem || layout.direction !== direction) {
     const isTied = layout.heads.some(({ note }) => (inward > 0 ? note.isTieStart : note.isTieStop));
     return {
-      x: barX + getCenterX(placed) + (isTied ? 0 : inward * HEAD_INSET),
+      x: barX + getCenterX(positioned) + (isTied ? 0 : inward * HEAD_INSET),
       y: y + (isTied ? direction * NOTE_GAP : 0),
     };
   }
-  const stemX = barX + placed.stemX + STEM_THICKNESS / 2;
+  const stemX = barX + positioned.stemX + STEM_THICKNESS / 2;
   const isStemFree =
     !layout.isBeamed && !layout.chord.articulations && (inward < 0 || layout.chord.value < 8);
   const isAfterGrace =
     inward < 0 &&
-    other?.placed.layout.chord.grace !== undefined &&
-    other.placed.layout.columnIndex === layout.columnIndex;
+    other?.positioned.layout.chord.grace !== undefined &&
+    other.positioned.layout.columnIndex === layout.columnIndex;
   if (!other || !(isStemFree || isAfterGrace)) return { x: stemX, y };
 
   // Beside a free stem, the end slides towards the notehead to come level with the other end.
   const outerHead = getOuterHead(layout, direction);
   const headDistance = direction * getHeadY(region.bars[0].canvas, outerHead) + 2 * NOTE_GAP;
-  const otherDistance = direction * getOuterY(other.placed, direction) + NOTE_GAP;
+  const otherDistance = direction * getOuterY(other.positioned, direction) + NOTE_GAP;
   const distance = Math.max(headDistance, Math.min(direction * y, otherDistance));
   return { x: stemX + (distance < direction * y ? inward * STEM_INSET : 0), y: direction * distance };
 }
 
 /** Where a slur meets the edge of the system: just outside the staff, or level with the nearest note. */
-export function getBreakAnchor(region: Region, x: number, nearest: PlacedChord, direction: Direction): Point {
+export function getBreakAnchor(
+  region: Region,
+  x: number,
+  nearest: PositionedChord,
+  direction: Direction,
+): Point {
   const staffDistance =
     direction * getStaffEdgeY(region.staffTops, nearest.staff, direction) + BREAK_DISTANCE;
   return {

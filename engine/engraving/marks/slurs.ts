@@ -3,7 +3,7 @@ import type { ElementBox } from '@/types/engraving';
 import type { ChordSpan, Span } from '@/types/score';
 
 import type { BarSource } from '../barSource';
-import { type DrawTarget, getHeadY, type PlacedChord } from '../draw/canvas';
+import { type DrawTarget, getHeadY, type PositionedChord } from '../draw/canvas';
 import { type Curve, drawCurve, findCrossedSymbols } from '../draw/curves';
 import {
   drawRegionSegment,
@@ -47,9 +47,11 @@ function getSlurDirection(span: ChordSpan, chords: ChordLayout[]): Direction {
   return side ?? (chords.length > 0 && chords.every((layout) => layout.direction === UP) ? DOWN : UP);
 }
 
-function findVoiceChord(region: Region, voiceId: number, isLast: boolean): PlacedChord | undefined {
+function findVoiceChord(region: Region, voiceId: number, isLast: boolean): PositionedChord | undefined {
   const { canvas } = region.bars[isLast ? region.bars.length - 1 : 0];
-  return [...canvas.chords.values()].filter((placed) => placed.voiceId === voiceId).at(isLast ? -1 : 0);
+  return [...canvas.chords.values()]
+    .filter((positioned) => positioned.voiceId === voiceId)
+    .at(isLast ? -1 : 0);
 }
 
 interface Slur {
@@ -58,8 +60,8 @@ interface Slur {
   start: SlurEnd | undefined;
   end: SlurEnd | undefined;
   /** The slur's first and last chord within the region. */
-  first: PlacedChord;
-  last: PlacedChord;
+  first: PositionedChord;
+  last: PositionedChord;
   isGraceSlur: boolean;
   isCrossStaff: boolean;
 }
@@ -101,9 +103,9 @@ function drawSlur(source: BarSource, region: Region, span: ChordSpan): void {
   const isEndHidden =
     (!start && findRegionBar(region, span.start.barIndex)) ||
     (!end && findRegionBar(region, span.end.barIndex));
-  const first = start?.placed ?? findVoiceChord(region, span.end.voiceId, false) ?? end?.placed;
-  const last = end?.placed ?? findVoiceChord(region, span.start.voiceId, true) ?? first;
-  if (isEndHidden || !first || !last || (start && start.placed === end?.placed)) return;
+  const first = start?.positioned ?? findVoiceChord(region, span.end.voiceId, false) ?? end?.positioned;
+  const last = end?.positioned ?? findVoiceChord(region, span.start.voiceId, true) ?? first;
+  if (isEndHidden || !first || !last || (start && start.positioned === end?.positioned)) return;
 
   const chords = listSlurChords(source, span);
   const isGraceSlur = first.layout.chord.grace !== undefined && chords.length === 2;
@@ -124,19 +126,19 @@ function drawSlur(source: BarSource, region: Region, span: ChordSpan): void {
 function drawGlissando(region: Region, span: ChordSpan): void {
   const start = findSlurEnd(region, span.start);
   const end = findSlurEnd(region, span.end);
-  const startHead = (start ?? end)?.placed.layout.heads[0];
-  const endHead = (end ?? start)?.placed.layout.heads[0];
-  const placed = (start ?? end)?.placed;
-  if (!placed || !startHead || !endHead) return;
+  const startHead = (start ?? end)?.positioned.layout.heads[0];
+  const endHead = (end ?? start)?.positioned.layout.heads[0];
+  const positioned = (start ?? end)?.positioned;
+  if (!positioned || !startHead || !endHead) return;
   const { canvas } = region.bars[0];
   const startX = start
-    ? start.barX + start.placed.x + start.placed.layout.headWidth + GLISSANDO_GAP
+    ? start.barX + start.positioned.x + start.positioned.layout.headWidth + GLISSANDO_GAP
     : region.notesLeft;
-  const endX = end ? end.barX + end.placed.x + endHead.accidentalX - GLISSANDO_GAP : region.notesRight;
+  const endX = end ? end.barX + end.positioned.x + endHead.accidentalX - GLISSANDO_GAP : region.notesRight;
   const segment = { startX, startY: getHeadY(canvas, startHead), endX, endY: getHeadY(canvas, endHead) };
   drawRegionSegment(
     region,
-    { layer: placed.layer, staff: placed.staff },
+    { layer: positioned.layer, staff: positioned.staff },
     'glissando',
     segment,
     GLISSANDO_THICKNESS,

@@ -2,7 +2,7 @@ import { METRONOME_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { Glyph } from '@/types/engraving';
 import type { TextMark } from '@/types/score';
 
-import { placeOutsideStaff, selectBoxes } from '../draw/placement';
+import { findTopOutsideStaff, selectBoxes } from '../draw/placement';
 import {
   createRegion,
   drawRegionGlyph,
@@ -14,7 +14,7 @@ import { createSpacer, joinGlyphs, shapeLines, shapeText, stackGlyphs } from '..
 import { getTickX } from '../tickPoints';
 import { NOTEHEAD_HALF_WIDTH, UP } from '../units';
 import { isInSameRow, LETTER_CENTER } from './dynamics';
-import { placeExpression } from './expressionPlacement';
+import { positionExpression } from './expressionPlacement';
 
 const LINE_HEIGHT = 215;
 const WORD_GAP = 55;
@@ -86,9 +86,16 @@ function drawTextMark(context: StageContext, mark: TextMark): void {
     mark.kind === 'tempo'
       ? {
           target: { layer: 'staff', staff: 0 } as const,
-          top: placeOutsideStaff(boxes, canvas.staffTops, 0, UP, height, TEMPO_STAFF_DISTANCE - glyph.bottom),
+          top: findTopOutsideStaff(
+            boxes,
+            canvas.staffTops,
+            0,
+            UP,
+            height,
+            TEMPO_STAFF_DISTANCE - glyph.bottom,
+          ),
         }
-      : placeExpression(canvas, boxes, {
+      : positionExpression(canvas, boxes, {
           staff: mark.staff,
           placement: mark.placement,
           height,

@@ -2,7 +2,7 @@
 import { clampValue } from '@/engine/math/statistics';
 import type { ElementBox } from '@/types/engraving';
 
-import { type DrawTarget, getHeadY, getOuterHead, type PlacedChord } from '../draw/canvas';
+import { type DrawTarget, getHeadY, getOuterHead, type PositionedChord } from '../draw/canvas';
 import { createCurveXs, type Curve, drawCurve, findCrossedSymbols } from '../draw/curves';
 import { getRegionBoxes, type Region } from '../draw/region';
 import { hasFlag } from '../measure/chordLayouts';
@@ -28,17 +28,17 @@ const ARCH = { base: 30, perLength: 0.09, minimum: 35, innerMaximum: 75, outerMa
 const SHOULDER_FRACTION = 0.22;
 
 export interface TieEnd {
-  placed: PlacedChord;
+  positioned: PositionedChord;
   head: HeadLayout;
   /** The x of the note's bar in the region. */
   barX: number;
 }
 
-export function getEndX({ placed, barX }: TieEnd): number {
-  return barX + placed.x;
+export function getEndX({ positioned, barX }: TieEnd): number {
+  return barX + positioned.x;
 }
 
-function getTieDirection({ placed: { layout }, head }: TieEnd): Direction {
+function getTieDirection({ positioned: { layout }, head }: TieEnd): Direction {
   if (layout.side) return layout.side;
   const offsetFromMiddle = layout.heads.indexOf(head) - (layout.heads.length - 1) / 2;
   if (offsetFromMiddle === 0) return reverseDirection(layout.direction);
@@ -46,13 +46,13 @@ function getTieDirection({ placed: { layout }, head }: TieEnd): Direction {
 }
 
 /** Whether the tie can start over the notehead, because no stem, dot or other head is on that side. */
-function isOuterEnd({ placed: { layout }, head }: TieEnd, direction: Direction): boolean {
+function isOuterEnd({ positioned: { layout }, head }: TieEnd, direction: Direction): boolean {
   const isOuterHead = head === getOuterHead(layout, direction);
   return isOuterHead && !(layout.hasStem && layout.direction === direction) && !layout.chord.articulations;
 }
 
 function getStartX(end: TieEnd, isOuter: boolean, direction: Direction): number {
-  const { layout } = end.placed;
+  const { layout } = end.positioned;
   const { dotPosition, position, offsetX } = end.head;
   const isTowardsDot = dotPosition !== undefined && direction * (dotPosition - position) >= (isOuter ? 1 : 0);
   if (isTowardsDot) return getEndX(end) + layout.dotX + (layout.chord.dotCount ?? 0) * DOT_ADVANCE;
@@ -68,9 +68,11 @@ function getStartX(end: TieEnd, isOuter: boolean, direction: Direction): number 
 }
 
 function getStopX(end: TieEnd, isOuter: boolean): number {
-  const { head, placed } = end;
+  const { head, positioned } = end;
   if (head.accidental) return getEndX(end) + head.accidentalX - HEAD_GAP;
-  return getEndX(end) + head.offsetX + (isOuter ? placed.layout.headWidth * OUTER_STOP_FRACTION : -HEAD_GAP);
+  return (
+    getEndX(end) + head.offsetX + (isOuter ? positioned.layout.headWidth * OUTER_STOP_FRACTION : -HEAD_GAP)
+  );
 }
 
 function isObstacle({ kind }: ElementBox): boolean {
@@ -154,7 +156,9 @@ function chooseTieCurve(request: TieRequest): { curve: Curve; crossedSymbols: El
   const curve = createTieCurve(request, direction, 1);
   let best = { curve, crossedSymbols: findCrossedSymbols(curve, request.boxes) };
   const directions =
-    request.anchor.placed.layout.heads.length === 1 ? [direction, reverseDirection(direction)] : [direction];
+    request.anchor.positioned.layout.heads.length === 1
+      ? [direction, reverseDirection(direction)]
+      : [direction];
   for (const candidateDirection of directions) {
     for (const heightFactor of HEIGHT_FACTORS) {
       if (best.crossedSymbols.length === 0) return best;
@@ -178,13 +182,13 @@ export function drawTie(
   const boxes = getRegionBoxes(
     region,
     start ? getEndX(start) : -Infinity,
-    stop ? getEndX(stop) + stop.placed.layout.headWidth : Infinity,
+    stop ? getEndX(stop) + stop.positioned.layout.headWidth : Infinity,
   );
   const { curve, crossedSymbols } = chooseTieCurve({ region, anchor, start, stop, systemEndX, boxes });
   const target: DrawTarget = {
-    layer: anchor.placed.layer,
+    layer: anchor.positioned.layer,
     staff: anchor.head.staff,
-    voiceId: anchor.placed.voiceId,
+    voiceId: anchor.positioned.voiceId,
   };
   drawCurve(region, target, 'tie', curve, crossedSymbols);
 }

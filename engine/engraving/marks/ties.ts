@@ -4,9 +4,9 @@ import { createRegion, type StageContext } from '../draw/region';
 
 function listTieEnds(canvas: BarCanvas, barX: number, property: 'isTieStart' | 'isTieStop'): TieEnd[] {
   const ends: TieEnd[] = [];
-  canvas.chords.forEach((placed) => {
-    for (const head of placed.layout.heads) {
-      if (head.note[property]) ends.push({ placed, head, barX });
+  canvas.chords.forEach((positioned) => {
+    for (const head of positioned.layout.heads) {
+      if (head.note[property]) ends.push({ positioned, head, barX });
     }
   });
   return ends;
@@ -14,15 +14,15 @@ function listTieEnds(canvas: BarCanvas, barX: number, property: 'isTieStart' | '
 
 /** The nearest later note of the same pitch, preferring the same voice. */
 function findTieStop(start: TieEnd, stops: TieEnd[]): TieEnd | undefined {
-  const { chord } = start.placed.layout;
+  const { chord } = start.positioned.layout;
   const candidates = stops
     .filter((stop) => stop.head.note.pitch === start.head.note.pitch && getEndX(stop) > getEndX(start))
-    .filter((stop) => stop.barX > start.barX || chord.grace || stop.placed.layout.chord.tick > chord.tick)
+    .filter((stop) => stop.barX > start.barX || chord.grace || stop.positioned.layout.chord.tick > chord.tick)
     .sort((first, second) => getEndX(first) - getEndX(second));
   const nearest = candidates.filter(
-    ({ placed }) => placed.layout.columnIndex === candidates[0].placed.layout.columnIndex,
+    ({ positioned }) => positioned.layout.columnIndex === candidates[0].positioned.layout.columnIndex,
   );
-  return nearest.find(({ placed }) => placed.voiceId === start.placed.voiceId) ?? candidates[0];
+  return nearest.find(({ positioned }) => positioned.voiceId === start.positioned.voiceId) ?? candidates[0];
 }
 
 /** The ties of a bar that it cannot complete alone. */

@@ -10,7 +10,7 @@ import {
   getOuterY,
   getSegmentY,
   getStaffEdgeY,
-  type PlacedChord,
+  type PositionedChord,
 } from '../draw/canvas';
 import { findFreeTop, getTopFromEdge, selectBoxes } from '../draw/placement';
 import type { StageContext } from '../draw/region';
@@ -20,18 +20,18 @@ import { type Direction, DOWN, LINE_THICKNESS, UP } from '../units';
 const NUMBER_GAP = 35;
 const HOOK_HEIGHT = 65;
 
-function getTupletDirection(group: PlacedChord[]): Direction {
+function getTupletDirection(group: PositionedChord[]): Direction {
   const side = group.find(({ layout }) => layout.side)?.layout.side;
   const stemDirections = group.filter(({ layout }) => layout.hasStem).map(({ layout }) => layout.direction);
   return side ?? (computeSum(stemDirections) > 0 ? DOWN : UP);
 }
 
-function isUnderOneBeam(canvas: BarCanvas, group: PlacedChord[]): boolean {
+function isUnderOneBeam(canvas: BarCanvas, group: PositionedChord[]): boolean {
   const [first, last] = [group[0].layout, group[group.length - 1].layout];
   return canvas.measured.beamGroups.some((layouts) => layouts.includes(first) && layouts.includes(last));
 }
 
-function drawTuplet(canvas: BarCanvas, group: PlacedChord[], tuplet: Tuplet): void {
+function drawTuplet(canvas: BarCanvas, group: PositionedChord[], tuplet: Tuplet): void {
   const [first, last] = [group[0], group[group.length - 1]];
   const direction = getTupletDirection(group);
   const isBeamed = isUnderOneBeam(canvas, group);
@@ -48,7 +48,7 @@ function drawTuplet(canvas: BarCanvas, group: PlacedChord[], tuplet: Tuplet): vo
   const edgeYs =
     isBeamed && !hasBracket
       ? [getSegmentY(beamLine, centerX)]
-      : group.map((placed) => getOuterY(placed, direction));
+      : group.map((positioned) => getOuterY(positioned, direction));
   const isOnOneStaff = group.every(({ staff }) => staff === first.staff);
   if (isOnOneStaff)
     edgeYs.push(getStaffEdgeY(canvas.staffTops, first.staff, direction) - (direction * NUMBER_GAP) / 2);
@@ -82,17 +82,17 @@ function drawTuplet(canvas: BarCanvas, group: PlacedChord[], tuplet: Tuplet): vo
  * VexFlow's tuplets would not see the slurs and fingering.
  */
 export function drawTuplets({ canvas }: StageContext): void {
-  const groups: { tuplet: Tuplet; members: PlacedChord[] }[] = [];
-  let openMembers: PlacedChord[] | undefined;
-  canvas.chords.forEach((placed) => {
-    const { tuplet, grace } = placed.layout.chord;
+  const groups: { tuplet: Tuplet; members: PositionedChord[] }[] = [];
+  let openMembers: PositionedChord[] | undefined;
+  canvas.chords.forEach((positioned) => {
+    const { tuplet, grace } = positioned.layout.chord;
     if (grace) return;
-    if (!tuplet || openMembers?.[0].voiceId !== placed.voiceId) openMembers = undefined;
+    if (!tuplet || openMembers?.[0].voiceId !== positioned.voiceId) openMembers = undefined;
     if (tuplet?.isStart) {
       openMembers = [];
       groups.push({ tuplet, members: openMembers });
     }
-    openMembers?.push(placed);
+    openMembers?.push(positioned);
     if (tuplet?.isStop) openMembers = undefined;
   });
   for (const { tuplet, members } of groups) {

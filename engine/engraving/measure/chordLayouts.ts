@@ -22,19 +22,20 @@ export function hasFlag(layout: ChordLayout): boolean {
   return layout.hasStem && !layout.isBeamed && layout.chord.value >= 8;
 }
 
-/** Has VexFlow place the heads and the stem. `direction` and `isBeamed` must be final. */
+/** Sets `shape` and the `offsetX` of each head. `direction` and `isBeamed` must be final. */
 export function assignChordShape(layout: ChordLayout, shapes: ShapeCache): void {
   const { chord, heads, direction, isSmall } = layout;
   if (heads.length === 0) return;
-  // Without a flag, every value shorter than a half note has the same shape.
-  const value = chord.value <= 4 || hasFlag(layout) ? chord.value : 4;
+  // Without a flag, every value from a half note down has the same shape.
+  const value = chord.value < 2 || hasFlag(layout) ? chord.value : 4;
   layout.shape = shapes.getChordShape({
     positions: heads.map(({ rank }) => rank),
     value,
     direction,
     isSmall,
   });
-  for (let index = 0; index < heads.length; index++) heads[index].offsetX = layout.shape.headOffsets[index];
+  for (let index = 0; index < heads.length; index++)
+    heads[index].offsetX = layout.shape.headOffsets[index] ?? 0;
 }
 
 function createHeads(bar: Bar, chord: Chord, isSmall: boolean): HeadLayout[] {

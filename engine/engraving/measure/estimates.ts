@@ -2,7 +2,7 @@
 import { clampValue } from '@/engine/math/statistics';
 import { TICKS_PER_QUARTER } from '@/engine/score/ticks';
 import { getKeyAlter } from '@/engine/theory/pitch';
-import type { Bar, Chord } from '@/types/score';
+import type { Bar, Chord, ScoreNote } from '@/types/score';
 
 import { getStaffPosition } from '../staffPositions';
 import { BOTTOM_POSITION, POSITION_HEIGHT } from '../units';
@@ -73,18 +73,21 @@ function estimateOverhang(bar: Bar, { notes, staff, tick, stem }: Chord, isShari
   );
 }
 
+function isCrossStaff(note: ScoreNote): boolean {
+  return note.staff !== undefined;
+}
+
 function getQuarterIndex(tick: number): number {
   return Math.floor(tick / TICKS_PER_QUARTER);
 }
 
-/** The room that the fullest quarter note of the bar needs. */
+/** The largest distance between the staves that any quarter note of the bar needs. */
 function estimateBarGap(bar: Bar): number {
   const overhangsByStaff: number[][] = [[], []];
   for (const voice of bar.voices) {
     const isSharingStaff = bar.voices.some((other) => other !== voice && other.hand === voice.hand);
     for (const chord of voice.chords) {
-      if (chord.isHidden || chord.notes.length === 0 || chord.notes.some(({ staff }) => staff !== undefined))
-        continue;
+      if (chord.isHidden || chord.notes.length === 0 || chord.notes.some(isCrossStaff)) continue;
       const overhangs = overhangsByStaff[chord.staff];
       const index = getQuarterIndex(chord.tick);
       overhangs[index] = Math.max(overhangs[index] ?? 0, estimateOverhang(bar, chord, isSharingStaff) || 0);
@@ -102,7 +105,7 @@ function estimateBarGap(bar: Bar): number {
   return gap;
 }
 
-/** The distance between the staves that leaves room for the notes and dynamics of `bars`. */
+/** The distance between the staves that fits the notes and dynamics of `bars`. */
 export function estimateStaffGap(bars: readonly Bar[]): number {
   return clampValue(Math.max(...bars.map(estimateBarGap)), MINIMUM_STAFF_GAP, MAXIMUM_ESTIMATED_GAP);
 }

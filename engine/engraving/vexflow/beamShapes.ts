@@ -6,8 +6,8 @@ import { findLowerBound } from '@/engine/math/search';
 import type { NoteValue } from '@/types/score';
 
 import { getBeamCount } from '../noteGlyphs';
-import { type Direction, DOWN, MIDDLE_POSITION, POSITION_HEIGHT, STAFF_SPACE } from '../units';
-import { convertFromPixels, createNote, createStave, UNITS_PER_PIXEL } from './notes';
+import { type Direction, DOWN, STAFF_SPACE, UP } from '../units';
+import { convertFromPixels, createNote, UNITS_PER_PIXEL } from './notes';
 
 /** VexFlow tries this many slopes besides the first. Its default of 20 costs three times as much. */
 const SLOPE_STEP_COUNT = 6;
@@ -15,10 +15,8 @@ const SLOPE_STEP_COUNT = 6;
 export interface BeamStem {
   /** From the first stem. */
   x: number;
-  /** Of the head nearest the beam, from any reference that the stems share. */
-  position: number;
-  /** The least distance from that head to the centre of the primary beam. */
-  length: number;
+  /** The least distance of the centre of the primary beam from y = 0, along the stem's direction. */
+  tipDistance: number;
 }
 
 export interface BeamedValue {
@@ -28,7 +26,7 @@ export interface BeamedValue {
   isHookForward: boolean;
 }
 
-/** The centre line of the primary beam, with y = 0 at position 0. */
+/** The centre line of the primary beam. */
 export interface BeamSlant {
   startY: number;
   rise: number;
@@ -44,40 +42,51 @@ export interface BeamStroke {
 }
 
 /** Notes to reuse from one beam to the next. Building a note costs more than laying out a beam. */
-export type NotePool = Map<string, StaveNote>;
+export type NotePool = Record<Direction, Map<NoteValue, StaveNote[]>>;
 
-/** The pooled note for stem `index` of a beam. Each has a staff of its own, and is moved by moving that staff. */
-function getPositionedNote(
-  pool: NotePool,
-  index: number,
-  value: NoteValue,
-  direction: Direction,
-  { x, position, length }: BeamStem,
-): StaveNote {
-  const note = getOrCreate(pool, `${index} ${value} ${direction}`, () =>
-    createNote({ positions: [MIDDLE_POSITION], value, direction, isSmall: false }).setStave(createStave()),
-  );
-  const stave = note.checkStave().setY(((position - MIDDLE_POSITION) * POSITION_HEIGHT) / UNITS_PER_PIXEL);
-  note.checkTickContext().setX(x / UNITS_PER_PIXEL);
-  return note.setStave(stave).setStemLength(length / UNITS_PER_PIXEL);
+export function createNotePool(): NotePool {
+  return { [UP]: new Map(), [DOWN]: new Map() };
 }
 
-/** `maximumSlope` is a magnitude. */
+/** One distinct note for each of `values`, with its head at y = 0 and its stem at the same index of `xs`. */
+function acquireNotes(
+  pool: NotePool,
+  direction: Direction,
+  values: readonly NoteValue[],
+  xs: readonly number[],
+): StaveNote[] {
+  const usedCounts = new Map<NoteValue, number>();
+  return values.map((value, index) => {
+    const notes = getOrCreate(pool[direction], value, () => []);
+    const usedCount = usedCounts.get(value) ?? 0;
+    usedCounts.set(value, usedCount + 1);
+    const note = (notes[usedCount] ??= createNote({ positions: [0], value, direction, isSmall: false }));
+    note.checkTickContext().setX(xs[index] / UNITS_PER_PIXEL);
+    return note;
+  });
+}
+
+/** The slope is between 0 and `slopeLimit`, which is negative for a beam that rises. */
 export function layOutBeamSlant(
   stems: readonly BeamStem[],
   direction: Direction,
-  maximumSlope: number,
+  slopeLimit: number,
   pool: NotePool,
 ): BeamSlant {
-  const notes = stems.map((stem, index) => getPositionedNote(pool, index, 8, direction, stem));
+  const notes = acquireNotes(
+    pool,
+    direction,
+    stems.map(() => 8),
+    stems.map(({ x }) => x),
+  );
+  notes.forEach((note, index) => note.setStemLength(stems[index].tipDistance / UNITS_PER_PIXEL));
   const beam = new Beam(notes);
-  const limit = Math.sign(stems[stems.length - 1].position - stems[0].position) * maximumSlope;
-  beam.renderOptions.minSlope = Math.min(0, limit);
-  beam.renderOptions.maxSlope = Math.max(0, limit);
-  beam.renderOptions.slopeIterations = limit === 0 ? 1 : SLOPE_STEP_COUNT;
-  beam.postFormat();
+  beam.renderOptions.minSlope = Math.min(0, slopeLimit);
+  beam.renderOptions.maxSlope = Math.max(0, slopeLimit);
+  beam.renderOptions.slopeIterations = SLOPE_STEP_COUNT;
+  beam.calculateSlope();
   return {
-    startY: convertFromPixels(beam.getBeamYToDraw()),
+    startY: convertFromPixels(beam.getBeamYToDraw() + beam.getYShift()),
     rise: beam.slope * stems[stems.length - 1].x,
   };
 }
@@ -85,12 +94,11 @@ export function layOutBeamSlant(
 export function layOutBeamStrokes(values: readonly BeamedValue[], pool: NotePool): BeamStroke[] {
   // Stems this far apart cannot be confused with the end of a hook.
   const stemDistance = 5 * STAFF_SPACE;
-  const notes = values.map(({ value }, index) =>
-    getPositionedNote(pool, index, value, DOWN, {
-      x: index * stemDistance,
-      position: 0,
-      length: stemDistance,
-    }),
+  const notes = acquireNotes(
+    pool,
+    DOWN,
+    values.map(({ value }) => value),
+    values.map((_, index) => index * stemDistance),
   );
   const beam = new Beam(notes);
   beam.breakSecondaryAt(values.flatMap(({ isBreakAfter }, index) => (isBreakAfter ? [index] : [])));

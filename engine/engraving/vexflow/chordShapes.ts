@@ -1,5 +1,5 @@
 /** VexFlow's layout of one chord or rest, as offsets in engraving units. */
-import { Accidental, Dot } from 'vexflow/core';
+import { Accidental, Dot, type StaveNote } from 'vexflow/core';
 
 import type { NoteValue } from '@/types/score';
 
@@ -17,11 +17,6 @@ export interface ChordShape {
   stemLength: number;
   /** From the tip of the stem to the top of the flag. */
   flagOffsetY: number;
-}
-
-export interface RestShape {
-  position: number;
-  dotOffsetY: number;
 }
 
 export interface AccidentalRequest {
@@ -50,13 +45,22 @@ function getDotCenterY(dot: Dot): number {
   return convertFromPixels(bounds.getY() + bounds.getH() / 2);
 }
 
-export function layOutRest(value: NoteValue): RestShape {
-  const note = createNote({ positions: [], value, direction: UP, isSmall: false });
+function createRest(value: NoteValue): StaveNote {
+  return createNote({ positions: [], value, direction: UP, isSmall: false });
+}
+
+/** The staff position of a rest that has its staff to itself. */
+export function layOutRest(value: NoteValue): number {
+  return convertFromPixels(createRest(value).getYs()[0]) / POSITION_HEIGHT;
+}
+
+/** The distance from a rest down to its dot. */
+export function layOutRestDot(value: NoteValue): number {
+  const rest = createRest(value);
   const dot = new Dot();
-  note.addModifier(dot, 0);
-  formatModifiers(note);
-  const y = convertFromPixels(note.getYs()[0]);
-  return { position: y / POSITION_HEIGHT, dotOffsetY: getDotCenterY(dot) - y };
+  rest.addModifier(dot, 0);
+  formatModifiers(rest);
+  return getDotCenterY(dot) - convertFromPixels(rest.getYs()[0]);
 }
 
 /** The number of positions from each head down to its dot. */

@@ -40,12 +40,8 @@ const measurementContext = {
 Element.setTextMeasurementCanvas({ getContext: () => measurementContext } as unknown as HTMLCanvasElement);
 VexFlow.STEM_WIDTH = STEM_THICKNESS / UNITS_PER_PIXEL;
 
-/** A staff whose top line is at y = 0. */
-export function createStave(): Stave {
-  return new Stave(0, 0, 0, { spaceAboveStaffLn: 0 });
-}
-
-const SHARED_STAVE = createStave();
+/** Its top line is at y = 0. */
+const SHARED_STAVE = new Stave(0, 0, 0, { spaceAboveStaffLn: 0 });
 
 export interface NoteRequest {
   /** Staff positions from top to bottom. Empty for a rest. */

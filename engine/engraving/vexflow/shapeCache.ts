@@ -1,19 +1,21 @@
 /**
- * VexFlow takes about 0.3 ms to build one note without a JIT. Its results do not depend on where a chord or beam
- * stands, so each request is reduced to what does matter, and VexFlow runs once per distinct shape.
+ * VexFlow takes about 0.3 ms to build one note without a JIT. Its results do not depend on the position of a chord or
+ * beam, so each request is normalised, and VexFlow runs once per distinct shape.
  */
 import { getOrCreate } from '@/engine/collections/getOrCreate';
+import { listIntegers } from '@/engine/math/integers';
 import type { NoteValue } from '@/types/score';
 
+import { getBeamCount } from '../noteGlyphs';
 import { type Direction, MIDDLE_POSITION, UP } from '../units';
 import {
   type BeamedValue,
   type BeamSlant,
   type BeamStem,
   type BeamStroke,
+  createNotePool,
   layOutBeamSlant,
   layOutBeamStrokes,
-  type NotePool,
 } from './beamShapes';
 import {
   type AccidentalRequest,
@@ -22,7 +24,7 @@ import {
   layOutChord,
   layOutDots,
   layOutRest,
-  type RestShape,
+  layOutRestDot,
 } from './chordShapes';
 import type { NoteRequest } from './notes';
 
@@ -32,11 +34,13 @@ const INDEPENDENT_DOT_INTERVAL = 4;
 const INDEPENDENT_ACCIDENTAL_INTERVAL = 6;
 
 export interface ShapeCache {
+  /** `headOffsets` has only its first entry for a chord in which no head is displaced. */
   getChordShape(request: NoteRequest): ChordShape;
-  getRestShape(value: NoteValue): RestShape;
+  getRestPosition(value: NoteValue): number;
+  getRestDotOffsetY(value: NoteValue): number;
   getDotSteps(positions: readonly number[]): number[];
   getAccidentalXs(requests: readonly AccidentalRequest[]): number[];
-  getBeamSlant(stems: readonly BeamStem[], direction: Direction, maximumSlope: number): BeamSlant;
+  getBeamSlant(stems: readonly BeamStem[], direction: Direction, slopeLimit: number): BeamSlant;
   getBeamStrokes(values: readonly BeamedValue[]): BeamStroke[];
 }
 
@@ -53,6 +57,12 @@ function reducePositions(
   return reduced;
 }
 
+function hasSecond(positions: readonly number[]): boolean {
+  return positions.some(
+    (position, index) => index > 0 && position - positions[index - 1] < INDEPENDENT_HEAD_INTERVAL,
+  );
+}
+
 function reduceHeadInterval(interval: number): number {
   return Math.min(interval, INDEPENDENT_HEAD_INTERVAL);
 }
@@ -66,10 +76,24 @@ function reduceAccidentalInterval(interval: number): number {
   return Math.min(interval, INDEPENDENT_ACCIDENTAL_INTERVAL);
 }
 
+/** Every level spans the whole group when its notes have one value and no break. */
+function listUnbrokenStrokes(values: readonly BeamedValue[]): BeamStroke[] | undefined {
+  const [{ value }] = values;
+  if (values.some((other) => other.value !== value || other.isBreakAfter)) return undefined;
+  const lastIndex = values.length - 1;
+  return listIntegers(0, getBeamCount(value) - 1).map((level) => ({
+    level,
+    firstIndex: 0,
+    lastIndex,
+    isHookForward: true,
+  }));
+}
+
 export function createShapeCache(): ShapeCache {
-  const notePool: NotePool = new Map();
+  const notePool = createNotePool();
   const chordShapes = new Map<string, ChordShape>();
-  const restShapes = new Map<NoteValue, RestShape>();
+  const restPositions = new Map<NoteValue, number>();
+  const restDotOffsets = new Map<NoteValue, number>();
   const dotSteps = new Map<string, number[]>();
   const accidentalXs = new Map<string, number[]>();
   const beamSlants = new Map<string, BeamSlant>();
@@ -77,7 +101,7 @@ export function createShapeCache(): ShapeCache {
 
   return {
     getChordShape({ positions, value, direction, isSmall }) {
-      const reduced = reducePositions(positions, 0, reduceHeadInterval);
+      const reduced = hasSecond(positions) ? reducePositions(positions, 0, reduceHeadInterval) : [0];
       return getOrCreate(chordShapes, `${value} ${direction} ${isSmall} ${reduced.join()}`, () => {
         // With the head nearest the tip on the middle line, the stem has its plain length.
         const shift = MIDDLE_POSITION - (direction === UP ? 0 : reduced[reduced.length - 1]);
@@ -89,7 +113,8 @@ export function createShapeCache(): ShapeCache {
         });
       });
     },
-    getRestShape: (value) => getOrCreate(restShapes, value, layOutRest),
+    getRestPosition: (value) => getOrCreate(restPositions, value, layOutRest),
+    getRestDotOffsetY: (value) => getOrCreate(restDotOffsets, value, layOutRestDot),
     getDotSteps(positions) {
       const reduced = reducePositions(positions, Math.abs(positions[0] % 2), reduceDotInterval);
       return getOrCreate(dotSteps, reduced.join(), () => layOutDots(reduced));
@@ -105,11 +130,18 @@ export function createShapeCache(): ShapeCache {
         layOutAccidentals(requests.map((request, index) => ({ ...request, position: positions[index] }))),
       );
     },
-    getBeamSlant(stems, direction, maximumSlope) {
-      const key = `${direction} ${maximumSlope} ${stems.map(({ x, position, length }) => `${x} ${position} ${length}`).join()}`;
-      return getOrCreate(beamSlants, key, () => layOutBeamSlant(stems, direction, maximumSlope, notePool));
+    getBeamSlant(stems, direction, slopeLimit) {
+      if (slopeLimit === 0)
+        return {
+          startY: Math.round(direction * Math.max(...stems.map(({ tipDistance }) => tipDistance))),
+          rise: 0,
+        };
+      const key = `${direction} ${slopeLimit} ${stems.map(({ x, tipDistance }) => `${x} ${tipDistance}`).join()}`;
+      return getOrCreate(beamSlants, key, () => layOutBeamSlant(stems, direction, slopeLimit, notePool));
     },
     getBeamStrokes(values) {
+      const unbrokenStrokes = listUnbrokenStrokes(values);
+      if (unbrokenStrokes) return unbrokenStrokes;
       const key = values
         .map(({ value, isBreakAfter, isHookForward }) => `${value} ${isBreakAfter} ${isHookForward}`)
         .join();
