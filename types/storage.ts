@@ -156,6 +156,6 @@ export interface AppStorage {
   listRuns(pieceId: string): Promise<Run[]>;
   getRun(pieceId: string, runId: string): Promise<StoredRun | undefined>;
   getWeek(weekStart: string): Promise<PlayingWeek>;
-  /** The latest complete Coach and Grade runs, newest first. */
+  /** The latest complete Coach and Grade runs that have a timing score, newest first. */
   getRecentScores(): Promise<RecentScore[]>;
 }

@@ -66,9 +66,14 @@ export async function addTimeToWeek(transaction: Transaction, date: Date, playin
   transaction.setRecord({ name: 'week', id: week.weekStart }, addToWeek(week, date, playingMs));
 }
 
+/** A run in Wait mode has no timing, so its overall score does not compare with the others. */
+function isRecentScore({ isComplete, components }: Run): boolean {
+  return isComplete && components.timing !== null;
+}
+
 function mergeRecentScores(recentScores: RecentScore[], runs: Run[]): RecentScore[] {
   const addedScores = runs
-    .filter((run) => run.isComplete)
+    .filter(isRecentScore)
     .map(({ id, pieceId, mode, barNumbers, startedAt, overall }) => ({
       runId: id,
       pieceId,

@@ -87,6 +87,15 @@ it('keeps the ten latest scores', async () => {
   ]);
 });
 
+it('leaves a run without a timing score out of the latest scores', async () => {
+  const { storage } = await launchStorage();
+  const components = { ...PERFECT_RUN.grade.components, timing: null };
+
+  await storage.saveRun(createNewRun(storage, 'ode', { components }, { mode: 'coach' }));
+
+  expect(await storage.getRecentScores()).toEqual([]);
+});
+
 it('adds a session to the week and day on which it started', async () => {
   const { storage } = await launchStorage();
   const startedAt = new Date(2027, 0, 10, 23, 58).toISOString();
