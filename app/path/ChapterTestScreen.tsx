@@ -33,7 +33,7 @@ export function ChapterTestScreen({ navigation, route }: StackScreenProps<'Chapt
       key={chapterIndex}
       exercise={chapter.test}
       passScore={CHAPTER_TEST_PASS_SCORE}
-      modeLabel={`Test ${chapterIndex + 1}`}
+      modeLabel="Chapter test"
       updateProgress={(progress = EMPTY_PROGRESS, passingScore) =>
         passingScore === undefined ? progress : passChapter(progress, chapter)
       }

@@ -76,7 +76,7 @@ export function SightReadingPlayerScreen({
           modeLabel={MODE_LABEL}
           score={score}
           attempt={stage.attempt}
-          primaryAction={{ label: 'Another', icon: 'play', onPress: previewNewPiece }}
+          primaryAction={{ label: 'New piece', icon: 'play', onPress: previewNewPiece }}
           onRetry={startPlaying}
           onBack={navigation.goBack}
         />

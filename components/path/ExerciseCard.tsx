@@ -31,6 +31,7 @@ export function ExerciseCard({ exercise, demonstration, style }: ExerciseCardPro
           cursor={demonstration?.cursor}
           isPlaying={demonstration !== undefined}
           isFingeringVisible
+          notationSize={isTablet ? 'large' : undefined}
         />
       ) : (
         <View style={styles.tiles}>

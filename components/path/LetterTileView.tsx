@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { FingerBadge } from '@/components/keyboard/FingerBadge';
 import { MARK_COLORS } from '@/components/score/markShapes';
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { useStoreValue } from '@/components/ui/useStoreValue';
 import { Colors } from '@/constants/colors';
 import { Radius, Shadows } from '@/constants/layout';
 import { HAND_NAMES } from '@/engine/score/hands';
 import type { LetterTile } from '@/types/path';
-import type { NoteMark, ScoreViewProps } from '@/types/scoreView';
+import type { ScoreViewProps } from '@/types/scoreView';
+
+import { OUTCOME_STYLES } from './outcomeStyles';
 
 interface LetterTileViewProps extends Pick<ScoreViewProps, 'marks'> {
   tile: LetterTile;
@@ -23,13 +25,6 @@ const TILE_GAP = 4;
 const MAX_ICON_SIZE = 22;
 /** A lower tile has room for its letter only. */
 const MIN_DETAILED_HEIGHT = 56;
-
-export const RESULT_ICONS: Record<Exclude<NoteMark, 'next'>, IconName> = {
-  right: 'check',
-  early: 'back',
-  late: 'chevronRight',
-  missed: 'close',
-};
 
 function describeTile({ letter, hand, finger, beatCount }: LetterTile, result: string | undefined): string {
   const handText = HAND_NAMES[hand];
@@ -64,7 +59,7 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
         </AppText>
         {isDetailed && result && (
           <Icon
-            name={RESULT_ICONS[result]}
+            name={OUTCOME_STYLES[result].icon}
             size={Math.min(MAX_ICON_SIZE, beatWidth - 2 * TILE_GAP)}
             color={foreground}
           />

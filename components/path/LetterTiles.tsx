@@ -16,11 +16,14 @@ interface LetterTilesProps extends Pick<ScoreViewProps, 'marks' | 'cursor'> {
 
 const MAX_BEAT_WIDTH = 120;
 const MAX_TILE_HEIGHT = 132;
+/** From this height, eight bars take four rows instead of two. */
+const MIN_FOUR_ROW_HEIGHT = 360;
 
 /** Music without notation: a tile for each note, as wide as the note is long. It fills its parent. */
 export function LetterTiles({ music, marks, cursor }: LetterTilesProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
-  const rows = useMemo(() => createTileRows(music), [music]);
+  const hasFourRows = music.getScore().bars.length >= 8 && (size?.height ?? 0) >= MIN_FOUR_ROW_HEIGHT;
+  const rows = useMemo(() => createTileRows(music, hasFourRows ? 4 : 2), [music, hasFourRows]);
   const currentTile = useCurrentTile(rows, cursor);
   const rowBeatCount = computeSum(rows[0].map(({ beatCount }) => beatCount));
   return (
@@ -35,7 +38,7 @@ export function LetterTiles({ music, marks, cursor }: LetterTilesProps): ReactEl
                 marks={marks}
                 isCurrent={tile === currentTile}
                 beatWidth={Math.min(size.width / rowBeatCount, MAX_BEAT_WIDTH)}
-                height={Math.min((size.height - Spacing.sm) / rows.length, MAX_TILE_HEIGHT)}
+                height={Math.min((size.height + Spacing.sm) / rows.length - Spacing.sm, MAX_TILE_HEIGHT)}
               />
             ))}
           </View>

@@ -34,20 +34,31 @@ export function PathFinishCard({
   onOpenLibrary,
   onOpenSightReading,
 }: PathFinishCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isLargeText } = useLayout();
+  // With large text on a phone the card scrolls, so the actions come before the message.
+  const isCompact = isLargeText && !isTablet;
+  const message = (
+    <AppText color={Colors.heroSecondaryText} isCentered style={!isLargeText && styles.message}>
+      {describeFinish(summary)}
+    </AppText>
+  );
   return (
     <HeroCard style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {(isTablet || !isLargeText) && (
-          <IconWell icon="award" tone="hero" size={isTablet ? 112 : 56} isRound />
-        )}
-        <AppText role="heading" variant={isTablet ? 'figure' : 'title'} color={Colors.inverseText} isCentered>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
+      >
+        {!isCompact && <IconWell icon="award" tone="hero" size={isTablet ? 112 : 56} isRound />}
+        <AppText
+          role="heading"
+          variant={isTablet ? 'figure' : isCompact ? 'section' : 'title'}
+          color={Colors.inverseText}
+          isCentered
+        >
           You have finished the path
         </AppText>
-        <AppText color={Colors.heroSecondaryText} isCentered style={!isLargeText && styles.message}>
-          {describeFinish(summary)}
-        </AppText>
-        {isTablet && !isLargeText && (
+        {!isCompact && message}
+        {isTallTablet && !isLargeText && (
           <Card variant="score" style={styles.preview}>
             <UnitPreview unit={lastUnit} />
           </Card>
@@ -56,6 +67,7 @@ export function PathFinishCard({
           <Button label="Choose a piece" icon="library" variant="hero" onPress={onOpenLibrary} />
           <Button label="Sight reading" icon="eye" variant="heroSecondary" onPress={onOpenSightReading} />
         </View>
+        {isCompact && message}
       </ScrollView>
     </HeroCard>
   );
@@ -70,7 +82,8 @@ const styles = StyleSheet.create({
     gap: Spacing.sm,
     padding: Spacing.md,
   },
-  preview: { alignSelf: 'stretch', height: 220, margin: Spacing.xl },
+  tabletContent: { padding: Spacing.xl },
+  preview: { alignSelf: 'stretch', height: 220, marginVertical: Spacing.xl },
   message: { maxWidth: 500 },
   actions: {
     flexDirection: 'row',

@@ -74,7 +74,7 @@ export function PathPrompts({ prompt, onSkipTo, onTestOut, onClose }: PathPrompt
           isVisible
           icon="award"
           title={`Test out of “${prompt.chapter.title}”?`}
-          message={`Play one short piece with the beat. A score of ${CHAPTER_TEST_PASS_SCORE} passes all ${prompt.chapter.units.length} units, and you can try as often as you like.`}
+          message={`Play one short piece with the beat. A score of ${CHAPTER_TEST_PASS_SCORE} passes all ${prompt.chapter.units.length} units. You can try again at any time.`}
           actions={
             <>
               {cancelButton}

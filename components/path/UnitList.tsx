@@ -26,6 +26,7 @@ export function UnitList({
   const columns = [mapUnits.slice(0, columnLength), mapUnits.slice(columnLength)].filter(
     (column) => column.length > 0,
   );
+  const rowStyle = isTablet && !isLargeText && styles.tallRow;
   return (
     <View style={[styles.columns, isTablet && styles.grow]}>
       {columns.map((column) => (
@@ -40,9 +41,10 @@ export function UnitList({
               hasDivider={index > 0}
               accessibilityLabel={describeUnit(mapUnit.unit, mapUnit.status)}
               onPress={() => onUnitPress(mapUnit)}
-              style={isTablet && !isLargeText && [styles.tallRow, { flexGrow: 1 / columnLength }]}
+              style={rowStyle}
             />
           ))}
+          {column.length < columnLength && <View style={rowStyle} />}
         </View>
       ))}
     </View>
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: Spacing.xl },
   column: { flex: 1 },
   grow: { flexGrow: 1 },
-  tallRow: { minHeight: 76 },
+  tallRow: { flexGrow: 1, flexBasis: 76 },
 });

@@ -52,13 +52,13 @@ function Explanation({ unit, isStacked }: { unit: PathUnit; isStacked: boolean }
 export function UnitView(props: UnitViewProps): ReactElement {
   const { unit, unitCount, unitProgress, demonstration, onToggleDemonstration } = props;
   const { picture, exercise } = unit;
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
   const hasFooterHeading = !(isStacked && isLargeText);
   const gap = isTablet ? Spacing.lg : 10;
   const exerciseDemonstration = demonstration?.score === exercise.getScore() ? demonstration : undefined;
   // When only one of them fits, the exercise replaces the lesson during its demonstration.
-  const isSplitView = isTablet && !isLargeText;
+  const isSplitView = isTallTablet && !isLargeText;
   const isLessonVisible = isSplitView || !exerciseDemonstration;
 
   const header = (

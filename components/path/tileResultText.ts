@@ -3,7 +3,7 @@ import type { Advice } from '@/engine/grading/advice';
 import { formatCount } from '@/engine/text/formatCount';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 
-function countOutcomes({ passes }: RunGrade, outcome: NoteOutcome): number {
+export function countOutcomes({ passes }: RunGrade, outcome: NoteOutcome): number {
   return passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result === outcome).length;
 }
 

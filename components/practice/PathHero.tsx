@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { IconWell } from '@/components/ui/IconWell';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useLayout } from '@/components/ui/useLayout';
@@ -21,13 +22,19 @@ interface PathHeroProps {
 export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const { currentUnit, unitCount, passedCount } = summary;
+  const hasFigure = isTablet && !isPortrait && !isLargeText;
   const position = currentUnit
     ? `Unit ${currentUnit.id} of ${unitCount}`
     : `${passedCount} of ${unitCount} units passed`;
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard]}>
       <Pill label="Beginner path" tone="hero" style={styles.pill} />
-      {isTablet && !isPortrait && currentUnit && (
+      {hasFigure && !currentUnit && (
+        <View style={styles.award}>
+          <IconWell icon="award" tone="hero" size={128} isRound />
+        </View>
+      )}
+      {hasFigure && currentUnit && (
         <Card variant="score" style={styles.preview}>
           <UnitPreview unit={currentUnit} />
         </Card>
@@ -38,7 +45,7 @@ export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
           color={Colors.inverseText}
           numberOfLines={isTablet || isLargeText ? 3 : 1}
         >
-          {currentUnit?.title ?? 'Path complete'}
+          {currentUnit?.title ?? 'Path finished'}
         </AppText>
         <AppText variant="caption" color={Colors.heroSecondaryText}>
           {isTablet && currentUnit ? `${position} · ${currentUnit.chapterTitle}` : position}
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: Spacing.xs, padding: Spacing.md },
   tabletCard: { gap: Spacing.lg, padding: 20 },
   pill: { alignSelf: 'flex-start' },
+  award: { alignItems: 'center' },
   preview: { flexGrow: 1, minHeight: 150, maxHeight: 220 },
   summary: { marginVertical: Spacing.sm },
   progress: { marginTop: Spacing.xs, marginBottom: Spacing.md },

@@ -24,6 +24,7 @@ interface LevelPickerViewProps {
 export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
+  const hasSummaries = isTablet && !isLargeText;
   const rules = SIGHT_READING_LEVELS[level - 1];
   const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };
   return (
@@ -46,7 +47,7 @@ export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewPr
               />
               <View style={styles.fill}>
                 <AppText variant={isTablet ? 'section' : 'label'}>{title}</AppText>
-                {isTablet && !isLargeText && (
+                {(hasSummaries || (isStacked && isSelected)) && (
                   <AppText variant="caption" color={Colors.mutedText}>
                     {summary}
                   </AppText>
@@ -66,8 +67,11 @@ export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewPr
             {rules.summary}
           </AppText>
         </View>
-        {examples.slice(0, isTablet && !isPortrait ? undefined : 1).map((example, index) => (
+        {examples.slice(0, isTablet ? undefined : 1).map((example, index) => (
           <Card key={index} variant="score" style={styles.example}>
+            <AppText aria-hidden variant="small" color={Colors.mutedText} style={styles.exampleLabel}>
+              Example
+            </AppText>
             <ScorePreview
               score={example}
               maxStaffSpace={isTablet ? 8 : 7}
@@ -103,5 +107,6 @@ const styles = StyleSheet.create({
   tabletDetail: { padding: Spacing.xl },
   heading: { paddingHorizontal: Spacing.xs },
   example: { flexGrow: 1, minHeight: 140, paddingVertical: 0, borderRadius: Radius.control },
+  exampleLabel: { paddingTop: 6 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ScorePreview } from '@/components/score/ScorePreview';
 import { WrappedScore } from '@/components/score/WrappedScore';
@@ -24,15 +25,20 @@ export function PreviewScore({ score }: { score: Score }): ReactElement {
   return (
     <>
       {lines.map((line, index) => (
-        <ScorePreview
-          key={index}
-          score={line}
-          isFingeringVisible
-          isMeterHidden={index > 0}
-          maxStaffSpace={width / STAFF_SPACES_PER_WINDOW}
-          accessibilityLabel={`Bars ${line.bars.map(({ number }) => number).join(' and ')}`}
-        />
+        <View key={index} style={styles.line}>
+          <ScorePreview
+            score={line}
+            isFingeringVisible
+            isMeterHidden={index > 0}
+            maxStaffSpace={width / STAFF_SPACES_PER_WINDOW}
+            accessibilityLabel={`Bars ${line.bars.map(({ number }) => number).join(' and ')}`}
+          />
+        </View>
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flex: 1, maxHeight: 300 },
+});

@@ -37,7 +37,8 @@ export function PreviewView({
   onBack,
 }: PreviewViewProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
-  const isStacked = isLargeText && (!isTablet || isPortrait);
+  // The countdown leaves no time to scroll, so large text gets the checklist as one line.
+  const isCompact = isLargeText && (!isTablet || isPortrait);
   const { meter, quarterBpm } = piece.score.bars[0];
   const tempoText = `${Math.round(convertToBeatBpm(quarterBpm, meter))} bpm`;
   const checklistItems = [
@@ -63,20 +64,22 @@ export function PreviewView({
         <Card variant="score" style={styles.score}>
           <PreviewScore score={piece.score} />
         </Card>
-        <View style={[spacing, !isStacked && styles.row]}>
-          {checklistItems.map(({ icon, title, subtitle }) => (
-            <Card
-              key={icon}
-              style={[
-                styles.checklistCard,
-                isTablet && styles.tabletChecklistCard,
-                !isStacked && styles.fill,
-              ]}
-            >
-              <ListRow title={title} subtitle={subtitle} leading={<IconWell icon={icon} size={36} />} />
-            </Card>
-          ))}
-        </View>
+        {isCompact ? (
+          <AppText variant="bodyStrong" isCentered>
+            {checklistItems.map(({ title }) => title).join(' · ')}
+          </AppText>
+        ) : (
+          <View style={[spacing, styles.row]}>
+            {checklistItems.map(({ icon, title, subtitle }) => (
+              <Card
+                key={icon}
+                style={[styles.checklistCard, isTablet && styles.tabletChecklistCard, styles.fill]}
+              >
+                <ListRow title={title} subtitle={subtitle} leading={<IconWell icon={icon} size={36} />} />
+              </Card>
+            ))}
+          </View>
+        )}
       </View>
     </Screen>
   );
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   countdown: { width: '18%' },
   seconds: { minWidth: 34 },
-  score: { flexGrow: 1, minHeight: 220, paddingVertical: 0 },
+  score: { flexGrow: 1, justifyContent: 'center', minHeight: 200, paddingVertical: 0 },
   checklistCard: {
     justifyContent: 'center',
     paddingVertical: 0,

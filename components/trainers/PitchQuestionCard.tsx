@@ -50,14 +50,14 @@ function EchoDots({ question, answer }: Pick<PitchQuestionCardProps, 'question' 
 export function PitchQuestionCard(props: PitchQuestionCardProps): ReactElement {
   const { question, answer, isSounding, onChoose, onPlaySound, onNext } = props;
   const { item } = question;
-  const { isTablet } = useLayout();
+  const { isTablet, isTallTablet } = useLayout();
   const marks = useMemo(() => getAnswerMarks(question, answer), [question, answer]);
   const text = getQuestionText(question, answer);
   const isRevealed = text.result !== undefined;
-  const hasReplayFigure = isTablet && item.choices !== undefined && !isRevealed;
+  const hasReplayFigure = isTallTablet && item.choices !== undefined && !isRevealed;
 
   function renderFigure(): ReactElement | null {
-    if (item.choices && !isTablet) return null;
+    if (item.choices && !isTallTablet) return null;
     if (isRevealed || !(item.symbol || item.soundNotation))
       return <QuestionStaff question={question} marks={marks} />;
     if (item.symbol) {

@@ -12,7 +12,7 @@ export const NOTES = defineChapter({
       summary: 'The key that everything starts from.',
       paragraphs: [
         'The black keys come in twos and threes. The white key just left of any two is a C, and the one nearest the middle of the piano is middle C, also called C4.',
-        'Play it with your right thumb, finger 1, once for each tile, and let the wide ones ring. The app waits for you and adds the harmony.',
+        'In the exercise, each tile is one note, and a wide tile is a long one. Play them with your right thumb, finger 1. The app waits for you and adds the harmony.',
       ],
       picture: {
         view: 'keyboard',

@@ -106,12 +106,12 @@ describe.each(EXERCISES)('the exercise of %s', (_name, exercise) => {
 });
 
 describe.each(EXERCISES.filter(([, { isNotated }]) => !isNotated))('the tiles of %s', (_name, exercise) => {
-  it('fill two rows, beat for beat', () => {
-    const rowBeatCount = exercise.getScore().bars.length * 2;
-    const beatCounts = createTileRows(exercise).map((row) =>
+  it.each([2, 4])('fill %i rows, beat for beat', (rowCount) => {
+    const rowBeatCount = (exercise.getScore().bars.length * 4) / rowCount;
+    const beatCounts = createTileRows(exercise, rowCount).map((row) =>
       computeSum(row.map(({ beatCount }) => beatCount)),
     );
-    expect(beatCounts).toEqual([rowBeatCount, rowBeatCount]);
+    expect(beatCounts).toEqual(Array(rowCount).fill(rowBeatCount));
   });
 });
 

@@ -15,9 +15,10 @@ export const READING = defineChapter({
       ],
       picture: {
         view: 'staff',
-        caption: 'The spaces. The lines take the letters in between.',
-        notation: `R: "F" F4/4 "A" A "C" C5 "E" E
-          L: "A" A2/4 "C" C3 "E" E "G" G`,
+        caption: 'The spaces of the bass staff, then the treble.',
+        notation: `meter: 8/4
+          R: s/1 "F" F4/4 "A" A "C" C5 "E" E
+          L: "A" A2/4 "C" C3 "E" E "G" G s/1`,
       },
       exercise: {
         title: 'Landmarks',

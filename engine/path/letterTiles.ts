@@ -7,8 +7,8 @@ import type { Exercise, LetterTile } from '@/types/path';
 
 export type TileMusic = Pick<Exercise, 'getScore'> & Partial<Pick<Exercise, 'hands'>>;
 
-/** The learner's notes in two rows of whole bars. The music has one note at a time and no rests. */
-export function createTileRows({ getScore, hands }: TileMusic): LetterTile[][] {
+/** The learner's notes in `rowCount` rows of equal length. The music has one note at a time and no rests. */
+export function createTileRows({ getScore, hands }: TileMusic, rowCount: number): LetterTile[][] {
   const score = getScore();
   const findFinger = createFingerLookup(score);
   const beatMs = convertTicksToMs(TICKS_PER_QUARTER, score.bars[0].quarterBpm);
@@ -23,9 +23,8 @@ export function createTileRows({ getScore, hands }: TileMusic): LetterTile[][] {
       noteKey: getNoteKey(note.tick, note.pitch),
       beatCount: Math.round(note.durationMs / beatMs),
     }));
-  const rowBarCount = score.bars.length / 2;
-  return [
-    tiles.filter(({ barIndex }) => barIndex < rowBarCount),
-    tiles.filter(({ barIndex }) => barIndex >= rowBarCount),
-  ];
+  const rowBarCount = score.bars.length / rowCount;
+  return Array.from({ length: rowCount }, (_, rowIndex) =>
+    tiles.filter(({ barIndex }) => Math.floor(barIndex / rowBarCount) === rowIndex),
+  );
 }

@@ -13,7 +13,7 @@ async function openPiece(level, options) {
   return app;
 }
 
-const waitForReport = () => advanceUntil(() => screen.queryByText('Another'));
+const waitForReport = () => advanceUntil(() => screen.queryByText('Try again'));
 
 it(
   'a perfect reading scores 100',
@@ -27,12 +27,12 @@ it(
 );
 
 it(
-  '"Another" previews a new piece after a learner\'s reading',
+  '"New piece" previews a new piece after a learner\'s reading',
   async () => {
     const app = await openPiece(1, { hasKeyboard: true, playingStyle: 'learner' });
     await waitForReport();
     app.pianist.setStyle('silent');
-    await pressControl('Another');
+    await pressControl('New piece');
 
     expect(screen.getByText('Look it through')).toBeOnTheScreen();
   },

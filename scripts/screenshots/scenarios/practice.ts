@@ -16,7 +16,7 @@ export const PRACTICE_SCENARIOS: Scenario[] = [
     name: 'practice-path-finished',
     async open(page) {
       await storePassedUnits(page, 51);
-      await openPractice(page, 'Path complete');
+      await openPractice(page, 'Path finished');
     },
   },
   {

@@ -30,4 +30,5 @@ export async function relaunchWithRecordFault(
   );
   await page.reload();
   await waitForApp(page);
+  await page.addStyleTag({ content: '[data-testid=dev-panel-tab] { display: none }' });
 }
