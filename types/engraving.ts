@@ -19,10 +19,12 @@ export interface EngravingOptions {
   staffSpace: number;
   isMeterHidden?: boolean;
   areBarNumbersHidden?: boolean;
-  /** Leaves `fingeringPaths` empty, so that fingering takes no room. */
+  /** Leaves `fingeringPaths` empty, so that fingering takes no space. */
   isFingeringHidden?: boolean;
   /** In points. A taller wrapped system or preview is engraved smaller, over the same width. */
   maxSystemHeight?: number;
+  /** In points, with the header. A narrower scrolling system is stretched towards it, by at most 2.5 times. */
+  minWidth?: number;
 }
 
 export interface EngravedNotehead {

@@ -8,8 +8,7 @@ import type { BarSource } from './barSource';
 import { computeBounds, engraveHeader, getHeaderWidth } from './draw/header';
 import { createBarFrame } from './measure/barFrame';
 import { estimateStaffGap } from './measure/estimates';
-import type { Spring } from './measure/model';
-import { getTotalLength, MINIMUM_STRETCH } from './measure/springs';
+import { getTotalLength, MINIMUM_STRETCH, solveStretch } from './measure/springs';
 import { getStaffTops, measureMissingGap } from './staffGap';
 import { type BarSpacing, createSystemEngraver, type SystemEngraver } from './systemEngraver';
 import { STAFF_HEIGHT, STAFF_SPACE } from './units';
@@ -28,23 +27,6 @@ export interface SystemRequest {
   /** A system that would need more stretch than this is left short of `width`. */
   maximumStretch: number;
   options: EngravingOptions;
-}
-
-/** The stretch at which the springs add up to `length`. Each round fixes the springs that are at their minimum. */
-function solveStretch(springs: Spring[], length: number): number {
-  let stretch = Infinity;
-  for (;;) {
-    let fixedLength = 0;
-    let naturalLength = 0;
-    for (const { natural, minimum } of springs) {
-      if (natural > 0 && natural * stretch > minimum) naturalLength += natural;
-      else fixedLength += minimum;
-    }
-    const nextStretch = (length - fixedLength) / naturalLength;
-    if (!(nextStretch > MINIMUM_STRETCH)) return MINIMUM_STRETCH;
-    if (nextStretch >= stretch) return stretch;
-    stretch = nextStretch;
-  }
 }
 
 function spaceBars(
@@ -93,7 +75,7 @@ function* drawBars(
       options,
       getSpacing,
     });
-    for (const barIndex of barIndexes) yield* engraver.prepareBar(barIndex);
+    for (const barIndex of barIndexes) yield* engraver.prepareCanvas(barIndex);
     const canvases = barIndexes.map(engraver.getCanvas);
     const missingGap = source.staffCount === 2 ? Math.max(...canvases.map(measureMissingGap)) : 0;
     if (missingGap < GAP_TOLERANCE || attemptCount === MAXIMUM_ATTEMPT_COUNT || gap === MAXIMUM_STAFF_GAP) {

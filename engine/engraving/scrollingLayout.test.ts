@@ -1,20 +1,27 @@
 import { compileNotation } from '@/engine/notation/compileNotation';
 import { drainTask } from '@/engine/tasks/runTask';
 import { compileWithChord, engraveBar, engraveBars, getBoxes, OPTIONS } from '@/test/harness/engraving';
+import type { ScoreExcerpt } from '@/types/score';
 
 import { createScrollingLayout } from './scrollingLayout';
 import { getTickX } from './tickPoints';
 
 const createLayout = (text: string) => createScrollingLayout(compileNotation(text), OPTIONS);
 
-/** The number of bars whose notes are read to draw one bar in the middle of `barCount`. */
-function countBarsRead(barCount: number) {
-  const score = compileNotation(`R: ${'(C5/4 D E F) | '.repeat(barCount - 1)} C/1`);
+/** The returned set receives the index of each bar whose notes are read from now on. */
+function recordBarReads({ bars }: ScoreExcerpt) {
   const readIndexes = new Set<number>();
-  for (const bar of score.bars) {
+  for (const bar of bars) {
     const { voices } = bar;
     Object.defineProperty(bar, 'voices', { get: () => readIndexes.add(bar.index) && voices });
   }
+  return readIndexes;
+}
+
+/** The number of bars whose notes are read to draw one bar in the middle of `barCount`. */
+function countBarsRead(barCount: number) {
+  const score = compileNotation(`R: ${'(C5/4 D E F) | '.repeat(barCount - 1)} C/1`);
+  const readIndexes = recordBarReads(score);
   createScrollingLayout(score, OPTIONS).getBar(barCount / 2);
   return readIndexes.size;
 }
@@ -64,6 +71,31 @@ it('moves the staves apart for notes on ledger lines between them', () => {
 
 it('keeps each hand’s elements in its own path', () => {
   expect(engraveBar('R: C5/1\nL: C3/2 D').handPaths).toEqual({ R: '', L: expect.stringMatching(/^M/) });
+});
+
+describe('minWidth', () => {
+  function measureWidth(text: string, minWidth?: number) {
+    const score = compileNotation(text);
+    const layout = createScrollingLayout(score, { ...OPTIONS, minWidth });
+    const width = score.bars.reduce(
+      (sum, { index }) => sum + layout.getBar(index).width,
+      layout.getHeader(0).width,
+    );
+    return width * layout.scale;
+  }
+
+  it('stretches a narrower excerpt to fill it', () => {
+    expect(measureWidth('R: C5/4 D E F | G F E D', 700)).toBeCloseTo(700, 0);
+  });
+
+  it('leaves a wider excerpt at its natural spacing', () => {
+    expect(measureWidth('R: C5/4 D E F | G F E D', 200)).toBe(measureWidth('R: C5/4 D E F | G F E D'));
+  });
+
+  it('stretches the distance between two quarter notes to at most 925 units', () => {
+    const [first, second] = engraveBar('R: C5/4 D E F', { minWidth: 5000 }).noteheads;
+    expect(second.centerX - first.centerX).toBe(925);
+  });
 });
 
 describe('header', () => {
@@ -132,6 +164,25 @@ it('engraves a bar in steps exactly as it does at once', () => {
   const layout = createLayout(text);
 
   drainTask(layout.prepareBar(0));
+
+  expect(JSON.stringify(layout.getBar(0))).toBe(JSON.stringify(createLayout(text).getBar(0)));
+});
+
+it('reads at most one new bar in each step, also for a pedal row of several bars', () => {
+  const score = compileNotation(`L: ${'!ped C3/1 | '.repeat(7)} !lift C/1`);
+  const layout = createScrollingLayout(score, OPTIONS);
+  const readIndexes = recordBarReads(score);
+
+  const readCounts = Array.from(layout.prepareBar(0), () => readIndexes.size);
+
+  expect([...new Set(readCounts)]).toEqual([1, 2, 3, 4, 5]);
+});
+
+it('completes a bar whose preparation was abandoned', () => {
+  const text = 'R: (C5/4 D E F | G A B C6) | C5/1';
+  const layout = createLayout(text);
+  const task = layout.prepareBar(0);
+  for (let stepIndex = 0; stepIndex < 12; stepIndex++) task.next();
 
   expect(JSON.stringify(layout.getBar(0))).toBe(JSON.stringify(createLayout(text).getBar(0)));
 });

@@ -1,12 +1,15 @@
 import { getOrCreate } from '@/engine/collections/getOrCreate';
+import { clampValue } from '@/engine/math/statistics';
 import type { EngravedHeader, EngravingOptions, ScrollingLayout } from '@/types/engraving';
 import type { Bar, ScoreExcerpt, StaffIndex } from '@/types/score';
+import type { Task } from '@/types/task';
 
-import { createBarSource } from './barSource';
-import { engraveHeader } from './draw/header';
-import { createBarFrame } from './measure/barFrame';
+import { type BarSource, createBarSource } from './barSource';
+import { engraveHeader, getHeaderWidth } from './draw/header';
+import { createBarFrame, type FrameOptions } from './measure/barFrame';
 import { estimateStaffGap } from './measure/estimates';
-import { getTotalLength } from './measure/springs';
+import type { Spring } from './measure/model';
+import { getTotalLength, solveStretch } from './measure/springs';
 import { getStaffTops } from './staffGap';
 import { getClefAt } from './staffPositions';
 import { type BarSpacing, createSystemEngraver } from './systemEngraver';
@@ -14,10 +17,26 @@ import { STAFF_SPACE } from './units';
 
 /** The staff distance is chosen from this many bars, so that opening does not slow down with length. */
 const SAMPLE_BAR_COUNT = 32;
+const MAXIMUM_STRETCH = 2.5;
 
 function sampleBars(bars: Bar[]): Bar[] {
   const count = Math.min(SAMPLE_BAR_COUNT, bars.length);
   return Array.from({ length: count }, (_, index) => bars[Math.floor((index * bars.length) / count)]);
+}
+
+/** The stretch at which the header and all bars fill `width`, or 1. Only the bars within `width` are measured. */
+function findFillingStretch(source: BarSource, frameOptions: FrameOptions, width: number): number {
+  const { firstBarIndex, lastBarIndex } = source.range;
+  const { clefs, key } = source.getBar(firstBarIndex);
+  const springs: Spring[] = [];
+  let notesWidth = width - getHeaderWidth(clefs, key.fifths);
+  for (let barIndex = firstBarIndex; barIndex <= lastBarIndex; barIndex++) {
+    const { leadingWidth, trailingWidth } = createBarFrame(source, barIndex, frameOptions);
+    notesWidth -= leadingWidth + trailingWidth;
+    springs.push(...source.getMeasuredBar(barIndex).springs);
+    if (getTotalLength(springs, 1) >= notesWidth) return 1;
+  }
+  return clampValue(solveStretch(springs, notesWidth), 1, MAXIMUM_STRETCH);
 }
 
 export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingOptions): ScrollingLayout {
@@ -28,13 +47,15 @@ export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingO
     isSystemEnd: false,
     isMeterHidden: options.isMeterHidden ?? false,
   };
+  const scale = options.staffSpace / STAFF_SPACE;
+  const stretch = options.minWidth ? findFillingStretch(source, frameOptions, options.minWidth / scale) : 1;
   const spacings = new Map<number, BarSpacing>();
   const headers = new Map<string, EngravedHeader>();
 
   function createSpacing(barIndex: number): BarSpacing {
     const frame = createBarFrame(source, barIndex, frameOptions);
-    const notesWidth = getTotalLength(source.getMeasuredBar(barIndex).springs, 1);
-    return { frame, stretch: 1, width: frame.leadingWidth + notesWidth + frame.trailingWidth };
+    const notesWidth = getTotalLength(source.getMeasuredBar(barIndex).springs, stretch);
+    return { frame, stretch, width: frame.leadingWidth + notesWidth + frame.trailingWidth };
   }
 
   function getSpacing(barIndex: number): BarSpacing {
@@ -49,7 +70,7 @@ export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingO
     );
   }
 
-  const { getBar, prepareBar } = createSystemEngraver({
+  const { getBar, prepareCanvas } = createSystemEngraver({
     source,
     range: source.range,
     staffTops,
@@ -57,8 +78,14 @@ export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingO
     options,
     getSpacing,
   });
+
+  function* prepareBar(barIndex: number): Task {
+    yield* prepareCanvas(barIndex);
+    getBar(barIndex);
+  }
+
   return {
-    scale: options.staffSpace / STAFF_SPACE,
+    scale,
     staffTops,
     getBarWidth: (barIndex) => getSpacing(barIndex).width,
     getBar,

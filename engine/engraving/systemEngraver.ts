@@ -1,50 +1,17 @@
 import { getOrCreate } from '@/engine/collections/getOrCreate';
+import { listIntegers } from '@/engine/math/integers';
 import type { EngravedBar, EngravingOptions } from '@/types/engraving';
 import type { BarRange } from '@/types/score';
 import type { Task } from '@/types/task';
 
 import type { BarSource } from './barSource';
-import { drawBeams } from './draw/beams';
 import { type BarCanvas, createCanvas } from './draw/canvas';
-import { drawNoteheads } from './draw/noteheads';
 import { createRegion, type Region, type StageContext } from './draw/region';
-import { drawRests } from './draw/rests';
-import { drawEndBarline, drawStaves } from './draw/staves';
-import { drawFreeStems } from './draw/stems';
-import { drawTremolos } from './draw/tremolos';
 import { createEngravedBar } from './engravedBar';
-import { drawArticulations } from './marks/articulations';
-import { drawDynamics, drawHairpins } from './marks/dynamics';
-import { drawBarNumber, drawJumpMarks, drawVoltas } from './marks/navigationMarks';
-import { drawNoteMarks } from './marks/noteMarks';
-import { drawOttavas } from './marks/ottavas';
-import { drawPedals } from './marks/pedals';
-import { drawSlurs } from './marks/slurs';
-import { getLastSharedBarIndex } from './marks/spanRegions';
-import { drawExpressionTexts, drawTempoTexts } from './marks/texts';
-import { drawTies } from './marks/ties';
-import { drawTuplets } from './marks/tuplets';
 import type { BarFrame } from './measure/barFrame';
 import { measureFallbackBar } from './measure/measureBar';
 import type { MeasuredBar } from './measure/model';
-
-/** From the notes outwards: each stage avoids the elements of the stages before it. */
-const MARK_STAGES: ((context: StageContext) => void)[] = [
-  drawTies,
-  drawSlurs,
-  drawNoteMarks,
-  drawTuplets,
-  drawBarNumber,
-  drawOttavas,
-  drawDynamics,
-  drawExpressionTexts,
-  drawHairpins,
-  drawPedals,
-  drawJumpMarks,
-  drawVoltas,
-  drawTempoTexts,
-  ({ canvas }) => drawEndBarline(canvas),
-];
+import { NOTE_STAGE_COUNT, STAGES } from './stages';
 
 export interface BarSpacing {
   frame: BarFrame;
@@ -65,8 +32,8 @@ export interface SystemEngraver {
   /** The bar's canvas with every stage drawn. */
   getCanvas(barIndex: number): BarCanvas;
   getBar(barIndex: number): EngravedBar;
-  /** Does the work of `getCanvas` in steps. */
-  prepareBar(barIndex: number): Task;
+  /** Does the work of `getCanvas` in steps, each of which is at most one stage of one bar. */
+  prepareCanvas(barIndex: number): Task;
 }
 
 interface BarProgress {
@@ -74,33 +41,9 @@ interface BarProgress {
   completedStageCount: number;
 }
 
-function drawNotes(specification: SystemSpecification, measured: MeasuredBar): BarCanvas {
-  const { index } = measured.bar;
-  const { frame, stretch, width } = specification.getSpacing(index);
-  const canvas = createCanvas(measured, frame, specification.staffTops, stretch, width);
-  drawStaves(canvas, index > specification.range.firstBarIndex);
-  drawNoteheads(canvas);
-  drawFreeStems(canvas);
-  drawBeams(canvas);
-  drawTremolos(canvas);
-  drawRests(canvas);
-  drawArticulations(canvas);
-
-  return canvas;
-}
-
-function drawNotesOrFallback(specification: SystemSpecification, barIndex: number): BarCanvas {
-  const measured = specification.source.getMeasuredBar(barIndex);
-  try {
-    return drawNotes(specification, measured);
-  } catch {
-    return drawNotes(specification, measureFallbackBar(measured.bar, measured.shapes));
-  }
-}
-
 /** Draws the bars of one system on demand. A bar draws its neighbours only as far as the marks they share need. */
 export function createSystemEngraver(specification: SystemSpecification): SystemEngraver {
-  const { source, range, isScrolling, options } = specification;
+  const { source, range, staffTops, isScrolling, options, getSpacing } = specification;
   const progressByBar = new Map<number, BarProgress>();
   const engravedBars = new Map<number, EngravedBar>();
   const claimedKeys = new Set<string>();
@@ -111,54 +54,73 @@ export function createSystemEngraver(specification: SystemSpecification): System
     return true;
   }
 
+  function listSystemBarIndexes({ firstBarIndex, lastBarIndex }: BarRange): number[] {
+    return listIntegers(
+      Math.max(firstBarIndex, range.firstBarIndex),
+      Math.min(lastBarIndex, range.lastBarIndex),
+    );
+  }
+
+  function createBarCanvas(measured: MeasuredBar): BarCanvas {
+    const { frame, stretch, width } = getSpacing(measured.bar.index);
+    return createCanvas(measured, frame, staffTops, stretch, width);
+  }
+
   function startBar(barIndex: number): BarProgress {
     function getRegion(firstBarIndex: number, lastBarIndex: number): Region {
-      const canvases: BarCanvas[] = [];
-      const endIndex = Math.min(lastBarIndex, range.lastBarIndex);
-      for (let index = Math.max(firstBarIndex, range.firstBarIndex); index <= endIndex; index++) {
-        canvases.push(advanceBar(index, progress.completedStageCount));
-      }
-      return createRegion(canvases);
+      const barIndexes = listSystemBarIndexes({ firstBarIndex, lastBarIndex });
+      return createRegion(barIndexes.map((index) => advanceBar(index, progress.completedStageCount)));
     }
-    const canvas = drawNotesOrFallback(specification, barIndex);
+    const canvas = createBarCanvas(source.getMeasuredBar(barIndex));
     const context = { canvas, source, range, isScrolling, options, getRegion, claimMark };
     const progress: BarProgress = { context, completedStageCount: 0 };
     return progress;
   }
 
+  /** A failed note stage restarts the bar in its fallback form. A failed mark stage is skipped. */
+  function runNextStage(progress: BarProgress): void {
+    const { context, completedStageCount } = progress;
+    try {
+      STAGES[completedStageCount].draw(context);
+    } catch {
+      const { bar, shapes, isFallback } = context.canvas.measured;
+      if (completedStageCount < NOTE_STAGE_COUNT && !isFallback) {
+        context.canvas = createBarCanvas(measureFallbackBar(bar, shapes));
+        progress.completedStageCount = 0;
+        return;
+      }
+      context.canvas.isFallback = true;
+    }
+    progress.completedStageCount++;
+  }
+
   function advanceBar(barIndex: number, stageCount: number): BarCanvas {
     const progress = getOrCreate(progressByBar, barIndex, startBar);
-    for (; progress.completedStageCount < stageCount; progress.completedStageCount++) {
-      try {
-        MARK_STAGES[progress.completedStageCount](progress.context);
-      } catch {
-        progress.context.canvas.isFallback = true;
-      }
-    }
+    while (progress.completedStageCount < stageCount) runNextStage(progress);
     return progress.context.canvas;
   }
 
+  /** `advanceBar` in steps. Another caller may advance any bar between two steps. */
+  function* prepareStages(barIndex: number, stageCount: number): Task {
+    const isNew = !progressByBar.has(barIndex);
+    const progress = getOrCreate(progressByBar, barIndex, startBar);
+    if (isNew) yield;
+    for (let stageIndex = progress.completedStageCount; stageIndex < stageCount; stageIndex++) {
+      for (const stageRange of STAGES[stageIndex].listRanges?.(progress.context) ?? []) {
+        for (const index of listSystemBarIndexes(stageRange)) yield* prepareStages(index, stageIndex);
+      }
+      advanceBar(barIndex, stageIndex + 1);
+      yield;
+    }
+  }
+
   function getCanvas(barIndex: number): BarCanvas {
-    return advanceBar(barIndex, MARK_STAGES.length);
+    return advanceBar(barIndex, STAGES.length);
   }
 
-  function* prepareBar(barIndex: number): Task {
-    const lastBarIndex = Math.min(range.lastBarIndex, getLastSharedBarIndex(source.getBar(barIndex)));
-    for (let index = barIndex; index <= lastBarIndex; index++) {
-      source.getMeasuredBar(index);
-      yield;
-      advanceBar(index, 0);
-      yield;
-    }
-    for (let stageCount = 1; stageCount <= MARK_STAGES.length; stageCount++) {
-      advanceBar(barIndex, stageCount);
-      yield;
-    }
+  function getBar(barIndex: number): EngravedBar {
+    return getOrCreate(engravedBars, barIndex, () => createEngravedBar(getCanvas(barIndex)));
   }
 
-  return {
-    getCanvas,
-    prepareBar,
-    getBar: (barIndex) => getOrCreate(engravedBars, barIndex, () => createEngravedBar(getCanvas(barIndex))),
-  };
+  return { getCanvas, getBar, prepareCanvas: (barIndex) => prepareStages(barIndex, STAGES.length) };
 }

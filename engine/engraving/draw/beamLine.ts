@@ -1,5 +1,7 @@
 /** Chooses the slope and height of a beam. */
 
+import { roundToMultiple } from '@/engine/math/rounding';
+
 import { getBeamCount } from '../noteGlyphs';
 import { type Direction, MIDDLE_POSITION, STAFF_SPACE, STEM_THICKNESS, UP } from '../units';
 import {
@@ -110,7 +112,7 @@ function createOuterLine(canvas: BarCanvas, group: PositionedChord[], startX: nu
   const stems = describeStems(group, headDistances);
   const slopeLimit = direction * getSlopeLimit(headDistances, stems[stems.length - 1].x);
   const slant = canvas.measured.shapes.getBeamSlant(stems, direction, slopeLimit);
-  const rise = Math.round(slant.rise / BEAM_GRID) * BEAM_GRID;
+  const rise = roundToMultiple(slant.rise, BEAM_GRID);
 
   let distance = referenceDistance + direction * slant.startY;
   if (!isSmall && !group.some(({ layout }) => layout.side)) {

@@ -1,7 +1,7 @@
 /** Bar numbers, voltas and the signs and words that direct the order of playing. */
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { Glyph } from '@/types/engraving';
-import type { Bar } from '@/types/score';
+import type { Bar, BarRange } from '@/types/score';
 
 import { type BarCanvas, drawGlyph, type DrawTarget } from '../draw/canvas';
 import { findFreeTop, findTopOutsideStaff, selectBoxes } from '../draw/placement';
@@ -91,16 +91,23 @@ function drawVoltaBracket(context: StageContext, bars: Bar[], top: number): void
   }
 }
 
-/** Draws all the adjacent endings on this system at one height. */
-export function drawVoltas(context: StageContext): void {
-  const { canvas, source, range } = context;
-  if (!canvas.measured.bar.volta) return;
+/** The adjacent bars of this system that have a volta, if the context's bar has one. */
+export function listVoltaRanges({ canvas, source, range }: StageContext): BarRange[] {
+  if (!canvas.measured.bar.volta) return [];
   let firstBarIndex = canvas.measured.bar.index;
   let lastBarIndex = firstBarIndex;
   while (firstBarIndex > range.firstBarIndex && source.getBar(firstBarIndex - 1).volta) firstBarIndex--;
   while (lastBarIndex < range.lastBarIndex && source.getBar(lastBarIndex + 1).volta) lastBarIndex++;
-  if (!context.claimMark(`voltas ${firstBarIndex}`)) return;
+  return [{ firstBarIndex, lastBarIndex }];
+}
 
+/** Draws all the adjacent endings on this system at one height. */
+export function drawVoltas(context: StageContext): void {
+  const { canvas, source } = context;
+  const [range] = listVoltaRanges(context);
+  if (!range || !context.claimMark(`voltas ${range.firstBarIndex}`)) return;
+
+  const { firstBarIndex, lastBarIndex } = range;
   const boxes = getRegionBoxes(context.getRegion(firstBarIndex, lastBarIndex), -Infinity, Infinity);
   const top = findTopOutsideStaff(boxes, canvas.staffTops, 0, UP, VOLTA_HEIGHT, SIGN_DISTANCE);
   const brackets: Bar[][] = [];

@@ -1,12 +1,12 @@
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
-import type { PedalSpan } from '@/types/score';
+import type { BarRange, PedalSpan } from '@/types/score';
 
 import type { DrawTarget } from '../draw/canvas';
 import { MARK_PADDING } from '../draw/placement';
 import { drawRegionGlyph, drawRegionRectangle, type Region, type StageContext } from '../draw/region';
 import { getSystemBottom } from '../draw/staves';
 import { LINE_THICKNESS, NOTEHEAD_HALF_WIDTH } from '../units';
-import { claimSpanRegion, findPositionX, isEndInRegion } from './spanRegions';
+import { claimSpanRegion, findPositionX, isEndInRegion, listSpanRanges } from './spanRegions';
 
 const STAFF_DISTANCE = 110;
 const HOOK_HEIGHT = 95;
@@ -88,13 +88,19 @@ function drawPedal(region: Region, rowRegion: Region, span: PedalSpan): void {
 }
 
 /** The whole system, or in a scrolling system the blocks of bars that the press touches. */
-function getRowRegion(
-  { isScrolling, range, getRegion }: StageContext,
-  { firstBarIndex, lastBarIndex }: Region,
-): Region {
-  if (!isScrolling) return getRegion(range.firstBarIndex, range.lastBarIndex);
-  const lastBlockStart = lastBarIndex - (lastBarIndex % ROW_BAR_COUNT);
-  return getRegion(firstBarIndex - (firstBarIndex % ROW_BAR_COUNT), lastBlockStart + ROW_BAR_COUNT - 1);
+function getRowRange(
+  { isScrolling, range }: StageContext,
+  { firstBarIndex, lastBarIndex }: BarRange,
+): BarRange {
+  if (!isScrolling) return range;
+  return {
+    firstBarIndex: firstBarIndex - (firstBarIndex % ROW_BAR_COUNT),
+    lastBarIndex: lastBarIndex - (lastBarIndex % ROW_BAR_COUNT) + ROW_BAR_COUNT - 1,
+  };
+}
+
+export function listPedalRanges(context: StageContext): BarRange[] {
+  return listSpanRanges(context, ['pedal']).map((range) => getRowRange(context, range));
 }
 
 export function drawPedals(context: StageContext): void {
@@ -102,6 +108,7 @@ export function drawPedals(context: StageContext): void {
     if (span.kind !== 'pedal') continue;
     const region = claimSpanRegion(context, span);
     if (!region) continue;
-    drawPedal(region, getRowRegion(context, region), span);
+    const { firstBarIndex, lastBarIndex } = getRowRange(context, region);
+    drawPedal(region, context.getRegion(firstBarIndex, lastBarIndex), span);
   }
 }

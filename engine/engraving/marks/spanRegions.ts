@@ -1,9 +1,9 @@
-import type { Bar, BarPosition, Span } from '@/types/score';
+import type { BarPosition, BarRange, Span } from '@/types/score';
 
 import { findRegionBar, type Region, type StageContext } from '../draw/region';
 import { getTickX } from '../tickPoints';
 
-/** A longer span is drawn in pieces, so that showing one bar never lays out many others. */
+/** A longer span is drawn in sections, so that drawing one bar never lays out many others. */
 export const MAXIMUM_SPAN_BAR_COUNT = 12;
 
 function formatSpanKey(span: Span): string {
@@ -20,9 +20,21 @@ function getLastBarIndex(span: Span): number {
   return span.end.barIndex - (isEndingAtBarline ? 1 : 0);
 }
 
-/** The last bar whose notes the ties and spans of `bar` can need. */
-export function getLastSharedBarIndex({ index, spans = [] }: Bar): number {
-  return Math.min(index + MAXIMUM_SPAN_BAR_COUNT - 1, Math.max(index + 1, ...spans.map(getLastBarIndex)));
+/** The bars of the section of `span` that contains `barIndex`. */
+function getSectionRange(span: Span, barIndex: number): BarRange {
+  const firstBarIndex = barIndex - ((barIndex - span.start.barIndex) % MAXIMUM_SPAN_BAR_COUNT);
+  return {
+    firstBarIndex,
+    lastBarIndex: Math.min(getLastBarIndex(span), firstBarIndex + MAXIMUM_SPAN_BAR_COUNT - 1),
+  };
+}
+
+/** The bars in which each span of `kinds` that touches the context's bar is drawn. */
+export function listSpanRanges({ canvas }: StageContext, kinds: Span['kind'][]): BarRange[] {
+  const { index, spans = [] } = canvas.measured.bar;
+  return spans
+    .filter((span) => kinds.includes(span.kind) && index <= getLastBarIndex(span))
+    .map((span) => getSectionRange(span, index));
 }
 
 /** The bars of this system in which to draw `span`, or `undefined` if it is already drawn in `barIndex`. */
@@ -31,11 +43,10 @@ export function claimSpanRegion(
   span: Span,
   barIndex: number = context.canvas.measured.bar.index,
 ): Region | undefined {
-  const lastBarIndex = getLastBarIndex(span);
-  if (barIndex > lastBarIndex) return undefined;
-  const firstBarIndex = barIndex - ((barIndex - span.start.barIndex) % MAXIMUM_SPAN_BAR_COUNT);
+  if (barIndex > getLastBarIndex(span)) return undefined;
+  const { firstBarIndex, lastBarIndex } = getSectionRange(span, barIndex);
   if (!context.claimMark(`${formatSpanKey(span)} ${firstBarIndex}`)) return undefined;
-  return context.getRegion(firstBarIndex, Math.min(lastBarIndex, firstBarIndex + MAXIMUM_SPAN_BAR_COUNT - 1));
+  return context.getRegion(firstBarIndex, lastBarIndex);
 }
 
 export function isEndInRegion(region: Region, span: Span): boolean {

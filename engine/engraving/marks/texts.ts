@@ -1,15 +1,9 @@
 import { METRONOME_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { Glyph } from '@/types/engraving';
-import type { TextMark } from '@/types/score';
+import type { BarRange, TextMark } from '@/types/score';
 
 import { findTopOutsideStaff, selectBoxes } from '../draw/placement';
-import {
-  createRegion,
-  drawRegionGlyph,
-  getRegionBoxes,
-  type Region,
-  type StageContext,
-} from '../draw/region';
+import { createRegion, drawRegionGlyph, getRegionBoxes, type StageContext } from '../draw/region';
 import { createSpacer, joinGlyphs, shapeLines, shapeText, stackGlyphs } from '../glyphRuns';
 import { getTickX } from '../tickPoints';
 import { NOTEHEAD_HALF_WIDTH, UP } from '../units';
@@ -48,7 +42,7 @@ function shapeMark(mark: TextMark, maximumWidth: number): Glyph | undefined {
   return lines.length > 0 ? stackGlyphs(lines, LINE_HEIGHT) : undefined;
 }
 
-/** Words start at their note, or after a dynamic that stands there. */
+/** Words start at their note, or after a dynamic at that note. */
 function getPreferredX({ canvas }: StageContext, mark: TextMark): number {
   const x = getTickX(canvas.tickPoints, mark.tick) - NOTEHEAD_HALF_WIDTH;
   if (mark.kind === 'tempo') return mark.tick === 0 && canvas.frame.opening.width > 0 ? WORD_GAP : x;
@@ -58,13 +52,12 @@ function getPreferredX({ canvas }: StageContext, mark: TextMark): number {
   return Math.max(x, ...dynamics.map((box) => box.right + WORD_GAP));
 }
 
-function getOverflowRegion({ canvas, range, isScrolling, getRegion }: StageContext): Region {
+/** The bars that a text may cover when it is wider than its own. */
+function getOverflowRange({ canvas, range, isScrolling }: StageContext): BarRange {
+  if (!isScrolling) return range;
   const { index } = canvas.measured.bar;
-  if (!isScrolling) return getRegion(range.firstBarIndex, range.lastBarIndex);
-  return getRegion(
-    index + OVERFLOW_BAR_COUNT > range.lastBarIndex ? index - 1 : index,
-    index + OVERFLOW_BAR_COUNT,
-  );
+  const lastBarIndex = index + OVERFLOW_BAR_COUNT;
+  return { firstBarIndex: lastBarIndex > range.lastBarIndex ? index - 1 : index, lastBarIndex };
 }
 
 function drawTextMark(context: StageContext, mark: TextMark): void {
@@ -72,7 +65,11 @@ function drawTextMark(context: StageContext, mark: TextMark): void {
   let glyph = shapeMark(mark, Infinity);
   if (!glyph) return;
   const localX = getPreferredX(context, mark);
-  const region = localX + glyph.right <= canvas.width ? createRegion([canvas]) : getOverflowRegion(context);
+  const { firstBarIndex, lastBarIndex } = getOverflowRange(context);
+  const region =
+    localX + glyph.right <= canvas.width
+      ? createRegion([canvas])
+      : context.getRegion(firstBarIndex, lastBarIndex);
   const ownerBar = region.bars[canvas.measured.bar.index - region.firstBarIndex];
   const lastBar = region.bars[region.bars.length - 1];
   const regionRight = lastBar.x + lastBar.canvas.width;
@@ -114,6 +111,10 @@ function drawTextMarks(context: StageContext, marks: TextMark[]): void {
 
 function listTextMarks({ canvas }: StageContext, kind: TextMark['kind']): TextMark[] {
   return (canvas.measured.bar.marks ?? []).filter((mark): mark is TextMark => mark.kind === kind);
+}
+
+export function listTextRanges(context: StageContext, kind: TextMark['kind']): BarRange[] {
+  return listTextMarks(context, kind).length > 0 ? [getOverflowRange(context)] : [];
 }
 
 /** Sets a lone metronome value on the same line as the tempo words at its tick. */

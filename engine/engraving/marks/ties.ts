@@ -1,3 +1,5 @@
+import type { BarRange } from '@/types/score';
+
 import { drawTie, getEndX, type TieEnd } from './tieShapes';
 import type { BarCanvas } from '../draw/canvas';
 import { createRegion, type StageContext } from '../draw/region';
@@ -57,6 +59,11 @@ function drawTiesAcrossBarline(context: StageContext, barIndex: number): void {
     drawTie(region, start, stop, after ? undefined : region.notesRight);
   }
   for (const stop of incoming) drawTie(region, undefined, stop);
+}
+
+export function listTieRanges({ canvas }: StageContext): BarRange[] {
+  const { index } = canvas.measured.bar;
+  return [{ firstBarIndex: index - 1, lastBarIndex: index + 1 }];
 }
 
 export function drawTies(context: StageContext): void {

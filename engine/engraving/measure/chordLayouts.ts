@@ -25,7 +25,7 @@ export function hasFlag(layout: ChordLayout): boolean {
 /** Sets `shape` and the `offsetX` of each head. `direction` and `isBeamed` must be final. */
 export function assignChordShape(layout: ChordLayout, shapes: ShapeCache): void {
   const { chord, heads, direction, isSmall } = layout;
-  if (heads.length === 0) return;
+  if (heads.length <= 1 && !layout.hasStem) return;
   // Without a flag, every value from a half note down has the same shape.
   const value = chord.value < 2 || hasFlag(layout) ? chord.value : 4;
   layout.shape = shapes.getChordShape({

@@ -25,7 +25,7 @@ function getDotLeft(layout: ChordLayout, layouts: ChordLayout[]): number {
   return Math.max(right, layout.offsetX + layout.headWidth + (isUnderFlag ? FLAG_WIDTH : 0)) + DOT_GAP;
 }
 
-/** VexFlow puts the dot of a note on a line in the space above. A lower voice's dots are the mirror image. */
+/** The dot of a note on a line goes in the space above. A lower voice's dots are the mirror image. */
 function getDotSteps({ heads, side }: ChordLayout, shapes: ShapeCache): number[] {
   if (side !== DOWN) return shapes.getDotSteps(heads.map(({ rank }) => rank));
   const mirroredSteps = shapes.getDotSteps(heads.map(({ rank }) => -rank).reverse());

@@ -75,3 +75,20 @@ export function createSprings(bar: Bar, columns: Column[]): Spring[] {
     return { natural, minimum };
   });
 }
+
+/** The stretch at which the springs add up to `length`. Each round fixes the springs that are at their minimum. */
+export function solveStretch(springs: readonly Spring[], length: number): number {
+  let stretch = Infinity;
+  for (;;) {
+    let fixedLength = 0;
+    let naturalLength = 0;
+    for (const { natural, minimum } of springs) {
+      if (natural > 0 && natural * stretch > minimum) naturalLength += natural;
+      else fixedLength += minimum;
+    }
+    const nextStretch = (length - fixedLength) / naturalLength;
+    if (!(nextStretch > MINIMUM_STRETCH)) return MINIMUM_STRETCH;
+    if (nextStretch >= stretch) return stretch;
+    stretch = nextStretch;
+  }
+}

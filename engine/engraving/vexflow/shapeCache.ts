@@ -116,6 +116,7 @@ export function createShapeCache(): ShapeCache {
     getRestPosition: (value) => getOrCreate(restPositions, value, layOutRest),
     getRestDotOffsetY: (value) => getOrCreate(restDotOffsets, value, layOutRestDot),
     getDotSteps(positions) {
+      if (positions.length === 1) return [positions[0] % 2 === 0 ? UP : 0];
       const reduced = reducePositions(positions, Math.abs(positions[0] % 2), reduceDotInterval);
       return getOrCreate(dotSteps, reduced.join(), () => layOutDots(reduced));
     },
