@@ -72,12 +72,18 @@ function* inflateEntry(archive: Uint8Array, { name, originalSize }: UnzipFileInf
   return output;
 }
 
+/** `undefined` when `container` is damaged, since the score beside it may be intact. */
 function* readRootPath(archive: Uint8Array, container: UnzipFileInfo): ImportTask<string | undefined> {
-  const root = parseXml(decodeXml(yield* inflateEntry(archive, container)).trim());
-  return findChild(findChild(root, 'rootfiles'), 'rootfile')?.attributes['full-path'];
+  try {
+    const root = parseXml(decodeXml(yield* inflateEntry(archive, container)).trim());
+    return findChild(findChild(root, 'rootfiles'), 'rootfile')?.attributes['full-path'];
+  } catch (error) {
+    if (error instanceof ImportError) return undefined;
+    throw error;
+  }
 }
 
-/** For an archive whose container file is missing or names no entry. */
+/** For an archive whose container file is missing, damaged or names no entry. */
 function findXmlEntry(entries: UnzipFileInfo[]): UnzipFileInfo {
   const contentEntries = entries.filter(({ name }) => !METADATA_PATH_PATTERN.test(name));
   const xmlEntry = contentEntries.find(({ name }) => XML_PATH_PATTERN.test(name));
