@@ -67,8 +67,6 @@ export interface Attempt {
   /** Played from the first bar of the passage to its last. */
   isComplete: boolean;
   tools: PlayerTools;
-  /** The pacing, hands, tempo or loop differ from those that the Player opened with. */
-  haveToolsChanged: boolean;
   input: InputKind;
   capabilities: InputCapabilities;
   /** When the Player opened. */
@@ -82,6 +80,13 @@ export interface Attempt {
   grade?: RunGrade;
 }
 
+export interface FinishedSession {
+  /** The attempt is graded, unless nothing was heard. */
+  isScored: boolean;
+  /** Grades the attempt, in time proportional to its note count. */
+  getAttempt(): Attempt;
+}
+
 export type FingerLookup = (note: ExpectedNote) => Finger | undefined;
 
 /** The playback state machine. It reads no clock: each `nowMs` is the caller's time on `Clock`. */
@@ -93,7 +98,7 @@ export interface Player {
   /** The same object until something in it changes. */
   getState(): PlayerState;
   subscribe(listener: () => void): Unsubscribe;
-  onFinish(listener: (attempt: Attempt) => void): Unsubscribe;
+  onFinish(listener: (session: FinishedSession) => void): Unsubscribe;
   /** The time spent playing since the last call, which the `Attempt` then leaves out. */
   takePlayingMs(): number;
   /** Call it about once a frame while the status is `playing`. */

@@ -51,8 +51,8 @@ export function PlayerScreen({ navigation, route }: StackScreenProps<'Player'>):
       modeLabel={MODE_LABELS[mode]}
       mode={mode}
       score={detail.score}
-      initialTools={{ ...(loop ? { loop } : history.rememberedTools), ...(tempoPct && { tempoPct }) }}
-      onToolsChange={history.rememberTools}
+      initialTools={{ ...(loop ? { loop } : history.storedTools), ...(tempoPct && { tempoPct }) }}
+      onToolsChange={history.saveTools}
       onFinish={finishAttempt}
       onLeave={navigation.goBack}
     />

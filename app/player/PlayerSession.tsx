@@ -15,7 +15,8 @@ import { usePlayerState } from '@/components/player/usePlayerState';
 import { useInput } from '@/context/InputContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
-import { getLockedTools, getPassage } from '@/engine/playback/setup';
+import { NO_EXPECTATION } from '@/engine/playback/createPlayer';
+import { getLockedTools, getPassageRange } from '@/engine/playback/setup';
 import { useCalibrationOffer } from '@/hooks/calibration/useCalibrationOffer';
 import { useFingering } from '@/hooks/player/useFingering';
 import { useLeaveGuard } from '@/hooks/player/useLeaveGuard';
@@ -24,9 +25,6 @@ import { usePlayerInterruptions } from '@/hooks/player/usePlayerInterruptions';
 import { useExpectation } from '@/hooks/useExpectation';
 import { useInputEvents } from '@/hooks/useInputEvents';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
-import type { Expectation } from '@/types/expectation';
-
-const NO_EXPECTATION: Expectation = { kind: 'none' };
 
 interface PlayerSessionProps extends PlayerOptions, PlayerListeners {
   title: string;
@@ -62,12 +60,12 @@ export function PlayerSession(props: PlayerSessionProps): ReactElement {
   const { inputKind, pressScreenKey, releaseScreenKey } = useInput();
   const isFocused = useIsFocused();
 
-  const { player, controls } = usePlayer(options, { onToolsChange, onFinish });
-  const rules = useMemo(
-    () => ({ passage: getPassage(options), lockedTools: getLockedTools(options) }),
+  const { player, controls, isScoring } = usePlayer(options, { onToolsChange, onFinish });
+  const constraints = useMemo(
+    () => ({ passage: getPassageRange(options), lockedTools: getLockedTools(options) }),
     [options],
   );
-  const session: SessionModel = { player, controls, score, mode, inputKind, ...rules };
+  const session: SessionModel = { player, controls, score, mode, inputKind, ...constraints };
   const leaveGuard = useLeaveGuard(player, mode, onLeave);
 
   const calibrationOffer = useCalibrationOffer();
@@ -126,6 +124,7 @@ export function PlayerSession(props: PlayerSessionProps): ReactElement {
         <PlayerPrompt
           session={session}
           hint={hint}
+          isScoring={isScoring}
           onConnectKeyboard={() => navigation.navigate('InputPicker')}
           onLeave={leaveGuard.leaveSession}
         />
@@ -136,7 +135,7 @@ export function PlayerSession(props: PlayerSessionProps): ReactElement {
         onDecline={calibrationOffer.declineOffer}
       />
       <LeaveDialog
-        isVisible={leaveGuard.isConfirming}
+        isVisible={leaveGuard.isConfirmationVisible}
         onLeave={leaveGuard.leaveSession}
         onStay={leaveGuard.cancelLeaving}
       />

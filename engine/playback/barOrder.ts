@@ -1,7 +1,7 @@
 import type { Bar, BarRange, Score } from '@/types/score';
 import type { Timeline } from '@/types/timeline';
 
-function getLastPass(bar: Bar): number {
+function getLastVoltaPassNumber(bar: Bar): number {
   return Math.max(...(bar.volta?.passes ?? []));
 }
 
@@ -10,7 +10,7 @@ function isSkippedEnding(bars: Bar[], barIndex: number, range: BarRange): boolea
   if (!bars[barIndex].volta) return false;
   if (bars.slice(range.firstBarIndex, barIndex).every((bar) => bar.volta)) return false;
   for (let index = barIndex + 1; index <= range.lastBarIndex && bars[index].volta; index++) {
-    if (getLastPass(bars[index]) > getLastPass(bars[barIndex])) return true;
+    if (getLastVoltaPassNumber(bars[index]) > getLastVoltaPassNumber(bars[barIndex])) return true;
   }
   return false;
 }
@@ -29,7 +29,7 @@ export function getBarOrder(score: Score, range?: BarRange): number[] {
 }
 
 /** The pass through the written bar `barIndex` that is nearest to `playedBarIndex`, if the timeline has one. */
-export function findNearestPass(
+export function findNearestPlayedBarIndex(
   timeline: Timeline,
   barIndex: number,
   playedBarIndex: number,

@@ -12,13 +12,13 @@ export interface Beat {
 
 /** The felt beats from the bar's downbeat to its end. */
 export function getBeats(bar: Bar): Beat[] {
-  const durations = getBeatDurations(bar.meter);
+  const beatDurations = getBeatDurations(bar.meter);
   const beats: Beat[] = [];
   let tick = bar.isPickup ? Math.min(0, bar.durationTicks - getMeterTicks(bar.meter)) : 0;
   while (tick < bar.durationTicks) {
-    const beatIndex = beats.length % durations.length;
-    beats.push({ tick, durationTicks: durations[beatIndex], number: beatIndex + 1 });
-    tick += durations[beatIndex];
+    const beatIndex = beats.length % beatDurations.length;
+    beats.push({ tick, durationTicks: beatDurations[beatIndex], number: beatIndex + 1 });
+    tick += beatDurations[beatIndex];
   }
   return beats;
 }

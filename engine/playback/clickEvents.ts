@@ -10,8 +10,8 @@ import type { PlayedBar } from '@/types/timeline';
 import { getBeats, getFermataHolds } from './beats';
 import { getTimeAtTick } from './timeConversion';
 
-const MINIMUM_COUNT_IN_MS = 1500;
-const MINIMUM_COUNT_IN_BEATS = 2;
+const MIN_COUNT_IN_MS = 1500;
+const MIN_COUNT_IN_BEATS = 2;
 
 type ClickEvent = Extract<SoundEvent, { kind: 'click' }>;
 
@@ -46,15 +46,15 @@ export function getClickEvents(bars: Bar[], playedBars: PlayedBar[]): ClickEvent
 
 /** The clicks before a bar that starts at `startMs`: the beats that a pickup lacks, and whole bars as needed. */
 export function getCountIn(bar: Bar, startMs: number, tempoPct: number): CountInClick[] {
-  const durations = getBeatDurations(bar.meter);
+  const beatDurations = getBeatDurations(bar.meter);
   const convertToTime = (tick: number): number =>
     startMs + convertTicksToMs(tick, (bar.quarterBpm * tempoPct) / 100);
   const beats = getBeats(bar).filter((beat) => beat.tick < 0);
   let tick = beats[0]?.tick ?? 0;
-  while (beats.length < MINIMUM_COUNT_IN_BEATS || startMs - convertToTime(tick) < MINIMUM_COUNT_IN_MS) {
-    for (let number = durations.length; number >= 1; number--) {
-      tick -= durations[number - 1];
-      beats.unshift({ tick, durationTicks: durations[number - 1], number });
+  while (beats.length < MIN_COUNT_IN_BEATS || startMs - convertToTime(tick) < MIN_COUNT_IN_MS) {
+    for (let number = beatDurations.length; number >= 1; number--) {
+      tick -= beatDurations[number - 1];
+      beats.unshift({ tick, durationTicks: beatDurations[number - 1], number });
     }
   }
   return beats.map((beat) => ({

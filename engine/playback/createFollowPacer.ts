@@ -31,13 +31,13 @@ export function createFollowPacer(options: PacerOptions, startTimeMs: number): P
     }
   }
 
-  function moveToKey(key: FollowedKey, nowMs: number): void {
-    const reachedBarIndex = findPlayedBarIndex(timeline, key.playedMs);
+  function moveToFollowedKey(key: FollowedKey, nowMs: number): void {
+    const reachedPlayedBarIndex = findPlayedBarIndex(timeline, key.playedMs);
     // A skip is recognised only after a few keys, which seemed wrong until now.
-    if (reachedBarIndex > findPlayedBarIndex(timeline, nextMs))
+    if (reachedPlayedBarIndex > findPlayedBarIndex(timeline, nextMs))
       wrongKeyRemovers.forEach((remove) => remove());
     if (key.isRestart) {
-      marks.clearFrom(reachedBarIndex);
+      marks.clearFrom(reachedPlayedBarIndex);
       recording = truncateRecording(recording, notes, key.playedMs);
     } else {
       markMissedNotes(playedMs ?? startMs, key.playedMs);
@@ -52,7 +52,7 @@ export function createFollowPacer(options: PacerOptions, startTimeMs: number): P
     if (key.kind === 'ignored') return undefined;
     // Until a note has been matched, the first chord is still to come.
     if (key.playedMs !== playedMs && (playedMs !== undefined || key.kind === 'matched'))
-      moveToKey(key, nowMs);
+      moveToFollowedKey(key, nowMs);
     if (key.kind === 'optional') return undefined;
     recording.push(createUntimedEntry(event, key, notes));
     if (key.kind === 'wrong') {

@@ -22,11 +22,11 @@ export function createKeyStates(): KeyStates {
     const hint = currentHints.get(pitch);
     const highlight = heldHighlights.get(pitch) ?? hint?.highlight;
     const fingering = hint?.fingering;
-    const shown = store.get(pitch);
+    const currentState = store.get(pitch);
     const isUnchanged =
-      shown?.highlight === highlight &&
-      shown?.fingering?.finger === fingering?.finger &&
-      shown?.fingering?.hand === fingering?.hand;
+      currentState?.highlight === highlight &&
+      currentState?.fingering?.finger === fingering?.finger &&
+      currentState?.fingering?.hand === fingering?.hand;
     if (!isUnchanged) store.set(pitch, highlight || fingering ? { highlight, fingering } : undefined);
   }
 

@@ -38,10 +38,10 @@ export function createNextNoteDisplay(
     const hints = new Map<number, KeyState>();
     const [firstNote] = shownChord;
     const isHinted = firstNote !== undefined && (hasKeyHints || firstNote === allNotes[0]);
-    const comingNotes = isHinted
+    const upcomingNotes = isHinted
       ? notesByHand.flatMap((notes) => findChordFrom(notes, firstNote.onsetMs))
       : [];
-    for (const note of comingNotes) {
+    for (const note of upcomingNotes) {
       const isDue = note.onsetMs === firstNote.onsetMs;
       if (!isDue && (hints.has(note.pitch) || note.playedBarIndex > firstNote.playedBarIndex + 1)) continue;
       const finger = getFinger?.(note);

@@ -11,12 +11,14 @@ L: r/4  |: C3/2 G2                     | C3/8 D E F G/2 | C2/1      :| R        
 const SMALL_KEYBOARD = { ...MIDI_INPUT, capabilities: { pitchRange: { lowestPitch: 48, highestPitch: 76 } } };
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 300 };
 
-const barIndex = fc.integer({ min: 0, max: 5 });
-const pitch = fc.constantFrom(36, 43, 48, 50, 52, 61, 67, 72, 74, 76, 84);
-const toolChanges = fc.record(
+const barIndexArbitrary = fc.integer({ min: 0, max: 5 });
+const pitchArbitrary = fc.constantFrom(36, 43, 48, 50, 52, 61, 67, 72, 74, 76, 84);
+const toolChangesArbitrary = fc.record(
   {
     pacing: fc.constantFrom('timed', 'wait', 'follow'),
-    loop: fc.option(fc.record({ firstBarIndex: barIndex, lastBarIndex: barIndex }), { nil: undefined }),
+    loop: fc.option(fc.record({ firstBarIndex: barIndexArbitrary, lastBarIndex: barIndexArbitrary }), {
+      nil: undefined,
+    }),
     isAdaptive: fc.boolean(),
     hands: fc.constantFrom(['L'], ['R'], ['L', 'R']),
     tempoPct: fc.integer({ min: 20, max: 140 }),
@@ -24,16 +26,16 @@ const toolChanges = fc.record(
   },
   { requiredKeys: [] },
 );
-const action = fc.oneof(
-  fc.tuple(fc.constantFrom('pressKey', 'pressKey', 'releaseKey'), pitch),
+const actionArbitrary = fc.oneof(
+  fc.tuple(fc.constantFrom('pressKey', 'pressKey', 'releaseKey'), pitchArbitrary),
   fc.tuple(fc.constant('advanceBy'), fc.integer({ min: 1, max: 6000 })),
-  fc.tuple(fc.constant('changeTools'), toolChanges),
-  fc.tuple(fc.constant('seekToBar'), barIndex),
+  fc.tuple(fc.constant('changeTools'), toolChangesArbitrary),
+  fc.tuple(fc.constant('seekToBar'), barIndexArbitrary),
   fc.tuple(fc.constant('setPedal'), fc.constantFrom(0, 127)),
   fc.tuple(fc.constant('setInput'), fc.constantFrom(MIDI_INPUT, SCREEN_INPUT, SMALL_KEYBOARD)),
   fc.tuple(fc.constantFrom('start', 'start', 'pause', 'restart', 'playNextKeys')),
 );
-const actions = fc.array(action, { maxLength: 40, size: 'max' });
+const actionsArbitrary = fc.array(actionArbitrary, { maxLength: 40, size: 'max' });
 
 function createDriver() {
   const fixture = createPlayerFixture(NOTATION);
@@ -58,7 +60,7 @@ function createDriver() {
   return driver;
 }
 
-function expectCursorInStep(driver) {
+function expectCursorSynchronized(driver) {
   const { status, timeline, playedBarIndex, motion, tools } = driver.getState();
 
   const { startMs, durationMs } = timeline.bars[playedBarIndex];
@@ -72,7 +74,7 @@ function expectCursorInStep(driver) {
   // After a pause or the end, a new input's range applies only when playing resumes.
   if (status === 'paused' || status === 'ended') return;
   const { pitchRange } = driver.input.capabilities;
-  const comingNotes = timeline.notes.filter(
+  const upcomingNotes = timeline.notes.filter(
     (note) =>
       note.role === 'required' &&
       note.onsetMs >= cursorMs - 50.01 &&
@@ -80,8 +82,8 @@ function expectCursorInStep(driver) {
       isInRange(note.pitch, pitchRange),
   );
   // A self-paced cursor that has just left a chord is still within its tolerance.
-  const onsets = [...new Set(comingNotes.map((note) => note.onsetMs))].slice(0, 2);
-  const nextChordNotes = comingNotes.filter((note) => onsets.includes(note.onsetMs));
+  const onsets = [...new Set(upcomingNotes.map((note) => note.onsetMs))].slice(0, 2);
+  const nextChordNotes = upcomingNotes.filter((note) => onsets.includes(note.onsetMs));
   expect(nextChordNotes.map((note) => note.pitch)).toEqual(expect.arrayContaining(driver.listNextKeys()));
   const nextNoteKeys = nextChordNotes.map((note) => `${note.barIndex}:${getNoteKey(note.tick, note.pitch)}`);
   const markedNoteKeys = [0, 1, 2, 3, 4, 5].flatMap((index) =>
@@ -93,19 +95,19 @@ function expectCursorInStep(driver) {
 }
 
 describe('under random tool changes, seeks and keys', () => {
-  it('keeps the cursor in step with the expected notes', () => {
-    const property = fc.property(actions, (sequence) => {
+  it('keeps the cursor synchronised with the expected notes', () => {
+    const property = fc.property(actionsArbitrary, (sequence) => {
       const driver = createDriver();
       for (const step of sequence) {
         driver.runAction(step);
-        expectCursorInStep(driver);
+        expectCursorSynchronized(driver);
       }
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('leaves no key lit once every key is up', () => {
-    const property = fc.property(actions, (sequence) => {
+  it('leaves no key highlighted once every key is up', () => {
+    const property = fc.property(actionsArbitrary, (sequence) => {
       const driver = createDriver();
       sequence.forEach(driver.runAction);
       driver.releaseAllKeys();
@@ -115,7 +117,7 @@ describe('under random tool changes, seeks and keys', () => {
   });
 
   it('leaves nothing sounding after Stop', () => {
-    const property = fc.property(actions, (sequence) => {
+    const property = fc.property(actionsArbitrary, (sequence) => {
       const driver = createDriver();
       const soundingPitches = new Set();
       driver.audioOutput.startNote = (key) => soundingPitches.add(key);
@@ -130,8 +132,8 @@ describe('under random tool changes, seeks and keys', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('reaches the end in wait mode when the lit keys are played', () => {
-    const property = fc.property(actions, (sequence) => {
+  it('reaches the end in wait mode when the highlighted keys are played', () => {
+    const property = fc.property(actionsArbitrary, (sequence) => {
       const driver = createDriver();
       sequence.forEach(driver.runAction);
       driver.changeTools({ pacing: 'wait', loop: undefined });

@@ -1,11 +1,12 @@
 import { PEDAL_DOWN_VALUE } from '@/engine/input/midiValues';
+import { MS_PER_MINUTE } from '@/engine/math/time';
 import { createEmitter } from '@/engine/store/createEmitter';
 import { createStateStore } from '@/engine/store/createStateStore';
 import type { Expectation } from '@/types/expectation';
 import type { InputEvent } from '@/types/input';
 import type {
-  Attempt,
   AttemptEnding,
+  FinishedSession,
   Interruption,
   Player,
   PlayerInput,
@@ -15,17 +16,17 @@ import type {
   TempoAdaptation,
 } from '@/types/player';
 
-import { createAttempt } from './attempt';
-import { findNearestPass } from './barOrder';
+import { createAttempt, isEndingScored } from './attempt';
+import { findNearestPlayedBarIndex } from './barOrder';
 import { createKeyStates } from './createKeyStates';
 import { createNextNoteDisplay } from './createNextNoteDisplay';
 import { createPlayingTimer } from './createPlayingTimer';
 import { createScoreMarks } from './createScoreMarks';
 import { createTransport, type Transport } from './createTransport';
-import { adaptToPass, createPass, isSameInstrument, type Pass, type PlayedPass } from './pass';
+import { computeTempoAdaptation, createPass, areInputsEquivalent, type Pass, type PlayedPass } from './pass';
 import {
   applyToolChanges,
-  findBarAfterChange,
+  findPlayedBarIndexAfterChange,
   getInitialTools,
   getToolsForSeek,
   type PlayerSetup,
@@ -33,26 +34,28 @@ import {
 import { areToolsEquivalent, isNewLoop } from './tools';
 
 const READY_EXPECTATION: Expectation = { kind: 'ready' };
-const NO_EXPECTATION: Expectation = { kind: 'none' };
+export const NO_EXPECTATION: Expectation = { kind: 'none' };
+/** A loop returns to the ready state after this long without a key, so that it cannot run unattended. */
+const MAX_SILENT_LOOP_MS = 10 * MS_PER_MINUTE;
 
 export function createPlayer(setup: PlayerSetup): Player {
   const { mode, audioOutput, startedAt } = setup;
   const isGrade = mode === 'grade';
-  const initialTools = getInitialTools(setup);
   const marks = createScoreMarks();
   const keyStates = createKeyStates();
   const nextNotes = createNextNoteDisplay(marks, keyStates, setup.hasKeyHints ?? true);
   const playingTimer = createPlayingTimer();
-  const finishEmitter = createEmitter<[Attempt]>();
+  const finishEmitter = createEmitter<[FinishedSession]>();
 
   let { input } = setup;
   let status: PlayerStatus = 'ready';
   let interruption: Interruption | undefined;
   let adaptation: TempoAdaptation | undefined;
   let isPedalDown = false;
+  let silentLoopMs = 0;
   /** The last pass of the current loop that was played from start to end. */
-  let lastWholePass: PlayedPass | undefined;
-  let transport = loadPass(createPass(setup, initialTools, input), 0);
+  let lastCompletePass: PlayedPass | undefined;
+  let transport = loadPass(createPass(setup, getInitialTools(setup), input), 0);
   const store = createStateStore(buildState());
 
   function loadPass(pass: Pass, playedBarIndex: number): Transport {
@@ -79,24 +82,24 @@ export function createPlayer(setup: PlayerSetup): Player {
   }
 
   /** Discards the current pass and waits at a bar of a new one. */
-  function replacePass(tools: PlayerTools, findBar: (pass: Pass) => number = () => 0): void {
+  function replacePass(tools: PlayerTools, findPlayedBarIndex: (pass: Pass) => number = () => 0): void {
     haltPlayback('ready');
     const pass = createPass(setup, tools, input, transport.getPass());
     marks.clearFrom(0);
-    transport = loadPass(pass, findBar(pass));
+    transport = loadPass(pass, findPlayedBarIndex(pass));
   }
 
   function replacePassAfterChange(tools: PlayerTools): void {
     const state = store.getState();
-    lastWholePass = undefined;
-    replacePass(tools, (pass) => findBarAfterChange(setup, state, pass));
+    lastCompletePass = undefined;
+    replacePass(tools, (pass) => findPlayedBarIndexAfterChange(setup, state, pass));
   }
 
   function start(nowMs: number): void {
     if (status === 'playing' || !canStart()) return;
     const pass = transport.getPass();
     if (status === 'ended') replacePass(pass.tools);
-    else if (!isSameInstrument(input, pass.input)) replacePassAfterChange(pass.tools);
+    else if (!areInputsEquivalent(input, pass.input)) replacePassAfterChange(pass.tools);
     status = 'playing';
     interruption = undefined;
     transport.start(nowMs);
@@ -105,8 +108,21 @@ export function createPlayer(setup: PlayerSetup): Player {
 
   function finishSession(ending: AttemptEnding): void {
     haltPlayback('closed');
-    const session = { mode, initialTools, startedAt, playingMs: playingTimer.takePlayingMs() };
-    finishEmitter.emit(createAttempt(lastWholePass ?? transport.getPlayedPass(), ending, session));
+    const session = { mode, startedAt, playingMs: playingTimer.takePlayingMs() };
+    const playedPass = lastCompletePass ?? transport.getPlayedPass();
+    finishEmitter.emit({
+      isScored: isEndingScored(mode, ending),
+      getAttempt: () => createAttempt(playedPass, ending, session),
+    });
+  }
+
+  function repeatLoop(playedPass: PlayedPass, tools: PlayerTools, nowMs: number): void {
+    const hasKeys = playedPass.recording.some(({ match }) => match);
+    if (hasKeys && playedPass.startMs === 0) lastCompletePass = playedPass;
+    silentLoopMs = hasKeys ? 0 : silentLoopMs + playedPass.pass.timeline.durationMs;
+    replacePass(tools);
+    if (silentLoopMs < MAX_SILENT_LOOP_MS) start(nowMs);
+    else silentLoopMs = 0;
   }
 
   function endPass(nowMs: number): void {
@@ -114,14 +130,11 @@ export function createPlayer(setup: PlayerSetup): Player {
     haltPlayback('ended');
     const playedPass = transport.getPlayedPass();
     const { pass } = playedPass;
-    const passAdaptation = adaptToPass(playedPass);
+    const passAdaptation = computeTempoAdaptation(playedPass);
     const tempoPct = passAdaptation?.tempoPct ?? pass.tools.tempoPct;
     const tools = tempoPct === pass.tools.tempoPct ? pass.tools : { ...pass.tools, tempoPct };
     if (tools.loop) {
-      if (playedPass.startMs === 0 && playedPass.recording.some(({ match }) => match))
-        lastWholePass = playedPass;
-      replacePass(tools);
-      start(nowMs);
+      repeatLoop(playedPass, tools, nowMs);
     } else {
       // The colours stay on the score until the piece is played again.
       transport = loadPass(createPass(setup, tools, input, pass), 0);
@@ -157,9 +170,14 @@ export function createPlayer(setup: PlayerSetup): Player {
   function seekToBar(barIndex: number, nowMs: number): void {
     const state = store.getState();
     const tools = getToolsForSeek(setup, state.tools, barIndex);
-    if (!tools) return;
-    lastWholePass = undefined;
-    replacePass(tools, ({ timeline }) => findNearestPass(timeline, barIndex, state.playedBarIndex) ?? 0);
+    const isPausedAtBar =
+      status === 'paused' && state.timeline.bars[state.playedBarIndex].barIndex === barIndex;
+    if (!tools || isPausedAtBar) return;
+    lastCompletePass = undefined;
+    replacePass(
+      tools,
+      ({ timeline }) => findNearestPlayedBarIndex(timeline, barIndex, state.playedBarIndex) ?? 0,
+    );
     if (state.status === 'playing') start(nowMs);
   }
 
@@ -186,7 +204,7 @@ export function createPlayer(setup: PlayerSetup): Player {
   function setInput(nextInput: PlayerInput): void {
     const isKeyboardLost = input.kind === 'midi' && nextInput.kind === 'screen';
     input = nextInput;
-    if (isSameInstrument(input, transport.getPass().input)) return transport.updatePass({ input });
+    if (areInputsEquivalent(input, transport.getPass().input)) return transport.updatePass({ input });
     keyStates.releaseAllKeys();
     isPedalDown = false;
     // A paused pass is kept, in case its keyboard comes back.
@@ -197,11 +215,11 @@ export function createPlayer(setup: PlayerSetup): Player {
 
   /** A command does nothing once the session is closed, and publishes the state that it leaves. */
   function createCommand<Arguments extends unknown[]>(
-    run: (...args: Arguments) => void,
+    handler: (...args: Arguments) => void,
   ): (...args: Arguments) => void {
     return (...args) => {
       if (status === 'closed') return;
-      run(...args);
+      handler(...args);
       store.setState(buildState());
     };
   }
@@ -221,7 +239,7 @@ export function createPlayer(setup: PlayerSetup): Player {
       if (status === 'playing' && !isGrade) haltPlayback('paused');
     }),
     restart: createCommand(() => {
-      lastWholePass = undefined;
+      lastCompletePass = undefined;
       replacePass(transport.getPass().tools);
     }),
     seekToBar: createCommand(seekToBar),

@@ -1,5 +1,5 @@
 /** A longer silence between two keys is a break, not playing. */
-const MAXIMUM_GAP_MS = 6000;
+const MAX_GAP_MS = 6000;
 
 interface PlayingTimer {
   addKeyEvent(timeMs: number): void;
@@ -16,7 +16,7 @@ export function createPlayingTimer(): PlayingTimer {
   return {
     addKeyEvent(timeMs) {
       if (timeMs <= lastKeyMs) return;
-      if (timeMs - lastKeyMs <= MAXIMUM_GAP_MS) playingMs += timeMs - lastKeyMs;
+      if (timeMs - lastKeyMs <= MAX_GAP_MS) playingMs += timeMs - lastKeyMs;
       lastKeyMs = timeMs;
     },
     suspend() {

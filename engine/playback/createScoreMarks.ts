@@ -5,7 +5,7 @@ import type { ReadonlyKeyedStore } from '@/types/store';
 import type { ExpectedNote, PlayedBar } from '@/types/timeline';
 
 const LOOKAHEAD_BAR_COUNT = 2;
-const MAXIMUM_WRONG_KEYS_PER_BAR = 24;
+const MAX_WRONG_KEYS_PER_BAR = 24;
 const NO_MARKS: BarMarks = { notes: new Map() };
 
 export interface ScoreMarks {
@@ -24,30 +24,30 @@ export interface ScoreMarks {
 export function createScoreMarks(): ScoreMarks {
   const store = createKeyedStore<BarMarks>();
   /** The `playedBarIndex` whose marks each written bar shows. */
-  const shownPasses = new Map<number, number>();
+  const shownPlayedBarIndexes = new Map<number, number>();
 
   function updateBar(barIndex: number, playedBarIndex: number, update: (marks: BarMarks) => BarMarks): void {
-    const shownPass = shownPasses.get(barIndex) ?? playedBarIndex;
-    if (shownPass > playedBarIndex) return;
-    shownPasses.set(barIndex, playedBarIndex);
-    store.set(barIndex, update((shownPass === playedBarIndex && store.get(barIndex)) || NO_MARKS));
+    const shownPlayedBarIndex = shownPlayedBarIndexes.get(barIndex) ?? playedBarIndex;
+    if (shownPlayedBarIndex > playedBarIndex) return;
+    shownPlayedBarIndexes.set(barIndex, playedBarIndex);
+    store.set(barIndex, update((shownPlayedBarIndex === playedBarIndex && store.get(barIndex)) || NO_MARKS));
   }
 
-  function clearBars(isCleared: (barIndex: number, shownPass: number) => boolean): void {
-    shownPasses.forEach((shownPass, barIndex) => {
-      if (isCleared(barIndex, shownPass)) clearBar(barIndex);
+  function clearBars(shouldClear: (barIndex: number, shownPlayedBarIndex: number) => boolean): void {
+    shownPlayedBarIndexes.forEach((shownPlayedBarIndex, barIndex) => {
+      if (shouldClear(barIndex, shownPlayedBarIndex)) clearBar(barIndex);
     });
   }
 
   function clearBar(barIndex: number): void {
-    shownPasses.delete(barIndex);
+    shownPlayedBarIndexes.delete(barIndex);
     store.set(barIndex, undefined);
   }
 
   return {
     store,
     getMark: ({ barIndex, playedBarIndex, tick, pitch }) =>
-      shownPasses.get(barIndex) === playedBarIndex
+      shownPlayedBarIndexes.get(barIndex) === playedBarIndex
         ? store.get(barIndex)?.notes.get(getNoteKey(tick, pitch))
         : undefined,
     setMark(note, mark) {
@@ -71,7 +71,7 @@ export function createScoreMarks(): ScoreMarks {
       const wrongKey = { tick, pitch };
       updateBar(barIndex, playedBarIndex, (marks) => ({
         ...marks,
-        wrongKeys: [...(marks.wrongKeys ?? []), wrongKey].slice(-MAXIMUM_WRONG_KEYS_PER_BAR),
+        wrongKeys: [...(marks.wrongKeys ?? []), wrongKey].slice(-MAX_WRONG_KEYS_PER_BAR),
       }));
       return () =>
         updateBar(barIndex, playedBarIndex, (marks) => ({
@@ -82,12 +82,16 @@ export function createScoreMarks(): ScoreMarks {
     enterBar(playedBars, playedBarIndex) {
       const enteredBarIndex = playedBars[playedBarIndex].barIndex;
       if (playedBarIndex > 0 && playedBars[playedBarIndex - 1].barIndex >= enteredBarIndex) {
-        clearBars((barIndex, shownPass) => barIndex >= enteredBarIndex && shownPass < playedBarIndex);
+        clearBars(
+          (barIndex, shownPlayedBarIndex) =>
+            barIndex >= enteredBarIndex && shownPlayedBarIndex < playedBarIndex,
+        );
       }
       for (const { barIndex } of playedBars.slice(playedBarIndex, playedBarIndex + LOOKAHEAD_BAR_COUNT + 1)) {
-        if ((shownPasses.get(barIndex) ?? Infinity) < playedBarIndex - 1) clearBar(barIndex);
+        if ((shownPlayedBarIndexes.get(barIndex) ?? Infinity) < playedBarIndex - 1) clearBar(barIndex);
       }
     },
-    clearFrom: (playedBarIndex) => clearBars((_, shownPass) => shownPass >= playedBarIndex),
+    clearFrom: (playedBarIndex) =>
+      clearBars((_, shownPlayedBarIndex) => shownPlayedBarIndex >= playedBarIndex),
   };
 }

@@ -1,12 +1,14 @@
+import { formatMeter } from '@/engine/score/meter';
+import type { SoundPlayback } from '@/types/audio';
 import type { CursorMotion } from '@/types/scoreView';
 
 import { createSteadyClickProgram } from './clickEvents';
 import { createAccompanist } from './createAccompanist';
 import type { PacerOptions, PacerProgress } from './pacer';
-import { TIME_EPSILON_MS } from './timeConversion';
+import { findPlayedBarIndex, TIME_EPSILON_MS } from './timeConversion';
 
 /** The least time for which the last chord's result is shown, and the lead-in of the next pass. */
-const MINIMUM_END_MS = 700;
+const MIN_END_MS = 700;
 /** Exceeds the tolerance with which the accompanist compares times. */
 const AWAITED_ONSET_MARGIN_MS = 3 * TIME_EPSILON_MS;
 
@@ -28,23 +30,31 @@ export function createSelfPacedTransport({
 }: PacerOptions): SelfPacedTransport {
   const { score, timeline, tools } = pass;
   const accompanist = createAccompanist(pass, audioOutput);
-  const startBar = score.bars[timeline.bars[playedBarIndex].barIndex];
-  const click = tools.isClickOn
-    ? audioOutput.play(createSteadyClickProgram(startBar, tools.tempoPct))
-    : undefined;
+  let clickBar = score.bars[timeline.bars[playedBarIndex].barIndex];
+  let click = startClick();
   let anchor = { playedMs: 0, nowMs: 0, tempoRatio: 1 };
   let endMs = Infinity;
   let pendingFromMs = Infinity;
   let motion: CursorMotion = { kind: 'resting', timeMs: 0 };
+
+  function startClick(): SoundPlayback | undefined {
+    return tools.isClickOn ? audioOutput.play(createSteadyClickProgram(clickBar, tools.tempoPct)) : undefined;
+  }
+
+  function updateClickMeter(playedMs: number): void {
+    const bar = score.bars[timeline.bars[findPlayedBarIndex(timeline, playedMs)].barIndex];
+    if (formatMeter(bar.meter) === formatMeter(clickBar.meter)) return;
+    click?.stop();
+    clickBar = bar;
+    click = startClick();
+  }
 
   return {
     moveTo(playedMs, nextMs, nowMs, tempoRatio = 1) {
       anchor = { playedMs, nowMs, tempoRatio };
       pendingFromMs = nextMs ?? Infinity;
       endMs =
-        nextMs === undefined
-          ? Math.max(timeline.durationMs, playedMs + MINIMUM_END_MS * tempoRatio)
-          : Infinity;
+        nextMs === undefined ? Math.max(timeline.durationMs, playedMs + MIN_END_MS * tempoRatio) : Infinity;
       // A moving cursor keeps the timeline's own speed, so at any other speed it steps from chord to chord.
       const isMoving =
         tempoRatio === 1 && (nextMs === undefined || accompanist.hasNotesBetween(playedMs, nextMs));
@@ -57,6 +67,7 @@ export function createSelfPacedTransport({
           }
         : { kind: 'resting', timeMs: nextMs ?? playedMs };
       accompanist.seekTo(playedMs);
+      updateClickMeter(playedMs);
     },
     advance(nowMs) {
       const timeMs = anchor.playedMs + (nowMs - anchor.nowMs) * anchor.tempoRatio;

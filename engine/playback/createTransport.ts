@@ -50,7 +50,7 @@ export interface Transport {
   getPlayedPass(): PlayedPass;
 }
 
-/** Carries one pass from the bar at `firstPlayedBarIndex` to its end, across any pauses. */
+/** Runs one pass from the bar at `firstPlayedBarIndex` to its end, across any pauses. */
 export function createTransport(
   initialPass: Pass,
   firstPlayedBarIndex: number,
@@ -60,12 +60,12 @@ export function createTransport(
   const { timeline, tools, input, playerNotes, appNotes } = initialPass;
   const { startMs } = timeline.bars[firstPlayedBarIndex];
   let pass = initialPass;
-  let view = restAtBar(firstPlayedBarIndex);
+  let view = createRestingView(firstPlayedBarIndex);
   let pacer: Pacer | undefined;
   let recording: Recording = [];
   let stopMs: number | undefined = startMs;
 
-  function restAtBar(playedBarIndex: number): TransportView {
+  function createRestingView(playedBarIndex: number): TransportView {
     return { playedBarIndex, motion: { kind: 'resting', timeMs: timeline.bars[playedBarIndex].startMs } };
   }
 
@@ -102,7 +102,7 @@ export function createTransport(
       if (!pacer) return;
       recording = recording.concat(pacer.stop());
       pacer = undefined;
-      view = restAtBar(view.playedBarIndex);
+      view = createRestingView(view.playedBarIndex);
       nextNotes.showFrom(timeline.bars[view.playedBarIndex].startMs);
     },
     moveToEnd() {

@@ -15,14 +15,14 @@ function startFollowing(notation = MELODY, tools = {}) {
 }
 
 describe('Follow me', () => {
-  it('stays put through a hesitation', () => {
+  it('holds its position while no key is pressed', () => {
     const { playKeys, advanceBy, getState } = startFollowing();
     playKeys(PITCHES.slice(0, 5));
     advanceBy(30_000);
     expect(getState().motion).toEqual({ kind: 'resting', timeMs: 5000 });
   });
 
-  it('carries on past a wrong note, and marks the written one as missed', () => {
+  it('continues past a wrong note, and marks the written one as missed', () => {
     const { playKeys, getMark } = startFollowing();
     playKeys([60, 62, 63, 65, 67]);
     expect([getMark(0, 2, 64), getMark(1, 0, 67)]).toEqual(['missed', 'right']);
@@ -34,7 +34,7 @@ describe('Follow me', () => {
     expect(getState().playedBarIndex).toBe(3);
   });
 
-  it('takes back the crosses of the keys that led it to a skip', () => {
+  it('removes the wrong-key marks of the keys that identified a skip', () => {
     const { player, playKeys } = startFollowing();
     playKeys([...PITCHES.slice(0, 4), ...PITCHES.slice(8, 13)]);
     expect([0, 1, 2, 3].flatMap((barIndex) => player.marks.get(barIndex)?.wrongKeys ?? [])).toEqual([]);

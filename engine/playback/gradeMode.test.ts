@@ -83,7 +83,7 @@ describe('Grade', () => {
     expect(attempts).toEqual([]);
   });
 
-  it('carries on when the audio is interrupted', () => {
+  it('continues when the audio is interrupted', () => {
     const { player, getState } = startGrade();
     player.interrupt('audio_interrupted');
     expect(getState().status).toBe('playing');

@@ -1,14 +1,14 @@
 import { compileNotation } from '@/engine/notation/compileNotation';
 import { getWholeRange } from '@/engine/score/barRange';
 
-import { findRangeRemedy } from './keyRange';
+import { findRangeSuggestion } from './keyRange';
 import { DEFAULT_TOOLS } from './tools';
 
 const TEN_WHITE_KEYS_WIDTH = 340;
 
-function findRemedy(notation, lockedTools = []) {
+function findSuggestion(notation, lockedTools = []) {
   const score = compileNotation(notation);
-  return findRangeRemedy({
+  return findRangeSuggestion({
     bars: score.bars,
     passage: getWholeRange(score),
     barIndex: 0,
@@ -18,23 +18,23 @@ function findRemedy(notation, lockedTools = []) {
   });
 }
 
-describe('findRangeRemedy', () => {
+describe('findRangeSuggestion', () => {
   it('suggests nothing for a range that fits', () => {
-    expect(findRemedy('R: C4/2 E5 |')).toBeUndefined();
+    expect(findSuggestion('R: C4/2 E5 |')).toBeUndefined();
   });
 
   it('suggests the right hand when each hand fits alone', () => {
-    expect(findRemedy('R: C5/1 |\nL: C2/1 |')).toEqual({ kind: 'hand', hand: 'R' });
+    expect(findSuggestion('R: C5/1 |\nL: C2/1 |')).toEqual({ kind: 'hand', hand: 'R' });
   });
 
   it('suggests a loop when the next bars fit', () => {
-    expect(findRemedy('R: C4/1 | D | E | F | C7 |')).toEqual({
+    expect(findSuggestion('R: C4/1 | D | E | F | C7 |')).toEqual({
       kind: 'loop',
       loop: { firstBarIndex: 0, lastBarIndex: 3 },
     });
   });
 
   it('suggests a keyboard when the tools that would help are locked', () => {
-    expect(findRemedy('R: C5/1 |\nL: C2/1 |', ['hands'])).toEqual({ kind: 'keyboard' });
+    expect(findSuggestion('R: C5/1 |\nL: C2/1 |', ['hands'])).toEqual({ kind: 'keyboard' });
   });
 });

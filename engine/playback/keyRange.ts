@@ -31,7 +31,7 @@ export function getKeyRange(bars: Bar[], range: BarRange, hands: Hand[]): PitchR
 }
 
 /** What would make the on-screen keys wide enough to play. */
-export type RangeRemedy =
+export type RangeSuggestion =
   { kind: 'hand'; hand: Hand } | { kind: 'loop'; loop: BarRange } | { kind: 'keyboard' };
 
 interface RangeContext {
@@ -45,15 +45,15 @@ interface RangeContext {
 }
 
 /** `undefined` when the keys are wide enough already. */
-export function findRangeRemedy(context: RangeContext): RangeRemedy | undefined {
+export function findRangeSuggestion(context: RangeContext): RangeSuggestion | undefined {
   const { bars, passage, barIndex, tools, lockedTools, keyboardWidth } = context;
   const isPlayable = (range: BarRange, hands: Hand[]): boolean =>
     isRangePlayable(getKeyRange(bars, range, hands), keyboardWidth);
   const currentRange = tools.loop ?? passage;
   if (isPlayable(currentRange, tools.hands)) return undefined;
 
-  const canDropHand = tools.hands.length > 1 && !lockedTools.includes('hands');
-  const usedHands = canDropHand ? listUsedHands(bars, currentRange).reverse() : [];
+  const canDisableHand = tools.hands.length > 1 && !lockedTools.includes('hands');
+  const usedHands = canDisableHand ? listUsedHands(bars, currentRange).reverse() : [];
   const hand = usedHands.find((candidate) => isPlayable(currentRange, [candidate]));
   if (hand) return { kind: 'hand', hand };
   const loop = createLoopAt(barIndex, currentRange);

@@ -1,11 +1,11 @@
 import { listIntegers } from '@/engine/math/integers';
 import type { Bar, Chord, ChordPosition, Voice } from '@/types/score';
 
-const ORNAMENT_REACH_SEMITONES = 2;
+const ORNAMENT_RANGE_SEMITONES = 2;
 
 /** The pitches that a trill, turn or mordent on `pitch` may use. */
 export function listOrnamentPitches(pitch: number): number[] {
-  return listIntegers(pitch - ORNAMENT_REACH_SEMITONES, pitch + ORNAMENT_REACH_SEMITONES);
+  return listIntegers(pitch - ORNAMENT_RANGE_SEMITONES, pitch + ORNAMENT_RANGE_SEMITONES);
 }
 
 function getChordPitches(chord: Chord | undefined): number[] {

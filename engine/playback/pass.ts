@@ -12,7 +12,7 @@ import type { Recording } from './recording';
 import type { PlayerSetup } from './setup';
 import { adaptTempo } from './tools';
 
-/** One way through the music under one set of tools. */
+/** One traversal of the timeline under one set of tools. */
 export interface Pass {
   score: Score;
   timeline: Timeline;
@@ -51,7 +51,7 @@ export function createPass(
 }
 
 /** Whether a pass that was made for one of the inputs suits the other. */
-export function isSameInstrument(first: PlayerInput, second: PlayerInput): boolean {
+export function areInputsEquivalent(first: PlayerInput, second: PlayerInput): boolean {
   const [firstRange, secondRange] = [first.capabilities.pitchRange, second.capabilities.pitchRange];
   return (
     first.kind === second.kind &&
@@ -86,7 +86,7 @@ export function gradePass({ pass, recording, startMs, stopMs }: PlayedPass): Run
 }
 
 /** `undefined` unless adaptive tempo is on and the pass was heard from its first bar. */
-export function adaptToPass(playedPass: PlayedPass): TempoAdaptation | undefined {
+export function computeTempoAdaptation(playedPass: PlayedPass): TempoAdaptation | undefined {
   const { isAdaptive, tempoPct } = playedPass.pass.tools;
   const grade = isAdaptive && playedPass.startMs === 0 ? gradePass(playedPass) : undefined;
   return (

@@ -4,7 +4,7 @@ import type { PlayerInput, PlayerState, PlayerTools, PracticeMode, ToolName } fr
 import type { BarRange, Score } from '@/types/score';
 import type { Timeline } from '@/types/timeline';
 
-import { findNearestPass } from './barOrder';
+import { findNearestPlayedBarIndex } from './barOrder';
 import { ALL_TOOLS, constrainTools, DEFAULT_TOOLS, isNewLoop, omitTools } from './tools';
 
 /** What stays fixed for as long as the Player is open. */
@@ -23,7 +23,7 @@ export interface PlayerSetup {
   startedAt: string;
 }
 
-export function getPassage({ score, barRange }: Pick<PlayerSetup, 'score' | 'barRange'>): BarRange {
+export function getPassageRange({ score, barRange }: Pick<PlayerSetup, 'score' | 'barRange'>): BarRange {
   return barRange ?? getWholeRange(score);
 }
 
@@ -44,7 +44,7 @@ function mergeTools(tools: PlayerTools, changes: Partial<PlayerTools> = {}): Pla
 
 export function getInitialTools(setup: PlayerSetup): PlayerTools {
   if (setup.mode === 'grade') return DEFAULT_TOOLS;
-  return constrainTools(mergeTools(DEFAULT_TOOLS, setup.initialTools), getPassage(setup));
+  return constrainTools(mergeTools(DEFAULT_TOOLS, setup.initialTools), getPassageRange(setup));
 }
 
 export function applyToolChanges(
@@ -54,18 +54,18 @@ export function applyToolChanges(
 ): PlayerTools {
   const allowedChanges = omitTools(changes, getLockedTools(setup));
   if (Object.keys(allowedChanges).length === 0) return tools;
-  return constrainTools(mergeTools(tools, allowedChanges), getPassage(setup));
+  return constrainTools(mergeTools(tools, allowedChanges), getPassageRange(setup));
 }
 
-/** Play carries on from the current bar. A scored attempt, a finished piece and a new loop start from their first bar. */
-export function findBarAfterChange(
+/** Play continues from the current bar. A scored attempt, a finished piece and a new loop start from their first bar. */
+export function findPlayedBarIndexAfterChange(
   { mode }: PlayerSetup,
   state: PlayerState,
   pass: { timeline: Timeline; tools: PlayerTools },
 ): number {
   if (mode !== 'play' || state.status === 'ended' || isNewLoop(pass.tools, state.tools)) return 0;
   const { barIndex } = state.timeline.bars[state.playedBarIndex];
-  return findNearestPass(pass.timeline, barIndex, state.playedBarIndex) ?? 0;
+  return findNearestPlayedBarIndex(pass.timeline, barIndex, state.playedBarIndex) ?? 0;
 }
 
 /** The tools with which to start at `barIndex`: a bar outside the loop ends it. Undefined when not allowed. */
@@ -74,7 +74,7 @@ export function getToolsForSeek(
   tools: PlayerTools,
   barIndex: number,
 ): PlayerTools | undefined {
-  if (setup.mode === 'grade' || !isBarInRange(barIndex, getPassage(setup))) return undefined;
+  if (setup.mode === 'grade' || !isBarInRange(barIndex, getPassageRange(setup))) return undefined;
   if (!tools.loop || isBarInRange(barIndex, tools.loop)) return tools;
   const nextTools = applyToolChanges(setup, tools, { loop: undefined });
   return nextTools.loop ? undefined : nextTools;

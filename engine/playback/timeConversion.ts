@@ -13,13 +13,21 @@ export const TIME_EPSILON_MS = 0.001;
 type Axis = 'tick' | 'timeMs';
 
 /** A value outside the bar extends its first or last segment. */
-function interpolatePoints(points: PlayedBar['timePoints'], from: Axis, to: Axis, value: number): number {
+function interpolatePoints(
+  points: PlayedBar['timePoints'],
+  inputAxis: Axis,
+  outputAxis: Axis,
+  value: number,
+): number {
   let index = 1;
-  while (index < points.length - 1 && points[index][from] <= value) index++;
+  while (index < points.length - 1 && points[index][inputAxis] <= value) index++;
   const start = points[index - 1];
   const end = points[index];
-  if (end[from] === start[from]) return start[to];
-  return start[to] + ((value - start[from]) * (end[to] - start[to])) / (end[from] - start[from]);
+  if (end[inputAxis] === start[inputAxis]) return start[outputAxis];
+  return (
+    start[outputAxis] +
+    ((value - start[inputAxis]) * (end[outputAxis] - start[outputAxis])) / (end[inputAxis] - start[inputAxis])
+  );
 }
 
 export function getTimeAtTick(playedBar: PlayedBar, tick: number): number {

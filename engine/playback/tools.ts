@@ -4,8 +4,8 @@ import { BOTH_HANDS, getOtherHand } from '@/engine/score/hands';
 import type { PlayerTools, ToolName } from '@/types/player';
 import type { BarRange, Hand } from '@/types/score';
 
-export const MINIMUM_TEMPO_PCT = 40;
-export const MAXIMUM_TEMPO_PCT = 120;
+export const MIN_TEMPO_PCT = 40;
+export const MAX_TEMPO_PCT = 120;
 export const TEMPO_STEP_PCT = 5;
 export const CLEAN_PASS_SCORE = 90;
 const WEAK_PASS_SCORE = 70;
@@ -23,7 +23,7 @@ export const DEFAULT_TOOLS: PlayerTools = {
 export const ALL_TOOLS: ToolName[] = ['pacing', 'loop', 'isAdaptive', 'hands', 'tempoPct', 'isClickOn'];
 
 export function clampTempo(tempoPct: number): number {
-  return clampValue(tempoPct, MINIMUM_TEMPO_PCT, MAXIMUM_TEMPO_PCT);
+  return clampValue(tempoPct, MIN_TEMPO_PCT, MAX_TEMPO_PCT);
 }
 
 export function adaptTempo(tempoPct: number, passScore: number): number {

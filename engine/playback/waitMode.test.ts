@@ -117,6 +117,16 @@ describe('wait mode', () => {
     expect(countHeardClicks()).toBe(10);
   });
 
+  it('changes the steady click at a change of meter', () => {
+    const { tapKeys, advanceBy, audioOutput } = startWaiting('R: C4/1 | !meter=3/4 D/2 E/4 |', {
+      isClickOn: true,
+    });
+    tapKeys(60, 62);
+    advanceBy(3500);
+    const accents = audioOutput.getHeardEvents().map(({ accent }) => accent);
+    expect(accents.slice(-4)).toEqual(['downbeat', 'beat', 'beat', 'downbeat']);
+  });
+
   it('scores the share of keys that were right', () => {
     const { tapKeys, advanceBy, attempts } = startWaiting('R: C4/4 D E/2 |', {}, { mode: 'coach' });
     tapKeys(60, 61, 62, 64);
@@ -132,7 +142,7 @@ describe('wait mode', () => {
     expect(attempts[0].grade.overall).toBe(100);
   });
 
-  it('starts the next pass of a loop on an eager first note', () => {
+  it('starts the next pass of a loop on an early first note', () => {
     const loop = { firstBarIndex: 0, lastBarIndex: 0 };
     const { tapKeys, getRestingMs } = startWaiting('R: C4/2 D | E/1 |', { loop });
     tapKeys(60, 62, 60);

@@ -19,13 +19,13 @@ function prefetchFingers({ timeline, playedBarIndex }: PlayerState, lookup: Fing
 }
 
 /**
- * Gives the player the finger numbers for its keys while `isOn`. Solving a few bars can take a frame, so it is
+ * Gives the player the finger numbers for its keys while `isEnabled`. Solving a few bars can take a frame, so it is
  * done after the first render, and then ahead of the cursor instead of inside a key event.
  */
-export function useFingering(player: Player, score: Score, isOn: boolean): void {
+export function useFingering(player: Player, score: Score, isEnabled: boolean): void {
   const lookup = useMemo(() => createFingerLookup(score), [score]);
   useEffect(() => {
-    if (!isOn) return;
+    if (!isEnabled) return;
     player.setFingerLookup(lookup);
     let playedBarIndex: number | undefined;
     let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -41,5 +41,5 @@ export function useFingering(player: Player, score: Score, isOn: boolean): void 
       clearTimeout(timeout);
       player.setFingerLookup(undefined);
     };
-  }, [player, lookup, isOn]);
+  }, [player, lookup, isEnabled]);
 }

@@ -1,36 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Player, PracticeMode } from '@/types/player';
 
 interface LeaveGuard {
-  isConfirming: boolean;
+  isConfirmationVisible: boolean;
   leaveSession(): void;
   cancelLeaving(): void;
 }
 
-/** Turns Android's back button into `onLeave`, after asking when a scored attempt is under way. */
+/** Handles Android's back button: Stop in Play, and otherwise `onLeave`, confirmed once an attempt has started. */
 export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () => void): LeaveGuard {
   const navigation = useNavigation();
   const { clock } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
+  const wasPlayingRef = useRef(false);
 
   function leaveSession(): void {
-    setIsConfirming(false);
+    setIsConfirmationVisible(false);
     player.close();
     onLeave();
   }
 
   function cancelLeaving(): void {
-    setIsConfirming(false);
-    player.start(clock.getTimeMs());
+    setIsConfirmationVisible(false);
+    if (wasPlayingRef.current) player.start(clock.getTimeMs());
   }
 
   const handleBack = useEffectEvent(() => {
-    if (mode === 'play' || player.getState().status === 'ready') return leaveSession();
+    const { status } = player.getState();
+    if (mode === 'play') return player.stop();
+    if (status === 'ready') return leaveSession();
+    wasPlayingRef.current = status === 'playing';
     player.pause();
-    setIsConfirming(true);
+    setIsConfirmationVisible(true);
   });
 
   useEffect(
@@ -44,5 +48,5 @@ export function useLeaveGuard(player: Player, mode: PracticeMode, onLeave: () =>
     [navigation, player],
   );
 
-  return { isConfirming, leaveSession, cancelLeaving };
+  return { isConfirmationVisible, leaveSession, cancelLeaving };
 }

@@ -7,8 +7,8 @@ import type { Attempt, PlayerTools } from '@/types/player';
 interface PlayHistory {
   isLoading: boolean;
   /** Undefined for a piece that was never played, and when the record cannot be read. */
-  rememberedTools: PlayerTools | undefined;
-  rememberTools(tools: PlayerTools): void;
+  storedTools: PlayerTools | undefined;
+  saveTools(tools: PlayerTools): void;
   saveSession(attempt: Attempt): void;
 }
 
@@ -22,12 +22,13 @@ export function usePlayHistory(pieceId: string): PlayHistory {
 
   return {
     isLoading: status === 'pending',
-    rememberedTools: record,
-    rememberTools(tools) {
+    storedTools: record,
+    saveTools(tools) {
       update(() => tools).catch(createErrorHandler('These tools will not be remembered.'));
     },
-    saveSession({ startedAt, input, tools, playingMs }) {
-      if (playingMs === 0) return;
+    saveSession({ startedAt, input, tools, playingMs, events }) {
+      // `playingMs` leaves out the time that was stored when the app went to the background.
+      if (playingMs === 0 && events.length === 0) return;
       storage
         .saveSession({ pieceId, mode: 'play', startedAt, input, tempoPct: tools.tempoPct, playingMs })
         .catch(createErrorHandler('Your practice time was not saved.'));

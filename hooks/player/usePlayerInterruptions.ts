@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { usePlayingTimeSaver } from '@/hooks/storage/usePlayingTimeSaver';
 import type { Player } from '@/types/player';
 
-/** Halts the music when the sound, keyboard, app or screen goes away, and stores the playing time that could be lost then. */
+/** Halts playback on an audio interruption, a disconnect, backgrounding or loss of focus, and stores the playing time. */
 export function usePlayerInterruptions(player: Player): void {
   const { audioOutput, midiInput } = useServices();
   const addPlayingTime = usePlayingTimeSaver();

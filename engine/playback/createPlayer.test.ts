@@ -97,6 +97,18 @@ describe('pause', () => {
     expect(fixture.attempts).toMatchObject([{ isComplete: true, grade: { notesHeard: 2, overall: 100 } }]);
   });
 
+  it('keeps the earlier bars when the paused bar is tapped', () => {
+    const { player, advanceToPosition, seekToBar, start, playPass, attempts } = startPlaying(THREE_BARS, {
+      mode: 'coach',
+    });
+    advanceToPosition(5000);
+    player.pause();
+    seekToBar(1);
+    start();
+    playPass();
+    expect(attempts).toMatchObject([{ isComplete: true }]);
+  });
+
   it('scores a pedal change on the bar line at which playing resumes', () => {
     const fixture = startPlaying('R: !ped C4/1 | !ped D !lift |', { mode: 'coach' });
     fixture.advanceToPosition(0);
@@ -137,7 +149,7 @@ describe('pause', () => {
   });
 });
 
-describe('moving about', () => {
+describe('seeking', () => {
   it('restarts in the ready state at the first bar, uncoloured', () => {
     const { player, advanceToPosition, getState, getMark } = startPlaying();
     advanceToPosition(5000);
