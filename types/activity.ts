@@ -7,16 +7,19 @@ export type LastActivity = { kind: 'path' } | { kind: 'plan'; pieceId: string };
 
 export type NextStepRoute =
   | { name: 'CoachPlayer'; params: { pieceId: string; passageId: string } }
+  | { name: 'PieceDetail'; params: { pieceId: string } }
   | { name: 'Unit'; params: { unitId: number } }
   | { name: 'Trainer'; params: { trainerId: TrainerId; isReview: true } };
 
 /** Something to practise now, in the user's words. */
 export interface NextStep {
-  label: 'Coach' | 'Path' | 'Review';
+  label: 'Play' | 'Coach' | 'Grade' | 'Path' | 'Review';
   title: string;
   detail: string;
+  /** Why a passage is in its plan. */
+  reason?: string;
   progress?: { fraction: number; text: string };
-  /** The first bars of a passage. */
+  /** The first bars of a passage or a piece. */
   excerpt?: ScoreExcerpt;
   unit?: PathUnit;
   /** The items of a trainer review. */

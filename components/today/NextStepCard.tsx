@@ -18,21 +18,26 @@ import type { NextStep } from '@/types/activity';
 import { HeroHeading } from './HeroHeading';
 
 const MAX_MISS_COUNT = 8;
+/** At the default text size. The buttons wrap below the progress before it gets narrower. */
+const MIN_PROGRESS_WIDTH = 140;
 
 interface NextStepCardProps {
   step: NextStep;
   onStart(): void;
+  onOpenPlan(pieceId: string): void;
   style?: StyleProp<ViewStyle>;
 }
 
-function StepPicture({ step: { unit, excerpt, missNames, detail } }: { step: NextStep }): ReactElement {
+function StepPreview({ step: { unit, excerpt, missNames, title } }: { step: NextStep }): ReactElement {
   const { isTablet } = useLayout();
   if (unit) return <UnitPreview unit={unit} />;
-  if (excerpt)
+  if (excerpt) {
+    const label = `The music of ${title}`;
     return (
-      <ScorePreview score={excerpt} maxStaffSpace={isTablet ? 8.5 : undefined} accessibilityLabel={detail} />
+      <ScorePreview score={excerpt} maxStaffSpace={isTablet ? 8.5 : undefined} accessibilityLabel={label} />
     );
-  if (!missNames) return <IconWell icon="route" size={64} isRound />;
+  }
+  if (!missNames) return <IconWell icon="note" size={64} isRound />;
   return (
     <View style={styles.misses}>
       {missNames.slice(0, MAX_MISS_COUNT).map((name, index) => (
@@ -42,17 +47,24 @@ function StepPicture({ step: { unit, excerpt, missNames, detail } }: { step: Nex
   );
 }
 
-export function NextStepCard({ step, onStart, style }: NextStepCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
-  const { label, title, detail, progress } = step;
-  const picture = (
-    <Card variant="score" accessibilityLabel={`Open ${title}`} onPress={onStart} style={styles.picture}>
-      <StepPicture step={step} />
+export function NextStepCard({ step, onStart, onOpenPlan, style }: NextStepCardProps): ReactElement {
+  const { isTablet, isLargeText, fontScale } = useLayout();
+  const { label, title, detail, reason, progress, route } = step;
+  const startAction =
+    route.name === 'PieceDetail' ? { label: 'Open piece' } : ({ label: 'Start', icon: 'play' } as const);
+  const preview = (
+    <Card
+      variant="score"
+      accessibilityLabel={`Open ${title}`}
+      onPress={onStart}
+      style={[styles.preview, (isTablet || isLargeText) && styles.tallPreview]}
+    >
+      <StepPreview step={step} />
     </Card>
   );
   const footer = (
     <View style={styles.footer}>
-      <View style={styles.progress}>
+      <View style={[styles.progress, { flexBasis: MIN_PROGRESS_WIDTH * fontScale }]}>
         {progress && (
           <>
             <AppText variant="caption" color={Colors.heroSecondaryText}>
@@ -62,34 +74,49 @@ export function NextStepCard({ step, onStart, style }: NextStepCardProps): React
           </>
         )}
       </View>
-      <Button label="Start" icon="play" variant="hero" onPress={onStart} />
+      <View style={styles.actions}>
+        {isTablet && route.name === 'CoachPlayer' && (
+          <Button label="See plan" variant="heroSecondary" onPress={() => onOpenPlan(route.params.pieceId)} />
+        )}
+        <Button {...startAction} variant="hero" onPress={onStart} />
+      </View>
     </View>
   );
-  // Enlarged text would push the button off a phone's first screen, so the picture goes below it.
-  const isPictureLast = isLargeText && !isTablet;
+  // With large text on a phone the preview goes last, so that the button is visible without scrolling.
+  const isPreviewLast = isLargeText && !isTablet;
   return (
     <HeroCard style={[isTablet ? styles.tabletCard : styles.card, style]}>
       <HeroHeading label={`Next step · ${label}`} title={title} detail={detail} />
-      {!isPictureLast && picture}
+      {!isPreviewLast && preview}
+      {isTablet && reason !== undefined && <AppText color={Colors.inverseText}>{reason}</AppText>}
       {footer}
-      {isPictureLast && picture}
+      {isPreviewLast && preview}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: Spacing.md },
-  tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
-  picture: {
+  tabletCard: { padding: Spacing.xl, gap: Spacing.lg },
+  preview: {
     flexGrow: 1,
-    minHeight: 110,
+    minHeight: 96,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: Spacing.xs,
     paddingHorizontal: Spacing.sm,
     borderRadius: Radius.control,
   },
+  tallPreview: { minHeight: 180 },
   misses: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: Spacing.sm },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: Spacing.lg },
-  progress: { flex: 1, gap: Spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: Spacing.lg,
+    rowGap: Spacing.md,
+  },
+  progress: { flexGrow: 1, gap: Spacing.xs },
+  actions: { flexDirection: 'row', gap: Spacing.sm },
 });

@@ -12,7 +12,7 @@ import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 
 import type { ScoreRow } from './scoreRows';
 
-const ROW_COUNTS = { phone: 3, tablet: 7 };
+const ROW_COUNTS = { phone: 3, portraitTablet: 5, tablet: 7 };
 
 interface RecentScoresCardProps {
   rows: ScoreRow[];
@@ -20,13 +20,16 @@ interface RecentScoresCardProps {
 }
 
 export function RecentScoresCard({ rows, onOpen }: RecentScoresCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const tabletRowCount = isPortrait ? ROW_COUNTS.portraitTablet : ROW_COUNTS.tablet;
+  const maxRowCount = isTablet ? tabletRowCount : ROW_COUNTS.phone;
+  const isEmpty = rows.length === 0;
   return (
     <Card style={[styles.card, isTablet && styles.tabletCard]}>
       <AppText role="heading" variant={isTablet ? 'section' : 'label'}>
         Recent scores
       </AppText>
-      {rows.slice(0, ROW_COUNTS[isTablet ? 'tablet' : 'phone']).map((row, index) => (
+      {rows.slice(0, maxRowCount).map((row, index) => (
         <ListRow
           key={index}
           title={row.title}
@@ -40,11 +43,13 @@ export function RecentScoresCard({ rows, onOpen }: RecentScoresCardProps): React
           style={!isTablet && styles.row}
         />
       ))}
-      {rows.length === 0 && (
+      {(isEmpty || (isTablet && rows.length < maxRowCount / 2)) && (
         <View style={styles.empty}>
           <IconWell icon="award" size={44} isRound />
           <AppText variant="caption" color={Colors.secondaryText} isCentered>
-            Pass a unit or practise with Coach, and your score appears here.
+            {isEmpty
+              ? 'Your scores from Grade, Coach and the path appear here.'
+              : 'More appear here as you play.'}
           </AppText>
         </View>
       )}

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/iconPaths';
 import { RowCard } from '@/components/ui/RowCard';
 import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
 
-export interface Shortcut {
-  icon: IconName;
-  title: string;
-  subtitle: string;
-  onPress(): void;
+import type { Shortcut, ShortcutRoute } from './shortcuts';
+
+interface ShortcutGridProps {
+  shortcuts: Shortcut[];
+  onOpen(route: ShortcutRoute): void;
 }
 
 /** Two to a row where there is room. */
-export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
+export function ShortcutGrid({ shortcuts, onOpen }: ShortcutGridProps): ReactElement {
   const { isTablet, isLargeText } = useLayout();
   const flexBasis = isTablet && !isLargeText ? '40%' : '100%';
   return (
     <View style={[styles.grid, { gap: isTablet ? Spacing.lg : 10 }]}>
-      {shortcuts.map((shortcut) => (
+      {shortcuts.map(({ route, ...shortcut }) => (
         <RowCard
           key={`${shortcut.title} ${shortcut.subtitle}`}
           {...shortcut}
+          onPress={() => onOpen(route)}
           style={[styles.card, { flexBasis }, isTablet && styles.tabletCard]}
         />
       ))}

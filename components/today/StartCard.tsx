@@ -11,8 +11,8 @@ import type { KeyState } from '@/types/scoreView';
 
 import { HeroHeading } from './HeroHeading';
 
-const PICTURE_RANGE = { lowestPitch: MIDDLE_C_PITCH - 12, highestPitch: MIDDLE_C_PITCH + 12 };
-const PICTURE_KEYS = new Map<number, KeyState>([[MIDDLE_C_PITCH, { highlight: 'next' }]]);
+const DIAGRAM_RANGE = { lowestPitch: MIDDLE_C_PITCH - 12, highestPitch: MIDDLE_C_PITCH + 12 };
+const DIAGRAM_KEY_STATES = new Map<number, KeyState>([[MIDDLE_C_PITCH, { highlight: 'next' }]]);
 
 interface StartCardProps {
   hasPractised: boolean;
@@ -23,10 +23,11 @@ interface StartCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Stands in for the next step while there is no path or plan to continue. */
+/** Shown in place of `NextStepCard` when there is no step. */
 export function StartCard(props: StartCardProps): ReactElement {
   const { hasPractised, isPathFinished, onStartPath, onOpenLibrary, onImport, style } = props;
   const { isTablet, isLargeText } = useLayout();
+  const tabletDiagramHeight = isLargeText ? 200 : 270;
   const mainAction = isPathFinished
     ? ({ label: 'Choose a piece', icon: 'library', onPress: onOpenLibrary } as const)
     : ({ label: 'Start the path', icon: 'route', onPress: onStartPath } as const);
@@ -40,11 +41,11 @@ export function StartCard(props: StartCardProps): ReactElement {
         }
       />
       {(isTablet || !isLargeText) && (
-        <View style={styles.picture}>
+        <View style={styles.diagram}>
           <KeyboardDiagram
-            range={PICTURE_RANGE}
-            keyStates={PICTURE_KEYS}
-            height={isTablet ? 210 : 112}
+            range={DIAGRAM_RANGE}
+            keyStates={DIAGRAM_KEY_STATES}
+            height={isTablet ? tabletDiagramHeight : 112}
             accessibilityLabel="A keyboard with middle C marked"
           />
         </View>
@@ -60,7 +61,7 @@ export function StartCard(props: StartCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: Spacing.md },
   tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
-  picture: { flexGrow: 1, justifyContent: 'center' },
+  diagram: { flexGrow: 1, justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: Spacing.md },
 });

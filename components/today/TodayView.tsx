@@ -11,25 +11,20 @@ import type { PlayingWeek } from '@/types/runs';
 import { NextStepCard } from './NextStepCard';
 import { RecentScoresCard } from './RecentScoresCard';
 import type { ScoreRow } from './scoreRows';
-import { type Shortcut, ShortcutGrid } from './ShortcutGrid';
+import { ShortcutGrid } from './ShortcutGrid';
+import { listShortcuts, type ShortcutRoute } from './shortcuts';
 import { StartCard } from './StartCard';
 import { WeekCard } from './WeekCard';
-
-const TABLET_SHORTCUT_COUNT = 4;
-const STEP_ICONS = { Coach: 'route', Path: 'stairs', Review: 'history' } as const;
 
 interface TodayViewProps {
   steps: NextStep[];
   week: PlayingWeek;
   scoreRows: ScoreRow[];
   currentDate: Date;
+  isPathStarted: boolean;
   isPathFinished: boolean;
-  /** On a tablet, they fill the room that the other steps leave. */
-  toolShortcuts: Shortcut[];
-  onStartStep(step: NextStep): void;
-  onOpenScore(row: ScoreRow): void;
-  onStartPath(): void;
-  onOpenLibrary(): void;
+  onOpenRoute(route: ShortcutRoute | ScoreRow['route']): void;
+  onOpenPlan(pieceId: string): void;
   onImport(): void;
 }
 
@@ -38,64 +33,59 @@ export function TodayView({
   week,
   scoreRows,
   currentDate,
+  isPathStarted,
   isPathFinished,
-  toolShortcuts,
-  onStartStep,
-  onOpenScore,
-  onStartPath,
-  onOpenLibrary,
+  onOpenRoute,
+  onOpenPlan,
   onImport,
 }: TodayViewProps): ReactElement {
   const { isTablet, isPortrait, isNarrow, isLargeText } = useLayout();
   const { bottom } = useScreenPadding();
   const gap = isTablet ? Spacing.lg : 10;
-  const [nextStep, ...otherSteps] = steps;
-  // A phone has room for the reviews only. The path and each plan are also on their own tabs.
-  const offeredSteps = otherSteps.filter(({ label }) => isTablet || label === 'Review');
-  const stepShortcuts = offeredSteps.map((step) => ({
-    icon: STEP_ICONS[step.label],
-    title: step.title,
-    subtitle: step.detail,
-    onPress: () => onStartStep(step),
-  }));
-  const shortcuts = isTablet
-    ? [...stepShortcuts, ...toolShortcuts].slice(0, TABLET_SHORTCUT_COUNT)
-    : stepShortcuts;
-  const offers = shortcuts.length > 0 && <ShortcutGrid shortcuts={shortcuts} />;
-  const hero =
-    steps.length > 0 ? (
-      <NextStepCard step={nextStep} onStart={() => onStartStep(nextStep)} style={styles.hero} />
-    ) : (
-      <StartCard
-        hasPractised={scoreRows.length > 0 || getWeekMinutes(week) > 0}
-        isPathFinished={isPathFinished}
-        onStartPath={onStartPath}
-        onOpenLibrary={onOpenLibrary}
-        onImport={onImport}
-        style={styles.hero}
-      />
-    );
+  const nextStep = steps.at(0);
+  const shortcuts = listShortcuts(steps, { isTablet, isPathStarted });
+  const shortcutGrid = shortcuts.length > 0 && <ShortcutGrid shortcuts={shortcuts} onOpen={onOpenRoute} />;
+  const hero = nextStep ? (
+    <NextStepCard
+      step={nextStep}
+      onStart={() => onOpenRoute(nextStep.route)}
+      onOpenPlan={onOpenPlan}
+      style={styles.hero}
+    />
+  ) : (
+    <StartCard
+      hasPractised={scoreRows.length > 0 || getWeekMinutes(week) > 0}
+      isPathFinished={isPathFinished}
+      onStartPath={() => onOpenRoute({ name: 'PathMap' })}
+      onOpenLibrary={() => onOpenRoute({ name: 'Library' })}
+      onImport={onImport}
+      style={styles.hero}
+    />
+  );
   const weekCard = <WeekCard week={week} currentDate={currentDate} />;
-  const scoresCard = <RecentScoresCard rows={scoreRows} onOpen={onOpenScore} />;
+  const scoresCard = <RecentScoresCard rows={scoreRows} onOpen={({ route }) => onOpenRoute(route)} />;
   const columnStyle = [styles.column, { gap, paddingBottom: bottom }];
 
   if (isPortrait || (isLargeText && !isTablet)) {
+    const isSideBySide = isTablet && !isLargeText;
     return (
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={columnStyle}>
         <View style={isTablet && styles.portraitHero}>{hero}</View>
-        {offers}
-        {weekCard}
-        {scoresCard}
+        {shortcutGrid}
+        <View style={[isSideBySide && styles.row, { gap }]}>
+          <View style={isSideBySide && styles.fill}>{weekCard}</View>
+          <View style={isSideBySide && styles.fill}>{scoresCard}</View>
+        </View>
       </ScrollView>
     );
   }
   const phoneSideWidth = isNarrow ? 220 : 250;
-  const tabletSideWidth = isLargeText ? 440 : 340;
+  const tabletSideWidth = isLargeText ? 400 : 340;
   return (
-    <View style={[styles.columns, { gap }]}>
-      <ScrollView alwaysBounceVertical={false} style={styles.mainColumn} contentContainerStyle={columnStyle}>
+    <View style={[styles.fill, styles.row, { gap }]}>
+      <ScrollView alwaysBounceVertical={false} style={styles.fill} contentContainerStyle={columnStyle}>
         {hero}
-        {isTablet && offers}
+        {isTablet && shortcutGrid}
       </ScrollView>
       <ScrollView
         alwaysBounceVertical={false}
@@ -103,7 +93,7 @@ export function TodayView({
         contentContainerStyle={columnStyle}
       >
         {weekCard}
-        {!isTablet && offers}
+        {!isTablet && shortcutGrid}
         {scoresCard}
       </ScrollView>
     </View>
@@ -111,10 +101,10 @@ export function TodayView({
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  mainColumn: { flex: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   sideColumn: { flexGrow: 0, flexShrink: 0 },
   column: { flexGrow: 1 },
   hero: { flexGrow: 1, boxShadow: 'none' },
-  portraitHero: { minHeight: 420 },
+  portraitHero: { flexGrow: 1, minHeight: 420 },
 });

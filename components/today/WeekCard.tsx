@@ -13,13 +13,12 @@ import type { PlayingWeek } from '@/types/runs';
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 /** A column is full at this many minutes, or at the week's longest day if that is more. */
 const MIN_SCALE_MINUTES = 15;
-const MAX_COLUMN_FONT_SCALE = 1.5;
 
 export function WeekCard({ week, currentDate }: { week: PlayingWeek; currentDate: Date }): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isPortrait } = useLayout();
   const dailyMinutes = getDailyMinutes(week);
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...dailyMinutes);
-  const track = isTablet ? { width: 20, height: 120 } : { width: 14, height: 52 };
+  const track = isTablet ? { width: 20, height: isPortrait ? 200 : 120 } : { width: 14, height: 52 };
 
   function renderDay(minutes: number, dayIndex: number): ReactElement {
     const isToday = dayIndex === getWeekdayIndex(currentDate);
@@ -33,7 +32,7 @@ export function WeekCard({ week, currentDate }: { week: PlayingWeek; currentDate
         style={styles.day}
       >
         {isTablet && (
-          <AppText variant="small" color={Colors.mutedText} maxScale={MAX_COLUMN_FONT_SCALE}>
+          <AppText variant="small" color={Colors.mutedText}>
             {minutes > 0 ? minutes : ' '}
           </AppText>
         )}
@@ -43,7 +42,6 @@ export function WeekCard({ week, currentDate }: { week: PlayingWeek; currentDate
         <AppText
           variant={isToday ? 'smallStrong' : 'small'}
           color={isToday ? Colors.primary : Colors.mutedText}
-          maxScale={MAX_COLUMN_FONT_SCALE}
         >
           {DAY_NAMES[dayIndex][0]}
         </AppText>
@@ -52,7 +50,7 @@ export function WeekCard({ week, currentDate }: { week: PlayingWeek; currentDate
   }
 
   return (
-    <Card style={isTablet ? styles.tabletCard : styles.card}>
+    <Card style={[isTablet ? styles.tabletCard : styles.card, isPortrait && styles.portraitCard]}>
       <View style={styles.heading}>
         <AppText role="heading" variant={isTablet ? 'section' : 'label'}>
           This week
@@ -69,6 +67,7 @@ export function WeekCard({ week, currentDate }: { week: PlayingWeek; currentDate
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: Spacing.sm, gap: Spacing.sm },
   tabletCard: { padding: Spacing.lg, gap: Spacing.md },
+  portraitCard: { flexGrow: 1, justifyContent: 'space-between' },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: Spacing.sm },
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: Spacing.xs },

@@ -17,8 +17,16 @@ export interface ScoreRow {
     | { name: 'Unit'; params: { unitId: number } };
 }
 
+function isSameSubject(first: RecentScore, second: RecentScore): boolean {
+  return first.pieceId === second.pieceId && first.barNumbers?.join() === second.barNumbers?.join();
+}
+
+/** `scores` is newest first. Every Grade run is listed, and only the latest Coach run of each range of bars. */
 export function listRunRows(scores: (RecentScore & { title: string })[], currentDate: Date): ScoreRow[] {
-  return scores.map(({ runId, pieceId, title, mode, barNumbers, startedAt, overall }) => {
+  const listedScores = scores.filter(
+    (score) => score.mode === 'grade' || score === scores.find((other) => isSameSubject(other, score)),
+  );
+  return listedScores.map(({ runId, pieceId, title, mode, barNumbers, startedAt, overall }) => {
     const subject = barNumbers ? formatBarNumbers(...barNumbers) : mode;
     return {
       icon: mode === 'grade' ? 'award' : 'route',

@@ -6,6 +6,8 @@ import { blockChords } from './blockChords';
 
 const MAX_PREVIEW_BAR_COUNT = 8;
 
+type ExerciseBars = Pick<Exercise, 'startBar' | 'endBar'>;
+
 export function createExercise(
   range: BarRange,
   job: PassageJob,
@@ -22,7 +24,7 @@ export function createExercise(
   };
 }
 
-export function getExerciseRange({ startBar, endBar }: Exercise): BarRange {
+export function getExerciseRange({ startBar, endBar }: ExerciseBars): BarRange {
   return { firstBarIndex: startBar - 1, lastBarIndex: endBar - 1 };
 }
 
@@ -41,7 +43,7 @@ export function containsExercise(outer: Exercise, inner: Exercise): boolean {
 }
 
 /** As many of the first bars as a preview has room for. */
-export function getPreviewRange(exercise: Exercise): BarRange {
+export function getPreviewRange(exercise: ExerciseBars): BarRange {
   const { firstBarIndex, lastBarIndex } = getExerciseRange(exercise);
   return { firstBarIndex, lastBarIndex: Math.min(lastBarIndex, firstBarIndex + MAX_PREVIEW_BAR_COUNT - 1) };
 }

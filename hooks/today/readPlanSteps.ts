@@ -1,33 +1,19 @@
 import { getExerciseMusic, getPreviewRange } from '@/engine/planning/exercises';
 import { isReviewDue, WEAK_BARS_CHAPTER } from '@/engine/planning/planProgress';
 import { describePassageJob, describePlanProgress } from '@/engine/progress/progressText';
-import { StorageError } from '@/engine/store/StorageError';
 import { formatBarNumbers } from '@/engine/text/barText';
 import { capitalizeText } from '@/engine/text/capitalizeText';
-import { readPiece, readPieceExcerpt } from '@/hooks/storage/pieceSource';
+import { readPiece } from '@/hooks/storage/pieceSource';
 import type { NextStep } from '@/types/activity';
 import type { PlanSummary } from '@/types/pieces';
 import type { Passage } from '@/types/plan';
-import type { BarRange, ScoreExcerpt } from '@/types/score';
 import type { AppStorage } from '@/types/storage';
+
+import { readPreviewExcerpt } from './readPreviewExcerpt';
 
 interface PlanSteps {
   passageStep?: NextStep;
   reviewStep?: NextStep;
-}
-
-/** A damaged file costs the step its picture, and is explained when the step is opened. */
-async function readExcerpt(
-  storage: AppStorage,
-  pieceId: string,
-  range: BarRange,
-): Promise<ScoreExcerpt | undefined> {
-  try {
-    return await readPieceExcerpt(storage, pieceId, range);
-  } catch (error) {
-    if (error instanceof StorageError && error.code === 'unreadable') return undefined;
-    throw error;
-  }
 }
 
 async function readStep(
@@ -39,10 +25,11 @@ async function readStep(
   const piece = await readPiece(storage, pieceId);
   if (!piece) return undefined;
   const { startBar, endBar, scope, chapter } = passage;
-  const excerpt = await readExcerpt(storage, pieceId, getPreviewRange(passage));
+  const excerpt = await readPreviewExcerpt(storage, pieceId, getPreviewRange(passage));
   const lastBar =
     excerpt?.bars.find(({ index }) => index === endBar - 1) ??
-    (await readExcerpt(storage, pieceId, { firstBarIndex: endBar - 1, lastBarIndex: endBar - 1 }))?.bars[0];
+    (await readPreviewExcerpt(storage, pieceId, { firstBarIndex: endBar - 1, lastBarIndex: endBar - 1 }))
+      ?.bars[0];
   const barText = formatBarNumbers(excerpt?.bars[0]?.number ?? startBar, lastBar?.number ?? endBar);
   const subject =
     scope === 'whole_piece' ? 'the whole piece' : `${chapter === WEAK_BARS_CHAPTER ? 'weak ' : ''}${barText}`;
@@ -51,6 +38,7 @@ async function readStep(
     label: isReview ? 'Review' : 'Coach',
     title: piece.title,
     detail: isReview ? `Review ${subject}` : `${capitalizeText(subject)} · ${describePassageJob(passage)}`,
+    reason: isReview ? undefined : passage.reason,
     progress: { fraction: passedCount / passageCount, text: describePlanProgress(passedCount, passageCount) },
     excerpt: excerpt && getExerciseMusic(excerpt, passage),
     route: { name: 'CoachPlayer', params: { pieceId, passageId: passage.id } },

@@ -15,7 +15,7 @@ async function openToday(app) {
   await advanceTime(500);
 }
 
-async function practisePath({ storage }) {
+async function storePathActivity({ storage }) {
   await storage.updateRecord({ name: 'pathProgress' }, () => ({
     units: [{ unitId: 1, status: 'passed' }],
     lastUnitId: 1,
@@ -60,7 +60,7 @@ describe('the next step', () => {
 
   it('is the unit when the path was practised after the plan', async () => {
     const { app } = await openNewPlan();
-    await practisePath(app.services);
+    await storePathActivity(app.services);
     await openToday(app);
     expect(screen.getByText(/^Unit 2 · /)).toBeOnTheScreen();
     await pressControl('Start');
@@ -75,6 +75,23 @@ describe('the next step', () => {
     );
     await openToday(app);
     expect(screen.getByText('Weak bars 6–7 · hands together, slowly')).toBeOnTheScreen();
+  });
+
+  it('is the piece that was graded when there is no plan', async () => {
+    const app = await renderApp({
+      prepare: ({ storage }) => storage.saveRun(createNewRun(storage, 'ode-to-joy', { overall: 67 })),
+    });
+    expect(await screen.findByText('Last grade 67. A plan takes it a few bars at a time.')).toBeOnTheScreen();
+    await pressControl('Open piece');
+    expect(app.getRouteName()).toBe('PieceDetail');
+  });
+
+  it('has a shortcut to the path beside it when it is a piece', async () => {
+    const app = await renderApp({
+      prepare: ({ storage }) => storage.saveRun(createNewRun(storage, 'ode-to-joy')),
+    });
+    await pressControl(/Start the path/);
+    expect(app.getRouteName()).toBe('PathMap');
   });
 
   it('is gone when its piece is deleted', async () => {
@@ -94,7 +111,7 @@ it('offers a chapter for review a week after it was passed', async () => {
   expect(relaunchedApp.getRouteName()).toBe('CoachPlayer');
 });
 
-it('offers a trainer review when misses have built up', async () => {
+it('offers a trainer review after three misses', async () => {
   const { app } = await openNewPlan();
   const missedItems = TRAINERS_BY_ID.notes.levels[0]
     .listItems()
@@ -134,6 +151,16 @@ it('names the bars of a Coach run in the recent scores', async () => {
   await playPassage(app);
   await openToday(app);
   expect(screen.getByRole('button', { name: 'Study, Bars 1–4 · today, score 100' })).toBeOnTheScreen();
+});
+
+it('lists only the latest Coach run of the same bars', async () => {
+  const { app } = await openNewPlan();
+  await pressControl('Continue');
+  await playPassage(app);
+  await pressControl('Try again');
+  await playPassage(app);
+  await openToday(app);
+  expect(screen.getAllByRole('button', { name: /^Study, Bars 1–4/ })).toHaveLength(1);
 });
 
 it('opens a passed unit from the recent scores', async () => {
