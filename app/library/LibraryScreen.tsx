@@ -7,6 +7,7 @@ import { LibraryView } from '@/components/library/LibraryView';
 import { useLayout } from '@/components/ui/useLayout';
 import { useImport } from '@/hooks/library/useImport';
 import { useLibrary } from '@/hooks/library/useLibrary';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactElement {
   const library = useLibrary();
@@ -17,6 +18,8 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactE
   const selectedEntry =
     library.entries?.find(({ piece }) => piece.id === chosenPieceId) ?? library.entries?.at(0);
   const selectedPieceId = hasDetailPane ? selectedEntry?.piece.id : undefined;
+
+  useAndroidBack(library.query !== undefined, () => library.setQuery(undefined));
 
   const openPiece = useCallback(
     (pieceId: string) =>

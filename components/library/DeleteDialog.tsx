@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useDialogAction } from '@/components/piece/useDialogAction';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-
-import { useDialogAction } from './useDialogAction';
 
 interface DeleteDialogProps {
   title: string;

@@ -1,17 +1,12 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { describeNotice } from '@/components/piece/pieceText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useLayout } from '@/components/ui/useLayout';
 import type { ImportState } from '@/types/importing';
 
 import { PartList } from './PartList';
-
-/** The height of the dialog around its part list, which scrolls so that the buttons stay in view. */
-const DIALOG_CHROME_HEIGHT = 215;
 
 type DialogContent = Omit<ComponentProps<typeof Dialog>, 'isVisible' | 'onClose'>;
 
@@ -27,7 +22,6 @@ function OpenImportDialog({
   onChooseParts,
   onClose,
 }: ImportDialogProps & { state: Exclude<ImportState, { status: 'idle' }> }): ReactElement {
-  const { height } = useLayout();
   const [changedPartIds, setChangedPartIds] = useState<string[]>();
   const dismissButton = <Button label="OK" onPress={onClose} />;
   const cancelButton = (
@@ -53,15 +47,7 @@ function OpenImportDialog({
           icon: 'keyboard',
           title: 'Which parts will you play?',
           message: 'They are joined into one piano score.',
-          children: (
-            <ScrollView
-              nestedScrollEnabled
-              persistentScrollbar
-              style={{ maxHeight: height - DIALOG_CHROME_HEIGHT }}
-            >
-              <PartList parts={state.parts} selectedPartIds={partIds} onChange={setChangedPartIds} />
-            </ScrollView>
-          ),
+          children: <PartList parts={state.parts} selectedPartIds={partIds} onChange={setChangedPartIds} />,
           actions: (
             <>
               {cancelButton}

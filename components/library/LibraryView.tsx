@@ -29,7 +29,13 @@ interface LibraryViewProps extends LibraryHeaderProps {
 }
 
 function LibraryStatus(props: LibraryViewProps): ReactElement {
-  const { entries, hasFailed, query, onRetry, onQueryChange, onImport } = props;
+  const { entries, hasFailed, query, onRetry, onSourceChange, onQueryChange, onImport } = props;
+
+  function showAllPieces(): void {
+    onSourceChange('all');
+    onQueryChange(undefined);
+  }
+
   if (hasFailed) return <LoadErrorState subject="Your library" onRetry={onRetry} />;
   if (!entries) return <LoadingState label="Opening your library" />;
   if (query === undefined) return <ImportPrompt onImport={onImport} />;
@@ -39,7 +45,7 @@ function LibraryStatus(props: LibraryViewProps): ReactElement {
       title="No pieces found"
       message={`No title or composer matches “${query.trim()}”.`}
     >
-      <Button label="Show all pieces" variant="secondary" onPress={() => onQueryChange(undefined)} />
+      <Button label="Show all pieces" variant="secondary" onPress={showAllPieces} />
     </EmptyState>
   );
 }
@@ -56,6 +62,7 @@ export function LibraryView(props: LibraryViewProps): ReactElement {
   return (
     <Screen
       isBesideRail
+      isKeyboardAvoiding
       isBottomFlush={hasRows}
       header={<LibraryHeader {...{ source, query, onSourceChange, onQueryChange, onImport }} />}
     >

@@ -31,6 +31,8 @@ interface PieceRowProps extends PieceRowActions {
   onSwipe(pieceId: string | undefined): void;
 }
 
+/** The width of "Not graded" at the normal text size, which aligns the plan pills of all rows. */
+const GRADE_WIDTH = 74;
 const EDIT_ACTIONS = [
   { name: 'rename', label: 'Rename' },
   { name: 'delete', label: 'Delete' },
@@ -40,6 +42,7 @@ function PieceStatus({
   entry: { summary },
   isCompact,
 }: Pick<PieceRowProps, 'entry' | 'isCompact'>): ReactElement {
+  const { fontScale } = useLayout();
   const bestGrade = getBestGrade(summary);
   if (isCompact) {
     return (
@@ -52,7 +55,7 @@ function PieceStatus({
   return (
     <View style={styles.status}>
       <Pill {...describePlan(summary.plan)} />
-      <View style={styles.grade}>
+      <View style={[styles.grade, { minWidth: GRADE_WIDTH * fontScale }]}>
         <AppText variant="caption" color={Colors.mutedText}>
           {bestGrade === undefined ? 'Not graded' : 'Best'}
         </AppText>
@@ -73,9 +76,9 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
   const { piece } = entry;
   const wasSwipedRef = useRef(false);
   const isEditable = piece.source === 'imported';
-  const { isNarrow, isLargeText } = useLayout();
+  const { isNarrow, isPortrait, isLargeText } = useLayout();
   // A narrow row that is swiped open has room only for its title.
-  const isStatusHidden = isSwiped && (isCompact || isNarrow) && !isLargeText;
+  const isStatusHidden = isSwiped && (isCompact || isNarrow || isPortrait || isLargeText);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'rename') onRename(piece);
@@ -130,10 +133,9 @@ export const PieceRow = memo(function PieceRow(props: PieceRowProps): ReactEleme
 const styles = StyleSheet.create({
   card: { paddingVertical: 2, paddingLeft: 10, borderRadius: Radius.row },
   pressed: { backgroundColor: Colors.primaryTint },
-  status: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: Spacing.md },
   compactStatus: { alignItems: 'flex-end', gap: 2 },
   grade: {
-    minWidth: 80,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { useDialogAction } from '@/components/piece/useDialogAction';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_TITLE_LENGTH } from '@/engine/parsing/limits';
-
-import { useDialogAction } from './useDialogAction';
 
 interface RenameDialogProps {
   title: string;

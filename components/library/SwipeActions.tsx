@@ -6,13 +6,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useFontScale, useInlineIconSize } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MOTION_DURATION_MS, Radius, Spacing } from '@/constants/layout';
 
-const ACTION_WIDTH = 76;
-const OPEN_WIDTH = 2 * (ACTION_WIDTH + Spacing.sm);
+const MIN_ACTION_WIDTH = 76;
+/** The width of "Rename" and its padding at the normal text size. */
+const LABEL_WIDTH = 60;
 const ACTIVATION_DISTANCE = 12;
-/** A release settles at the end that the row's speed would carry it nearer to in this time. */
+/** On release, the drag is extrapolated at its velocity for this long and snaps to the nearer end. */
 const PROJECTION_SECONDS = 0.1;
 const TIMING = { duration: MOTION_DURATION_MS };
 
@@ -26,20 +28,22 @@ interface ActionButtonProps {
   label: string;
   title: string;
   tone: keyof typeof ACTION_COLORS;
+  width: number;
   onPress(): void;
 }
 
-function ActionButton({ icon, label, title, tone, onPress }: ActionButtonProps): ReactElement {
+function ActionButton({ icon, label, title, tone, width, onPress }: ActionButtonProps): ReactElement {
   const { fill, pressedFill, foreground } = ACTION_COLORS[tone];
+  const iconSize = useInlineIconSize(18);
   return (
     <Pressable
       role="button"
       aria-label={`${label} ${title}`}
       onPress={onPress}
-      style={({ pressed }) => [styles.action, { backgroundColor: pressed ? pressedFill : fill }]}
+      style={({ pressed }) => [styles.action, { width, backgroundColor: pressed ? pressedFill : fill }]}
     >
-      <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="captionStrong" color={foreground} maxScale={1.2}>
+      <Icon name={icon} size={iconSize} color={foreground} />
+      <AppText variant="captionStrong" color={foreground}>
         {label}
       </AppText>
     </Pressable>
@@ -64,12 +68,14 @@ export function SwipeActions({
   onDelete,
   children,
 }: SwipeActionsProps): ReactElement {
+  const actionWidth = Math.max(MIN_ACTION_WIDTH, LABEL_WIDTH * useFontScale());
+  const openWidth = 2 * (actionWidth + Spacing.sm);
   const revealedWidth = useSharedValue(0);
   const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
-    if (!isDragging) revealedWidth.set(withTiming(isOpen ? OPEN_WIDTH : 0, TIMING));
-  }, [isOpen, isDragging, revealedWidth]);
+    if (!isDragging) revealedWidth.set(withTiming(isOpen ? openWidth : 0, TIMING));
+  }, [isOpen, isDragging, openWidth, revealedWidth]);
 
   function finishDrag(shouldOpen: boolean): void {
     onOpenChange(shouldOpen);
@@ -82,11 +88,11 @@ export function SwipeActions({
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsDragging, true))
     .onUpdate(({ translationX }) =>
-      revealedWidth.set(clamp((isOpen ? OPEN_WIDTH : 0) - translationX, 0, OPEN_WIDTH)),
+      revealedWidth.set(clamp((isOpen ? openWidth : 0) - translationX, 0, openWidth)),
     )
     .onEnd(({ translationX, velocityX }) => {
-      const projectedWidth = (isOpen ? OPEN_WIDTH : 0) - translationX - velocityX * PROJECTION_SECONDS;
-      scheduleOnRN(finishDrag, projectedWidth > OPEN_WIDTH / 2);
+      const projectedWidth = (isOpen ? openWidth : 0) - translationX - velocityX * PROJECTION_SECONDS;
+      scheduleOnRN(finishDrag, projectedWidth > openWidth / 2);
     });
   const trayStyle = useAnimatedStyle(() => ({ width: revealedWidth.get() }));
 
@@ -107,6 +113,7 @@ export function SwipeActions({
                 label="Rename"
                 title={title}
                 tone="neutral"
+                width={actionWidth}
                 onPress={() => runAction(onRename)}
               />
               <ActionButton
@@ -114,6 +121,7 @@ export function SwipeActions({
                 label="Delete"
                 title={title}
                 tone="danger"
+                width={actionWidth}
                 onPress={() => runAction(onDelete)}
               />
             </>
@@ -130,7 +138,6 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   tray: { flexDirection: 'row', overflow: 'hidden' },
   action: {
-    width: ACTION_WIDTH,
     marginLeft: Spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

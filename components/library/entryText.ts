@@ -1,14 +1,11 @@
+import { joinFacts } from '@/components/piece/pieceText';
 import type { Tone } from '@/components/ui/tones';
 import { formatCount } from '@/engine/text/formatCount';
 import type { Piece, PlanSummary } from '@/types/pieces';
 
-const MAX_LEADING_COMPOSER_LENGTH = 16;
-
-/** "Petzold · Built-in · 32 bars". A long composer goes last, so that it is what a narrow row cuts off. */
-export function describePiece({ composer = '', source, barCount }: Piece): string {
-  const facts = [source === 'builtin' ? 'Built-in' : 'Imported', formatCount(barCount, 'bar')];
-  const parts = composer.length > MAX_LEADING_COMPOSER_LENGTH ? [...facts, composer] : [composer, ...facts];
-  return parts.filter(Boolean).join(' · ');
+/** "Petzold · Built-in · 32 bars". */
+export function describePiece({ composer, source, barCount }: Piece): string {
+  return joinFacts(composer, [source === 'builtin' ? 'Built-in' : 'Imported', formatCount(barCount, 'bar')]);
 }
 
 export function describePlan({ status, passedCount, passageCount }: PlanSummary): {
@@ -21,10 +18,10 @@ export function describePlan({ status, passedCount, passageCount }: PlanSummary)
     case 'failed':
       return { label: 'Plan unavailable', tone: 'neutral' };
     case 'locked':
-      return { label: 'Plan from Monday', tone: 'neutral' };
+      return { label: 'Plan on Monday', tone: 'neutral' };
     case 'ready':
       return passedCount === passageCount
         ? { label: 'Plan passed', tone: 'success' }
-        : { label: `Plan ${passedCount} of ${passageCount}`, tone: 'primary' };
+        : { label: `Plan: ${passedCount} of ${passageCount}`, tone: 'primary' };
   }
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { WEAK_BARS_CHAPTER } from '@/engine/planning/planProgress';
 import {
   describePassageBars,
   describePassageJob,
@@ -33,7 +34,8 @@ export interface ModeState {
 function describeCoach({ plan, isPlanAvailable, bars }: ModeState): { text: string; planLabel: string } {
   if (plan.nextPassage) {
     const parts = [bars && describePassageBars(plan.nextPassage, bars), describePassageJob(plan.nextPassage)];
-    return { text: `Next: ${parts.filter(Boolean).join(', ')}.`, planLabel: 'See plan' };
+    const prefix = plan.nextPassage.chapter === WEAK_BARS_CHAPTER ? 'From your last grade' : 'Next';
+    return { text: `${prefix}: ${parts.filter(Boolean).join(', ')}.`, planLabel: 'See plan' };
   }
   if (plan.status === 'ready') {
     return { text: `${describePlanProgress(plan.passedCount, plan.passageCount)}.`, planLabel: 'See plan' };

@@ -32,7 +32,9 @@ interface PieceDetailViewProps {
 export function PieceDetailView(props: PieceDetailViewProps): ReactElement {
   const { piece, openingBars, gradeSeries, modes, history, inferredTempo, isListening, onBack } = props;
   const { isTablet, isLargeText } = useLayout();
-  const hasHistoryCard = isTablet && !isLargeText;
+  const isWholeScore = isTablet && !isLargeText;
+  const hasRuns = gradeSeries.length > 0 || (history.runs?.length ?? 0) > 0;
+  const hasHistoryCard = isWholeScore && (hasRuns || history.hasFailed);
   const [overlay, setOverlay] = useState<'history' | 'tempo'>();
   const closeOverlay = (): void => setOverlay(undefined);
   const notices = piece.source === 'imported' ? piece.notices : [];
@@ -77,6 +79,7 @@ export function PieceDetailView(props: PieceDetailViewProps): ReactElement {
     <PieceFrame {...frameProps} actions={actions}>
       <PieceOverview
         music={{ openingBars, score: props.score, notices }}
+        isWholeScore={isWholeScore}
         gradeSeries={gradeSeries}
         modes={modes}
         historyCard={

@@ -25,7 +25,7 @@ export interface PieceMusic {
 
 interface PieceMusicCardProps extends PieceMusic {
   /** Shows the whole score to scroll through, in place of its opening bars. */
-  isWhole: boolean;
+  isWholeScore: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -45,20 +45,20 @@ export function PieceMusicCard({
   openingBars,
   score,
   notices,
-  isWhole,
+  isWholeScore,
   style,
 }: PieceMusicCardProps): ReactElement {
   const previewBars = useMemo(() => openingBars && removeDirections(openingBars), [openingBars]);
   return (
-    <Card variant="score" style={[styles.card, isWhole && styles.wholeCard, style]}>
+    <Card variant="score" style={[styles.card, isWholeScore && styles.wholeCard, style]}>
       <View style={styles.notation}>
-        {isWhole && score && (
+        {isWholeScore && score && (
           // Out of the flow, so that the height of the music does not stretch the screen.
           <View style={StyleSheet.absoluteFill}>
             <WrappedScore score={score} notationSize="small" isFingeringVisible={false} isCompact />
           </View>
         )}
-        {!isWhole && previewBars && (
+        {!isWholeScore && previewBars && (
           <ScorePreview
             score={previewBars}
             maxStaffSpace={PREVIEW_STAFF_SPACE}
@@ -82,6 +82,12 @@ const styles = StyleSheet.create({
   card: { minHeight: 112, paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs },
   wholeCard: { minHeight: 300, paddingHorizontal: 0, paddingVertical: Spacing.sm },
   notation: { flexGrow: 1, minHeight: 88 },
-  notice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: Spacing.xs },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.xs,
+  },
   noticeText: { flexShrink: 1 },
 });

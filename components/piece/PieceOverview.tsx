@@ -16,27 +16,43 @@ const MIN_SIDE_WIDTH = 208;
 
 interface PieceOverviewProps {
   music: PieceMusic;
+  /** There is room for the whole score, in place of its opening bars. */
+  isWholeScore: boolean;
   gradeSeries: GradeSeries[];
   modes: ModeState & ModeActions;
-  /** Given where there is room for it, and so for the whole score beside it. */
+  /** Shown beside the whole score. Without it, the whole score takes the full width. */
   historyCard?: ReactElement;
 }
 
-export function PieceOverview({ music, gradeSeries, modes, historyCard }: PieceOverviewProps): ReactElement {
+export function PieceOverview({
+  music,
+  isWholeScore,
+  gradeSeries,
+  modes,
+  historyCard,
+}: PieceOverviewProps): ReactElement {
   const { width, fontScale, isTablet } = useLayout();
   const [size, measurementProps] = useMeasuredSize();
   const contentWidth = size?.width ?? width;
   const areModesStacked = contentWidth < MIN_COLUMNS_WIDTH * Math.max(1, fontScale);
-  const hasSideColumn = historyCard !== undefined || !areModesStacked;
+  const hasSideColumn = isWholeScore ? historyCard !== undefined : !areModesStacked;
+  // Stacked cards overflow a phone, and the primary action must be visible without scrolling.
+  const areModesFirst = areModesStacked && !isTablet;
   const gap = isTablet ? Spacing.lg : 10;
   // As wide as the mode card below it.
   const sideWidth = Math.max(MIN_SIDE_WIDTH, (contentWidth - 2 * gap) / 3);
+  const modeCards = (
+    <View style={[{ gap }, !areModesStacked && styles.row]}>
+      <ModeCards {...modes} isStacked={areModesStacked} />
+    </View>
+  );
   return (
     <View {...measurementProps} style={[styles.growing, { gap }]}>
+      {areModesFirst && modeCards}
       <View style={[styles.growing, { gap }, hasSideColumn && styles.row]}>
         <PieceMusicCard
           {...music}
-          isWhole={historyCard !== undefined}
+          isWholeScore={isWholeScore}
           style={hasSideColumn ? styles.fill : styles.growing}
         />
         <View style={[{ gap }, hasSideColumn && { width: sideWidth }]}>
@@ -47,9 +63,7 @@ export function PieceOverview({ music, gradeSeries, modes, historyCard }: PieceO
           {historyCard}
         </View>
       </View>
-      <View style={[{ gap }, !areModesStacked && styles.row]}>
-        <ModeCards {...modes} isStacked={areModesStacked} />
-      </View>
+      {!areModesFirst && modeCards}
     </View>
   );
 }

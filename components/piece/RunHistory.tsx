@@ -77,7 +77,7 @@ function RunRow({ run, index, history, isCompact }: RunRowProps): ReactElement {
   );
 }
 
-/** What stands in for the rows when there are none to show. */
+/** The error, loading or empty state of the list. */
 function HistoryStatus({ runs, hasFailed, onRetry }: HistoryProps): ReactElement {
   if (hasFailed) {
     return (

@@ -6,12 +6,12 @@ import { useMeasuredSize, type Size } from '@/components/ui/useMeasuredSize';
 import { Colors } from '@/constants/colors';
 
 const DOT_RADIUS = 4.5;
-/** The least span of scores that fills the height, so that a point or two does not look like a leap. */
+/** The minimum range of the y axis, so that a change of one or two points is not exaggerated. */
 const MIN_SCORE_SPAN = 20;
 /** The share of the height that stays filled under the lowest score. */
 const BASE_FRACTION = 0.25;
 
-function placePoints(scores: number[], { width, height }: Size): { x: number; y: number }[] {
+function computePoints(scores: number[], { width, height }: Size): { x: number; y: number }[] {
   const lowestScore = Math.min(...scores);
   const scoreSpan = Math.max(Math.max(...scores) - lowestScore, MIN_SCORE_SPAN);
   const lowestY = height * (1 - BASE_FRACTION);
@@ -22,7 +22,7 @@ function placePoints(scores: number[], { width, height }: Size): { x: number; y:
 }
 
 function SparklineDrawing({ scores, size }: { scores: number[]; size: Size }): ReactElement {
-  const points = placePoints(scores, size);
+  const points = computePoints(scores, size);
   const lastPoint = points[points.length - 1];
   const line = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   return (

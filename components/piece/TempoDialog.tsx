@@ -7,15 +7,16 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Stepper } from '@/components/ui/Stepper';
 import { Spacing } from '@/constants/layout';
 import { clampValue } from '@/engine/math/statistics';
-import { describeStorageError } from '@/engine/store/StorageError';
 import type { InferredTempo } from '@/types/pieces';
+
+import { useDialogAction } from './useDialogAction';
 
 const MIN_BPM = 20;
 const MAX_BPM = 240;
 const LARGE_STEP_BPM = 10;
 
 const SOURCE_TEXTS: Record<InferredTempo['source'], string> = {
-  word: 'is a guess from the tempo word',
+  word: 'is a guess from the tempo marking',
   estimated: 'was estimated from the recording',
   default: 'is a guess, as the file gives no tempo',
 };
@@ -28,12 +29,10 @@ interface TempoDialogProps {
 
 export function TempoDialog({ tempo, onSave, onClose }: TempoDialogProps): ReactElement {
   const [bpm, setBpm] = useState(tempo.bpm);
-  const [errorText, setErrorText] = useState<string>();
+  const { isBusy, errorText, runAction } = useDialogAction(onClose);
 
   const changeBpm = (step: number): void => setBpm(clampValue(bpm + step, MIN_BPM, MAX_BPM));
-  function saveBpm(savedBpm: number): void {
-    onSave(savedBpm).then(onClose, (error: unknown) => setErrorText(describeStorageError(error)));
-  }
+  const saveBpm = (savedBpm: number): void => runAction(() => onSave(savedBpm));
 
   return (
     <Dialog
@@ -52,7 +51,7 @@ export function TempoDialog({ tempo, onSave, onClose }: TempoDialogProps): React
             />
           )}
           <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button label="Save" onPress={() => saveBpm(bpm)} />
+          <Button label="Save" isBusy={isBusy} onPress={() => saveBpm(bpm)} />
         </>
       }
     >

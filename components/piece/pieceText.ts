@@ -7,6 +7,13 @@ import type { Bar, KeySignature } from '@/types/score';
 
 const FIFTH_SEMITONES = 7;
 const RELATIVE_MINOR_SEMITONES = -3;
+const MAX_LEADING_COMPOSER_LENGTH = 16;
+
+/** Joins the texts that are present. A long `composer` goes last, so that truncation removes it first. */
+export function joinFacts(composer: string | undefined, facts: (string | undefined)[]): string {
+  const isComposerLong = composer !== undefined && composer.length > MAX_LEADING_COMPOSER_LENGTH;
+  return (isComposerLong ? [...facts, composer] : [composer, ...facts]).filter(Boolean).join(' · ');
+}
 
 /** A signature without a mode could be either of two keys, so it is not named. */
 function formatKey({ fifths, mode }: KeySignature): string | undefined {
@@ -18,15 +25,12 @@ function formatKey({ fifths, mode }: KeySignature): string | undefined {
 
 /** "Petzold · G major · 3/4 · 32 bars · 108 bpm". The key and tempo appear once `firstBar` has loaded. */
 export function describePieceFacts(piece: Piece, firstBar: Bar | undefined): string {
-  return [
-    piece.composer,
+  return joinFacts(piece.composer, [
     firstBar && formatKey(firstBar.key),
     piece.meter,
     formatCount(piece.barCount, 'bar'),
     firstBar && `${Math.round(convertToBeatBpm(firstBar.quarterBpm, firstBar.meter))} bpm`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function describeNotice(notice: ImportNotice): string {

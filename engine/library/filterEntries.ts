@@ -3,7 +3,7 @@ import type { LibraryEntry, Piece } from '@/types/pieces';
 export type SourceFilter = 'all' | Piece['source'];
 
 /** Removes case and accents, so that "fur elise" finds "Für Elise". */
-function foldText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -13,10 +13,10 @@ function foldText(text: string): string {
 
 /** The entries from `source` whose title and composer contain every word of `query`. */
 export function filterEntries(entries: LibraryEntry[], source: SourceFilter, query: string): LibraryEntry[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
   return entries.filter(({ piece }) => {
     if (source !== 'all' && piece.source !== source) return false;
-    const text = foldText(`${piece.title} ${piece.composer ?? ''}`);
+    const text = normalizeText(`${piece.title} ${piece.composer ?? ''}`);
     return words.every((word) => text.includes(word));
   });
 }

@@ -15,7 +15,7 @@ interface ImportCallbacks {
   onDuplicate(pieceId: string): void;
 }
 
-interface Import {
+interface ImportController {
   importState: ImportState;
   startImport(): void;
   chooseParts(partIds: string[]): void;
@@ -25,7 +25,7 @@ interface Import {
 
 const IDLE: ImportState = { status: 'idle' };
 
-export function useImport({ onImported, onDuplicate }: ImportCallbacks): Import {
+export function useImport({ onImported, onDuplicate }: ImportCallbacks): ImportController {
   const services = useServices();
   const { showToast } = useToast();
   const [importState, setImportState] = useState<ImportState>(IDLE);

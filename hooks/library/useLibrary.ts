@@ -24,7 +24,7 @@ interface Library {
   deletePiece(pieceId: string): Promise<void>;
 }
 
-/** A piece that met the weekly limit has simply no plan once the limit has lifted. */
+/** Maps the plan status `locked` to `none`, for a week whose quota is unused. */
 function unlockEntry(entry: LibraryEntry): LibraryEntry {
   const { summary } = entry;
   if (summary.plan.status !== 'locked') return entry;
@@ -35,19 +35,19 @@ export function useLibrary(): Library {
   const { storage } = useServices();
   const { showToast } = useToast();
   const { data, isError, refetch } = useLibraryEntries();
-  const isQuotaFree = isPlanAvailable(useRecord({ name: 'weeklyQuota' }).record, useCurrentHour());
+  const isQuotaAvailable = isPlanAvailable(useRecord({ name: 'weeklyQuota' }).record, useCurrentHour());
   const [source, setSource] = useState<SourceFilter>('all');
   const [query, setQuery] = useState<string>();
-  // The search field takes the place of the filter, so a search covers the whole library.
+  // The search field replaces the source filter, so a search covers the whole library.
   const entries = useMemo(
     () =>
       data &&
       filterEntries(
-        isQuotaFree ? data.map(unlockEntry) : data,
+        isQuotaAvailable ? data.map(unlockEntry) : data,
         query === undefined ? source : 'all',
         query ?? '',
       ),
-    [data, isQuotaFree, source, query],
+    [data, isQuotaAvailable, source, query],
   );
 
   return {

@@ -8,6 +8,7 @@ import { DISK_FULL_MESSAGE } from '@/test/fakes/stores';
 import { createMelody, writeMidiFile } from '@/test/fixtures/midiFile';
 import { STUDY_XML, writeMusicXml, writeNote } from '@/test/fixtures/musicXmlFile';
 import { advanceTime, pressControl, renderApp } from '@/test/harness/renderApp';
+import { pressAndroidBack } from '@/test/harness/system';
 import { createNewRun } from '@/test/storage/sampleData';
 
 const STUDY_BYTES = strToU8(STUDY_XML);
@@ -63,6 +64,22 @@ describe('the list', () => {
     expect(screen.getByText('No title or composer matches “tuba”.')).toBeOnTheScreen();
   });
 
+  it('shows every source on "Show all pieces"', async () => {
+    await openLibrary();
+    await pressControl('Imported', 'tab');
+    await pressControl('Search');
+    fireEvent.changeText(screen.getByLabelText('Search pieces'), 'tuba');
+    await pressControl('Show all pieces');
+    expect(screen.getByRole('button', { name: /^Ode to Joy, / })).toBeOnTheScreen();
+  });
+
+  it("closes the search on Android's back button", async () => {
+    await openLibrary();
+    await pressControl('Search');
+    await pressAndroidBack();
+    expect(screen.getByRole('button', { name: 'Search' })).toBeOnTheScreen();
+  });
+
   it('shows the piece beside the list on a tablet', async () => {
     const app = await openLibrary({ deviceName: 'tablet' });
     await pressControl(/^Ode to Joy, /);
@@ -79,11 +96,24 @@ describe('importing', () => {
 
   it('acceptance check 5: a corrupt file shows the error and adds nothing', async () => {
     const app = await openLibrary();
-    const file = await importFile(app, 'scale.mid', SCALE_MIDI.slice(0, 30));
+    await importFile(app, 'scale.mid', SCALE_MIDI.slice(0, 30));
     expect(screen.getByText('This file could not be read.')).toBeOnTheScreen();
     expect(await app.services.storage.listImportedPieces()).toEqual([]);
     expect(app.stores.files.size).toBe(0);
+  });
+
+  it("deletes the picker's copy of a refused file", async () => {
+    const file = await importFile(await openLibrary(), 'scale.mid', SCALE_MIDI.slice(0, 30));
     expect(file.discard).toHaveBeenCalled();
+  });
+
+  it('leaves a pickup out of the bar count', async () => {
+    const bars = [
+      ['number="0" implicit="yes"', writeNote('G4', 1)],
+      ['number="1"', writeNote('C5')],
+    ];
+    await importFile(await openLibrary(), 'upbeat.xml', strToU8(writeMusicXml([{ bars }])));
+    expect(screen.getByText('Imported · 1 bar')).toBeOnTheScreen();
   });
 
   it('names the cause when the picker cannot copy the file', async () => {
@@ -165,7 +195,7 @@ describe('editing', () => {
     await app.navigateTo('Plan', { pieceId });
     await pressControl('Make this plan');
     await pressControl('Back');
-    expect(screen.getByText(/^Plan 0 of \d+$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Plan: 0 of \d+$/)).toBeOnTheScreen();
     act(() =>
       fireGestureHandler(getByGestureTestId('swipe Étude'), [{ state: State.END, translationX: -160 }]),
     );

@@ -199,7 +199,7 @@ it('offers no mode for a piece without notes', async () => {
   expect(screen.queryByRole('button', { name: 'Play freely' })).toBeNull();
 });
 
-it('says that a deleted piece is gone', async () => {
+it('says that a deleted piece is no longer in the library', async () => {
   const app = await renderApp();
 
   await app.navigateTo('PieceDetail', { pieceId: 'file-deleted' });
