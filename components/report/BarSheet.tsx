@@ -41,7 +41,7 @@ export function BarSheet({
   onClose,
 }: BarSheetProps): ReactElement {
   const { bottom } = useScreenPadding();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isTablet } = useLayout();
   const score = grade.barScores[bar.index];
   const passes = grade.passes.filter(({ barIndex }) => barIndex === bar.index);
   const sections = passes
@@ -53,11 +53,12 @@ export function BarSheet({
     }))
     .filter(({ data }) => data.length > 0);
   const isUnreached = passes.length === 0 || bar.index === grade.stoppedAtBarIndex;
-  const loopControl = isLargeText ? (
-    <IconButton icon="loop" label="Loop bar" variant="tint" onPress={() => onLoop?.()} />
-  ) : (
-    <Button label="Loop bar" icon="loop" variant="secondary" onPress={() => onLoop?.()} />
-  );
+  const loopControl =
+    isLargeText && !isTablet ? (
+      <IconButton icon="loop" label="Loop bar" variant="tint" onPress={() => onLoop?.()} />
+    ) : (
+      <Button label="Loop bar" icon="loop" variant="secondary" onPress={() => onLoop?.()} />
+    );
 
   return (
     <Sheet
@@ -122,5 +123,12 @@ const styles = StyleSheet.create({
     paddingBottom: Spacing.xs,
   },
   empty: { paddingVertical: Spacing.xl },
-  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingTop: 6 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderTopColor: Colors.border,
+  },
 });

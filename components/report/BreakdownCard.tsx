@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -14,24 +14,20 @@ import type { ComponentName, RunGrade } from '@/types/grading';
 
 import { COMPONENT_TEXT, getExclusionLabel } from './componentText';
 
+/** At the normal text size. */
 const LABEL_WIDTH = 92;
+const SCORE_WIDTH = 26;
 
 interface BreakdownCardProps {
   grade: RunGrade;
   selectedComponent?: ComponentName;
   onSelect(name: ComponentName): void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function BreakdownCard({
-  grade,
-  selectedComponent,
-  onSelect,
-  style,
-}: BreakdownCardProps): ReactElement {
+export function BreakdownCard({ grade, selectedComponent, onSelect }: BreakdownCardProps): ReactElement {
   const { isTablet } = useLayout();
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {isTablet && (
           <AppText role="heading" variant="section" style={styles.heading}>
@@ -62,12 +58,13 @@ interface ComponentRowProps {
 }
 
 function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): ReactElement {
-  const { isLargeText, isTablet, fontScale } = useLayout();
+  const { isLargeText, isTablet, isPortrait, fontScale } = useLayout();
+  const isStacked = isLargeText && (!isTablet || isPortrait);
   const { label } = COMPONENT_TEXT[name];
   const score = grade.components[name];
   const exclusionLabel = getExclusionLabel(name, grade.exclusions[name]);
-  const restingColor = score === null ? Colors.mutedText : Colors.text;
-  const color = isSelected ? Colors.primary : restingColor;
+  const unselectedColor = score === null ? Colors.mutedText : Colors.text;
+  const color = isSelected ? Colors.primary : unselectedColor;
   return (
     <Pressable
       role="radio"
@@ -77,15 +74,11 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
       style={({ pressed }) => [
         styles.row,
         isTablet && styles.tabletRow,
-        isLargeText && styles.stackedRow,
+        isStacked && styles.stackedRow,
         (pressed || isSelected) && styles.selectedRow,
       ]}
     >
-      <AppText
-        variant="captionStrong"
-        color={color}
-        style={!isLargeText && { width: LABEL_WIDTH * fontScale }}
-      >
+      <AppText variant="captionStrong" color={color} style={!isStacked && { width: LABEL_WIDTH * fontScale }}>
         {label}
       </AppText>
       {score === null ? (
@@ -99,7 +92,11 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
             color={SCORE_BAND_FILLS[getScoreBand(score)]}
             style={styles.bar}
           />
-          <AppText variant="bodyStrong" color={color} style={styles.score}>
+          <AppText
+            variant="bodyStrong"
+            color={color}
+            style={[styles.score, { minWidth: SCORE_WIDTH * fontScale }]}
+          >
             {score}
           </AppText>
         </View>
@@ -109,7 +106,7 @@ function ComponentRow({ grade, name, isSelected, onPress }: ComponentRowProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: Spacing.xs, paddingTop: 2 },
   rows: { flexGrow: 1 },
   heading: { paddingHorizontal: Spacing.md, paddingTop: 10, paddingBottom: Spacing.xs },
@@ -128,5 +125,5 @@ const styles = StyleSheet.create({
   value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
   exclusion: { flexShrink: 1 },
   bar: { flex: 1 },
-  score: { minWidth: 26, textAlign: 'right' },
+  score: { textAlign: 'right' },
 });

@@ -12,12 +12,14 @@ import { formatBarLabel } from '@/engine/text/barText';
 import type { BarScores } from '@/types/grading';
 import type { Bar, BarRange } from '@/types/score';
 
-import { COLUMN_HEIGHT, HeatStripColumn, type LabelAlignment } from './HeatStripColumn';
+import { HeatStripColumn, type LabelAlignment } from './HeatStripColumn';
 
 const PHONE_COLUMN_COUNT = 48;
 const TABLET_COLUMN_COUNT = 64;
 const ZOOMED_BAR_COUNT = 24;
 const LABEL_COUNT = 4;
+const TRACK_HEIGHT = 32;
+const COMPACT_TRACK_HEIGHT = 22;
 
 interface HeatStripProps {
   /** The whole piece. */
@@ -25,15 +27,18 @@ interface HeatStripProps {
   barRange: BarRange;
   barScores: BarScores;
   outlinedRange?: BarRange;
+  isCompact: boolean;
   onBarPress(barIndex: number): void;
   /** A column of several bars was opened. `barIndex` is its weakest bar. */
   onZoom(barIndex: number): void;
 }
 
 function describeColumn(column: HeatColumn, bars: Bar[]): string {
-  const [firstNumber, lastNumber] = [bars[column.firstBarIndex].number, bars[column.lastBarIndex].number];
+  const firstBar = bars[column.firstBarIndex];
   const isOneBar = countBars(column) === 1;
-  const name = isOneBar ? `Bar ${firstNumber}` : `Bars ${firstNumber} to ${lastNumber}`;
+  const name = isOneBar
+    ? formatBarLabel(firstBar)
+    : `Bars ${Math.max(firstBar.number, 1)} to ${bars[column.lastBarIndex].number}`;
   if (column.meanScore === null) return `${name}, no score`;
   return `${name}, ${isOneBar ? `score ${column.meanScore}` : `average ${column.meanScore}, lowest ${column.lowestScore}`}`;
 }
@@ -44,6 +49,7 @@ export function HeatStrip({
   barRange,
   barScores,
   outlinedRange,
+  isCompact,
   onBarPress,
   onZoom,
 }: HeatStripProps): ReactElement {
@@ -54,6 +60,7 @@ export function HeatStrip({
     zoomedRange ?? barRange,
     isTablet ? TABLET_COLUMN_COUNT : PHONE_COLUMN_COUNT,
   );
+  const trackHeight = isCompact ? COMPACT_TRACK_HEIGHT : TRACK_HEIGHT;
   const getOffset = (columnIndex: number): `${number}%` => `${(100 * columnIndex) / columns.length}%`;
   const outlinedColumns = columns.filter(
     (column) =>
@@ -94,6 +101,7 @@ export function HeatStrip({
           <HeatStripColumn
             key={column.firstBarIndex}
             column={column}
+            trackHeight={trackHeight}
             description={describeColumn(column, bars)}
             label={getLabel(column, index)}
             labelAlignment={labelStride === 1 ? 'center' : getEdgeAlignment(index, columns.length)}
@@ -107,6 +115,7 @@ export function HeatStrip({
               {
                 left: getOffset(columns.indexOf(outlinedColumns[0])),
                 width: getOffset(outlinedColumns.length),
+                height: trackHeight + 7,
               },
             ]}
           >
@@ -125,6 +134,7 @@ function getEdgeAlignment(index: number, columnCount: number): LabelAlignment {
 
 const styles = StyleSheet.create({
   card: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: Spacing.sm,
@@ -132,6 +142,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 11,
   },
   columns: { flex: 1, flexDirection: 'row' },
-  outlineSlot: { position: 'absolute', top: 4, height: COLUMN_HEIGHT + 7, pointerEvents: 'none' },
+  outlineSlot: { position: 'absolute', top: 4, pointerEvents: 'none' },
   outline: { flex: 1, marginHorizontal: -2, borderWidth: 2, borderColor: Colors.primary, borderRadius: 7 },
 });

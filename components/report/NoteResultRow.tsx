@@ -37,20 +37,16 @@ export function NoteResultRow({ noteResult, pitchName, isTimed }: NoteResultRowP
   const { label, fill, foreground } = OUTCOMES[result];
   const hasOffset = isTimed && result !== 'missed';
   const handName = capitalizeText(HAND_NAMES[hand]);
-  const source = result === 'wrong' ? 'Not written' : handName;
+  const handText = result === 'wrong' ? 'Not written' : handName;
   const outcome = hasOffset ? `${label} ${formatOffset(offsetMs)}` : label;
   const isOnScale = hasOffset && Math.abs(offsetMs) <= MATCH_WINDOW_MS;
   return (
-    <View accessible role="group" aria-label={`${pitchName}, ${source}, ${outcome}`} style={styles.row}>
+    <View accessible role="group" aria-label={`${pitchName}, ${handText}, ${outcome}`} style={styles.row}>
       <AppText variant="label" style={{ width: 40 * fontScale }}>
         {pitchName}
       </AppText>
-      <AppText
-        variant="caption"
-        color={Colors.mutedText}
-        style={isLargeText ? styles.wideSource : styles.source}
-      >
-        {source}
+      <AppText variant="caption" color={Colors.mutedText} style={isLargeText ? styles.wideHand : styles.hand}>
+        {handText}
       </AppText>
       {!isLargeText && (
         <View style={styles.scale}>
@@ -84,8 +80,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: Colors.border,
   },
-  source: { width: 76 },
-  wideSource: { flex: 1 },
+  hand: { width: 76 },
+  wideHand: { flex: 1 },
   scale: { flex: 1, height: DOT_SIZE, justifyContent: 'center' },
   axis: { height: 2, backgroundColor: Colors.border },
   tolerance: {

@@ -24,11 +24,7 @@ export function ReportPlaceholder({
       {status === 'loading' && <LoadingState label="Opening the report" />}
       {status === 'failed' && <LoadErrorState subject="This report" onRetry={onReload} />}
       {status === 'missing' && (
-        <EmptyState
-          icon="history"
-          title="This report is gone"
-          message="Its notes are no longer on this device."
-        >
+        <EmptyState icon="history" title="Report not found" message="Its notes are no longer on this device.">
           <Button label="Go back" onPress={onBack} />
         </EmptyState>
       )}

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
 import { getAdvice } from '@/engine/grading/advice';
 import { findPracticeRange } from '@/engine/grading/practiceRange';
@@ -19,7 +18,8 @@ import type { NotationSize } from '@/types/settings';
 import { BarSheet } from './BarSheet';
 import { BreakdownCard } from './BreakdownCard';
 import { HeatStrip } from './HeatStrip';
-import { ResultScoreCard } from './ResultScoreCard';
+import { ReportLayout } from './ReportLayout';
+import { HEAR_RUN_LABEL, ResultScoreCard } from './ResultScoreCard';
 import { describeRunSettings, getRunStatus } from './runStatus';
 import { type ReportAction, SummaryCard } from './SummaryCard';
 
@@ -27,7 +27,6 @@ const TABS = [
   { value: false, label: 'Overview' },
   { value: true, label: 'Breakdown' },
 ];
-const MAX_BANNER_FONT_SCALE = 1.3;
 
 interface ReportViewProps {
   title: string;
@@ -53,7 +52,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
   const { score, run, storedRun, replay, onLoop, onBack } = props;
   const { grade } = run;
   const { practiceRange, barRange } = grade;
-  const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const { isTablet, isLargeText } = useLayout();
   const [component, setComponent] = useState<ComponentName>();
   const [focusBarIndex, setFocusBarIndex] = useState(practiceRange?.firstBarIndex);
   const [openBarIndex, setOpenBarIndex] = useState<number>();
@@ -74,7 +73,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
     setOpenBarIndex(barIndex);
   }
 
-  function leaveSheet(action: (barIndex: number) => void): () => void {
+  function createSheetAction(action: (barIndex: number) => void): () => void {
     return () => {
       setOpenBarIndex(undefined);
       if (openBarIndex !== undefined) action(openBarIndex);
@@ -93,80 +92,89 @@ export function ReportView(props: ReportViewProps): ReactElement {
           onChange={(isBreakdown) => showComponent(isBreakdown ? (component ?? 'notes') : undefined)}
         />
       )}
-      <Button label="Try again" variant="secondary" onPress={props.onRetry} />
+      {isLargeText && !isTablet ? (
+        <IconButton icon="restart" label="Try again" variant="tint" onPress={props.onRetry} />
+      ) : (
+        <Button label="Try again" variant="secondary" onPress={props.onRetry} />
+      )}
     </ScreenHeader>
   );
-  const isStacked = isTablet && isPortrait;
-  const sideWidth = (isTablet ? 310 : 236) * (isLargeText ? 1.15 : 1);
-  const gap = isTablet ? Spacing.lg : 10;
+  // A banner on a phone takes height from the music, so the parts below the music shrink.
+  const isCompact = !isTablet && !isLargeText && !component && Boolean(props.banner);
+  const music = (
+    <>
+      <ResultScoreCard
+        score={score}
+        grade={grade}
+        component={component}
+        focusBarIndex={focusBarIndex}
+        notationSize={props.notationSize}
+        replay={replay}
+        isCompact={isCompact}
+        onBarPress={openBar}
+      />
+      <View style={styles.stripRow}>
+        <HeatStrip
+          bars={score.bars}
+          barRange={barRange}
+          barScores={barScores}
+          outlinedRange={weakRange}
+          isCompact={isCompact}
+          onBarPress={openBar}
+          onZoom={setFocusBarIndex}
+        />
+        {isCompact && replay && !replay.state && (
+          <IconButton icon="speaker" label={HEAR_RUN_LABEL} variant="tint" onPress={replay.open} />
+        )}
+      </View>
+    </>
+  );
 
   return (
-    <Screen header={header}>
-      <View style={[styles.fill, { gap }, !isStacked && styles.row]}>
-        <View style={[{ gap }, isStacked ? styles.topPanel : { width: sideWidth }]}>
-          {(isTablet || !component) && (
-            <SummaryCard
-              score={grade.overall}
-              status={status}
-              advice={advice}
-              primaryAction={props.primaryAction}
-              onLoop={onLoop && practiceRange && (() => onLoop(practiceRange))}
-              onDone={onBack}
-              style={isTablet && !isStacked ? styles.tabletSummary : styles.fill}
-            />
-          )}
-          {(isTablet || component) && (
-            <BreakdownCard
-              grade={grade}
-              selectedComponent={component}
-              onSelect={(name) => showComponent(isTablet && name === component ? undefined : name)}
-              style={styles.fill}
-            />
-          )}
-        </View>
-        <View style={[styles.fill, { gap: isTablet ? gap : Spacing.sm }]}>
-          <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_BANNER_FONT_SCALE)}>
-            {props.banner}
-          </FontScaleContext>
-          <ResultScoreCard
-            score={score}
+    <>
+      <ReportLayout
+        header={header}
+        summary={
+          <SummaryCard
+            score={grade.overall}
+            status={status}
+            advice={advice}
+            primaryAction={props.primaryAction}
+            onLoop={onLoop && practiceRange && (() => onLoop(practiceRange))}
+            onDone={onBack}
+            style={styles.summary}
+          />
+        }
+        breakdown={
+          <BreakdownCard
             grade={grade}
-            component={component}
-            focusBarIndex={focusBarIndex}
-            notationSize={props.notationSize}
-            replay={replay}
-            onBarPress={openBar}
+            selectedComponent={component}
+            onSelect={(name) => showComponent(isTablet && name === component ? undefined : name)}
           />
-          <HeatStrip
-            bars={score.bars}
-            barRange={barRange}
-            barScores={barScores}
-            outlinedRange={weakRange}
-            onBarPress={openBar}
-            onZoom={setFocusBarIndex}
-          />
-        </View>
-      </View>
+        }
+        banner={props.banner}
+        music={music}
+        isBreakdownSelected={component !== undefined}
+      />
       {openBarIndex !== undefined && (
         <BarSheet
           bar={score.bars[openBarIndex]}
           grade={grade}
-          onHear={replay && leaveSheet(replay.open)}
+          onHear={replay && createSheetAction(replay.open)}
           onLoop={
-            onLoop && leaveSheet((barIndex) => onLoop({ firstBarIndex: barIndex, lastBarIndex: barIndex }))
+            onLoop &&
+            createSheetAction((barIndex) => onLoop({ firstBarIndex: barIndex, lastBarIndex: barIndex }))
           }
           onPrevious={openBarIndex > barRange.firstBarIndex ? () => openBar(openBarIndex - 1) : undefined}
           onNext={openBarIndex < barRange.lastBarIndex ? () => openBar(openBarIndex + 1) : undefined}
           onClose={() => setOpenBarIndex(undefined)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  topPanel: { flexDirection: 'row', height: 360 },
-  tabletSummary: { maxHeight: '55%' },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  stripRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
 });

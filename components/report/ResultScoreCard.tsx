@@ -8,7 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { FontScaleContext, useLayout } from '@/components/ui/useLayout';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { getScoredHands } from '@/engine/grading/replay';
@@ -25,8 +26,9 @@ import type { NotationSize } from '@/types/settings';
 import { COMPONENT_TEXT, describeComponent } from './componentText';
 import { ReplayBar } from './ReplayBar';
 
-/** The footer shares a fixed height with the music, so its text grows less than other text. */
-const MAX_FOOTER_FONT_SCALE = 1.3;
+export const HEAR_RUN_LABEL = 'Hear my run';
+/** With large text on a phone the card is in a scroll view, which gives it no height to fill. */
+const SCROLLED_MUSIC_HEIGHT = 180;
 
 interface ResultScoreCardProps {
   score: Score;
@@ -36,6 +38,8 @@ interface ResultScoreCardProps {
   focusBarIndex?: number;
   notationSize: NotationSize;
   replay?: ReplayControls;
+  /** Reduces the footer to the legend. The parent then shows the button that opens the replay. */
+  isCompact: boolean;
   onBarPress(barIndex: number): void;
 }
 
@@ -46,9 +50,10 @@ export function ResultScoreCard({
   focusBarIndex,
   notationSize,
   replay,
+  isCompact,
   onBarPress,
 }: ResultScoreCardProps): ReactElement {
-  const { fontScale, isNarrow, isLargeText, isTablet } = useLayout();
+  const { isNarrow, isLargeText, isTablet } = useLayout();
   const excerpt = useMemo(
     () => ({
       staffCount: score.staffCount,
@@ -85,49 +90,56 @@ export function ResultScoreCard({
     isPlaying: replay?.state?.isPlaying,
     onBarPress,
   };
+  const componentText = component && describeComponent(component, grade.exclusions[component]);
+  useAnnouncement(component && `${COMPONENT_TEXT[component].label}: ${componentText}`);
   const hearControl =
-    isNarrow || isLargeText || component ? (
-      <IconButton icon="speaker" label="Hear my run" variant="plain" onPress={() => replay?.open()} />
+    isNarrow || isLargeText || (component && !isTablet) ? (
+      <IconButton icon="speaker" label={HEAR_RUN_LABEL} variant="plain" onPress={() => replay?.open()} />
     ) : (
-      <Button label="Hear my run" icon="speaker" variant="text" onPress={() => replay?.open()} />
+      <Button label={HEAR_RUN_LABEL} icon="speaker" variant="text" onPress={() => replay?.open()} />
     );
 
+  const isScrolled = isLargeText && !isTablet;
+
   return (
-    <Card variant="score" style={styles.card}>
-      {/* A phone has room for one system, and a line break could hide half of the bars to practise. */}
-      {isTablet ? <WrappedScore {...viewProps} isCompact /> : <ScrollingScore {...viewProps} />}
-      <FontScaleContext value={Math.min(fontScale, MAX_FOOTER_FONT_SCALE)}>
-        <View style={styles.footer}>
-          {replay?.state ? (
-            <ReplayBar state={replay.state} controls={replay} />
-          ) : (
-            <>
-              <View style={styles.caption}>
-                {component ? (
-                  <AppText aria-live="polite" variant="caption" color={Colors.secondaryText}>
-                    <AppText variant="captionStrong">{COMPONENT_TEXT[component].label}</AppText>
-                    {` · ${describeComponent(component, grade.exclusions[component])}`}
-                  </AppText>
-                ) : (
-                  <ResultLegend />
-                )}
-              </View>
-              {replay && hearControl}
-            </>
-          )}
-        </View>
-      </FontScaleContext>
+    <Card variant="score" style={[styles.card, !isScrolled && styles.fill]}>
+      <View style={isScrolled ? styles.scrolledMusic : styles.fill}>
+        {/* A phone has room for one system, and a line break could hide half of the bars to practise. */}
+        {isTablet ? <WrappedScore {...viewProps} isCompact /> : <ScrollingScore {...viewProps} />}
+      </View>
+      <View style={[styles.footer, isCompact && styles.compactFooter]}>
+        {replay?.state ? (
+          <ReplayBar state={replay.state} controls={replay} />
+        ) : (
+          <>
+            <View style={styles.caption}>
+              {component ? (
+                <AppText variant="caption" color={Colors.secondaryText}>
+                  <AppText variant="captionStrong">{COMPONENT_TEXT[component].label}</AppText>
+                  {` · ${componentText}`}
+                </AppText>
+              ) : (
+                <ResultLegend />
+              )}
+            </View>
+            {replay && !isCompact && hearControl}
+          </>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0, paddingTop: Spacing.xs },
+  card: { padding: 0, paddingTop: Spacing.xs },
+  fill: { flex: 1 },
+  scrolledMusic: { height: SCROLLED_MUSIC_HEIGHT },
   footer: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: Spacing.xs,
   },
-  caption: { flex: 1, paddingLeft: 10 },
+  compactFooter: { minHeight: 0 },
+  caption: { flex: 1, paddingLeft: 10, paddingBottom: Spacing.xs },
 });

@@ -108,8 +108,9 @@ export function ScoringGuideView({ onBack }: { onBack(): void }): ReactElement {
 }
 
 function GridCell({ children }: { children: ReactNode }): ReactElement {
-  const { isLargeText } = useLayout();
-  return <View style={[styles.cell, isLargeText && styles.fullWidthCell]}>{children}</View>;
+  const { isLargeText, isTablet, isPortrait } = useLayout();
+  const isFullWidth = isLargeText && (!isTablet || isPortrait);
+  return <View style={[styles.cell, isFullWidth && styles.fullWidthCell]}>{children}</View>;
 }
 
 function Topic({ icon, title, text }: { icon: IconName; title: string; text: string }): ReactElement {

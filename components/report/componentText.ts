@@ -55,12 +55,12 @@ export const COMPONENT_TEXT: Record<ComponentName, ComponentText> = {
   },
 };
 
-/** A few words in place of the component's score. */
+/** The short text that replaces the score of an excluded component. */
 export function getExclusionLabel(name: ComponentName, reason: ExclusionReason | undefined): string {
-  if (reason === 'wait_mode') return 'Wait mode';
+  if (reason === 'wait_mode') return 'Wait was on';
   if (reason === 'screen_input') return 'Needs a keyboard';
-  if (reason === 'not_on_keyboard') return name === 'pedal' ? 'No pedal' : 'Fixed touch';
-  if (name === 'dynamics') return 'No contrast';
+  if (reason === 'not_on_keyboard') return name === 'pedal' ? 'Needs a pedal' : 'No touch sensing';
+  if (name === 'dynamics') return 'Too few marks';
   return name === 'pedal' ? 'Not marked' : 'None to measure';
 }
 

@@ -2,6 +2,7 @@ import { isFlawless } from '@/engine/grading/advice';
 import { getScoredHands } from '@/engine/grading/replay';
 import { convertToBeatBpm } from '@/engine/score/meter';
 import { formatBarRange } from '@/engine/text/barText';
+import { formatCount } from '@/engine/text/formatCount';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 import type { GradedRun } from '@/types/runReport';
 import type { Run } from '@/types/runs';
@@ -30,7 +31,8 @@ function describeRightNotes({ passes }: RunGrade): string {
   const wrongCount = countResults('wrong');
   const noteCount = results.length - wrongCount;
   // "7 of 7 notes right" beside a score below 100 would look like a mistake.
-  if (rightCount === noteCount && wrongCount > 0) return `Every note, and ${wrongCount} extra`;
+  if (rightCount === noteCount && wrongCount > 0)
+    return `Every note, plus ${formatCount(wrongCount, 'wrong key')}`;
   return `${rightCount.toLocaleString('en-GB')} of ${noteCount.toLocaleString('en-GB')} notes right`;
 }
 
