@@ -1,7 +1,9 @@
 import type { Hand } from './score';
 
 export type PassageJob = 'hands_separate' | 'slow' | 'blocked_chords' | 'as_written';
-export type PlanFailureReason = 'unreadable' | 'no_notes' | 'too_complex' | 'weekly_limit';
+type PlanFailureReason = 'unreadable' | 'no_notes' | 'too_complex' | 'weekly_limit';
+/** The failures that are caused by the piece. */
+export type OutlineFailureReason = Exclude<PlanFailureReason, 'weekly_limit'>;
 
 /** What a passage asks the player to do. */
 export interface Exercise {
@@ -33,8 +35,7 @@ export interface Passage extends Exercise {
 
 /** The exercises of each chapter, of which the last is `as_written`, or the reason that there are none. */
 export type PlanOutline =
-  | { chapters: Exercise[][]; failureReason?: undefined }
-  | { failureReason: Exclude<PlanFailureReason, 'weekly_limit'> };
+  { chapters: Exercise[][]; failureReason?: undefined } | { failureReason: OutlineFailureReason };
 
 /** A view of the consecutive passages that have one chapter number. */
 export interface Chapter {

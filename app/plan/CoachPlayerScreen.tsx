@@ -45,8 +45,8 @@ export function CoachPlayerScreen({ navigation, route }: StackScreenProps<'Coach
       <Screen header={<ScreenHeader title={detail.piece.title} onBack={navigation.goBack} />}>
         <EmptyState
           icon="route"
-          title="The plan has moved on"
-          message="This passage is no longer part of it."
+          title="This passage has left the plan"
+          message="Weak bars change with each graded run, and a rebuilt plan can have new passages."
         >
           <Button label="See plan" onPress={openPlan} />
         </EmptyState>

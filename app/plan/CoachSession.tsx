@@ -7,9 +7,12 @@ import { SaveErrorBanner } from '@/components/report/ReportBanners';
 import { createSaveAction } from '@/components/report/saveAction';
 import type { ReportAction } from '@/components/report/SummaryCard';
 import { getExerciseHands, getExerciseMusic, getExerciseRange } from '@/engine/planning/exercises';
+import { listUnmetConditions } from '@/engine/planning/passRules';
+import { getRetryTools } from '@/engine/planning/retryTools';
 import { describePassageJob } from '@/engine/progress/progressText';
 import { capitalizeText } from '@/engine/text/capitalizeText';
 import { usePassageResult } from '@/hooks/plan/usePassageResult';
+import { usePassageSkip } from '@/hooks/plan/usePassageSkip';
 import type { Passage, Plan } from '@/types/plan';
 import type { PlayerTools } from '@/types/player';
 import type { Score } from '@/types/score';
@@ -35,15 +38,17 @@ export function CoachSession({
   // The passage's record changes with each result, but its exercise does not.
   const [exercise] = useState(passage);
   const music = useMemo(() => getExerciseMusic(score, exercise), [score, exercise]);
-  const [loopTools, setLoopTools] = useState<Partial<PlayerTools>>();
-  const { result, saveError, finishAttempt, clearResult, retrySave, skipTo } = usePassageResult(
+  const [toolOverrides, setToolOverrides] = useState<Partial<PlayerTools>>();
+  const { result, saveError, finishAttempt, clearResult, retrySave } = usePassageResult(
     plan,
     passage,
     score.bars,
   );
 
-  function playAgain(tools?: Partial<PlayerTools>): void {
-    setLoopTools(tools);
+  const skipToPassage = usePassageSkip(plan.pieceId);
+
+  function startAttempt(tools?: Partial<PlayerTools>): void {
+    setToolOverrides(tools);
     clearResult();
   }
 
@@ -55,7 +60,7 @@ export function CoachSession({
         mode="coach"
         score={music}
         barRange={exercise.scope === 'whole_piece' ? undefined : getExerciseRange(exercise)}
-        initialTools={{ hands: getExerciseHands(exercise), tempoPct: exercise.tempoPct, ...loopTools }}
+        initialTools={{ hands: getExerciseHands(exercise), tempoPct: exercise.tempoPct, ...toolOverrides }}
         hint={
           exercise.job === 'hands_separate'
             ? `${capitalizeText(describePassageJob(exercise))}. ${exercise.reason}`
@@ -73,7 +78,7 @@ export function CoachSession({
     : { label: 'See plan', icon: 'route', onPress: onOpenPlan };
 
   function skipPassage({ id }: Passage): void {
-    skipTo(id);
+    skipToPassage(id);
     onOpenPassage(id);
   }
 
@@ -83,16 +88,15 @@ export function CoachSession({
     <ResultBanner
       {...result}
       passage={passage}
-      isSuggestedLoop={loopTools !== undefined}
       bars={score.bars}
       onSkip={nextPassage && passage.status !== 'passed' ? () => skipPassage(nextPassage) : undefined}
     />
   );
-  // Looping the worst bars stays the main action only after a plain attempt that has some.
-  const retryAction: ReportAction | undefined =
-    attempt.grade?.practiceRange && !attempt.haveToolsChanged && !loopTools
-      ? undefined
-      : { label: 'Play the passage', icon: 'restart', onPress: playAgain };
+  // The report's own action, which loops the worst bars, applies after a counted attempt that has some.
+  const isLoopSuggested = attempt.grade?.practiceRange && listUnmetConditions(passage, attempt).length === 0;
+  const retryAction: ReportAction | undefined = isLoopSuggested
+    ? undefined
+    : { label: 'Play the passage', icon: 'restart', onPress: startAttempt };
 
   return (
     <AttemptReport
@@ -104,8 +108,8 @@ export function CoachSession({
       runId={saveError ? undefined : runId}
       banner={banner}
       primaryAction={isPassed ? (saveError ? createSaveAction(retrySave) : passAction) : retryAction}
-      onLoop={(loop, tempoPct) => playAgain({ loop, tempoPct })}
-      onRetry={() => playAgain()}
+      onLoop={(loop, tempoPct) => startAttempt({ loop, tempoPct })}
+      onRetry={() => startAttempt(getRetryTools(attempt))}
       onBack={onBack}
     />
   );

@@ -2,35 +2,27 @@ import type { ReactElement } from 'react';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { PieceStatusView } from '@/components/piece/PieceStatusView';
+import { PlanDraftView } from '@/components/plan/PlanDraftView';
 import { PlanFailure } from '@/components/plan/PlanFailure';
-import { PlanOffer } from '@/components/plan/PlanOffer';
 import { PlanView } from '@/components/plan/PlanView';
 import { LoadErrorState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
-import { skipToPassage } from '@/engine/planning/planProgress';
+import { useDevice } from '@/context/DeviceContext';
 import { createLoopAt } from '@/engine/playback/tools';
 import { getWholeRange } from '@/engine/score/barRange';
-import { describeStorageError } from '@/engine/store/StorageError';
+import { usePassageSkip } from '@/hooks/plan/usePassageSkip';
 import { usePlan } from '@/hooks/plan/usePlan';
-import { usePlanUpdate } from '@/hooks/plan/usePlanUpdate';
 import { usePieceScore } from '@/hooks/storage/usePieces';
+import { useCurrentHour } from '@/hooks/useCurrentHour';
 
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): ReactElement {
   const { pieceId } = route.params;
-  const { clock } = useServices();
-  const { showToast } = useToast();
+  const currentDate = useCurrentHour();
+  const isKeyboardConnected = useDevice().device !== undefined;
   const { title, content, isSaving, retry, savePlan } = usePlan(pieceId);
   const { data: score } = usePieceScore(pieceId);
-  const planUpdate = usePlanUpdate(pieceId);
-
-  function skipTo(passageId: string): void {
-    planUpdate.mutate((plan) => skipToPassage(plan, passageId), {
-      onError: (error) => showToast(describeStorageError(error), 'error'),
-    });
-  }
+  const skipToPassage = usePassageSkip(pieceId);
 
   function playWithLoop(): void {
     navigation.replace('Player', {
@@ -50,10 +42,12 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
       <PlanView
         plan={content.plan}
         score={content.score}
-        currentDate={clock.getDate()}
+        currentDate={currentDate}
+        isKeyboardConnected={isKeyboardConnected}
         isRegenerating={isSaving}
         onStart={(passageId) => navigation.navigate('CoachPlayer', { pieceId, passageId })}
-        onSkipTo={skipTo}
+        onSkipTo={skipToPassage}
+        onPlayPiece={(mode) => navigation.navigate('Player', { pieceId, mode })}
         onRegenerate={() => savePlan('Plan rebuilt. Your passes are kept.')}
         onBack={navigation.goBack}
       />
@@ -64,18 +58,19 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
       {content.status === 'loading' && <LoadingState label="Reading every bar" />}
       {content.status === 'read_failed' && <LoadErrorState subject="This plan" onRetry={retry} />}
       {content.status === 'draft' && (
-        <PlanOffer
+        <PlanDraftView
           draft={content.plan}
           score={content.score}
+          isLocked={content.isLocked}
           renewalDate={content.renewalDate}
           isSaving={isSaving}
-          onAccept={() => savePlan()}
+          onSave={() => savePlan()}
+          onPlayWithLoop={playWithLoop}
         />
       )}
       {content.status === 'failed' && (
         <PlanFailure
           reason={content.failureReason}
-          renewalDate={content.renewalDate}
           onPlayWithLoop={playWithLoop}
           onOpenLibrary={() => navigation.popTo('Tabs', { screen: 'Library' })}
         />

@@ -17,7 +17,7 @@ import { PassagePreview } from './PassagePreview';
 import { PassageRow } from './PassageRow';
 import { describeChapterHeading } from './planText';
 
-/** With more passages than this, a phone has no room for the music. */
+/** With more passages than this, a phone omits the preview. */
 const MAX_PASSAGES_BESIDE_PREVIEW = 2;
 const MIN_FULL_SCORE_HEIGHT = 740;
 
@@ -36,7 +36,7 @@ function describeChapterState(chapter: Chapter, nextPassage: Passage | undefined
     return (passages.find(({ id }) => id === nextPassage?.id) ?? passages[0]).reason;
   }
   const day = formatDay(new Date(finalPassage.passedAt), currentDate);
-  const advice = isReviewDue(finalPassage, currentDate) ? ' Play it again to keep it.' : '';
+  const advice = isReviewDue(finalPassage, currentDate) ? ' Time to review it.' : '';
   return `Last passed: ${day}.${advice}`;
 }
 
@@ -49,12 +49,13 @@ export function ChapterCard({
   onStart,
 }: ChapterCardProps): ReactElement {
   const { isTablet, isLargeText, height } = useLayout();
-  const isStacked = isLargeText && !isTablet;
+  // With large text on a phone the preview goes last, so that the first passage is visible without scrolling.
+  const isPreviewLast = isLargeText && !isTablet;
   const { passages, finalPassage } = chapter;
   const hasPreview = isTablet || passages.length <= MAX_PASSAGES_BESIDE_PREVIEW;
   const heading = (
-    <View style={[styles.heading, isStacked && styles.stackedHeading]}>
-      <View style={!isStacked && styles.headingText}>
+    <View style={styles.heading}>
+      <View style={styles.headingText}>
         <AppText role="heading" variant="section">
           {describeChapterHeading(chapter, score.bars)}
         </AppText>
@@ -76,6 +77,7 @@ export function ChapterCard({
       isReviewDue={isReviewDue(passage, currentDate)}
       isReasonVisible={isTablet}
       onStart={() => onStart(passage.id)}
+      style={!hasPreview && styles.growingRow}
     />
   ));
 
@@ -89,18 +91,20 @@ export function ChapterCard({
       </Card>
     );
   }
+  const preview = hasPreview && (
+    <PassagePreview
+      score={score}
+      passage={finalPassage}
+      style={[styles.preview, (isTablet || isLargeText) && styles.tallPreview]}
+    />
+  );
   return (
     <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
         {heading}
-        {hasPreview && (
-          <PassagePreview
-            score={score}
-            passage={finalPassage}
-            style={[styles.preview, isTablet && styles.tabletPreview]}
-          />
-        )}
+        {!isPreviewLast && preview}
         {rows}
+        {isPreviewLast && preview}
       </ScrollView>
     </Card>
   );
@@ -117,8 +121,8 @@ const styles = StyleSheet.create({
     gap: Spacing.xs,
     paddingBottom: Spacing.sm,
   },
-  stackedHeading: { flexDirection: 'column', alignItems: 'flex-start' },
   headingText: { flex: 1 },
   preview: { flexGrow: 1, minHeight: 104, marginBottom: Spacing.sm },
-  tabletPreview: { minHeight: 170, maxHeight: 300, marginBottom: Spacing.lg },
+  tallPreview: { minHeight: 170, marginVertical: Spacing.sm },
+  growingRow: { flexGrow: 1 },
 });

@@ -17,8 +17,36 @@ import type { Bar } from '@/types/score';
 
 import { describeChapter } from './planText';
 
-const ROW_CHROME_HEIGHT = 40;
-const MAX_ROW_FONT_SCALE = 1.5;
+/** The parts of a row's size that do not grow with the text. */
+const ROW_BASE_HEIGHT = 40;
+const ROW_BASE_WIDTH = 76;
+/** Fits "Bars 117–132 together" at the default text size. */
+const TITLE_WIDTH = 160;
+const MIN_LANDSCAPE_TABLET_WIDTH = 320;
+const COMPACT_ROW_SIZE = 68;
+const COMPACT_WELL_SIZE = 52;
+
+interface ChapterListLayout {
+  /** Only the chapter numbers are listed, which leaves the width to the chapter's enlarged text. */
+  isCompact: boolean;
+  width: number;
+  rowHeight: number;
+}
+
+export function useChapterListLayout(): ChapterListLayout {
+  const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const isLandscapeTablet = isTablet && !isPortrait;
+  if (isLargeText && !isLandscapeTablet)
+    return { isCompact: true, width: COMPACT_ROW_SIZE, rowHeight: COMPACT_ROW_SIZE };
+  return {
+    isCompact: false,
+    width: Math.max(
+      ROW_BASE_WIDTH + TITLE_WIDTH * fontScale,
+      isLandscapeTablet ? MIN_LANDSCAPE_TABLET_WIDTH : 0,
+    ),
+    rowHeight: ROW_BASE_HEIGHT + TextStyles.label.lineHeight * fontScale,
+  };
+}
 
 interface ChapterListProps {
   chapters: Chapter[];
@@ -30,18 +58,27 @@ interface ChapterListProps {
   onSelect(chapterNumber: number): void;
 }
 
-function ChapterWell({ chapter, isCurrent }: { chapter: Chapter; isCurrent: boolean }): ReactElement {
-  if (chapter.finalPassage.status === 'passed') return <IconWell icon="check" tone="success" />;
+interface ChapterWellProps {
+  chapter: Chapter;
+  isCurrent: boolean;
+  isReviewDue: boolean;
+  size?: number;
+}
+
+function ChapterWell({ chapter, isCurrent, isReviewDue, size }: ChapterWellProps): ReactElement {
+  if (isReviewDue) return <IconWell icon="history" size={size} />;
+  if (chapter.finalPassage.status === 'passed') return <IconWell icon="check" tone="success" size={size} />;
   const icon = chapter.number === WEAK_BARS_CHAPTER ? 'target' : undefined;
-  return <IconWell icon={icon} text={String(chapter.number)} tone={isCurrent ? 'solid' : 'neutral'} />;
+  return (
+    <IconWell icon={icon} text={String(chapter.number)} tone={isCurrent ? 'solid' : 'neutral'} size={size} />
+  );
 }
 
 export function ChapterList(props: ChapterListProps): ReactElement {
   const { chapters, bars, selectedNumber, currentNumber, reviewNumber, onSelect } = props;
-  const { fontScale } = useLayout();
+  const { isCompact, rowHeight } = useChapterListLayout();
   const { bottom } = useScreenPadding();
   const listRef = useRef<FlatList<Chapter>>(null);
-  const rowHeight = ROW_CHROME_HEIGHT + TextStyles.label.lineHeight * Math.min(fontScale, MAX_ROW_FONT_SCALE);
   const rowStride = rowHeight + Spacing.sm;
   // The chapter before the current one stays in view above it.
   const topIndex = Math.max(
@@ -59,25 +96,31 @@ export function ChapterList(props: ChapterListProps): ReactElement {
     const { number, passages } = chapter;
     const title = describeChapter(chapter, bars);
     const passedCount = passages.filter(({ status }) => status === 'passed').length;
-    const isReview = number === reviewNumber;
+    const isReviewDue = number === reviewNumber;
     return (
       <Card
         isSelected={number === selectedNumber}
-        accessibilityLabel={`${title}, ${isReview ? 'due for review' : describePlanProgress(passedCount, passages.length)}`}
+        accessibilityLabel={`${title}, ${isReviewDue ? 'due for review' : describePlanProgress(passedCount, passages.length)}`}
         onPress={() => onSelect(number)}
-        style={[styles.row, { height: rowHeight }]}
+        style={[styles.row, isCompact && styles.compactRow, { height: rowHeight }]}
       >
-        <ChapterWell chapter={chapter} isCurrent={number === currentNumber} />
-        <View style={styles.text}>
-          <AppText variant="label" numberOfLines={1} maxScale={MAX_ROW_FONT_SCALE}>
-            {title}
-          </AppText>
-          <ProgressBar
-            fraction={passedCount / passages.length}
-            color={passedCount === passages.length ? Colors.right : undefined}
-          />
-        </View>
-        {isReview && <IconWell icon="history" size={28} isRound />}
+        <ChapterWell
+          chapter={chapter}
+          isCurrent={number === currentNumber}
+          isReviewDue={isReviewDue}
+          size={isCompact ? COMPACT_WELL_SIZE : undefined}
+        />
+        {!isCompact && (
+          <View style={styles.text}>
+            <AppText variant="label" numberOfLines={1}>
+              {title}
+            </AppText>
+            <ProgressBar
+              fraction={passedCount / passages.length}
+              color={passedCount === passages.length ? Colors.right : undefined}
+            />
+          </View>
+        )}
       </Card>
     );
   }
@@ -109,5 +152,6 @@ const styles = StyleSheet.create({
     paddingLeft: 9,
     borderRadius: Radius.row,
   },
+  compactRow: { justifyContent: 'center', paddingLeft: 0, paddingRight: 0 },
   text: { flex: 1, gap: 5 },
 });

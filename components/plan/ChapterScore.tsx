@@ -9,7 +9,7 @@ import { sliceExcerpt } from '@/engine/score/barRange';
 import type { Passage } from '@/types/plan';
 import type { Score } from '@/types/score';
 
-/** Every bar of a passage, in the height that its parent has left. */
+/** Every bar of a passage, in the remaining height of its parent. */
 export function ChapterScore({ score, passage }: { score: Score; passage: Passage }): ReactElement {
   const excerpt = useMemo(() => sliceExcerpt(score, getExerciseRange(passage)), [score, passage]);
   return (

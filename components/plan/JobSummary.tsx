@@ -26,7 +26,7 @@ const JOBS = [
   { job: 'as_written', icon: 'award', title: 'As written', subtitle: 'Score 85 to pass the chapter' },
 ] as const;
 
-/** How many passages have each job. */
+/** The passage count of each job. */
 export function JobSummary({ passages }: { passages: Passage[] }): ReactElement {
   const rows = JOBS.map((row) => ({ ...row, count: passages.filter(({ job }) => job === row.job).length }));
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/iconPaths';
@@ -12,7 +12,7 @@ import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { Passage } from '@/types/plan';
 import type { Bar } from '@/types/score';
 
-import { describePassageTerms, describePassedStatus } from './planText';
+import { describePassageTarget, describePassedStatus } from './planText';
 
 interface PassageRowProps {
   passage: Passage;
@@ -21,6 +21,7 @@ interface PassageRowProps {
   isReviewDue: boolean;
   isReasonVisible: boolean;
   onStart(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 function getJobIcon({ job, hand }: Passage): IconName {
@@ -35,16 +36,17 @@ export function PassageRow({
   isReviewDue,
   isReasonVisible,
   onStart,
+  style,
 }: PassageRowProps): ReactElement {
   const { status, job, bestScore } = passage;
   const title = capitalizeText(describePassageJob(passage));
-  const best = status === 'open' && bestScore !== undefined ? ` · best ${bestScore}` : '';
-  const terms = describePassageTerms(passage, bars) + best;
+  const bestScoreText = status === 'open' && bestScore !== undefined ? ` · best ${bestScore}` : '';
+  const targetText = describePassageTarget(passage, bars) + bestScoreText;
   const rowProps = {
     title,
-    subtitle: isReasonVisible ? `${terms}\n${passage.reason}` : terms,
+    subtitle: isReasonVisible ? `${targetText}\n${passage.reason}` : targetText,
     hasDivider: true,
-    style: isReasonVisible ? styles.tallRow : styles.row,
+    style: [isReasonVisible ? styles.tallRow : styles.row, style],
   };
 
   function renderButton(label: string): ReactElement {
@@ -77,7 +79,7 @@ export function PassageRow({
       {...rowProps}
       leading={leading}
       trailing={<Pill label={statusText} tone="success" />}
-      accessibilityLabel={`${title}, ${terms}, ${statusText}. Play again`}
+      accessibilityLabel={`${title}, ${targetText}, ${statusText}. Play again`}
       onPress={onStart}
     />
   );

@@ -1,48 +1,28 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { PlanFailureReason } from '@/types/plan';
+import type { OutlineFailureReason } from '@/types/plan';
 
-import { RENEWAL_DATE_FORMAT } from './planText';
-
-const LOOP_FALLBACK = 'Practise in Play mode with loop.';
+import { LOOP_FALLBACK } from './planText';
 
 interface PlanFailureProps {
-  reason: PlanFailureReason;
-  renewalDate: Date;
+  reason: OutlineFailureReason;
   onPlayWithLoop(): void;
   onOpenLibrary(): void;
 }
 
-export function PlanFailure({
-  reason,
-  renewalDate,
-  onPlayWithLoop,
-  onOpenLibrary,
-}: PlanFailureProps): ReactElement {
-  const loopButton = <Button label="Play with loop" icon="loop" onPress={onPlayWithLoop} />;
+export function PlanFailure({ reason, onPlayWithLoop, onOpenLibrary }: PlanFailureProps): ReactElement {
   const libraryButton = <Button label="Open the Library" icon="library" onPress={onOpenLibrary} />;
   switch (reason) {
-    case 'weekly_limit':
-      return (
-        <EmptyState
-          icon="calendar"
-          title="This week’s plan is used"
-          message={`You get one new plan a week, and the next comes on ${format(renewalDate, RENEWAL_DATE_FORMAT)}. Play and Grade stay open. ${LOOP_FALLBACK}`}
-        >
-          {loopButton}
-        </EmptyState>
-      );
     case 'too_complex':
       return (
         <EmptyState
           icon="chord"
           title="This needs more than two hands"
-          message={`Over a quarter of its bars have more than ten notes at once, or notes that two hands reaching a tenth cannot cover. ${LOOP_FALLBACK}`}
+          message={`Over a quarter of its bars have chords too wide or too full for one player. ${LOOP_FALLBACK}`}
         >
-          {loopButton}
+          <Button label="Play with loop" icon="loop" onPress={onPlayWithLoop} />
         </EmptyState>
       );
     case 'no_notes':
@@ -50,7 +30,7 @@ export function PlanFailure({
         <EmptyState
           icon="note"
           title="There are no notes to practise"
-          message="This file has no piano notes. Import a version that has a piano part, or choose another piece."
+          message="Import a version that has a piano part, or choose another piece."
         >
           {libraryButton}
         </EmptyState>

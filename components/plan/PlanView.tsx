@@ -2,9 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { Pill } from '@/components/ui/Pill';
 import { Screen, useScreenPadding } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useLayout } from '@/components/ui/useLayout';
@@ -16,15 +14,19 @@ import type { Chapter, Passage, Plan } from '@/types/plan';
 import type { Score } from '@/types/score';
 
 import { ChapterCard } from './ChapterCard';
-import { ChapterList } from './ChapterList';
+import { ChapterList, useChapterListLayout } from './ChapterList';
+import { PlanProgressCard } from './PlanProgressCard';
+import { RebuildDialog } from './RebuildDialog';
 
 interface PlanViewProps {
   plan: Plan;
   score: Score;
   currentDate: Date;
+  isKeyboardConnected: boolean;
   isRegenerating: boolean;
   onStart(passageId: string): void;
   onSkipTo(passageId: string): void;
+  onPlayPiece(mode: 'play' | 'grade'): void;
   onRegenerate(): void;
   onBack(): void;
 }
@@ -36,30 +38,45 @@ function findSkipTarget(plan: Plan, chapter: Chapter, nextPassage: Passage | und
 }
 
 export function PlanView(props: PlanViewProps): ReactElement {
-  const { plan, score, currentDate, isRegenerating, onStart, onSkipTo, onRegenerate, onBack } = props;
-  const { isTablet, isPortrait, isNarrow, isLargeText } = useLayout();
+  const { plan, score, currentDate, isKeyboardConnected, isRegenerating } = props;
+  const { onStart, onSkipTo, onPlayPiece, onRegenerate, onBack } = props;
+  const { isTablet } = useLayout();
+  const listLayout = useChapterListLayout();
   const { bottom } = useScreenPadding();
   const chapters = useMemo(() => listChapters(plan), [plan]);
-  const { nextPassage, oldestPass, passedCount, passageCount } = useMemo(() => summarizePlan(plan), [plan]);
+  const summary = useMemo(() => summarizePlan(plan), [plan]);
+  const { nextPassage, oldestPass, passedCount, passageCount } = summary;
   const reviewPassage = oldestPass && isReviewDue(oldestPass, currentDate) ? oldestPass : undefined;
-  const [isConfirming, setIsConfirming] = useState(false);
-  // A choice of chapter lasts until the plan moves on.
-  const [choice, setChoice] = useState<{ chapterNumber: number; nextPassageId?: string }>();
-  const isChoiceCurrent = choice !== undefined && choice.nextPassageId === nextPassage?.id;
-  const selectedNumber = isChoiceCurrent ? choice.chapterNumber : (nextPassage ?? reviewPassage)?.chapter;
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  // A selection applies until `nextPassage` changes.
+  const [selection, setSelection] = useState<{ chapterNumber: number; nextPassageId?: string }>();
+  const isSelectionCurrent = selection !== undefined && selection.nextPassageId === nextPassage?.id;
+  const selectedNumber = isSelectionCurrent
+    ? selection.chapterNumber
+    : (nextPassage ?? reviewPassage)?.chapter;
   const chapter = chapters.find(({ number }) => number === selectedNumber) ?? chapters[chapters.length - 1];
   const skipTarget = findSkipTarget(plan, chapter, nextPassage);
   const skipLabels =
     nextPassage?.chapter === chapter.number
       ? { label: 'Skip', accessibilityLabel: 'Skip this passage' }
       : { label: 'Go here next', accessibilityLabel: 'Go here next' };
-  const phoneListWidth = isNarrow && !isLargeText ? 208 : 236;
-  const listWidth = isTablet && !isPortrait ? 340 : phoneListWidth + (isLargeText || isTablet ? 24 : 0);
+  const hasList = chapters.length > 1;
+  const hasProgressCard = hasList && isTablet && !listLayout.isCompact;
+  const pieceAction = isKeyboardConnected
+    ? ({ label: 'Grade it', icon: 'award', onPress: () => onPlayPiece('grade') } as const)
+    : ({ label: 'Play it', icon: 'play', onPress: () => onPlayPiece('play') } as const);
+
+  function confirmRebuild(): void {
+    setIsDialogVisible(false);
+    onRegenerate();
+  }
 
   const header = (
     <ScreenHeader
-      title="Practice plan"
-      subtitle={`${score.title} · ${describePlanProgress(passedCount, passageCount)}`}
+      title={nextPassage ? 'Practice plan' : 'Plan passed'}
+      subtitle={
+        hasProgressCard ? score.title : `${score.title} · ${describePlanProgress(passedCount, passageCount)}`
+      }
       onBack={onBack}
     >
       <IconButton
@@ -67,7 +84,7 @@ export function PlanView(props: PlanViewProps): ReactElement {
         label="Rebuild plan"
         variant="plain"
         isDisabled={isRegenerating}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       {reviewPassage && (
         <Button
@@ -78,23 +95,26 @@ export function PlanView(props: PlanViewProps): ReactElement {
         />
       )}
       {nextPassage && <Button label="Continue" icon="play" onPress={() => onStart(nextPassage.id)} />}
-      {!nextPassage && !reviewPassage && <Pill label="Plan passed" icon="check" tone="success" isLarge />}
+      {!nextPassage && !reviewPassage && <Button {...pieceAction} />}
     </ScreenHeader>
   );
 
   return (
     <Screen header={header} isBottomFlush>
       <View style={[styles.columns, { gap: isTablet ? Spacing.lg : 10 }]}>
-        <View style={{ width: listWidth }}>
-          <ChapterList
-            chapters={chapters}
-            bars={score.bars}
-            selectedNumber={chapter.number}
-            currentNumber={nextPassage?.chapter}
-            reviewNumber={reviewPassage?.chapter}
-            onSelect={(chapterNumber) => setChoice({ chapterNumber, nextPassageId: nextPassage?.id })}
-          />
-        </View>
+        {hasList && (
+          <View style={{ width: listLayout.width }}>
+            {hasProgressCard && <PlanProgressCard summary={summary} />}
+            <ChapterList
+              chapters={chapters}
+              bars={score.bars}
+              selectedNumber={chapter.number}
+              currentNumber={nextPassage?.chapter}
+              reviewNumber={reviewPassage?.chapter}
+              onSelect={(chapterNumber) => setSelection({ chapterNumber, nextPassageId: nextPassage?.id })}
+            />
+          </View>
+        )}
         <View style={[styles.detail, { paddingBottom: bottom }]}>
           <ChapterCard
             key={chapter.number}
@@ -107,24 +127,10 @@ export function PlanView(props: PlanViewProps): ReactElement {
           />
         </View>
       </View>
-      <Dialog
-        isVisible={isConfirming}
-        icon="restart"
-        title="Rebuild this plan?"
-        message="The piece is read again at its current tempo. What you have passed is kept, and it does not use this week’s new plan."
-        onClose={() => setIsConfirming(false)}
-        actions={
-          <>
-            <Button label="Cancel" variant="text" onPress={() => setIsConfirming(false)} />
-            <Button
-              label="Rebuild"
-              onPress={() => {
-                setIsConfirming(false);
-                onRegenerate();
-              }}
-            />
-          </>
-        }
+      <RebuildDialog
+        isVisible={isDialogVisible}
+        onConfirm={confirmRebuild}
+        onCancel={() => setIsDialogVisible(false)}
       />
     </Screen>
   );

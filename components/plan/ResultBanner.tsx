@@ -14,8 +14,6 @@ interface ResultBannerProps {
   passage: Passage;
   attempt: Attempt;
   isPassed: boolean;
-  /** The attempt began from the report's offer to loop the worst bars. */
-  isSuggestedLoop: boolean;
   nextPassage: Passage | undefined;
   bars: Bar[];
   onSkip?(): void;
@@ -25,7 +23,6 @@ export function ResultBanner({
   passage,
   attempt,
   isPassed,
-  isSuggestedLoop,
   nextPassage,
   bars,
   onSkip,
@@ -34,7 +31,7 @@ export function ResultBanner({
   if (isPassed) {
     const message = nextPassage
       ? `Next: ${describePassageBars(nextPassage, bars)}, ${describePassageJob(nextPassage)}.`
-      : 'That completes the plan. The piece is yours.';
+      : 'You have passed the whole plan.';
     return (
       <Banner
         icon="check"
@@ -44,20 +41,20 @@ export function ResultBanner({
       />
     );
   }
-  if (isSuggestedLoop && attempt.tools.loop) {
+  if (attempt.tools.loop) {
     const message = `Now play ${describePassageBars(passage, bars)} right through.`;
-    return <Banner icon="loop" title="Good practice" message={message} />;
+    return <Banner icon="loop" title="Loop finished" message={message} />;
   }
-  const needs = listUnmetConditions(passage, attempt).map((condition) =>
+  const requirements = listUnmetConditions(passage, attempt).map((condition) =>
     describeUnmetCondition(condition, passage),
   );
   const goal = isDrill ? 'finish this drill' : 'pass';
   const text =
-    needs.length > 0
-      ? { title: 'This run does not count', message: `To ${goal}, you need ${needs.join(' and ')}.` }
+    requirements.length > 0
+      ? { title: 'This run does not count', message: `To ${goal}, you need ${requirements.join(' and ')}.` }
       : { title: 'Not there yet', message: `Score ${getPassScore(passage)} to ${goal}.` };
   return (
-    <Banner icon={needs.length > 0 ? 'info' : 'target'} {...text}>
+    <Banner icon={requirements.length > 0 ? 'info' : 'target'} {...text}>
       {onSkip && (
         <Button label="Skip" accessibilityLabel="Skip this passage" variant="text" onPress={onSkip} />
       )}

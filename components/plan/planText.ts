@@ -6,34 +6,37 @@ import { capitalizeText } from '@/engine/text/capitalizeText';
 import type { Chapter, Passage } from '@/types/plan';
 import type { Bar } from '@/types/score';
 
-/** "Monday 18 January". */
-export const RENEWAL_DATE_FORMAT = 'EEEE d\u00a0MMMM';
+export const LOOP_FALLBACK = 'Practise in Play mode with loop.';
+
+function describeChapterBars(finalPassage: Passage, bars: Bar[]): string {
+  if (finalPassage.scope === 'whole_piece') return 'the whole piece';
+  const barText = describePassageBars(finalPassage, bars);
+  return finalPassage.scope === 'joining' ? `${barText} together` : barText;
+}
 
 /** "Bars 1–8 together", for the list of chapters. */
 export function describeChapter({ number, finalPassage }: Chapter, bars: Bar[]): string {
-  const barText = describePassageBars(finalPassage, bars);
-  if (number === WEAK_BARS_CHAPTER) return `Weak ${barText}`;
-  if (finalPassage.scope === 'whole_piece') return 'The whole piece';
-  return capitalizeText(finalPassage.scope === 'joining' ? `${barText} together` : barText);
+  const barText = describeChapterBars(finalPassage, bars);
+  return number === WEAK_BARS_CHAPTER ? `Weak ${barText}` : capitalizeText(barText);
 }
 
 export function describeChapterHeading({ number, finalPassage }: Chapter, bars: Bar[]): string {
   const name = number === WEAK_BARS_CHAPTER ? 'From your last grade' : `Chapter ${number}`;
-  return `${name} · ${describePassageBars(finalPassage, bars)}`;
+  return `${name} · ${describeChapterBars(finalPassage, bars)}`;
 }
 
 /** "Bars 5–8 · 60% tempo". */
-export function describePassageTerms(passage: Passage, bars: Bar[]): string {
-  const terms =
+export function describePassageTarget(passage: Passage, bars: Bar[]): string {
+  const target =
     passage.job === 'as_written' ? `score ${getPassScore(passage)} to pass` : `${passage.tempoPct}% tempo`;
-  return `${capitalizeText(describePassageBars(passage, bars))} · ${terms}`;
+  return `${capitalizeText(describePassageBars(passage, bars))} · ${target}`;
 }
 
 /** A passage without a score was completed by a later one. */
 export function describePassedStatus(passage: Passage): string {
-  const word = passage.job === 'as_written' ? 'Passed' : 'Done';
+  const statusText = passage.job === 'as_written' ? 'Passed' : 'Done';
   const { bestScore = 0 } = passage;
-  return bestScore >= getPassScore(passage) ? `${word} · ${bestScore}` : word;
+  return bestScore >= getPassScore(passage) ? `${statusText} · ${bestScore}` : statusText;
 }
 
 export function describeUnmetCondition(condition: UnmetCondition, passage: Passage): string {

@@ -13,7 +13,9 @@ import { removeWeakBars, unlockPassages, WEAK_BARS_CHAPTER } from './planProgres
 /** One hand is drilled alone when it made at least this share of the errors. */
 const MIN_HAND_ERROR_RATIO = 0.75;
 
-function createWeakBarsChapter(grade: RunGrade, range: BarRange): Exercise[] {
+type RunOutcome = Pick<RunGrade, 'passes' | 'practiceRange' | 'stoppedAtBarIndex'>;
+
+function createWeakBarsChapter(grade: RunOutcome, range: BarRange): Exercise[] {
   const results = grade.passes.flatMap(({ barIndex, noteResults }) =>
     isBarInRange(barIndex, range) ? noteResults : [],
   );
@@ -39,7 +41,7 @@ function createWeakBarsChapter(grade: RunGrade, range: BarRange): Exercise[] {
 }
 
 /** Puts the run's weak bars next, in place of those of an earlier run. */
-export function applyGradeRun(plan: Plan, grade: RunGrade): Plan {
+export function applyGradeRun(plan: Plan, grade: RunOutcome): Plan {
   if (!grade.practiceRange) return grade.stoppedAtBarIndex === undefined ? removeWeakBars(plan) : plan;
   const chapter = createWeakBarsChapter(grade, grade.practiceRange);
   const passages = [

@@ -3,12 +3,7 @@ import { useState } from 'react';
 import { useSubmittedRuns } from '@/context/RunContext';
 import { useServices } from '@/context/ServicesContext';
 import { isPassingAttempt, listUnmetConditions } from '@/engine/planning/passRules';
-import {
-  findNextPassage,
-  findPassageAfter,
-  recordResult,
-  skipToPassage,
-} from '@/engine/planning/planProgress';
+import { findNextPassage, findPassageAfter, recordResult } from '@/engine/planning/planProgress';
 import { getBarNumbers } from '@/engine/progress/progressText';
 import { describeStorageError } from '@/engine/store/StorageError';
 import type { Passage, Plan } from '@/types/plan';
@@ -32,7 +27,6 @@ interface PassageResultState {
   finishAttempt(attempt: Attempt): void;
   clearResult(): void;
   retrySave(): void;
-  skipTo(passageId: string): void;
 }
 
 export function usePassageResult(plan: Plan, passage: Passage, bars: Bar[]): PassageResultState {
@@ -50,10 +44,13 @@ export function usePassageResult(plan: Plan, passage: Passage, bars: Bar[]): Pas
     const isPassed = isPassingAttempt(passage, attempt);
     const isCounted = listUnmetConditions(passage, attempt).length === 0;
     const date = clock.getDate();
-    const applyResult = (current: Plan): Plan =>
-      grade && isCounted
-        ? recordResult(current, { passageId, score: grade.overall, isPassed }, date)
-        : current;
+    // The result of an earlier attempt that could not be stored is stored with this one.
+    const applyUnsavedResult = planUpdate.isError ? planUpdate.variables : undefined;
+    function applyResult(storedPlan: Plan): Plan {
+      const currentPlan = applyUnsavedResult?.(storedPlan) ?? storedPlan;
+      if (!grade || !isCounted) return currentPlan;
+      return recordResult(currentPlan, { passageId, score: grade.overall, isPassed }, date);
+    }
 
     if (grade) planUpdate.mutate(applyResult);
     if (isPassed) haptics.notifySuccess();
@@ -70,6 +67,5 @@ export function usePassageResult(plan: Plan, passage: Passage, bars: Bar[]): Pas
       if (planUpdate.variables) planUpdate.mutate(planUpdate.variables);
       retryRunSave();
     },
-    skipTo: (passageId) => planUpdate.mutate((current) => skipToPassage(current, passageId)),
   };
 }

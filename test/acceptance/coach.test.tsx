@@ -62,7 +62,7 @@ describe('making a plan', () => {
   it.each([
     ['R: R | R |', 'There are no notes to practise', 'Open the Library', 'Library'],
     ['R: [C2 C4 C6]/1 |', 'This needs more than two hands', 'Play with loop', 'Player'],
-  ])('explains why "%s" has no plan, and offers a way on', async (notation, title, action, routeName) => {
+  ])('explains why "%s" has no plan, and offers a fallback', async (notation, title, action, routeName) => {
     const { app, pieceId } = await openPlanScreen({ notation });
     expect(await screen.findByText(title)).toBeOnTheScreen();
     await pressControl(action);
@@ -127,6 +127,33 @@ describe('practising', () => {
     expect(app.services.haptics.notifySuccess).not.toHaveBeenCalled();
   });
 
+  it('keeps a changed tempo for Try again', async () => {
+    const { app } = await openNewPlan();
+    await pressControl('Try now: As written');
+    await pressControl('Decrease tempo');
+    await playPassage(app);
+    await pressControl('Try again');
+    expect(screen.getByText('95%')).toBeOnTheScreen();
+  });
+
+  it('returns to the tempo of the plan for Play the passage', async () => {
+    const { app } = await openNewPlan();
+    await pressControl('Try now: As written');
+    await pressControl('Decrease tempo');
+    await playPassage(app);
+    await pressControl('Play the passage');
+    expect(screen.getByText('100%')).toBeOnTheScreen();
+  });
+
+  it('leads from a passed plan to Grade', async () => {
+    const { app } = await openNewPlan({ notation: 'tempo: 160\nR: C4/1 | D |' });
+    await pressControl('Continue');
+    await playPassage(app);
+    await pressControl('See plan');
+    await pressControl('Grade it');
+    expect(app.getRouteName()).toBe('Player');
+  });
+
   describe('after looping the worst bars', () => {
     async function loopWorstBars() {
       const opened = await openNewPlan();
@@ -175,7 +202,7 @@ describe('practising', () => {
     expect(firstBar.voices[0].chords.map(({ notes }) => notes.length)).toEqual([3, 3]);
   });
 
-  it('lets a stuck player skip a passage', async () => {
+  it('skips a passage', async () => {
     await openNewPlan();
     await pressControl('Skip this passage');
     expect(await screen.findByRole('button', { name: 'Start: Hands together, slowly' })).toBeOnTheScreen();
@@ -190,6 +217,19 @@ describe('practising', () => {
     await pressControl('Retry saving');
 
     expect(await screen.findByText('Passage passed')).toBeOnTheScreen();
+    expect((await readPlan(app, pieceId)).currentPassageId).toBe('5-8-as_written');
+  });
+
+  it('saves an unsaved pass with the next attempt', async () => {
+    const { app, pieceId } = await openNewPlan();
+    await pressControl('Try now: As written');
+    app.stores.faults.failWrites({ message: DISK_FULL_MESSAGE });
+    await playPassage(app);
+    app.stores.faults.clear();
+    await pressControl('Try again');
+    await pressControl('Decrease tempo');
+    await playPassage(app);
+
     expect((await readPlan(app, pieceId)).currentPassageId).toBe('5-8-as_written');
   });
 
