@@ -11,7 +11,7 @@ interface LoopSteppersProps {
   loop: BarRange;
 }
 
-/** Moves the ends of the loop without dragging. An end that meets the other one pushes it along. */
+/** Moves the ends of the loop without dragging. An end that passes the other end moves it too. */
 export function LoopSteppers({
   session: { controls, score, passage },
   loop,
@@ -31,7 +31,7 @@ export function LoopSteppers({
         <Stepper
           key={label}
           label={label}
-          valueText={`${prefix} ${score.bars[barIndex].number}`}
+          valueText={`${prefix} ${score.bars[barIndex].number || 'pickup'}`}
           onDecrease={barIndex > passage.firstBarIndex ? () => setBar(barIndex - 1) : undefined}
           onIncrease={barIndex < passage.lastBarIndex ? () => setBar(barIndex + 1) : undefined}
         />

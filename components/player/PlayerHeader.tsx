@@ -14,6 +14,11 @@ import type { BarRange } from '@/types/score';
 import { PositionLabel } from './PositionLabel';
 import type { SessionModel } from './sessionModel';
 import { getBarIndex, usePlayerState } from './usePlayerState';
+import { useToolbarLayout } from './useToolbarLayout';
+
+/** The minimum width of the transport controls: their buttons, plus their text at the normal size. */
+const TRANSPORT_BUTTONS_WIDTH = 115;
+const TRANSPORT_TEXT_WIDTH = 88;
 
 interface PlayerHeaderProps {
   session: SessionModel;
@@ -40,7 +45,9 @@ export function PlayerHeader({
   children,
 }: PlayerHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isTablet, isPortrait, isNarrow, fontScale } = useLayout();
+  const { isTablet, isNarrow } = useLayout();
+  const { textScale, hasOwnRow } = useToolbarLayout();
+  const transportWidth = TRANSPORT_BUTTONS_WIDTH + TRANSPORT_TEXT_WIDTH * textScale;
   const margin = isTablet ? Spacing.xl : Spacing.sm;
   const padding = {
     paddingTop: insets.top + Spacing.xs,
@@ -50,18 +57,18 @@ export function PlayerHeader({
   };
   return (
     <View style={styles.header}>
-      <View style={[isPortrait ? styles.column : styles.row, padding]}>
-        <View style={[styles.transport, !isPortrait && styles.flexible]}>
-          <FontScaleContext value={Math.min(fontScale, isTablet ? 1.5 : 1.1)}>
+      <View style={[hasOwnRow ? styles.column : styles.row, padding]}>
+        <View style={[styles.transport, !hasOwnRow && { flexGrow: 1, flexBasis: transportWidth }]}>
+          <FontScaleContext value={textScale}>
             <Button
               label="Stop"
               icon="stop"
               onPress={session.controls.stop}
               style={isNarrow ? styles.narrowStop : styles.stop}
             />
+            <TransportButton session={session} />
+            <PositionLabel session={session} title={title} modeLabel={modeLabel} isBarHidden={isBarHidden} />
           </FontScaleContext>
-          <TransportButton session={session} />
-          <PositionLabel session={session} title={title} modeLabel={modeLabel} isBarHidden={isBarHidden} />
         </View>
         {children}
       </View>
@@ -101,8 +108,7 @@ const styles = StyleSheet.create({
   header: { backgroundColor: Colors.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
   column: { gap: Spacing.sm },
-  transport: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
-  flexible: { flex: 1 },
+  transport: { minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   stop: { gap: 6, paddingLeft: 10, paddingRight: 14 },
   narrowStop: { gap: Spacing.xs, paddingLeft: Spacing.sm, paddingRight: Spacing.md },
   progress: { height: 3, borderRadius: 0 },

@@ -17,7 +17,8 @@ const PHONE_KEYS_HEIGHT = 112;
 const TABLET_KEYS_HEIGHT = 170;
 /** How far the prompt reaches over the back of the keys, so that it hides little of the score. */
 const PROMPT_OVERLAP = 26;
-const MAX_PROMPT_FONT_SCALE = 1.4;
+/** A taller prompt would cover the lower staff. */
+const MAX_PHONE_PROMPT_SCALE = 1.5;
 
 interface PlayerKeysProps {
   session: SessionModel;
@@ -49,6 +50,8 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   // A scored attempt comes from one input only.
   const isPlayable = mode === 'play' || (mode === 'coach' && !hasKeyboard);
   const height = isTablet ? TABLET_KEYS_HEIGHT : PHONE_KEYS_HEIGHT;
+  // Below the score while the keys are hidden. A phone has no height to spare, so its prompt overlaps the margin.
+  const promptSpace = isTablet ? MIN_TARGET_SIZE * fontScale : MIN_TARGET_SIZE - Spacing.md;
   const overlayPosition = {
     bottom: isCollapsed ? Math.max(insets.bottom, Spacing.sm) : height - PROMPT_OVERLAP,
     left: Math.max(insets.left, Spacing.sm),
@@ -57,7 +60,7 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   return (
     <>
       {isCollapsed ? (
-        <View style={{ height: overlayPosition.bottom + MIN_TARGET_SIZE - Spacing.md }} />
+        <View style={{ height: overlayPosition.bottom + promptSpace }} />
       ) : (
         <PianoKeyboard
           range={range}
@@ -70,7 +73,9 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
       )}
       <View style={[styles.overlay, overlayPosition]}>
         <View style={[styles.prompt, hasKeyboard && styles.promptBesideButton]}>
-          <FontScaleContext value={Math.min(fontScale, MAX_PROMPT_FONT_SCALE)}>{children}</FontScaleContext>
+          <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_PHONE_PROMPT_SCALE)}>
+            {children}
+          </FontScaleContext>
         </View>
         {hasKeyboard && !isPlaying && (
           <View style={styles.collapseButton}>

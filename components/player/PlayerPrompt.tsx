@@ -7,8 +7,11 @@ import { describeAdaptation, describeInterruption } from './promptText';
 import { ReadyPrompt, type ReadyPromptProps } from './ReadyPrompt';
 import { usePlayerState } from './usePlayerState';
 
-/** Says what the Player is waiting for. It is absent while the music plays. */
-export function PlayerPrompt(props: ReadyPromptProps): ReactElement | null {
+/** The prompt for the Player's status. It is absent while the music plays. */
+export function PlayerPrompt({
+  isScoring,
+  ...props
+}: ReadyPromptProps & { isScoring: boolean }): ReactElement | null {
   const { player, controls, inputKind } = props.session;
   const status = usePlayerState(player, (state) => state.status);
   const countInBeat = usePlayerState(player, (state) => state.countInBeat);
@@ -45,6 +48,6 @@ export function PlayerPrompt(props: ReadyPromptProps): ReactElement | null {
         </PromptBar>
       );
     case 'closed':
-      return null;
+      return isScoring ? <PromptBar isBusy title="Scoring your run" /> : null;
   }
 }

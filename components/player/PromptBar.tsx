@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +11,7 @@ import { MIN_TARGET_SIZE, Radius, Shadows, Spacing } from '@/constants/layout';
 
 interface PromptBarProps {
   icon?: IconName;
+  isBusy?: boolean;
   /** The beat of a count-in, or 0 before its first click. It is not announced. */
   beat?: number;
   title: string;
@@ -19,14 +20,15 @@ interface PromptBarProps {
   children?: ReactNode;
 }
 
-/** What the Player has to say between the score and the keys. Touches pass through all but its controls. */
-export function PromptBar({ icon, beat, title, message, children }: PromptBarProps): ReactElement {
+/** The Player's message between the score and the keys. Touches pass through all but its controls. */
+export function PromptBar({ icon, isBusy, beat, title, message, children }: PromptBarProps): ReactElement {
   const entranceStyle = useEntranceStyle(0, Spacing.sm);
   useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <Animated.View style={[styles.bar, entranceStyle]}>
       <View style={styles.content}>
         {icon && <Icon name={icon} color={Colors.primary} />}
+        {isBusy && <ActivityIndicator aria-hidden color={Colors.primary} />}
         {beat !== undefined && (
           <View aria-hidden style={styles.beat}>
             {beat === 0 ? (

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/components/ui/useLayout';
-import { findRangeRemedy, type RangeRemedy } from '@/engine/playback/keyRange';
+import { findRangeSuggestion, type RangeSuggestion } from '@/engine/playback/keyRange';
 import { formatBarRange } from '@/engine/text/barText';
 
 import { LoopSteppers } from './LoopSteppers';
@@ -19,10 +19,11 @@ export interface ReadyPromptProps {
   onLeave(): void;
 }
 
-const REMEDY_MESSAGES: Record<RangeRemedy['kind'], string> = {
-  hand: 'Keys too narrow? Try one hand, a shorter loop or a keyboard.',
-  loop: 'Keys too narrow? Try a shorter loop or a keyboard.',
-  keyboard: 'Keys too narrow? This music is easier on a keyboard.',
+const NARROW_KEYS_TEXT = 'Keys too narrow?';
+const REMEDY_TIPS: Record<RangeSuggestion['kind'], string> = {
+  hand: 'Try one hand, a shorter loop or a keyboard.',
+  loop: 'Try a shorter loop or a keyboard.',
+  keyboard: 'This music is easier on a keyboard.',
 };
 
 function useRangeRemedy({
@@ -31,14 +32,14 @@ function useRangeRemedy({
   passage,
   lockedTools,
   inputKind,
-}: SessionModel): RangeRemedy | undefined {
+}: SessionModel): RangeSuggestion | undefined {
   const tools = usePlayerState(player, (state) => state.tools);
   const barIndex = usePlayerState(player, getBarIndex);
   const insets = useSafeAreaInsets();
   const keyboardWidth = useLayout().width - insets.left - insets.right;
   return useMemo(() => {
     if (inputKind !== 'screen') return undefined;
-    return findRangeRemedy({ bars: score.bars, passage, barIndex, tools, lockedTools, keyboardWidth });
+    return findRangeSuggestion({ bars: score.bars, passage, barIndex, tools, lockedTools, keyboardWidth });
   }, [inputKind, score, passage, barIndex, tools, lockedTools, keyboardWidth]);
 }
 
@@ -47,9 +48,16 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   const { pacing, loop } = usePlayerState(player, (state) => state.tools);
   const isAtFirstBar = usePlayerState(player, (state) => state.playedBarIndex === 0);
   const remedy = useRangeRemedy(session);
+  const { isLargeText, isTablet } = useLayout();
   const startText = describeStart(pacing, inputKind);
-  const seekTip = mode === 'play' ? 'Tap a bar to start there, or hold and drag to loop.' : undefined;
-  const leaveButton = mode !== 'play' && <Button label="Not now" variant="text" onPress={onLeave} />;
+  // With large text on a phone, a tip would make the prompt cover the lower staff.
+  const hasTips = isTablet || !isLargeText;
+  const seekTip =
+    hasTips && mode === 'play' ? 'Tap a bar to start there, or hold and drag to loop.' : undefined;
+  const loopTip = hasTips ? 'Hold a bar and drag to loop others.' : undefined;
+  const remedyText =
+    remedy && (hasTips ? `${NARROW_KEYS_TEXT} ${REMEDY_TIPS[remedy.kind]}` : NARROW_KEYS_TEXT);
+  const leaveButton = mode !== 'play' && <Button label="Leave" variant="text" onPress={onLeave} />;
   const connectButton = (
     <Button
       label="Connect"
@@ -59,7 +67,7 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
     />
   );
 
-  function renderRemedyButton(chosenRemedy: RangeRemedy): ReactElement {
+  function renderRemedyButton(chosenRemedy: RangeSuggestion): ReactElement {
     if (chosenRemedy.kind === 'keyboard') return connectButton;
     if (chosenRemedy.kind === 'loop') {
       const label = `Loop ${formatBarRange(chosenRemedy.loop, score.bars)}`;
@@ -85,18 +93,14 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   }
   if (loop && !lockedTools.includes('loop')) {
     return (
-      <PromptBar
-        icon="loop"
-        title={startText}
-        message={remedy ? REMEDY_MESSAGES[remedy.kind] : 'Hold a bar and drag to loop others.'}
-      >
+      <PromptBar icon="loop" title={startText} message={remedyText ?? loopTip}>
         <LoopSteppers session={session} loop={loop} />
       </PromptBar>
     );
   }
   if (remedy) {
     return (
-      <PromptBar icon="keyboard" title={hint ?? startText} message={REMEDY_MESSAGES[remedy.kind]}>
+      <PromptBar icon="keyboard" title={hint ?? startText} message={remedyText}>
         {leaveButton}
         {renderRemedyButton(remedy)}
       </PromptBar>

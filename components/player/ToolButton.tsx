@@ -3,9 +3,11 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { useLayout } from '@/components/ui/useLayout';
+import { useInlineIconSize, useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
-import { MIN_TARGET_SIZE, Radius } from '@/constants/layout';
+import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
+
+import { useToolbarLayout } from './useToolbarLayout';
 
 interface ToolButtonProps {
   icon: IconName;
@@ -20,6 +22,7 @@ interface ToolButtonProps {
 }
 
 const REGULAR_WIDTH = 48;
+const ICON_SIZE = 18;
 
 export function ToolButton({
   icon,
@@ -30,7 +33,9 @@ export function ToolButton({
   hasMenu,
   onPress,
 }: ToolButtonProps): ReactElement {
-  const { isNarrow, isTablet } = useLayout();
+  const { isNarrow, isTablet, isLargeText } = useLayout();
+  const { textScale, hasOwnRow } = useToolbarLayout();
+  const scaledIconSize = useInlineIconSize(ICON_SIZE);
   const activeColor = isDisabled ? Colors.secondaryText : Colors.primary;
   const idleColor = isDisabled ? Colors.mutedText : Colors.secondaryText;
   const foreground = isOn ? activeColor : idleColor;
@@ -43,13 +48,15 @@ export function ToolButton({
       style={({ pressed }) => [
         styles.button,
         { minWidth: isNarrow ? MIN_TARGET_SIZE : REGULAR_WIDTH },
+        isLargeText && styles.largeTextButton,
+        hasOwnRow && styles.stretched,
         isOn && (isDisabled ? styles.lockedOn : styles.on),
         !isOn && isDisabled && styles.lockedOff,
         pressed && styles.pressed,
       ]}
     >
-      <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="smallStrong" color={foreground} maxScale={isTablet ? 1.3 : 1.1} numberOfLines={1}>
+      <Icon name={icon} size={isTablet ? scaledIconSize : ICON_SIZE} color={foreground} />
+      <AppText variant="smallStrong" color={foreground} maxScale={textScale} numberOfLines={1}>
         {label}
       </AppText>
     </Pressable>
@@ -65,6 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: Radius.control,
   },
+  largeTextButton: { paddingHorizontal: Spacing.sm },
+  stretched: { flexGrow: 1 },
   on: { backgroundColor: Colors.primaryTint },
   lockedOn: { backgroundColor: Colors.neutralTint },
   lockedOff: { opacity: 0.5 },

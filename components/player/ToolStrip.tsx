@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -10,8 +10,8 @@ import { MIN_TARGET_SIZE, Radius, Spacing } from '@/constants/layout';
 import { listUsedHands } from '@/engine/playback/keyRange';
 import {
   createLoopAt,
-  MAXIMUM_TEMPO_PCT,
-  MINIMUM_TEMPO_PCT,
+  MAX_TEMPO_PCT,
+  MIN_TEMPO_PCT,
   TEMPO_STEP_PCT,
   toggleHand,
 } from '@/engine/playback/tools';
@@ -20,6 +20,7 @@ import { PacingTool } from './PacingTool';
 import type { SessionModel } from './sessionModel';
 import { ToolButton } from './ToolButton';
 import { getBarIndex, usePlayerState } from './usePlayerState';
+import { useToolbarLayout } from './useToolbarLayout';
 
 const HAND_TOOLS = [
   { hand: 'L', icon: 'handLeft', label: 'Left' },
@@ -37,59 +38,67 @@ export function ToolStrip({ session, isFingeringOn, onToggleFingering }: ToolStr
   const { changeTools } = controls;
   const { loop, isAdaptive, hands, isClickOn } = usePlayerState(player, (state) => state.tools);
   const usedHands = useMemo(() => listUsedHands(score.bars, passage), [score, passage]);
-  const { isNarrow, isPortrait } = useLayout();
+  const { isNarrow } = useLayout();
+  const { hasOwnRow } = useToolbarLayout();
   return (
-    <View
-      role="toolbar"
-      aria-label="Practice tools"
-      style={[styles.strip, isNarrow && styles.narrowStrip, isPortrait && styles.ownRow]}
-    >
-      <PacingTool session={session} />
-      <ToolButton
-        icon="loop"
-        label="Loop"
-        accessibilityLabel="Loop"
-        isOn={loop !== undefined}
-        isDisabled={lockedTools.includes('loop')}
-        onPress={() =>
-          changeTools({ loop: loop ? undefined : createLoopAt(getBarIndex(player.getState()), passage) })
-        }
-      />
-      <ToolButton
-        icon="trend"
-        label="Adapt"
-        accessibilityLabel="Adaptive tempo"
-        isOn={isAdaptive}
-        isDisabled={lockedTools.includes('isAdaptive')}
-        onPress={() => changeTools({ isAdaptive: !isAdaptive })}
-      />
-      {HAND_TOOLS.map(({ hand, icon, label }) => (
+    <View role="toolbar" aria-label="Practice tools" style={styles.strip}>
+      {/* The switches scroll when enlarged text makes them too wide. The tempo stays in view. */}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={[
+          styles.switches,
+          isNarrow && styles.narrowSwitches,
+          hasOwnRow && styles.spacedSwitches,
+        ]}
+      >
+        <PacingTool session={session} />
         <ToolButton
-          key={hand}
-          icon={icon}
-          label={label}
-          accessibilityLabel={`${label} hand`}
-          isOn={hands.includes(hand) && usedHands.includes(hand)}
-          isDisabled={lockedTools.includes('hands') || usedHands.length < HAND_TOOLS.length}
-          onPress={() => changeTools({ hands: toggleHand(hands, hand) })}
+          icon="loop"
+          label="Loop"
+          accessibilityLabel="Loop"
+          isOn={loop !== undefined}
+          isDisabled={lockedTools.includes('loop')}
+          onPress={() =>
+            changeTools({ loop: loop ? undefined : createLoopAt(getBarIndex(player.getState()), passage) })
+          }
         />
-      ))}
-      <ToolButton
-        icon="metronome"
-        label="Click"
-        accessibilityLabel="Click"
-        isOn={isClickOn}
-        isDisabled={lockedTools.includes('isClickOn')}
-        onPress={() => changeTools({ isClickOn: !isClickOn })}
-      />
-      <ToolButton
-        icon="finger"
-        label="Finger"
-        accessibilityLabel="Fingering"
-        isOn={isFingeringOn}
-        isDisabled={mode === 'grade'}
-        onPress={onToggleFingering}
-      />
+        <ToolButton
+          icon="trend"
+          label="Adapt"
+          accessibilityLabel="Adaptive tempo"
+          isOn={isAdaptive}
+          isDisabled={lockedTools.includes('isAdaptive')}
+          onPress={() => changeTools({ isAdaptive: !isAdaptive })}
+        />
+        {HAND_TOOLS.map(({ hand, icon, label }) => (
+          <ToolButton
+            key={hand}
+            icon={icon}
+            label={label}
+            accessibilityLabel={`${label} hand`}
+            isOn={hands.includes(hand) && usedHands.includes(hand)}
+            isDisabled={lockedTools.includes('hands') || usedHands.length < HAND_TOOLS.length}
+            onPress={() => changeTools({ hands: toggleHand(hands, hand) })}
+          />
+        ))}
+        <ToolButton
+          icon="metronome"
+          label="Click"
+          accessibilityLabel="Click"
+          isOn={isClickOn}
+          isDisabled={lockedTools.includes('isClickOn')}
+          onPress={() => changeTools({ isClickOn: !isClickOn })}
+        />
+        <ToolButton
+          icon="finger"
+          label="Finger"
+          accessibilityLabel="Fingering"
+          isOn={isFingeringOn}
+          isDisabled={mode === 'grade'}
+          onPress={onToggleFingering}
+        />
+      </ScrollView>
       <TempoTool session={session} />
     </View>
   );
@@ -97,6 +106,7 @@ export function ToolStrip({ session, isFingeringOn, onToggleFingering }: ToolStr
 
 function TempoTool({ session: { player, controls, lockedTools } }: { session: SessionModel }): ReactElement {
   const tempoPct = usePlayerState(player, (state) => state.tools.tempoPct);
+  const { textScale } = useToolbarLayout();
   const stepTempo = (stepPct: number): void => controls.changeTools({ tempoPct: tempoPct + stepPct });
   if (lockedTools.includes('tempoPct')) {
     return (
@@ -107,7 +117,7 @@ function TempoTool({ session: { player, controls, lockedTools } }: { session: Se
         style={[styles.tempo, styles.lockedTempo]}
       >
         <Icon name="lock" size={16} />
-        <AppText variant="bodyStrong" color={Colors.secondaryText} maxScale={1.15}>
+        <AppText variant="bodyStrong" color={Colors.secondaryText} maxScale={textScale}>
           {tempoPct}%
         </AppText>
       </View>
@@ -118,19 +128,20 @@ function TempoTool({ session: { player, controls, lockedTools } }: { session: Se
       <Stepper
         label="tempo"
         valueText={`${tempoPct}%`}
-        maxScale={1.15}
-        onDecrease={tempoPct > MINIMUM_TEMPO_PCT ? () => stepTempo(-TEMPO_STEP_PCT) : undefined}
-        onIncrease={tempoPct < MAXIMUM_TEMPO_PCT ? () => stepTempo(TEMPO_STEP_PCT) : undefined}
+        maxScale={textScale}
+        onDecrease={tempoPct > MIN_TEMPO_PCT ? () => stepTempo(-TEMPO_STEP_PCT) : undefined}
+        onIncrease={tempoPct < MAX_TEMPO_PCT ? () => stepTempo(TEMPO_STEP_PCT) : undefined}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  ownRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  narrowStrip: { gap: 1 },
-  tempo: { marginLeft: Spacing.xs },
+  strip: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  switches: { flexGrow: 1, gap: 3 },
+  narrowSwitches: { gap: 1 },
+  spacedSwitches: { gap: Spacing.sm },
+  tempo: { marginLeft: 6 },
   lockedTempo: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

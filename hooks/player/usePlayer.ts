@@ -6,6 +6,8 @@ import { createPlayer } from '@/engine/playback/createPlayer';
 import type { PlayerSetup } from '@/engine/playback/setup';
 import type { Attempt, Player, PlayerControls, PlayerTools } from '@/types/player';
 
+import { useFinishedAttempt } from './useFinishedAttempt';
+
 const ADVANCE_INTERVAL_MS = 20;
 
 export type PlayerOptions = Pick<
@@ -18,10 +20,8 @@ export interface PlayerListeners {
   onFinish(attempt: Attempt): void;
 }
 
-function usePlayerListeners(player: Player, { onToolsChange, onFinish }: PlayerListeners): void {
-  const handleFinish = useEffectEvent(onFinish);
+function useToolsListener(player: Player, onToolsChange: PlayerListeners['onToolsChange']): void {
   const handleToolsChange = useEffectEvent((tools: PlayerTools) => onToolsChange?.(tools));
-  useEffect(() => player.onFinish((attempt) => handleFinish(attempt)), [player]);
   useEffect(() => {
     let { tools } = player.getState();
     return player.subscribe(() => {
@@ -36,7 +36,7 @@ function usePlayerListeners(player: Player, { onToolsChange, onFinish }: PlayerL
 export function usePlayer(
   options: PlayerOptions,
   listeners: PlayerListeners,
-): { player: Player; controls: PlayerControls } {
+): { player: Player; controls: PlayerControls; isScoring: boolean } {
   const { clock, audioOutput } = useServices();
   const { inputKind, capabilities, profile } = useInput();
   const input = useMemo(
@@ -48,7 +48,8 @@ export function usePlayer(
   );
   const isPlaying = useSyncExternalStore(player.subscribe, () => player.getState().status === 'playing');
 
-  usePlayerListeners(player, listeners);
+  const isScoring = useFinishedAttempt(player, listeners.onFinish);
+  useToolsListener(player, listeners.onToolsChange);
   useEffect(() => player.setInput(input), [player, input]);
   useEffect(() => {
     if (!isPlaying) return;
@@ -68,5 +69,5 @@ export function usePlayer(
     }),
     [player, clock],
   );
-  return { player, controls };
+  return { player, controls, isScoring };
 }
