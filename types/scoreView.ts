@@ -61,11 +61,16 @@ export interface ScoreViewProps {
 
 export type KeyHighlight = 'pressed' | 'right' | 'early' | 'late' | 'missed' | 'wrong' | 'next';
 
+export interface KeyFingering {
+  finger: Finger;
+  hand: Hand;
+}
+
 /** What one piano key shows. Replace the object to change it. */
 export interface KeyState {
   /** `next` is a light tint; the others fill the key. */
   highlight?: KeyHighlight;
-  fingering?: { finger: Finger; hand: Hand };
+  fingering?: KeyFingering;
 }
 
 /** `octaves` names only the Cs, and `all` names every white key. */

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { KeyboardDiagram } from './KeyboardDiagram';
 
-it('shows a finger number in place of the name of its key', () => {
+it('shows a finger number as well as the name of its key', () => {
   render(
     <KeyboardDiagram
       range={{ lowestPitch: 60, highestPitch: 67 }}
@@ -10,5 +10,5 @@ it('shows a finger number in place of the name of its key', () => {
       accessibilityLabel="Third finger on E"
     />,
   );
-  expect(screen.getByRole('img', { name: 'Third finger on E' })).toHaveTextContent('C4D3FG');
+  expect(screen.getByRole('img', { name: 'Third finger on E' })).toHaveTextContent('C4DEFG3');
 });

@@ -8,6 +8,9 @@ import { layoutKeys } from '@/engine/keyboard/keyLayout';
 import type { PitchRange } from '@/types/input';
 import type { KeyLabels, KeyState } from '@/types/scoreView';
 
+import { layOutAnnotations } from './keyAnnotations';
+import { KeyArea } from './KeyArea';
+import { KeyBadge } from './KeyBadge';
 import { KeyFace } from './KeyFace';
 
 interface KeyboardDiagramProps {
@@ -29,18 +32,26 @@ export function KeyboardDiagram({
 }: KeyboardDiagramProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
   const keys = size ? layoutKeys(range, size.width, size.height) : [];
+  const annotations = layOutAnnotations(keys, 0);
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={[styles.surround, { height }]}>
       <View {...measurementProps} style={styles.keys}>
         {keys.map((frame) => (
-          <KeyFace
-            key={frame.pitch}
-            frame={frame}
-            labels={labels}
-            bottomInset={0}
-            {...keyStates.get(frame.pitch)}
-          />
+          <KeyArea key={frame.pitch} frame={frame}>
+            <KeyFace
+              frame={frame}
+              labels={labels}
+              labelBottom={annotations.labelBottom}
+              highlight={keyStates.get(frame.pitch)?.highlight}
+            />
+          </KeyArea>
         ))}
+        {keys.map((frame) => {
+          const fingering = keyStates.get(frame.pitch)?.fingering;
+          return (
+            fingering && <KeyBadge key={frame.pitch} {...fingering} frame={frame} layout={annotations} />
+          );
+        })}
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ import { KeyFace } from './KeyFace';
 interface PianoKeyProps {
   frame: KeyFrame;
   labels: KeyLabels;
-  bottomInset: number;
+  labelBottom: number;
   keyStates?: ReadonlyKeyedStore<KeyState>;
   touchedKeys: ReadonlyKeyedStore<true>;
   /** Plays the key for a screen reader. */
@@ -49,7 +49,7 @@ export const PianoKey = memo(function PianoKey({
   return (
     <KeyFace
       {...faceProps}
-      {...state}
+      highlight={state.highlight}
       accessible
       role={onActivate ? 'button' : 'img'}
       aria-label={formatPitch(pitch)}

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Colors } from '@/constants/colors';
@@ -29,6 +30,10 @@ function renderKeyboard(props = {}) {
 }
 
 const listPitches = (listener) => listener.mock.calls.map(([pitch]) => pitch);
+
+const hasTransparentAncestor = ({ parent }) =>
+  parent !== null &&
+  (StyleSheet.flatten(parent.props.style)?.opacity === 0 || hasTransparentAncestor(parent));
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -107,11 +112,30 @@ it('describes the next key and its finger to a screen reader', () => {
   expect(screen.getByHintText('Play next. Left finger 4')).toHaveAccessibleName('D4');
 });
 
-it('hides the finger number once its note has passed', () => {
-  const { keyStates } = renderKeyboard();
-  act(() => keyStates.set(62, { fingering: { finger: 4, hand: 'L' } }));
-  act(() => keyStates.set(62, undefined));
-  expect(screen.queryByText('4')).toBeNull();
+describe('finger numbers', () => {
+  const countShownNumbers = (finger) =>
+    screen
+      .getAllByText(finger, { includeHiddenElements: true })
+      .filter((text) => !hasTransparentAncestor(text)).length;
+
+  it('shows a finger on each of two keys that it holds', () => {
+    const { keyStates } = renderKeyboard();
+    act(() => [60, 62].forEach((pitch) => keyStates.set(pitch, { fingering: { finger: 1, hand: 'R' } })));
+    expect(countShownNumbers('1')).toBe(2);
+  });
+
+  it('keeps the name of a key that has a finger number', () => {
+    const { keyStates } = renderKeyboard({ labels: 'all' });
+    act(() => keyStates.set(62, { fingering: { finger: 4, hand: 'L' } }));
+    expect(screen.getByLabelText('D4')).toHaveTextContent('D');
+  });
+
+  it('hides the finger number once its note has passed', () => {
+    const { keyStates } = renderKeyboard();
+    act(() => keyStates.set(62, { fingering: { finger: 4, hand: 'L' } }));
+    act(() => keyStates.set(62, undefined));
+    expect(countShownNumbers('4')).toBe(0);
+  });
 });
 
 it('re-renders only the key whose state changed', () => {

@@ -2,7 +2,6 @@ import { Fragment, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { fitRange } from '@/engine/keyboard/keyboardRange';
 import { type KeyFrame, layoutKeys } from '@/engine/keyboard/keyLayout';
@@ -10,7 +9,11 @@ import type { PitchRange } from '@/types/input';
 import type { KeyLabels, KeyListener, KeyState } from '@/types/scoreView';
 import type { ReadonlyKeyedStore } from '@/types/store';
 
+import { FingerBadges } from './FingerBadges';
+import { layOutAnnotations } from './keyAnnotations';
+import { KeyArea } from './KeyArea';
 import { PianoKey } from './PianoKey';
+import { useKeysWidth } from './useKeysWidth';
 import { useKeyTouches } from './useKeyTouches';
 
 interface PianoKeyboardProps {
@@ -46,11 +49,12 @@ export function PianoKeyboard({
   onKeyUp,
 }: PianoKeyboardProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const width = useLayout().width - insets.left - insets.right;
+  const width = useKeysWidth();
   const keys = useMemo(
     () => layoutKeys(fitRange({ lowestPitch, highestPitch }, width), width, height - TOP_EDGE_HEIGHT),
     [lowestPitch, highestPitch, width, height],
   );
+  const annotations = useMemo(() => layOutAnnotations(keys, insets.bottom), [keys, insets.bottom]);
   const { touchedKeys, responderHandlers, activateKey } = useKeyTouches(keys, onKeyDown, onKeyUp);
 
   return (
@@ -60,19 +64,25 @@ export function PianoKeyboard({
         {groupKeys(keys).map((group) => (
           <Fragment key={group[0].pitch}>
             {group.map((frame) => (
-              <PianoKey
-                key={frame.pitch}
-                frame={frame}
-                labels={labels}
-                bottomInset={insets.bottom}
-                keyStates={keyStates}
-                touchedKeys={touchedKeys}
-                onActivate={onKeyDown && activateKey}
-              />
+              <KeyArea key={frame.pitch} frame={frame}>
+                <PianoKey
+                  frame={frame}
+                  labels={labels}
+                  labelBottom={annotations.labelBottom}
+                  keyStates={keyStates}
+                  touchedKeys={touchedKeys}
+                  onActivate={onKeyDown && activateKey}
+                />
+              </KeyArea>
             ))}
           </Fragment>
         ))}
       </View>
+      {keyStates && (
+        <View aria-hidden style={[styles.badges, { left: insets.left }]}>
+          <FingerBadges keys={keys} keyStates={keyStates} layout={annotations} />
+        </View>
+      )}
     </View>
   );
 }
@@ -80,6 +90,7 @@ export function PianoKeyboard({
 const styles = StyleSheet.create({
   surround: { paddingTop: TOP_EDGE_HEIGHT, backgroundColor: Colors.hero },
   surface: { flex: 1, pointerEvents: 'box-only' },
+  badges: { position: 'absolute', top: TOP_EDGE_HEIGHT },
   // Shows between two keys at fractional pixel densities. It stops short of their rounded corners.
   gapFill: { flex: 1, marginBottom: 5, backgroundColor: Colors.whiteKeyBorder },
 });

@@ -13,7 +13,7 @@ export interface KeyFrame {
 }
 
 const BLACK_KEY_WIDTH_RATIO = 0.62;
-const BLACK_KEY_HEIGHT_RATIO = 0.56;
+export const BLACK_KEY_HEIGHT_RATIO = 0.56;
 
 /** By pitch class, in white key widths: a black key's centre relative to the gap between its neighbours. */
 const BLACK_KEY_OFFSETS: Record<number, number> = { 1: -0.07, 3: 0.07, 6: -0.1, 8: 0, 10: 0.1 };

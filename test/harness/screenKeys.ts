@@ -5,10 +5,15 @@ import { formatPitch } from '@/engine/theory/pitch';
 
 const getSurface = () => screen.getByLabelText('Piano keys');
 
+function getKeyAreaStyle(element) {
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.left === undefined ? getKeyAreaStyle(element.parent) : style;
+}
+
 /** A touch near the front of the key for `pitch`, where no other key covers it. */
 export function createKeyTouch(pitch, identifier = pitch) {
   const key = within(getSurface()).getByLabelText(formatPitch(pitch));
-  const { left, width, height } = StyleSheet.flatten(key.props.style);
+  const { left, width, height } = getKeyAreaStyle(key);
   const x = left + width / 2;
   const y = height - 2;
   return { identifier, pageX: x, pageY: y, locationX: x, locationY: y, timestamp: performance.now() };
