@@ -7,7 +7,7 @@ import type { EngravedBar } from '@/types/engraving';
 import type { Hand } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
-import { BarNoteheads } from './BarNoteheads';
+import { MarkedNoteheads } from './MarkedNoteheads';
 import { MARK_PADDING } from './markShapes';
 import { NotationCanvas } from './NotationCanvas';
 import { WrongKeyCrosses } from './WrongKeyCrosses';
@@ -20,7 +20,12 @@ interface BarNotationProps extends Pick<ScoreViewProps, 'marks' | 'dimmedHand'> 
   isFaded?: boolean;
 }
 
-/** The notation of one bar. */
+function getHandPath({ handPaths, fingeringPaths, noteheads }: EngravedBar, hand: Hand): string {
+  const noteheadPaths = noteheads.filter((notehead) => notehead.hand === hand).map(({ path }) => path);
+  return handPaths[hand] + fingeringPaths[hand] + noteheadPaths.join('');
+}
+
+/** The notation of one bar. Its marks have their own canvas, because any change redraws a whole canvas. */
 export function BarNotation({
   bar,
   marks,
@@ -28,17 +33,25 @@ export function BarNotation({
   isFaded,
   ...placement
 }: BarNotationProps): ReactElement {
-  const getHandPath = (hand: Hand): string => bar.handPaths[hand] + bar.fingeringPaths[hand];
   const activeHands = BOTH_HANDS.filter((hand) => hand !== dimmedHand);
   return (
     <>
-      <NotationCanvas {...placement} bounds={bar.bounds} padding={MARK_PADDING} isFaded={isFaded}>
-        {dimmedHand && <Path d={getHandPath(dimmedHand)} fill={Colors.notationDimmed} />}
-        <Path d={bar.staffPath + activeHands.map(getHandPath).join('')} fill={Colors.notation} />
+      <NotationCanvas {...placement} bounds={bar.bounds} isFaded={isFaded}>
+        {dimmedHand && <Path d={getHandPath(bar, dimmedHand)} fill={Colors.notationDimmed} />}
+        <Path
+          d={bar.staffPath + activeHands.map((hand) => getHandPath(bar, hand)).join('')}
+          fill={Colors.notation}
+        />
         {bar.barNumberPath !== '' && <Path d={bar.barNumberPath} fill={Colors.mutedText} />}
-        <BarNoteheads bar={bar} marks={marks} dimmedHand={dimmedHand} />
       </NotationCanvas>
-      <WrongKeyCrosses {...placement} bar={bar} marks={marks} />
+      {marks && (
+        <>
+          <NotationCanvas {...placement} bounds={bar.bounds} padding={MARK_PADDING} isFaded={isFaded}>
+            <MarkedNoteheads bar={bar} marks={marks} dimmedHand={dimmedHand} />
+          </NotationCanvas>
+          <WrongKeyCrosses {...placement} bar={bar} marks={marks} />
+        </>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
+import { useFontScale } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 
@@ -22,14 +23,15 @@ const SYMBOL_HEIGHT = 230;
 const SYMBOL_SCALE = 0.07;
 
 export function ResultLegend(): ReactElement {
+  const scale = SYMBOL_SCALE * useFontScale();
   return (
     <View style={styles.legend}>
       {ENTRIES.map(({ kind, label, left, width }) => (
         <View key={kind} style={styles.entry}>
           <Svg
             aria-hidden
-            width={width * SYMBOL_SCALE}
-            height={SYMBOL_HEIGHT * SYMBOL_SCALE}
+            width={width * scale}
+            height={SYMBOL_HEIGHT * scale}
             viewBox={`${left} ${-SYMBOL_HEIGHT / 2} ${width} ${SYMBOL_HEIGHT}`}
           >
             {kind !== 'wrong' && <Ellipse rx={62} ry={45} transform="rotate(-22)" fill={MARK_COLORS[kind]} />}

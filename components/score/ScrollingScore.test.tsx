@@ -71,6 +71,14 @@ describe('virtualisation', () => {
   });
 });
 
+it('stretches a short score towards the width of the view', () => {
+  const [shortWidth, longWidth] = [2, 40].map((barCount) => {
+    render(<ScrollingScore score={createScaleScore(barCount)} />);
+    return getBarFrame(2).width;
+  });
+  expect(shortWidth).toBeGreaterThan(1.5 * longWidth);
+});
+
 describe('playing order', () => {
   const repeatedScore = compileNotation('R: |: C5/1 | D :| E |');
 
@@ -164,6 +172,33 @@ describe('marks', () => {
     const marks = renderWithMarks();
     act(() => marks.set(0, { notes: new Map(), wrongKeys: [{ tick: 0, pitch: 71 }] }));
     expect(countPaths(Colors.wrong)).toBe(1);
+  });
+
+  it('draws the cross beside a notehead that it would cover', () => {
+    const marks = renderWithMarks();
+    const getCrossX = (pitch) => {
+      act(() => marks.set(0, { notes: new Map(), wrongKeys: [{ tick: 0, pitch }] }));
+      return parseFloat(
+        listPaths()
+          .find(({ stroke }) => stroke === Colors.wrong)
+          .d.slice(1),
+      );
+    };
+    expect(getCrossX(73)).toBeGreaterThan(getCrossX(77));
+  });
+
+  it('shows the marks of the bars ahead of a playing cursor', () => {
+    const score = createScaleScore(8);
+    const marks = renderWithMarks({ score, cursor: createMovingCursor(score), isPlaying: true });
+    act(() => marks.set(2, createMarks('right')));
+    expect(countPaths(Colors.right)).toBe(1);
+  });
+
+  it('hides the marks of a bar that is about to be repeated', () => {
+    const score = compileNotation('R: |: C5/1 | D :|');
+    const marks = renderWithMarks({ score, cursor: createMovingCursor(score), isPlaying: true });
+    act(() => marks.set(0, createMarks('right')));
+    expect(countPaths(Colors.right)).toBe(1);
   });
 
   it('does not mark the notes of a dimmed hand', () => {

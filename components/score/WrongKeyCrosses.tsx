@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { useStoreValue } from '@/components/ui/useStoreValue';
 import { Colors } from '@/constants/colors';
-import type { EngravedBar } from '@/types/engraving';
+import type { EngravedBar, PitchPosition } from '@/types/engraving';
 import type { ScoreViewProps, WrongKeyMark } from '@/types/scoreView';
 
 import { MarkPath } from './MarkPath';
@@ -19,6 +19,18 @@ interface BarPlacement {
 
 const LEDGER_LINE_LENGTH = 170;
 const LEDGER_LINE_THICKNESS = 12;
+/** In engraving units. */
+const NOTEHEAD_CLEARANCE = 90;
+const COLLISION_OFFSET = 175;
+
+/** A cross that would cover a notehead is drawn to the right of it. */
+function getCrossPosition(bar: EngravedBar, { tick, pitch }: WrongKeyMark): PitchPosition {
+  const position = bar.getPitchPosition(tick, pitch);
+  const isCovering = bar.noteheads.some(
+    ({ centerX, centerY }) => Math.hypot(centerX - position.x, centerY - position.y) < NOTEHEAD_CLEARANCE,
+  );
+  return isCovering ? { ...position, x: position.x + COLLISION_OFFSET } : position;
+}
 
 /** Has its own canvas, because a wrong key can lie outside the bounds of the bar. */
 const CrossCanvas = memo(function CrossCanvas({
@@ -26,7 +38,7 @@ const CrossCanvas = memo(function CrossCanvas({
   wrongKeys,
   ...placement
 }: BarPlacement & { wrongKeys: readonly WrongKeyMark[] }): ReactElement {
-  const positions = wrongKeys.map(({ tick, pitch }) => bar.getPitchPosition(tick, pitch));
+  const positions = wrongKeys.map((wrongKey) => getCrossPosition(bar, wrongKey));
   const xs = positions.map(({ x }) => x);
   const ys = positions.flatMap(({ y, ledgerLineYs }) => [y, ...ledgerLineYs]);
   const bounds = {

@@ -2,7 +2,7 @@ import type { Unsubscribe } from '@/types/store';
 
 import { createEmitter } from './createEmitter';
 
-interface StateStore<State> {
+export interface StateStore<State> {
   getState(): State;
   /** Keeps the current object, and notifies nobody, when every property is the same. */
   setState(state: State): void;

@@ -1,26 +1,21 @@
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DerivedValue } from 'react-native-reanimated';
 
 import { Colors } from '@/constants/colors';
-import { createStateStore } from '@/engine/store/createStateStore';
 import type { EngravedHeader, ScrollingLayout } from '@/types/engraving';
 
 import { SystemHeader } from '../SystemHeader';
+import { SCROLL_STEP, type ScrollStore } from './scrollStore';
 import { getHeaderAt, type StripBar } from './stripBars';
-import { useScrollSteps } from './useScrollSteps';
 
 interface PinnedHeaderProps {
   layout: ScrollingLayout;
   bars: readonly StripBar[];
-  scrollX: DerivedValue<number>;
-  initialScrollLeft: number;
+  scroll: ScrollStore;
 }
 
 /** In points: enough to reach the edges of the view at any zoom. */
 const MASK_OUTSET = 600;
-
-const SCROLL_STEP = 24;
 
 function findVisibleHeader(
   layout: ScrollingLayout,
@@ -32,11 +27,8 @@ function findVisibleHeader(
 }
 
 /** The clefs and key signature of the leftmost visible notes, on a mask that the bars scroll under. */
-export function PinnedHeader({ layout, bars, scrollX, initialScrollLeft }: PinnedHeaderProps): ReactElement {
+export function PinnedHeader({ layout, bars, scroll }: PinnedHeaderProps): ReactElement {
   const { scale } = layout;
-  // Outside React's state, so that a scroll step renders nothing unless it changes the header.
-  const [scroll] = useState(() => createStateStore({ left: initialScrollLeft }));
-  useScrollSteps(scrollX, SCROLL_STEP, (left) => scroll.setState({ left }));
   const header = useSyncExternalStore(scroll.subscribe, () =>
     findVisibleHeader(layout, bars, scroll.getState().left),
   );

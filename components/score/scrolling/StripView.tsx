@@ -17,7 +17,7 @@ import { useTargetBarIndex } from '../useTargetBarIndex';
 import { REST_FRACTION } from './followingScroll';
 import { PinnedHeader } from './PinnedHeader';
 import type { StripBar } from './stripBars';
-import { useScrollSteps } from './useScrollSteps';
+import { createScrollStore, useScrollPublisher } from './scrollStore';
 import { useStrip } from './useStrip';
 import { useStripBars } from './useStripBars';
 import { useStripScroll } from './useStripScroll';
@@ -27,16 +27,13 @@ interface StripViewProps extends Omit<ScoreViewProps, 'cursor'>, AnimatedCursor 
   leftInset: number;
 }
 
-/** The mounted bars are updated this many times while one width of the view scrolls by. */
-const SCROLL_STEPS_PER_VIEW = 3;
-
 /** Marks belong to the current pass, so a bar that is yet to be played again shows none. */
 function hideMarksAhead(bars: readonly StripBar[], position: CursorPosition): StripBar[] {
-  return bars.map((stripBar) => {
-    const distance = stripBar.ordinal - position.ordinal;
-    const isRevisit = stripBar.bar.barIndex <= position.barIndex;
-    return { ...stripBar, areMarksHidden: distance > 1 || (distance === 1 && isRevisit) };
-  });
+  const firstRevisit = bars.find(
+    ({ ordinal, bar }, index) => ordinal > position.ordinal && bar.barIndex <= bars[index - 1]?.bar.barIndex,
+  );
+  const revisitOrdinal = firstRevisit?.ordinal ?? Infinity;
+  return bars.map((stripBar) => ({ ...stripBar, areMarksHidden: stripBar.ordinal >= revisitOrdinal }));
 }
 
 /** Its props are flat, so that it does not re-render while the cursor steps through a bar. */
@@ -53,15 +50,19 @@ export const StripView = memo(function StripView({
   const targetBarIndex = useTargetBarIndex(viewProps, position);
   const targetOrdinal = followedPosition?.ordinal ?? targetBarIndex;
 
-  const strip = useStrip(viewProps, size.height, followedPosition?.cursor);
+  const strip = useStrip(
+    viewProps,
+    { width: viewWidth - Math.max(leftInset, Spacing.lg), height: size.height },
+    followedPosition?.cursor,
+  );
   const { layout } = strip;
   // Without a cursor the target opens beside the clefs, so that the bars after it are in view too.
   const targetOffset = position
     ? viewWidth * REST_FRACTION
     : layout.getHeader(targetBarIndex).width * layout.scale + Spacing.lg;
-  const [scrollLeft, setScrollLeft] = useState(-targetOffset);
+  const [scroll] = useState(() => createScrollStore(-targetOffset));
   const { bars, extent } = useStripBars(strip, targetOrdinal, {
-    left: scrollLeft,
+    scroll,
     width: viewWidth,
     targetOffset,
   });
@@ -89,7 +90,7 @@ export const StripView = memo(function StripView({
     viewWidth,
     zoom,
   });
-  useScrollSteps(scrollX, viewWidth / SCROLL_STEPS_PER_VIEW, setScrollLeft);
+  useScrollPublisher(scrollX, scroll);
   const { tapGesture, selectionGesture, loopDraft } = useBarGestures(viewProps, bars, {
     convertToContent: ({ x }) => ({ x: scrollX.get() + (x - leftInset) / targetZoom, y: 0 }),
     trackDrag: (point) => scrollAlongDrag(point?.x),
@@ -114,7 +115,7 @@ export const StripView = memo(function StripView({
               zoom={targetZoom}
             />
           </Animated.View>
-          <PinnedHeader layout={layout} bars={bars} scrollX={scrollX} initialScrollLeft={scrollLeft} />
+          <PinnedHeader layout={layout} bars={bars} scroll={scroll} />
         </Animated.View>
       </View>
     </GestureDetector>

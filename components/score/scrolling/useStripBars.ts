@@ -12,7 +12,9 @@ import {
   type Strip,
   type StripBar,
   trimBars,
+  type HorizontalRange,
 } from './stripBars';
+import type { ScrollStore } from './scrollStore';
 
 interface StripWindow {
   strip: Strip;
@@ -26,8 +28,7 @@ interface StripWindow {
 }
 
 interface StripViewport {
-  /** The scroll position, rounded down by up to a third of `width`. */
-  left: number;
+  scroll: ScrollStore;
   width: number;
   /** The distance from the left of the view at which a target bar is shown. */
   targetOffset: number;
@@ -35,8 +36,13 @@ interface StripViewport {
 
 /** Both are in widths of the view, which shows more than its width when it is zoomed out. */
 const MOUNTED_WIDTH_BEHIND = 0.2;
-const MOUNTED_WIDTH_AHEAD = 2.1;
+const MOUNTED_WIDTH_AHEAD = 1.9;
 const EXTENT_RETENTION_BAR_COUNT = 16;
+
+function getMountedRange(scroll: ScrollStore, width: number): HorizontalRange {
+  const { left } = scroll.getState();
+  return { left: left - width * MOUNTED_WIDTH_BEHIND, right: left + width * MOUNTED_WIDTH_AHEAD };
+}
 
 function updateExtent(
   bars: readonly StripBar[],
@@ -73,12 +79,13 @@ function createWindow(
   viewport: StripViewport,
   previous?: StripWindow,
 ): StripWindow {
-  const x = findMountedTarget(strip, targetOrdinal, previous)?.x ?? viewport.left + viewport.targetOffset;
+  const { left } = viewport.scroll.getState();
+  const x = findMountedTarget(strip, targetOrdinal, previous)?.x ?? left + viewport.targetOffset;
   const target = createStripBar(strip, targetOrdinal, () => x);
   if (!target) throw new RangeError(`targetOrdinal ${targetOrdinal} is outside the strip`);
-  const barsBehind = coverRange(strip, [target], { left: viewport.left, right: x });
-  const right = Math.max(viewport.left, barsBehind[0].x) + viewport.width;
-  const bars = coverRange(strip, barsBehind, { left: viewport.left, right });
+  const barsBehind = coverRange(strip, [target], { left, right: x });
+  const right = Math.max(left, barsBehind[0].x) + viewport.width;
+  const bars = coverRange(strip, barsBehind, { left, right });
   return { strip, targetOrdinal, bars, ...updateExtent(bars, previous) };
 }
 
@@ -95,17 +102,31 @@ export function useStripBars(strip: Strip, targetOrdinal: number, viewport: Stri
       : createWindow(strip, targetOrdinal, viewport, previous);
   });
 
-  const { left, width } = viewport;
+  const { scroll, width } = viewport;
   useEffect(() => {
-    const range = { left: left - width * MOUNTED_WIDTH_BEHIND, right: left + width * MOUNTED_WIDTH_AHEAD };
-    const ordinal = findMissingOrdinal(strip, stripWindow.bars, range);
-    const barIndex = ordinal === undefined ? undefined : strip.getBarIndex(ordinal);
-    if (barIndex === undefined) return;
-    return startBackgroundTask(strip.layout.prepareBar(barIndex), () => {
+    let cancelTask: (() => void) | undefined;
+
+    function addPreparedBar(): void {
+      cancelTask = undefined;
+      const range = getMountedRange(scroll, width);
       const bars = trimBars(extendBars(strip, stripWindow.bars, range), range);
       setStripWindow({ ...stripWindow, bars, ...updateExtent(bars, stripWindow) });
-    });
-  }, [strip, stripWindow, setStripWindow, left, width]);
+    }
+
+    function prepareMissingBar(): void {
+      const ordinal = findMissingOrdinal(strip, stripWindow.bars, getMountedRange(scroll, width));
+      const barIndex = ordinal === undefined ? undefined : strip.getBarIndex(ordinal);
+      if (barIndex === undefined) return;
+      cancelTask ??= startBackgroundTask(strip.layout.prepareBar(barIndex), addPreparedBar);
+    }
+
+    prepareMissingBar();
+    const unsubscribe = scroll.subscribe(prepareMissingBar);
+    return () => {
+      unsubscribe();
+      cancelTask?.();
+    };
+  }, [strip, stripWindow, setStripWindow, scroll, width]);
 
   return stripWindow;
 }

@@ -17,3 +17,11 @@ it('draws a short score larger than a long one', () => {
     createPageOfBars(40).layout.getSystem(0).scale,
   );
 });
+
+it('draws a short score as large in a compact page as in a full one', () => {
+  const score = compileNotation('R: C4/4 D E F |');
+  const [compactScale, fullScale] = [true, false].map(
+    (isCompact) => createPage(score, SIZE, { isCompact }).layout.scale,
+  );
+  expect(compactScale).toBe(fullScale);
+});

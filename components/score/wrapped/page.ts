@@ -27,7 +27,10 @@ const ROW_HEIGHT = TYPICAL_SYSTEM_HEIGHT + 3;
 const COMPACT_SCALE = 0.82;
 /** How far the staves grow into the height that a whole number of rows leaves over. */
 const MAX_ENLARGEMENT = 1.1;
-const SHORT_SCORE_SCALE = 1.3;
+/** In descending order. */
+const SHORT_SCORE_SCALES = [1.6, 1.3, 1];
+/** In staff spaces: what a row saves when the score has one staff. */
+const LOWER_STAFF_HEIGHT = 10;
 
 function layOutPage(
   score: ScoreExcerpt,
@@ -47,8 +50,21 @@ function layOutPage(
   return { layout, width, rowHeight, visibleRowCount };
 }
 
-function countEmptyRows({ layout, visibleRowCount }: Page): number {
-  return visibleRowCount - layout.systemRanges.length;
+/** The largest layout that keeps all of a short score in view, with its systems sharing the whole height. */
+function enlargePage(
+  score: ScoreExcerpt,
+  size: Size,
+  staffSpace: number,
+  isFingeringHidden: boolean,
+): Page | undefined {
+  const minRowHeight = ROW_HEIGHT - (score.staffCount === 1 ? LOWER_STAFF_HEIGHT : 0);
+  for (const scale of SHORT_SCORE_SCALES) {
+    const { layout, width } = layOutPage(score, size, staffSpace * scale, isFingeringHidden);
+    const visibleRowCount = Math.max(1, layout.systemRanges.length);
+    const rowHeight = size.height / visibleRowCount;
+    if (rowHeight >= minRowHeight * staffSpace * scale) return { layout, width, rowHeight, visibleRowCount };
+  }
+  return undefined;
 }
 
 export function createPage(
@@ -56,15 +72,10 @@ export function createPage(
   size: Size,
   { notationSize, isFingeringVisible = true, isCompact }: PageOptions,
 ): Page {
-  const minStaffSpace = getStaffSpace(notationSize, size.height) * (isCompact ? COMPACT_SCALE : 1);
-  const page = layOutPage(score, size, minStaffSpace, !isFingeringVisible);
-  if (countEmptyRows(page) <= 0) return page;
-
-  // A short score is enlarged if all of it then stays in view, and its systems share the whole height.
-  const largerPage = layOutPage(score, size, minStaffSpace * SHORT_SCORE_SCALE, !isFingeringVisible);
-  const { layout, width } = countEmptyRows(largerPage) >= 0 ? largerPage : page;
-  const visibleRowCount = Math.max(1, layout.systemRanges.length);
-  return { layout, width, rowHeight: size.height / visibleRowCount, visibleRowCount };
+  const staffSpace = getStaffSpace(notationSize, size.height);
+  const page = layOutPage(score, size, staffSpace * (isCompact ? COMPACT_SCALE : 1), !isFingeringVisible);
+  if (page.layout.systemRanges.length >= page.visibleRowCount) return page;
+  return enlargePage(score, size, staffSpace, !isFingeringVisible) ?? page;
 }
 
 export function placeRow(
