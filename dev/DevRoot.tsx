@@ -78,7 +78,8 @@ export function DevRoot({ environment, navigationRef }: DevRootProps): ReactElem
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: Colors.switchTrack, overflow: 'hidden' },
-  frame: { position: 'absolute', overflow: 'hidden' },
+  // Text is not selectable on a phone, and a caret would make the browser search the page at every frame.
+  frame: { position: 'absolute', overflow: 'hidden', userSelect: 'none' },
   roundedFrame: { borderRadius: Radius.sheet, boxShadow: `0 0 0 6px ${Colors.text}` },
   panel: { position: 'absolute', left: Spacing.md, right: Spacing.md, alignItems: 'center' },
   floatingPanel: { bottom: Spacing.md },

@@ -1,7 +1,9 @@
 import { Asset } from 'expo-asset';
 
-import { FULL_SCALE, SAMPLE_RATE } from '@/engine/audio/pcm';
+import type { Chunk } from '@/engine/audio/createChunkRenderer';
+import { SAMPLE_RATE } from '@/engine/audio/pcm';
 import { getVelocityGain, NOTE_RELEASE_MS } from '@/engine/audio/piano';
+import { encodeWav } from '@/engine/audio/wav';
 import { createEmitter } from '@/engine/store/createEmitter';
 import { createPianoSamples } from '@/services/audio/pianoSamples';
 import { streamChunks } from '@/services/audio/streamChunks';
@@ -17,10 +19,13 @@ async function readAsset(assetId: number): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-function createSource(context: AudioContext, pcm: Int16Array, destination: AudioNode): AudioBufferSourceNode {
-  const buffer = context.createBuffer(1, pcm.length, SAMPLE_RATE);
-  const channel = buffer.getChannelData(0);
-  for (let frame = 0; frame < pcm.length; frame++) channel[frame] = pcm[frame] / FULL_SCALE;
+/** The browser decodes `pcm` off the main thread, as a phone's audio player does. */
+async function createSource(
+  context: AudioContext,
+  pcm: Int16Array,
+  destination: AudioNode,
+): Promise<AudioBufferSourceNode> {
+  const buffer = await context.decodeAudioData(encodeWav(pcm).buffer as ArrayBuffer);
   const source = new AudioBufferSourceNode(context, { buffer });
   source.connect(destination);
   return source;
@@ -58,6 +63,16 @@ export function createDevAudioOutput(clock: Clock): AudioOutput {
     let originSeconds: number | undefined;
     let isStopped = false;
 
+    async function scheduleChunk(chunk: Chunk): Promise<void> {
+      const source = await createSource(context, chunk.pcm, node);
+      const heardSeconds = context.currentTime - context.baseLatency - context.outputLatency;
+      // Chunks start on whole frames, so that they join without a seam.
+      originSeconds ??= Math.round((heardSeconds - getPositionMs() / 1000) * SAMPLE_RATE) / SAMPLE_RATE;
+      const startSeconds = originSeconds + chunk.startMs / 1000;
+      const lateSeconds = Math.max(0, context.currentTime - startSeconds);
+      source.start(startSeconds + lateSeconds, lateSeconds);
+    }
+
     async function streamProgram(): Promise<void> {
       await context.resume();
       await streamChunks({
@@ -66,14 +81,7 @@ export function createDevAudioOutput(clock: Clock): AudioOutput {
         leadInMs: 0,
         getPositionMs,
         isStopped: () => isStopped,
-        onChunk(chunk) {
-          const heardSeconds = context.currentTime - context.baseLatency - context.outputLatency;
-          // Chunks start on whole frames, so that they join without a seam.
-          originSeconds ??= Math.round((heardSeconds - getPositionMs() / 1000) * SAMPLE_RATE) / SAMPLE_RATE;
-          const startSeconds = originSeconds + chunk.startMs / 1000;
-          const lateSeconds = Math.max(0, context.currentTime - startSeconds);
-          createSource(context, chunk.pcm, node).start(startSeconds + lateSeconds, lateSeconds);
-        },
+        onChunk: (chunk) => void scheduleChunk(chunk).catch(reportFailure),
       });
     }
 
@@ -100,7 +108,7 @@ export function createDevAudioOutput(clock: Clock): AudioOutput {
     heldNotes.set(pitch, output.node);
     await pianoSamples.loadPitches([pitch]);
     const sample = pianoSamples.loadedSamples.get(pitch);
-    if (sample) createSource(output.context, sample, output.node).start();
+    if (sample) (await createSource(output.context, sample, output.node)).start();
   }
 
   return {

@@ -1,5 +1,5 @@
 /** Drives the browser preview, for the browser tests, the screenshots and the interface benchmarks. */
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { StackParamList } from '@/app/navigation/routes';
 import type { DevTools } from '@/dev/index';
@@ -57,13 +57,19 @@ export async function navigateTo<Name extends keyof StackParamList>(
   });
 }
 
+/** Taps `control` where the page has a touch screen, and clicks it otherwise. */
+export async function pressControl(control: Locator): Promise<void> {
+  const hasTouch = await control.page().evaluate(() => navigator.maxTouchPoints > 0);
+  await (hasTouch ? control.tap() : control.click());
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+  await pressControl(page.getByRole('button', { name, exact: true }));
 }
 
 /** Imports a file through the Library's own button. */
 export async function importFile(page: Page, file: string | { name: string; buffer: Buffer }): Promise<void> {
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await pressControl(page.getByRole('tab', { name: 'Library' }));
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Import')]);
   await fileChooser.setFiles(
     typeof file === 'string' ? file : { ...file, mimeType: 'application/octet-stream' },
