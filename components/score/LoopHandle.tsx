@@ -8,13 +8,13 @@ import { MIN_TARGET_SIZE, Radius, Shadows } from '@/constants/layout';
 import { clampValue } from '@/engine/math/statistics';
 import type { BarRange, ScoreExcerpt } from '@/types/score';
 
-import { findNearestBar, getBarFrame, type PlacedBar, type Point } from './scoreGeometry';
+import { findNearestBar, getBarFrame, type PositionedBar, type Point } from './scoreGeometry';
 import type { LoopDraft } from './useBarGestures';
 
 interface LoopHandleProps {
   edge: keyof BarRange;
   score: ScoreExcerpt;
-  placedBars: readonly PlacedBar[];
+  positionedBars: readonly PositionedBar[];
   loopDraft: LoopDraft;
   /** The scale of a transform on the parent, which the touch target compensates for. */
   zoom?: number;
@@ -33,18 +33,18 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function LoopHandle({
   edge,
   score,
-  placedBars,
+  positionedBars,
   loopDraft,
   zoom = 1,
 }: LoopHandleProps): ReactElement | null {
   // From the content position of the view's origin to that of the handle, when the drag began.
   const dragOffset = useSharedValue<Point>({ x: 0, y: 0 });
   const { loop, convertToContent } = loopDraft;
-  const placedBar = placedBars.find(({ bar }) => bar.barIndex === loop?.[edge]);
-  if (!loop || !placedBar || !loopDraft.isEditable) return null;
+  const positionedBar = positionedBars.find(({ bar }) => bar.barIndex === loop?.[edge]);
+  if (!loop || !positionedBar || !loopDraft.isEditable) return null;
 
   const isStart = edge === 'firstBarIndex';
-  const { left, top, width, height } = getBarFrame(placedBar);
+  const { left, top, width, height } = getBarFrame(positionedBar);
   const x = isStart ? left : left + width;
   const targetWidth = MIN_TARGET_SIZE / zoom;
   const { bars } = score;
@@ -70,11 +70,11 @@ export function LoopHandle({
   // The edge snaps to the nearer bar line of the bar under the handle.
   const getDraggedLoop = (translation: Translation): BarRange => {
     const point = getDraggedPoint(translation);
-    const nearestBar = findNearestBar(placedBars, point);
+    const nearestBar = findNearestBar(positionedBars, point);
     const frame = getBarFrame(nearestBar);
     const followingBarIndex = nearestBar.bar.barIndex + (point.x > frame.left + frame.width / 2 ? 1 : 0);
     const range = moveEdge(isStart ? followingBarIndex : followingBarIndex - 1);
-    return placedBars.some(({ bar }) => bar.barIndex === range[edge]) ? range : loop;
+    return positionedBars.some(({ bar }) => bar.barIndex === range[edge]) ? range : loop;
   };
 
   const dragGesture = Gesture.Pan()

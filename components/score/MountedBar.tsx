@@ -4,10 +4,10 @@ import type { BarTint, ScoreViewProps } from '@/types/scoreView';
 
 import { BarArea } from './BarArea';
 import { BarNotation } from './BarNotation';
-import { getBarFrame, type PlacedBar } from './scoreGeometry';
+import { getBarFrame, type PositionedBar } from './scoreGeometry';
 import { SystemHeader } from './SystemHeader';
 
-interface MountedBarProps extends PlacedBar, Pick<ScoreViewProps, 'marks' | 'dimmedHand' | 'onBarPress'> {
+interface MountedBarProps extends PositionedBar, Pick<ScoreViewProps, 'marks' | 'dimmedHand' | 'onBarPress'> {
   barNumber: number;
   tint?: BarTint;
 }

@@ -6,13 +6,13 @@ import type { ScoreViewProps } from '@/types/scoreView';
 import { CursorLine } from './CursorLine';
 import type { TrackPoint } from './cursorTrack';
 import { LoopHandle } from './LoopHandle';
-import { PlacedBars } from './PlacedBars';
-import type { PlacedBar } from './scoreGeometry';
+import { PositionedBars } from './PositionedBars';
+import type { PositionedBar } from './scoreGeometry';
 import type { LoopDraft } from './useBarGestures';
 
 interface ScoreLayersProps {
   viewProps: ScoreViewProps;
-  placedBars: readonly PlacedBar[];
+  positionedBars: readonly PositionedBar[];
   track: readonly TrackPoint[];
   timeMs: SharedValue<number>;
   loopDraft: LoopDraft;
@@ -22,16 +22,16 @@ interface ScoreLayersProps {
 /** Everything that scrolls: the bars, then the cursor, then the loop handles. */
 export function ScoreLayers({
   viewProps,
-  placedBars,
+  positionedBars,
   track,
   timeMs,
   loopDraft,
   zoom,
 }: ScoreLayersProps): ReactElement {
-  const handleProps = { score: viewProps.score, placedBars, loopDraft, zoom };
+  const handleProps = { score: viewProps.score, positionedBars, loopDraft, zoom };
   return (
     <>
-      <PlacedBars {...viewProps} placedBars={placedBars} loop={loopDraft.loop} />
+      <PositionedBars {...viewProps} positionedBars={positionedBars} loop={loopDraft.loop} />
       {track.length > 0 && <CursorLine track={track} timeMs={timeMs} />}
       <LoopHandle edge="firstBarIndex" {...handleProps} />
       <LoopHandle edge="lastBarIndex" {...handleProps} />

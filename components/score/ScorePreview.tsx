@@ -8,9 +8,9 @@ import type { EngravedSystem, EngravingOptions } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
-import { PlacedBars } from './PlacedBars';
-import { placeSystem } from './placeSystem';
-import { BASE_STAFF_SPACE, fitSystem, getMaxNotationHeight, type PlacedBar } from './scoreGeometry';
+import { PositionedBars } from './PositionedBars';
+import { positionSystem } from './positionSystem';
+import { BASE_STAFF_SPACE, fitSystem, getMaxNotationHeight, type PositionedBar } from './scoreGeometry';
 
 interface ScorePreviewProps extends Pick<ScoreViewProps, 'score' | 'marks' | 'isFingeringVisible'> {
   /** Also hides the bar number, as for a flash card. */
@@ -31,7 +31,7 @@ function getMaxWidth({ bars }: ScoreExcerpt, staffSpace: number): number {
   return (SINGLE_BAR_BASE_WIDTH + signatureWidth + chordCount * SINGLE_BAR_CHORD_WIDTH) * staffSpace;
 }
 
-function placePreview(score: ScoreExcerpt, size: Size, options: EngravingOptions): PlacedBar[] {
+function positionPreview(score: ScoreExcerpt, size: Size, options: EngravingOptions): PositionedBar[] {
   const engraveSystem = (changes: Partial<EngravingOptions>): EngravedSystem => {
     const width = Math.min(size.width, getMaxWidth(score, changes.staffSpace ?? options.staffSpace));
     return engravePreview(score, width, { ...options, ...changes });
@@ -45,7 +45,7 @@ function placePreview(score: ScoreExcerpt, size: Size, options: EngravingOptions
       ? engraveSystem({ staffSpace: scale * STAFF_SPACE, maxSystemHeight: getMaxNotationHeight(size.height) })
       : draft;
   const left = (size.width - system.width * system.scale) / 2;
-  return placeSystem(system, { ...size, left, top: 0 }, 'preview');
+  return positionSystem(system, { ...size, left, top: 0 }, 'preview');
 }
 
 /** As many of the first bars as fit the parent, as a static picture. */
@@ -58,9 +58,9 @@ export function ScorePreview({
   accessibilityLabel = 'Music preview',
 }: ScorePreviewProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
-  const placedBars = useMemo(() => {
+  const positionedBars = useMemo(() => {
     if (!size || score.bars.length === 0) return [];
-    return placePreview(score, size, {
+    return positionPreview(score, size, {
       staffSpace: maxStaffSpace,
       isMeterHidden,
       areBarNumbersHidden: isMeterHidden,
@@ -70,7 +70,7 @@ export function ScorePreview({
   return (
     <View {...measurementProps} accessible role="img" aria-label={accessibilityLabel} style={styles.preview}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <PlacedBars placedBars={placedBars} score={score} marks={marks} />
+        <PositionedBars positionedBars={positionedBars} score={score} marks={marks} />
       </View>
     </View>
   );

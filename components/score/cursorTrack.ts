@@ -3,7 +3,7 @@ import { clampValue } from '@/engine/math/statistics';
 import { getTimeAtTick, TIME_EPSILON_MS } from '@/engine/playback/timeConversion';
 
 import { type CursorPosition, getPassDurationMs, getPlayedBar } from './cursorPosition';
-import { getBarFrame, type PlacedBar } from './scoreGeometry';
+import { getBarFrame, type PositionedBar } from './scoreGeometry';
 
 /** Where the cursor is at `timeMs`, in points. */
 export interface TrackPoint {
@@ -21,27 +21,27 @@ const MAX_FOLLOW_DISTANCE = 5 * STAFF_SPACE;
 const BAR_COUNT_BEHIND = 1;
 const BAR_COUNT_AHEAD = 2;
 
-function getOnsetX({ x, scale, bar }: PlacedBar, pointIndex: number): number {
+function getOnsetX({ x, scale, bar }: PositionedBar, pointIndex: number): number {
   return x + (bar.tickPoints[pointIndex].x - NOTEHEAD_CLEARANCE) * scale;
 }
 
 function listBarPoints(
   { cursor }: CursorPosition,
   ordinal: number,
-  placedBar: PlacedBar,
-  nextBar: PlacedBar | undefined,
+  positionedBar: PositionedBar,
+  nextBar: PositionedBar | undefined,
 ): TrackPoint[] {
   const playedBar = cursor.playedBars[ordinal % cursor.playedBars.length];
   const passStartMs = Math.floor(ordinal / cursor.playedBars.length) * getPassDurationMs(cursor);
-  const { left, top, width, height } = getBarFrame(placedBar);
-  const startX = getOnsetX(placedBar, 0);
-  const isContinuous = nextBar !== undefined && nextBar.y === placedBar.y && nextBar.x > placedBar.x;
+  const { left, top, width, height } = getBarFrame(positionedBar);
+  const startX = getOnsetX(positionedBar, 0);
+  const isContinuous = nextBar !== undefined && nextBar.y === positionedBar.y && nextBar.x > positionedBar.x;
   const endX = isContinuous ? getOnsetX(nextBar, 0) : left + width;
-  const maxDistance = MAX_FOLLOW_DISTANCE * placedBar.scale;
+  const maxDistance = MAX_FOLLOW_DISTANCE * positionedBar.scale;
 
-  const onsets = placedBar.bar.tickPoints.slice(0, -1).map(({ tick }, pointIndex) => {
+  const onsets = positionedBar.bar.tickPoints.slice(0, -1).map(({ tick }, pointIndex) => {
     const timeMs = getTimeAtTick(playedBar, tick);
-    const x = getOnsetX(placedBar, pointIndex);
+    const x = getOnsetX(positionedBar, pointIndex);
     const steadyX = startX + ((endX - startX) * (timeMs - playedBar.startMs)) / playedBar.durationMs;
     const followX = clampValue(steadyX, x - maxDistance, x + maxDistance);
     return { timeMs: passStartMs + timeMs, x, followX, top, height };
@@ -53,12 +53,12 @@ function listBarPoints(
 /** The path of the cursor through the bars around `position`. It is empty when its own bar is not mounted. */
 export function buildCursorTrack(
   position: CursorPosition | undefined,
-  findPlacedBar: (ordinal: number, barIndex: number) => PlacedBar | undefined,
+  findPositionedBar: (ordinal: number, barIndex: number) => PositionedBar | undefined,
 ): TrackPoint[] {
   if (!position) return [];
-  const findBar = (ordinal: number): PlacedBar | undefined => {
+  const findBar = (ordinal: number): PositionedBar | undefined => {
     const playedBar = getPlayedBar(position.cursor, ordinal);
-    return playedBar && findPlacedBar(ordinal, playedBar.barIndex);
+    return playedBar && findPositionedBar(ordinal, playedBar.barIndex);
   };
   if (!findBar(position.ordinal)) return [];
 
@@ -68,8 +68,8 @@ export function buildCursorTrack(
     ordinal <= position.ordinal + BAR_COUNT_AHEAD;
     ordinal++
   ) {
-    const placedBar = findBar(ordinal);
-    if (placedBar) points.push(...listBarPoints(position, ordinal, placedBar, findBar(ordinal + 1)));
+    const positionedBar = findBar(ordinal);
+    if (positionedBar) points.push(...listBarPoints(position, ordinal, positionedBar, findBar(ordinal + 1)));
     else if (ordinal > position.ordinal) break;
   }
   return points;

@@ -12,7 +12,7 @@ export interface SystemPlacement {
 }
 
 /** A bar whose left bar line is at `x` points. */
-export interface PlacedBar extends SystemPlacement {
+export interface PositionedBar extends SystemPlacement {
   /** Unique among the mounted bars, in which a repeated bar can occur twice. */
   id: string;
   x: number;
@@ -66,7 +66,7 @@ function getStaffBottom(staffTops: readonly number[]): number {
 }
 
 /** The area of a bar that is tinted and crossed by the cursor. */
-export function getBarFrame({ x, y, scale, staffTops, bar }: PlacedBar): Frame {
+export function getBarFrame({ x, y, scale, staffTops, bar }: PositionedBar): Frame {
   return {
     left: x,
     top: y - BAR_FRAME_MARGIN * scale,
@@ -75,13 +75,13 @@ export function getBarFrame({ x, y, scale, staffTops, bar }: PlacedBar): Frame {
   };
 }
 
-/** The nearest bar of the system nearest to a point. `placedBars` must not be empty. */
-export function findNearestBar(placedBars: readonly PlacedBar[], { x, y }: Point): PlacedBar {
-  const distances = placedBars.map((placedBar) => {
-    const { left, top, width, height } = getBarFrame(placedBar);
-    return { placedBar, dx: Math.max(0, left - x, x - left - width), dy: Math.abs(top + height / 2 - y) };
+/** The nearest bar of the system nearest to a point. `positionedBars` must not be empty. */
+export function findNearestBar(positionedBars: readonly PositionedBar[], { x, y }: Point): PositionedBar {
+  const distances = positionedBars.map((positionedBar) => {
+    const { left, top, width, height } = getBarFrame(positionedBar);
+    return { positionedBar, dx: Math.max(0, left - x, x - left - width), dy: Math.abs(top + height / 2 - y) };
   });
-  return distances.sort((first, second) => first.dy - second.dy || first.dx - second.dx)[0].placedBar;
+  return distances.sort((first, second) => first.dy - second.dy || first.dx - second.dx)[0].positionedBar;
 }
 
 export function mergeExtents(extents: readonly VerticalExtent[]): VerticalExtent {

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { BarRange } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
-import { findNearestBar, type PlacedBar, type Point } from './scoreGeometry';
+import { findNearestBar, type PositionedBar, type Point } from './scoreGeometry';
 
 /** How a view that scrolls or zooms its bars relates to their coordinates. */
 export interface ViewMapping {
@@ -41,7 +41,7 @@ function isSameRange(first: BarRange | undefined, second: BarRange): boolean {
 /** Tapping a bar, and selecting a loop by a long press and a drag. */
 export function useBarGestures(
   { loop, isPlaying, onLoopChange, onBarPress }: ScoreViewProps,
-  placedBars: readonly PlacedBar[],
+  positionedBars: readonly PositionedBar[],
   { convertToContent, trackDrag }: ViewMapping = IDENTITY_MAPPING,
 ): BarGestures {
   const [draggedLoop, setDraggedLoop] = useState<BarRange>();
@@ -63,7 +63,7 @@ export function useBarGestures(
   };
 
   const findBarIndex = (viewPoint: Point): number =>
-    findNearestBar(placedBars, convertToContent(viewPoint)).bar.barIndex;
+    findNearestBar(positionedBars, convertToContent(viewPoint)).bar.barIndex;
 
   function getSelectedRange(viewPoint: Point): BarRange {
     const barIndexes = [pressedBarIndex.get(), findBarIndex(viewPoint)];

@@ -16,8 +16,8 @@ import type { AnimatedCursor } from '../useCursorPosition';
 import { useTargetBarIndex } from '../useTargetBarIndex';
 import { REST_FRACTION } from './followingScroll';
 import { PinnedHeader } from './PinnedHeader';
-import type { StripBar } from './stripBars';
 import { createScrollStore, useScrollPublisher } from './scrollStore';
+import type { StripBar } from './stripBars';
 import { useStrip } from './useStrip';
 import { useStripBars } from './useStripBars';
 import { useStripScroll } from './useStripScroll';
@@ -108,7 +108,7 @@ export const StripView = memo(function StripView({
           <Animated.View style={[styles.origin, stripStyle]}>
             <ScoreLayers
               viewProps={viewProps}
-              placedBars={followedPosition ? hideMarksAhead(bars, followedPosition) : bars}
+              positionedBars={followedPosition ? hideMarksAhead(bars, followedPosition) : bars}
               track={track}
               timeMs={timeMs}
               loopDraft={loopDraft}

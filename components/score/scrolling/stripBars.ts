@@ -1,7 +1,7 @@
 import type { EngravedHeader, ScrollingLayout } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
 
-import type { PlacedBar } from '../scoreGeometry';
+import type { PositionedBar } from '../scoreGeometry';
 
 /** An endless line of bars, in written or playing order. */
 export interface Strip {
@@ -11,7 +11,7 @@ export interface Strip {
   getBarIndex(ordinal: number): number | undefined;
 }
 
-export interface StripBar extends PlacedBar {
+export interface StripBar extends PositionedBar {
   ordinal: number;
 }
 
@@ -21,11 +21,11 @@ export interface HorizontalRange {
   right: number;
 }
 
-export function getBarRight({ x, bar, scale }: PlacedBar): number {
+export function getBarRight({ x, bar, scale }: PositionedBar): number {
   return x + bar.width * scale;
 }
 
-function getBarLeft({ x, header, scale }: PlacedBar): number {
+function getBarLeft({ x, header, scale }: PositionedBar): number {
   return x - (header?.width ?? 0) * scale;
 }
 
@@ -44,14 +44,14 @@ function getJumpHeader(
 export function createStripBar(
   strip: Strip,
   ordinal: number,
-  getX: (bar: PlacedBar) => number,
+  getX: (bar: PositionedBar) => number,
 ): StripBar | undefined {
   const barIndex = strip.getBarIndex(ordinal);
   if (barIndex === undefined) return undefined;
   const { layout } = strip;
   const previousBarIndex = strip.getBarIndex(ordinal - 1);
   const isAfterJump = previousBarIndex !== undefined && previousBarIndex !== barIndex - 1;
-  const unplacedBar: PlacedBar = {
+  const barAtOrigin: PositionedBar = {
     id: '',
     x: 0,
     y: 0,
@@ -61,9 +61,9 @@ export function createStripBar(
     isAfterJump,
     header: isAfterJump ? getJumpHeader(strip, previousBarIndex, barIndex) : undefined,
   };
-  const x = getX(unplacedBar);
+  const x = getX(barAtOrigin);
   // Identified by position, so that a bar stays mounted when the order of the strip changes around it.
-  return { ...unplacedBar, id: `${barIndex}@${Math.round(x)}`, x, ordinal };
+  return { ...barAtOrigin, id: `${barIndex}@${Math.round(x)}`, x, ordinal };
 }
 
 /** The ordinal of the next bar to add towards covering `range`. `undefined` when there is none. */

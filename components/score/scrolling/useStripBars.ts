@@ -4,6 +4,7 @@ import { startBackgroundTask } from '@/components/ui/startBackgroundTask';
 
 import { mergeExtents, type VerticalExtent } from '../scoreGeometry';
 import { useDerivedState } from '../useDerivedState';
+import type { ScrollStore } from './scrollStore';
 import {
   coverRange,
   createStripBar,
@@ -14,7 +15,6 @@ import {
   trimBars,
   type HorizontalRange,
 } from './stripBars';
-import type { ScrollStore } from './scrollStore';
 
 interface StripWindow {
   strip: Strip;

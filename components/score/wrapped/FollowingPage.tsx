@@ -13,10 +13,10 @@ import type { ScoreViewProps } from '@/types/scoreView';
 
 import type { CursorPosition } from '../cursorPosition';
 import { buildCursorTrack } from '../cursorTrack';
-import type { PlacedBar } from '../scoreGeometry';
+import type { PositionedBar } from '../scoreGeometry';
 import { ScoreLayers } from '../ScoreLayers';
 import { useBarGestures } from '../useBarGestures';
-import { type Page, placeRow } from './page';
+import { type Page, positionRow } from './page';
 import { createPlayedRows, getTopRowIndex } from './playedRows';
 import { useMountedRows } from './useMountedRows';
 
@@ -44,17 +44,20 @@ export function FollowingPage({ viewProps, page, position, timeMs }: FollowingPa
   );
 
   const barsByRow = useMemo(() => {
-    const placeBars = (rowIndex: number): PlacedBar[] => {
+    const positionBars = (rowIndex: number): PositionedBar[] => {
       const systemIndex = rows.getSystemIndex(rowIndex);
       if (systemIndex === undefined) return [];
       // Marks belong to the current pass, so a system that is yet to be played again shows none.
       const areMarksHidden =
         rowIndex > cursorRowIndex && systemIndex <= (rows.getSystemIndex(cursorRowIndex) ?? 0);
-      return placeRow(page, rowIndex, systemIndex).map((placedBar) => ({ ...placedBar, areMarksHidden }));
+      return positionRow(page, rowIndex, systemIndex).map((positionedBar) => ({
+        ...positionedBar,
+        areMarksHidden,
+      }));
     };
-    return new Map(mountedRows.map((rowIndex) => [rowIndex, placeBars(rowIndex)]));
+    return new Map(mountedRows.map((rowIndex) => [rowIndex, positionBars(rowIndex)]));
   }, [page, rows, mountedRows, cursorRowIndex]);
-  const placedBars = [...barsByRow.values()].flat();
+  const positionedBars = [...barsByRow.values()].flat();
 
   const track = useMemo(
     () =>
@@ -68,7 +71,7 @@ export function FollowingPage({ viewProps, page, position, timeMs }: FollowingPa
   const rowsStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(-scrollY, { duration: MOTION_DURATION_MS }) }],
   }));
-  const { tapGesture, loopDraft } = useBarGestures(viewProps, placedBars, {
+  const { tapGesture, loopDraft } = useBarGestures(viewProps, positionedBars, {
     convertToContent: ({ x, y }) => ({ x, y: y + scrollY }),
   });
 
@@ -78,7 +81,7 @@ export function FollowingPage({ viewProps, page, position, timeMs }: FollowingPa
         <Animated.View style={[StyleSheet.absoluteFill, rowsStyle]}>
           <ScoreLayers
             viewProps={viewProps}
-            placedBars={placedBars}
+            positionedBars={positionedBars}
             track={track}
             timeMs={timeMs}
             loopDraft={loopDraft}

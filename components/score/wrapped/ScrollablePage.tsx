@@ -9,7 +9,7 @@ import type { CursorPosition } from '../cursorPosition';
 import { buildCursorTrack } from '../cursorTrack';
 import { ScoreLayers } from '../ScoreLayers';
 import { useBarGestures } from '../useBarGestures';
-import { type Page, placeRow } from './page';
+import { type Page, positionRow } from './page';
 import { useMountedRows } from './useMountedRows';
 import { useRowScroll } from './useRowScroll';
 
@@ -37,21 +37,21 @@ export function ScrollablePage({
     lastVisibleRowIndex,
     (rowIndex) => rowIndex,
   );
-  const placedBars = useMemo(
+  const positionedBars = useMemo(
     () =>
       mountedRows
         .filter((rowIndex) => rowIndex >= 0 && rowIndex < rowCount)
-        .flatMap((rowIndex) => placeRow(page, rowIndex, rowIndex)),
+        .flatMap((rowIndex) => positionRow(page, rowIndex, rowIndex)),
     [page, mountedRows, rowCount],
   );
   const track = useMemo(
     () =>
       buildCursorTrack(position, (_ordinal, barIndex) =>
-        placedBars.find(({ bar }) => bar.barIndex === barIndex),
+        positionedBars.find(({ bar }) => bar.barIndex === barIndex),
       ),
-    [position, placedBars],
+    [position, positionedBars],
   );
-  const { tapGesture, selectionGesture, loopDraft } = useBarGestures(viewProps, placedBars);
+  const { tapGesture, selectionGesture, loopDraft } = useBarGestures(viewProps, positionedBars);
 
   return (
     <ScrollView {...scrollViewProps} tabIndex={0}>
@@ -59,7 +59,7 @@ export function ScrollablePage({
         <View collapsable={false} style={{ height: rowCount * page.rowHeight, overflow: 'hidden' }}>
           <ScoreLayers
             viewProps={viewProps}
-            placedBars={placedBars}
+            positionedBars={positionedBars}
             track={track}
             timeMs={timeMs}
             loopDraft={loopDraft}

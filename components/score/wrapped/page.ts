@@ -6,8 +6,13 @@ import type { WrappedLayout } from '@/types/engraving';
 import type { ScoreExcerpt } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
-import { placeSystem } from '../placeSystem';
-import { getMaxNotationHeight, getStaffSpace, type PlacedBar, TYPICAL_SYSTEM_HEIGHT } from '../scoreGeometry';
+import { positionSystem } from '../positionSystem';
+import {
+  getMaxNotationHeight,
+  getStaffSpace,
+  type PositionedBar,
+  TYPICAL_SYSTEM_HEIGHT,
+} from '../scoreGeometry';
 
 /** Rows of equal height, each of which holds one system, so that any row has a position without a layout. */
 export interface Page {
@@ -78,11 +83,13 @@ export function createPage(
   return enlargePage(score, size, staffSpace, !isFingeringVisible) ?? page;
 }
 
-export function placeRow(
+export function positionRow(
   { layout, width, rowHeight }: Page,
   rowIndex: number,
   systemIndex: number,
-): PlacedBar[] {
-  const frame = { left: SIDE_MARGIN, top: rowIndex * rowHeight, width, height: rowHeight };
-  return placeSystem(layout.getSystem(systemIndex), frame, `row ${rowIndex}`);
+): PositionedBar[] {
+  const system = layout.getSystem(systemIndex);
+  const centeringOffset = layout.systemRanges.length === 1 ? (width - system.width * system.scale) / 2 : 0;
+  const frame = { left: SIDE_MARGIN + centeringOffset, top: rowIndex * rowHeight, width, height: rowHeight };
+  return positionSystem(system, frame, `row ${rowIndex}`);
 }

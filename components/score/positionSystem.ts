@@ -1,9 +1,9 @@
 import type { EngravedSystem } from '@/types/engraving';
 
-import { fitSystem, type Frame, type PlacedBar } from './scoreGeometry';
+import { fitSystem, type Frame, type PositionedBar } from './scoreGeometry';
 
 /** Fits a system into `frame`, centred. `idPrefix` distinguishes it from the other mounted systems. */
-export function placeSystem(system: EngravedSystem, frame: Frame, idPrefix: string): PlacedBar[] {
+export function positionSystem(system: EngravedSystem, frame: Frame, idPrefix: string): PositionedBar[] {
   const { y, scale, staffTops } = fitSystem(system.bounds, system.staffTops, system.scale, frame.height);
   const left = frame.left + (system.width * (system.scale - scale)) / 2;
   return system.bars.map(({ x, bar }, index) => ({

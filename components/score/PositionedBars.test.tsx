@@ -3,16 +3,20 @@ import { render, screen } from '@testing-library/react-native';
 import { engravePreview } from '@/engine/engraving/wrappedLayout';
 import { createScaleScore } from '@/test/harness/scoreViews';
 
-import { PlacedBars } from './PlacedBars';
-import { placeSystem } from './placeSystem';
+import { PositionedBars } from './PositionedBars';
+import { positionSystem } from './positionSystem';
 
 it('reports a fallback bar once, however often it is placed', () => {
   const score = createScaleScore(2);
   const system = engravePreview(score, 800, { staffSpace: 9 });
-  const [plainBar, secondBar] = placeSystem(system, { left: 0, top: 0, width: 800, height: 220 }, 'row');
+  const [plainBar, secondBar] = positionSystem(system, { left: 0, top: 0, width: 800, height: 220 }, 'row');
   const fallbackBar = { ...secondBar, bar: { ...secondBar.bar, isFallback: true } };
   const onFallbackBar = jest.fn();
-  render(<PlacedBars score={score} placedBars={[plainBar, fallbackBar]} onFallbackBar={onFallbackBar} />);
-  screen.rerender(<PlacedBars score={score} placedBars={[fallbackBar]} onFallbackBar={onFallbackBar} />);
+  render(
+    <PositionedBars score={score} positionedBars={[plainBar, fallbackBar]} onFallbackBar={onFallbackBar} />,
+  );
+  screen.rerender(
+    <PositionedBars score={score} positionedBars={[fallbackBar]} onFallbackBar={onFallbackBar} />,
+  );
   expect(onFallbackBar.mock.calls).toEqual([[1]]);
 });

@@ -4,15 +4,15 @@ import { isBarInRange } from '@/engine/score/barRange';
 import type { BarTint, ScoreViewProps } from '@/types/scoreView';
 
 import { MountedBar } from './MountedBar';
-import type { PlacedBar } from './scoreGeometry';
+import type { PositionedBar } from './scoreGeometry';
 
-interface PlacedBarsProps extends ScoreViewProps {
-  placedBars: readonly PlacedBar[];
+interface PositionedBarsProps extends ScoreViewProps {
+  positionedBars: readonly PositionedBar[];
 }
 
 /** Draws bars and their tints at the positions that a layout has given them. */
-export function PlacedBars({
-  placedBars,
+export function PositionedBars({
+  positionedBars,
   score,
   marks,
   dimmedHand,
@@ -20,27 +20,27 @@ export function PlacedBars({
   getBarTint,
   onBarPress,
   onFallbackBar,
-}: PlacedBarsProps): ReactElement {
+}: PositionedBarsProps): ReactElement {
   const reportedBarIndexes = useRef(new Set<number>());
   useEffect(() => {
-    for (const { bar } of placedBars) {
+    for (const { bar } of positionedBars) {
       if (!bar.isFallback || reportedBarIndexes.current.has(bar.barIndex)) continue;
       reportedBarIndexes.current.add(bar.barIndex);
       onFallbackBar?.(bar.barIndex);
     }
-  }, [placedBars, onFallbackBar]);
+  }, [positionedBars, onFallbackBar]);
 
   function getTint(barIndex: number): BarTint | undefined {
     const isInLoop = loop && isBarInRange(barIndex, loop);
     return isInLoop ? 'loop' : getBarTint?.(barIndex);
   }
 
-  function renderBar(placedBar: PlacedBar): ReactElement {
-    const { barIndex } = placedBar.bar;
+  function renderBar(positionedBar: PositionedBar): ReactElement {
+    const { barIndex } = positionedBar.bar;
     return (
       <MountedBar
-        key={placedBar.id}
-        {...placedBar}
+        key={positionedBar.id}
+        {...positionedBar}
         barNumber={score.bars[barIndex - score.bars[0].index].number}
         tint={getTint(barIndex)}
         marks={marks}
@@ -50,5 +50,5 @@ export function PlacedBars({
     );
   }
 
-  return <>{placedBars.map(renderBar)}</>;
+  return <>{positionedBars.map(renderBar)}</>;
 }
