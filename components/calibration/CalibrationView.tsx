@@ -64,12 +64,7 @@ export function CalibrationView({
           style={isStacked ? styles.content : { flex: isKeyboard ? 1 : 1.6 }}
         />
         <View style={[styles.details, !isStacked && styles.detailsColumn]}>
-          <InputProfileCard
-            isKeyboard={isKeyboard}
-            profile={profile}
-            onChange={onChangeProfile}
-            style={!isTallTablet && styles.content}
-          />
+          <InputProfileCard isKeyboard={isKeyboard} profile={profile} onChange={onChangeProfile} />
           {isTallTablet && <CalibrationGuideCard />}
         </View>
       </View>

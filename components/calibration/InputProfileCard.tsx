@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -20,18 +20,12 @@ interface InputProfileCardProps {
   isKeyboard: boolean;
   profile: InputProfile;
   onChange(changes: InputProfile): void;
-  style: StyleProp<ViewStyle>;
 }
 
-export function InputProfileCard({
-  isKeyboard,
-  profile,
-  onChange,
-  style,
-}: InputProfileCardProps): ReactElement {
+export function InputProfileCard({ isKeyboard, profile, onChange }: InputProfileCardProps): ReactElement {
   const { latencyMs } = profile;
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.delay}>
         <AppText variant="captionStrong" color={Colors.secondaryText}>
           Saved delay
@@ -80,7 +74,7 @@ export function InputProfileCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: Spacing.xs, paddingHorizontal: Spacing.lg },
+  card: { flexGrow: 1, paddingVertical: Spacing.xs, paddingHorizontal: Spacing.lg },
   delay: { flexGrow: 1, justifyContent: 'center', gap: Spacing.xs, paddingVertical: Spacing.md },
   question: { flexGrow: 1, minHeight: 64 },
 });

@@ -12,7 +12,7 @@ export const READY_TEXT: AttemptText = {
 
 export const RUNNING_TEXT: AttemptText = {
   title: 'One key on every click',
-  message: 'Come in after the first four. Go by ear, not by the screen.',
+  message: 'Come in after the first four, and go by ear.',
 };
 
 export function formatLatency(latencyMs: number): string {

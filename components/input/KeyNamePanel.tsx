@@ -32,6 +32,38 @@ export function describeVelocity({ velocity }: KeyPress): string {
   return velocity === undefined ? 'On-screen key' : `Velocity ${velocity}`;
 }
 
+function KeyName({ press }: { press: KeyPress }): ReactElement {
+  return (
+    <View testID="key-name-panel" style={styles.press}>
+      <AppText variant="display" color={Colors.inverseText}>
+        {formatPitch(press.pitch)}
+      </AppText>
+      <View style={styles.details}>
+        <AppText variant="label" color={Colors.inverseText}>
+          {describePitch(press.pitch)}
+        </AppText>
+        <AppText variant="caption" color={Colors.heroSecondaryText}>
+          {describeVelocity(press)}
+        </AppText>
+        {press.velocity !== undefined && <ProgressBar fraction={press.velocity / MAX_VELOCITY} isOnHero />}
+      </View>
+    </View>
+  );
+}
+
+function KeyPrompt({ isKeyboardConnected }: { isKeyboardConnected: boolean }): ReactElement {
+  return (
+    <View style={styles.prompt}>
+      <AppText variant="title" color={Colors.inverseText}>
+        Press any key
+      </AppText>
+      <AppText color={Colors.heroSecondaryText}>
+        {isKeyboardConnected ? 'Play a note to see its name.' : 'Touch a key below to see its name.'}
+      </AppText>
+    </View>
+  );
+}
+
 /** Names each key as it is pressed, which shows that the input works. */
 export function KeyNamePanel({
   presses,
@@ -39,55 +71,29 @@ export function KeyNamePanel({
   actionLabel,
   onAction,
 }: KeyNamePanelProps): ReactElement {
-  const { isTablet } = useLayout();
-  const textStyle = isTablet ? styles.tabletText : styles.phoneText;
+  const { isTablet, isTallTablet, isLargeText } = useLayout();
+  const hasStaff = isTallTablet || (isTablet && !isLargeText);
   const lastPress = presses.at(-1);
   return (
-    <HeroCard style={[styles.card, isTablet && styles.tabletCard]}>
-      <Pill label={lastPress ? 'You played' : 'Try it'} tone="hero" style={styles.pill} />
-      {lastPress ? (
-        <View testID="key-name-panel" style={[styles.press, textStyle]}>
-          <AppText variant="display" color={Colors.inverseText}>
-            {formatPitch(lastPress.pitch)}
-          </AppText>
-          <View style={styles.details}>
-            <AppText variant="label" color={Colors.inverseText}>
-              {describePitch(lastPress.pitch)}
-            </AppText>
-            <AppText variant="caption" color={Colors.heroSecondaryText}>
-              {describeVelocity(lastPress)}
-            </AppText>
-            {lastPress.velocity !== undefined && (
-              <ProgressBar fraction={lastPress.velocity / MAX_VELOCITY} isOnHero />
-            )}
-          </View>
-        </View>
-      ) : (
-        <View style={[styles.prompt, textStyle]}>
-          <AppText variant="title" color={Colors.inverseText}>
-            Press any key
-          </AppText>
-          <AppText color={Colors.heroSecondaryText}>
-            {isKeyboardConnected
-              ? 'Play your keyboard to see each note’s name.'
-              : 'Touch a key below to see its name.'}
-          </AppText>
-        </View>
-      )}
-      {isTablet && <PressedNoteStaff presses={presses} />}
+    <HeroCard style={[styles.card, hasStaff && styles.staffCard]}>
+      {!hasStaff && <Pill label={lastPress ? 'You played' : 'Try it'} tone="hero" style={styles.pill} />}
+      <View style={[styles.text, !hasStaff && styles.growingText]}>
+        {lastPress ? <KeyName press={lastPress} /> : <KeyPrompt isKeyboardConnected={isKeyboardConnected} />}
+      </View>
+      {hasStaff && <PressedNoteStaff presses={presses} />}
       <Button label={actionLabel} variant="hero" onPress={onAction} />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between' },
+  card: { flex: 1 },
+  staffCard: { gap: Spacing.md },
   pill: { alignSelf: 'flex-start' },
-  tabletCard: { gap: Spacing.md },
-  phoneText: { flex: 1 },
   // As tall as a key's name, so that the staff keeps its size at the first press.
-  tabletText: { minHeight: 76 },
+  text: { minHeight: 76, justifyContent: 'center' },
+  growingText: { flex: 1 },
   press: { flexDirection: 'row', alignItems: 'center', gap: Spacing.lg },
   details: { flex: 1, gap: 3 },
-  prompt: { justifyContent: 'center', gap: 2 },
+  prompt: { gap: 2 },
 });

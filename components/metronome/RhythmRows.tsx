@@ -48,6 +48,7 @@ export function RhythmRows({ settings, onChange }: RhythmRowsProps): ReactElemen
       {groupings.length > 1 && (
         <StepperRow
           title="Grouping"
+          hasArrows
           value={groupings.map(formatGrouping).indexOf(formatGrouping(beatGroups))}
           valueText={formatGrouping(beatGroups)}
           minimum={0}

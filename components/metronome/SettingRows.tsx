@@ -19,6 +19,7 @@ interface StepperRowProps {
   minimum: number;
   maximum: number;
   isDisabled?: boolean;
+  hasArrows?: boolean;
   hasDivider?: boolean;
   onChange(value: number): void;
 }
@@ -31,6 +32,7 @@ export function StepperRow({
   minimum,
   maximum,
   isDisabled,
+  hasArrows,
   hasDivider = true,
   onChange,
 }: StepperRowProps): ReactElement {
@@ -43,6 +45,7 @@ export function StepperRow({
         <Stepper
           label={title.toLowerCase()}
           valueText={valueText}
+          hasArrows={hasArrows}
           onDecrease={value > minimum && !isDisabled ? () => onChange(value - 1) : undefined}
           onIncrease={value < maximum && !isDisabled ? () => onChange(value + 1) : undefined}
         />

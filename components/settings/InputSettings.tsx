@@ -60,7 +60,7 @@ export function InputSettings({
           <SettingsRow
             icon="keyboard"
             title="Keyboard size"
-            subtitle="Only its notes are scored."
+            subtitle="Only its notes count."
             hasDivider
             trailing={
               <Stepper

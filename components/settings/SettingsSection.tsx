@@ -14,7 +14,7 @@ import { Spacing } from '@/constants/layout';
 export function SettingsSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const { isTablet } = useLayout();
   return (
-    <Card style={[styles.card, styles.growing]}>
+    <Card style={[styles.card, isTablet && styles.growing]}>
       <AppText
         role="heading"
         variant={isTablet ? 'section' : 'captionStrong'}
@@ -38,7 +38,7 @@ export function SettingsRow({ icon, ...rowProps }: SettingsRowProps): ReactEleme
       leading={
         (!isNarrow || isLargeText) && <IconWell icon={icon} size={isTablet || isLargeText ? 40 : 32} />
       }
-      style={styles.growing}
+      style={isTablet && styles.growing}
     />
   );
 }

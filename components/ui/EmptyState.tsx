@@ -28,13 +28,18 @@ interface EmptyStateProps {
 /** A card that fills its parent, for an empty or error state. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
   const { isLargeText, isTablet, fontScale } = useLayout();
-  // With large text on a phone, the icon would push the actions off the screen.
-  const hasIcon = isTablet || !isLargeText;
+  // With large text on a phone, the icon and a full title would push the actions off the screen.
+  const isCompact = isLargeText && !isTablet;
   return (
     <Card style={styles.card}>
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {hasIcon && <IconWell icon={icon} tone={tone} size={64} isRound />}
-        <AppText role="heading" variant="title" isCentered style={styles.title}>
+        {!isCompact && <IconWell icon={icon} tone={tone} size={isTablet ? 96 : 64} isRound />}
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          isCentered
+          style={!isCompact && styles.title}
+        >
           {title}
         </AppText>
         <AppText
@@ -64,7 +69,7 @@ export function LoadErrorState({ subject, onRetry }: LoadErrorStateProps): React
       icon="alert"
       tone="danger"
       title={title}
-      message="This device’s storage could not be read. Nothing has been changed or lost."
+      message="This device’s storage could not be read. Nothing has been lost."
     >
       <Button label="Try again" onPress={onRetry} />
     </EmptyState>

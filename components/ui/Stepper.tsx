@@ -15,15 +15,24 @@ interface StepperProps {
   /** An undefined handler disables its button. */
   onDecrease?: () => void;
   onIncrease?: () => void;
+  /** Shows arrows instead of minus and plus, for options that are not quantities. */
+  hasArrows?: boolean;
   maxScale?: number;
 }
 
-export function Stepper({ label, valueText, onDecrease, onIncrease, maxScale }: StepperProps): ReactElement {
+export function Stepper({
+  label,
+  valueText,
+  onDecrease,
+  onIncrease,
+  hasArrows,
+  maxScale,
+}: StepperProps): ReactElement {
   useChangeAnnouncement(valueText);
   return (
     <View style={styles.stepper}>
       <IconButton
-        icon="minus"
+        icon={hasArrows ? 'back' : 'minus'}
         variant="plain"
         label={`Decrease ${label}`}
         isDisabled={!onDecrease}
@@ -33,7 +42,7 @@ export function Stepper({ label, valueText, onDecrease, onIncrease, maxScale }: 
         {valueText}
       </AppText>
       <IconButton
-        icon="plus"
+        icon={hasArrows ? 'chevronRight' : 'plus'}
         variant="plain"
         label={`Increase ${label}`}
         isDisabled={!onIncrease}
