@@ -14,18 +14,18 @@ function readPackets(...packets) {
   return messages;
 }
 
-/** Sends one note per `[timestampMs, arrivalMs]` after ten prompt ones, and returns their recovered times. */
+/** Sends one note per `[timestampMs, arrivalMs]` after ten undelayed ones, and returns their recovered times. */
 function recoverTimes(...packets) {
   const timesMs = [];
   const reader = createBleReader(({ timeMs }) => timesMs.push(timeMs));
-  const promptPackets = Array.from({ length: 10 }, (_, index) => [index * 100, 5000 + index * 100]);
-  for (const [timestampMs, arrivalMs] of [...promptPackets, ...packets]) {
+  const initialPackets = Array.from({ length: 10 }, (_, index) => [index * 100, 5000 + index * 100]);
+  for (const [timestampMs, arrivalMs] of [...initialPackets, ...packets]) {
     reader.readPacket(
       [0x80 | ((timestampMs >> 7) & 0x3f), 0x80 | (timestampMs & 0x7f), 0x90, 60, 100],
       arrivalMs,
     );
   }
-  return timesMs.slice(promptPackets.length);
+  return timesMs.slice(initialPackets.length);
 }
 
 describe('decodeBlePacket', () => {
@@ -74,7 +74,7 @@ describe('createBleReader', () => {
     expect(recoverTimes([9900, 14_950])).toEqual([14_900]);
   });
 
-  it('uses the arrival time of one stray timestamp, and the timestamp of the next', () => {
+  it('uses the arrival time of one outlier timestamp, and the timestamp of the next', () => {
     expect(recoverTimes([4000, 6010], [1100, 6140])).toEqual([6010, 6100]);
   });
 

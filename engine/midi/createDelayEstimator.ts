@@ -1,3 +1,4 @@
+import { roundToMultiple } from '@/engine/math/rounding';
 import { clampValue } from '@/engine/math/statistics';
 
 import { TIMESTAMP_PERIOD_MS } from './decodeBlePacket';
@@ -35,7 +36,7 @@ export interface DelayEstimator {
 
 /** The value congruent to `durationMs`, modulo the timestamp period, that is nearest to zero. */
 function unwrapDuration(durationMs: number): number {
-  return durationMs - Math.round(durationMs / TIMESTAMP_PERIOD_MS) * TIMESTAMP_PERIOD_MS;
+  return durationMs - roundToMultiple(durationMs, TIMESTAMP_PERIOD_MS);
 }
 
 /** The delay of `packet` relative to the sample that was delayed least. */

@@ -1,6 +1,6 @@
 import type { MidiMessage } from '@/types/midi';
 
-/** No finger strikes the same key twice within this time. */
+/** Shorter than the fastest repetition of one key. */
 const MAX_LAYER_DELAY_MS = 30;
 
 /**

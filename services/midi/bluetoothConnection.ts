@@ -17,7 +17,7 @@ async function cancelConnection(manager: BleManager, peripheralId: string): Prom
 async function openCharacteristic(manager: BleManager, peripheralId: string): Promise<Characteristic> {
   await manager.connectToDevice(peripheralId, { timeout: CONNECT_TIMEOUT_MS });
   await manager.discoverAllServicesAndCharacteristicsForDevice(peripheralId);
-  // A refusal only lengthens the connection interval, which the timestamps make up for.
+  // A refusal only lengthens the connection interval, for which the timestamps compensate.
   await manager
     .requestConnectionPriorityForDevice(peripheralId, ConnectionPriority.High)
     .catch(() => undefined);
@@ -53,7 +53,7 @@ export async function connectPeripheral(
     manager.onStateChange((state) => state !== State.PoweredOn && handleLoss()),
   ];
 
-  async function close(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     isOpen = false;
     subscriptions.forEach((subscription) => subscription.remove());
     await cancelConnection(manager, peripheralId);
@@ -61,9 +61,9 @@ export async function connectPeripheral(
 
   function handleLoss(): void {
     if (!isOpen) return;
-    void close();
+    void closeConnection();
     listener.onLost();
   }
 
-  return close;
+  return closeConnection;
 }

@@ -5,8 +5,8 @@ import type { Unsubscribe } from '@/types/store';
 import { MIDI_SERVICE_UUID } from './bluetoothConnection';
 
 interface ScanRequest {
-  /** Scans continuously, for a user who is waiting, instead of saving power. */
-  isUrgent: boolean;
+  /** Scans continuously instead of saving power. */
+  isLowLatency: boolean;
   onPeripheral(peripheral: Device): void;
   onError(error: unknown): void;
 }
@@ -16,7 +16,7 @@ export interface BluetoothScanner {
   startScan(request: ScanRequest): Unsubscribe;
 }
 
-/** Shares the library's single scan between requests. It restarts on every change, so each request hears of every peripheral. */
+/** Shares the library's single scan between requests. It restarts on every change, so each request receives every peripheral. */
 export function createBluetoothScanner(manager: BleManager): BluetoothScanner {
   let requests: ScanRequest[] = [];
   let lastRestart = Promise.resolve();
@@ -28,7 +28,9 @@ export function createBluetoothScanner(manager: BleManager): BluetoothScanner {
   async function restartScan(): Promise<void> {
     await manager.stopDeviceScan();
     if (requests.length === 0) return;
-    const scanMode = requests.some(({ isUrgent }) => isUrgent) ? ScanMode.LowLatency : ScanMode.Balanced;
+    const scanMode = requests.some(({ isLowLatency }) => isLowLatency)
+      ? ScanMode.LowLatency
+      : ScanMode.Balanced;
     await manager.startDeviceScan([MIDI_SERVICE_UUID], { scanMode }, (error, peripheral) => {
       if (error) reportError(error);
       else if (peripheral) requests.forEach((request) => request.onPeripheral(peripheral));

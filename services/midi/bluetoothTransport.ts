@@ -70,7 +70,7 @@ export function createBluetoothTransport(): BluetoothTransport {
         resolve('finished');
       }, SCAN_DURATION_MS);
       const stopScan = getScanner().startScan({
-        isUrgent: true,
+        isLowLatency: true,
         onPeripheral: addPeripheral,
         onError(error) {
           clearTimeout(timeout);
@@ -83,7 +83,7 @@ export function createBluetoothTransport(): BluetoothTransport {
     });
   }
 
-  async function scan(): Promise<BluetoothScanResult> {
+  async function scanPeripherals(): Promise<BluetoothScanResult> {
     const permission = await requestBluetoothPermission();
     if (permission !== 'granted') return permission;
     const stateResult = RESULTS_BY_STATE[await waitForKnownState(getScanner().manager)];
@@ -93,10 +93,10 @@ export function createBluetoothTransport(): BluetoothTransport {
     return scanForDuration();
   }
 
-  async function connect(id: string, listener: ConnectionListener): Promise<MidiConnection> {
-    const known = peripheralsById.get(id);
-    if (!known) throw new Error(`no Bluetooth device has id ${id}`);
-    const closePeripheral = await connectPeripheral(getScanner().manager, known.peripheralId, {
+  async function connectDevice(id: string, listener: ConnectionListener): Promise<MidiConnection> {
+    const peripheralEntry = peripheralsById.get(id);
+    if (!peripheralEntry) throw new Error(`no Bluetooth device has id ${id}`);
+    const closePeripheral = await connectPeripheral(getScanner().manager, peripheralEntry.peripheralId, {
       onMessage: listener.onMessage,
       onLost() {
         connectedIds.delete(id);
@@ -109,7 +109,7 @@ export function createBluetoothTransport(): BluetoothTransport {
     inRangeIds.add(id);
     devicesChange.emit();
     return {
-      device: known.device,
+      device: peripheralEntry.device,
       close() {
         connectedIds.delete(id);
         return closePeripheral();
@@ -123,14 +123,14 @@ export function createBluetoothTransport(): BluetoothTransport {
         .map(({ device }) => device)
         .filter(({ id }) => inRangeIds.has(id) || connectedIds.has(id)),
     onDevicesChange: devicesChange.subscribe,
-    scan,
-    connect,
+    scan: scanPeripherals,
+    connect: connectDevice,
     watchDevice: (id) =>
       watchPeripheral(
         getScanner,
         (peripheral) => formatDeviceId('bluetooth', peripheral.id) === id,
         (peripheral) => {
-          // Announced afresh each time, so that a failed connection is tried again.
+          // Emits a device change each time, so that a failed connection is retried.
           inRangeIds.delete(id);
           addPeripheral(peripheral);
         },

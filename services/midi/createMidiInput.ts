@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/engine/collections/getOrCreate';
 import { createLayerFilter } from '@/engine/midi/createLayerFilter';
 import { createEmitter } from '@/engine/store/createEmitter';
 import type { UsbMidiModule } from '@/modules/usb-midi';
@@ -19,8 +20,10 @@ export function createMidiInput(usbMidi: UsbMidiModule, clock: Clock, reportSink
   const controlChange = createEmitter<[number, number, number]>();
   const disconnection = createEmitter();
   let connection: MidiConnection | undefined;
-  /** The newest attempt to connect. An older one closes itself when it completes. */
-  let pendingAttempt: { id: string; result: Promise<MidiDevice> } | undefined;
+  /** The id of the latest `connect` call. An attempt for any other id closes itself when it completes. */
+  let requestedId: string | undefined;
+  /** At most one for each id, since closing a second connection to a device would close the first too. */
+  const pendingAttempts = new Map<string, Promise<MidiDevice>>();
 
   const getDevices = (): MidiDevice[] => [...usb.getDevices(), ...bluetooth.getDevices()];
   for (const transport of [usb, bluetooth]) transport.onDevicesChange(() => devicesChange.emit(getDevices()));
@@ -43,7 +46,7 @@ export function createMidiInput(usbMidi: UsbMidiModule, clock: Clock, reportSink
         disconnection.emit();
       },
     });
-    if (pendingAttempt?.id !== id) {
+    if (requestedId !== id) {
       await nextConnection.close();
       throw new Error(`connecting to device ${id} was cancelled`);
     }
@@ -60,18 +63,15 @@ export function createMidiInput(usbMidi: UsbMidiModule, clock: Clock, reportSink
     scanBluetooth: bluetooth.scan,
     watchDevice: (id) => (isBluetoothId(id) ? bluetooth.watchDevice(id) : () => undefined),
     async connect(id) {
-      if (pendingAttempt?.id === id) return pendingAttempt.result;
-      pendingAttempt = undefined;
+      requestedId = id;
       if (connection?.device.id === id) return connection.device;
-      const attempt = { id, result: openConnection(id) };
-      pendingAttempt = attempt;
-      return attempt.result.finally(() => {
-        if (pendingAttempt === attempt) pendingAttempt = undefined;
-      });
+      return getOrCreate(pendingAttempts, id, () =>
+        openConnection(id).finally(() => pendingAttempts.delete(id)),
+      );
     },
     async disconnect() {
       const closingConnection = connection;
-      pendingAttempt = undefined;
+      requestedId = undefined;
       connection = undefined;
       await closingConnection?.close();
     },

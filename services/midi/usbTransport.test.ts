@@ -82,3 +82,14 @@ it('cancels a connection that completes after a disconnect', async () => {
   await expect(result).rejects.toThrow('cancelled');
   expect(usbMidi.openHandles.size).toBe(0);
 });
+
+it('stays connected to a keyboard that is chosen again while it is still opening', async () => {
+  const { usbMidi, midiInput } = createMidiFixture();
+  const handle = usbMidi.plugIn('Piano');
+  usbMidi.plugIn('Organ');
+  await midiInput.list();
+  const results = ['usb:Piano', 'usb:Organ', 'usb:Piano'].map((id) => midiInput.connect(id));
+  await Promise.allSettled(results);
+  await expect(results[2]).resolves.toMatchObject({ name: 'Piano' });
+  expect([...usbMidi.openHandles]).toEqual([handle]);
+});

@@ -23,7 +23,7 @@ export function createUsbTransport(usbMidi: UsbMidiModule, reportSink: ReportSin
     refreshDevices().catch(() => reportSink.send({ area: 'midi', code: 'list_failed' }));
   });
 
-  async function connect(id: string, listener: ConnectionListener): Promise<MidiConnection> {
+  async function connectDevice(id: string, listener: ConnectionListener): Promise<MidiConnection> {
     const usbDevice = usbDevices.find((candidate) => describeDevice(candidate).id === id);
     if (!usbDevice) throw new Error(`no USB device has id ${id}`);
     const { handle } = usbDevice;
@@ -43,28 +43,28 @@ export function createUsbTransport(usbMidi: UsbMidiModule, reportSink: ReportSin
     const packetSubscription = usbMidi.addListener('onPacket', readPacket);
     const unsubscribeFromDevices = devicesChange.subscribe(() => {
       if (isPluggedIn()) return;
-      void close();
+      void closeConnection();
       listener.onLost();
     });
 
-    async function close(): Promise<void> {
+    async function closeConnection(): Promise<void> {
       packetSubscription.remove();
       unsubscribeFromDevices();
       await usbMidi.close(handle).catch(() => reportSink.send({ area: 'midi', code: 'disconnect_failed' }));
     }
 
-    if (isPluggedIn()) return { device: describeDevice(usbDevice), close };
-    await close();
+    if (isPluggedIn()) return { device: describeDevice(usbDevice), close: closeConnection };
+    await closeConnection();
     throw new Error(`the USB device with id ${id} was unplugged while opening`);
   }
 
   return {
-    // Android cannot tell two keyboards of one model apart, so they are listed as one.
+    // Android gives two keyboards of one model the same id, so they are listed as one.
     getDevices: () => [
       ...new Map(usbDevices.map((device) => [device.persistentId, describeDevice(device)])).values(),
     ],
     onDevicesChange: devicesChange.subscribe,
     refreshDevices,
-    connect,
+    connect: connectDevice,
   };
 }

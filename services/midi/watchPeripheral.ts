@@ -41,7 +41,7 @@ export function watchPeripheral(
     const isAvailable = isPermitted && (await getScanner().manager.state()) === State.PoweredOn;
     if (!isAvailable || !isWatching || stopScan || AppState.currentState === 'background') return;
     stopScan = getScanner().startScan({
-      isUrgent: false,
+      isLowLatency: false,
       onPeripheral(peripheral) {
         if (!isTarget(peripheral)) return;
         scheduleRetry();
