@@ -7,7 +7,7 @@ import { estimateBarWidth } from './measure/estimates';
 
 /** A system takes a bar that overruns its width by up to this fraction, and is then compressed. */
 const OVERRUN_TOLERANCE = 0.06;
-/** The last system takes bars from the one before while it is less full than this. */
+/** The last system takes bars from the one before while its fraction of the width is below this. */
 const MINIMUM_LAST_FILL = 0.45;
 
 interface EstimatedSystem extends BarRange {

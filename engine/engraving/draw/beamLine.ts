@@ -153,7 +153,7 @@ function getKneeRange(
 }
 
 /**
- * A beam between notes above and below it: level when there is room, and otherwise as steep as it must be.
+ * A beam between notes above and below it: level when the staves are far enough apart, and otherwise as steep as it must be.
  * VexFlow fits a beam to the direction of its first stem only.
  */
 function createKneeLine(canvas: BarCanvas, group: PositionedChord[], startX: number, endX: number): Segment {

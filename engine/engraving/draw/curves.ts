@@ -23,6 +23,11 @@ const SYMBOL_KINDS = new Set<ElementKind>([
   'articulation',
 ]);
 
+/** Whether a tie or slur is interrupted where it crosses `box`. */
+export function isSymbol(box: ElementBox): boolean {
+  return SYMBOL_KINDS.has(box.kind);
+}
+
 /** The four control values of a cubic Bézier curve along one axis. */
 export type Cubic = [number, number, number, number];
 
@@ -60,8 +65,10 @@ export function findParameter(xs: Cubic, x: number): number {
   if (x >= xs[3]) return 1;
   let t = (x - xs[0]) / (xs[3] - xs[0]);
   for (let iteration = 0; iteration < 2; iteration++) {
-    const slope = 3 * (evaluateBlossom(xs, t, t, 1) - evaluateBlossom(xs, t, t, 0));
-    t -= (evaluateCubic(xs, t) - x) / slope;
+    // The curve's point and its tangent both lie on the line between these two values.
+    const before = evaluateBlossom(xs, t, t, 0);
+    const after = evaluateBlossom(xs, t, t, 1);
+    t -= (before + (after - before) * t - x) / (3 * (after - before));
   }
   return t;
 }
@@ -126,10 +133,7 @@ export function findCrossedSymbols(curve: Curve, boxes: readonly ElementBox[]): 
   const top = Math.min(...curve.ys);
   const bottom = Math.max(...curve.ys);
   return boxes
-    .filter(
-      (box) =>
-        box.bottom > top && box.top < bottom && SYMBOL_KINDS.has(box.kind) && isCrossingBox(curve, box),
-    )
+    .filter((box) => box.bottom > top && box.top < bottom && isSymbol(box) && isCrossingBox(curve, box))
     .sort((first, second) => first.left - second.left);
 }
 

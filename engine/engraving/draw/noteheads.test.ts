@@ -1,11 +1,11 @@
 import { compileWithChord, engraveBar, getBoxes, getCenterY, getExtent } from '@/test/harness/engraving';
 
 describe('noteheads', () => {
-  it('places pitches on the treble staff', () => {
+  it('positions pitches on the treble staff', () => {
     expect(engraveBar('R: F5/4 B4 E C').noteheads.map(({ centerY }) => centerY)).toEqual([0, 200, 400, 500]);
   });
 
-  it('places pitches on the bass staff', () => {
+  it('positions pitches on the bass staff', () => {
     expect(engraveBar('L: A3/2 G2').noteheads.map(({ centerY }) => centerY)).toEqual([0, 400]);
   });
 

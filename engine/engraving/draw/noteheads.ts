@@ -55,7 +55,7 @@ export function drawLedgerLine(
   );
 }
 
-/** Whether another head of the chord lies further out, so that its ledger lines serve `head` too. */
+/** Whether another head of the chord lies further out, so that its ledger lines include those of `head`. */
 function hasCoveringHead(heads: HeadLayout[], head: HeadLayout): boolean {
   return heads.some(
     ({ staff, offsetX, position }) =>

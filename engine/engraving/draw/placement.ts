@@ -102,7 +102,7 @@ export function findTopBetweenStaves(
   const maximumTop =
     Math.min(staffTops[1] - GAP_MARGIN, findSkylineY(boxes, staffTops, 1, UP) - MARK_PADDING) - height;
   if (minimumTop - maximumTop > MARK_PADDING) return { missingGap: minimumTop - maximumTop };
-  // A mark that almost fits gives up half of its padding on each side.
+  // A mark that almost fits is centred, with at least half of its padding on each side.
   if (minimumTop > maximumTop) {
     const top = (minimumTop + maximumTop) / 2;
     return findFreeTop(boxes, top, height, UP, 0) === top ? { top } : { missingGap: height };

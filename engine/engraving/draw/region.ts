@@ -22,7 +22,7 @@ export interface Region extends BarRange {
   notesRight: number;
 }
 
-/** What a drawing stage is given. */
+/** The argument of each drawing stage. */
 export interface StageContext {
   canvas: BarCanvas;
   source: BarSource;

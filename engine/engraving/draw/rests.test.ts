@@ -7,11 +7,11 @@ import {
   getExtent,
 } from '@/test/harness/engraving';
 
-it('sits a half rest on the middle line', () => {
+it('draws a half rest on the middle line', () => {
   expect(getExtent(engraveBar('R: r/2 C5'), 'rest').bottom).toBeCloseTo(200, -1);
 });
 
-it('hangs a whole-bar rest from the fourth line, in the middle of the bar', () => {
+it('draws a whole-bar rest below the fourth line, in the middle of the bar', () => {
   const [, bar] = engraveBars('meter: 3/4\nR: C5/2. | R | C5/2.');
   expect(getExtent(bar, 'rest').top).toBeCloseTo(100, -1);
   expect(Math.abs(getCenterX(getExtent(bar, 'rest')) - bar.width / 2)).toBeLessThan(10);

@@ -26,7 +26,7 @@ it('cancels the old key when the new one has no accidentals', () => {
   expect(getBoxes(engraveBars('key: Bb\nR: C5/1 | !key=C C5/1')[1], 'key')).toHaveLength(2);
 });
 
-it('announces the next system’s key and meter at the end of a system', () => {
+it('draws the next system’s key and meter at the end of a system', () => {
   const [bar] = engraveBrokenBars('R: C5/1 | !key=D !meter=3/4 D5/2.');
   expect(getExtent(bar, 'key').left).toBeGreaterThan(getExtent(bar, 'notehead').right);
   expect(getExtent(bar, 'meter').right).toBeGreaterThan(getExtent(bar, 'key').right);

@@ -72,7 +72,7 @@ function getOpenings(region: Region, span: HairpinSpan): [number, number] {
   ];
 }
 
-/** The hairpin's ends, moved inwards past the dynamics and words that stand there, and the one to align with. */
+/** The hairpin's ends, moved inwards past the dynamics and words at those ends, and the one to align with. */
 function findHairpinExtent(
   region: Region,
   span: HairpinSpan,

@@ -31,7 +31,7 @@ export function getExpressionDirection(staff: StaffIndex, placement: Placement |
 }
 
 /**
- * Places a dynamic, hairpin or word. They belong between the staves unless the file puts them outside. One that
+ * Positions a dynamic, hairpin or word. They belong between the staves unless the file puts them outside. One that
  * does not fit there goes outside, and records the missing gap on `canvas`.
  */
 export function positionExpression(

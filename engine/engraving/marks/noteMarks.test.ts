@@ -35,7 +35,7 @@ describe('fingering', () => {
     expect(bar.fingeringPaths).toEqual({ R: expect.stringMatching(/^M/), L: '' });
   });
 
-  it('takes no room when hidden', () => {
+  it('takes no space when hidden', () => {
     expect(engraveBar('R: C6-1/1', { isFingeringHidden: true }).bounds).toEqual(engraveBar('R: C6/1').bounds);
   });
 });

@@ -1,4 +1,4 @@
-/** Fingering, ornaments and fermatas: marks that stand over one chord, outside the staff. */
+/** Fingering, ornaments and fermatas: marks that are centred on one chord, outside the staff. */
 import { SIGN_GLYPHS } from '@/assets/generated/markGlyphs';
 import type { ElementKind, Glyph } from '@/types/engraving';
 
@@ -58,7 +58,7 @@ function isOnlyChordOfHand(canvas: BarCanvas, { layout }: PositionedChord): bool
 
 /**
  * The right hand's fingers go above and the left hand's below. An inner voice's go between the staves, except
- * for a chord's tall stack that cannot be taken for the other voice's.
+ * for the stacked fingers of a chord that is its hand's only one at that onset.
  */
 function drawFingering(canvas: BarCanvas, positioned: PositionedChord): void {
   const { heads, hand, side } = positioned.layout;
@@ -88,7 +88,7 @@ export function drawNoteMarks({ canvas, options }: StageContext): void {
         SIGN_GLYPHS[chord.ornament],
         side ?? UP,
       );
-    // Voices that pause together on one staff share a fermata.
+    // Simultaneous fermatas on one staff are drawn once.
     const fermataKey = chord.tick * 2 + positioned.staff;
     if (!chord.hasFermata || fermataKeys.has(fermataKey)) return;
     fermataKeys.add(fermataKey);

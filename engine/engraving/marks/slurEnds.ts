@@ -66,7 +66,7 @@ export function getAnchor(
     other.positioned.layout.columnIndex === layout.columnIndex;
   if (!other || !(isStemFree || isAfterGrace)) return { x: stemX, y };
 
-  // Beside a free stem, the end slides towards the notehead to come level with the other end.
+  // Beside a free stem, the end moves towards the notehead until it is level with the other end.
   const outerHead = getOuterHead(layout, direction);
   const headDistance = direction * getHeadY(region.bars[0].canvas, outerHead) + 2 * NOTE_GAP;
   const otherDistance = direction * getOuterY(other.positioned, direction) + NOTE_GAP;

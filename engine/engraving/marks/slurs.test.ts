@@ -33,7 +33,7 @@ it('ends outside a staccato dot', () => {
   expect(getExtent(bar, 'slur').bottom).toBeLessThan(getExtent(bar, 'articulation').top);
 });
 
-it('meets itself at a bar line', () => {
+it('is continuous at a bar line', () => {
   const [first, second] = engraveBars('R: (C5/2 E | G C6)');
   const [before, after] = [getBoxes(first, 'slur').at(-1)!, getBoxes(second, 'slur')[0]];
   expect([before.right - first.width, after.left]).toEqual([expect.closeTo(0, 0), expect.closeTo(0, 0)]);

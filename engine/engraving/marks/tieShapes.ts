@@ -3,7 +3,8 @@ import { clampValue } from '@/engine/math/statistics';
 import type { ElementBox } from '@/types/engraving';
 
 import { type DrawTarget, getHeadY, getOuterHead, type PositionedChord } from '../draw/canvas';
-import { createCurveXs, type Curve, drawCurve, findCrossedSymbols } from '../draw/curves';
+import { createCurveXs, type Curve, drawCurve, findCrossedSymbols, isSymbol } from '../draw/curves';
+import { selectBoxes } from '../draw/placement';
 import { getRegionBoxes, type Region } from '../draw/region';
 import { hasFlag } from '../measure/chordLayouts';
 import { DOT_ADVANCE } from '../measure/dots';
@@ -18,7 +19,7 @@ const SHORTEST_TIE = 70;
 const HEIGHT_FACTORS = [1, 0.5, 1.6];
 /** The length of a tie whose other note is not on this system, at its start, or anywhere. */
 const INCOMING_TIE_LENGTH = 170;
-const LOOSE_TIE_LENGTH = 220;
+const UNTERMINATED_TIE_LENGTH = 220;
 /** As fractions of the notehead's width: where a tie over the heads starts and stops, and the width of a flag. */
 const OUTER_START_FRACTION = 0.7;
 const OUTER_STOP_FRACTION = 0.3;
@@ -79,7 +80,7 @@ function isObstacle({ kind }: ElementBox): boolean {
   return kind === 'notehead' || kind === 'accidental' || kind === 'dot';
 }
 
-/** Shortens the tie to pass the heads, dots and accidentals that stand just beside its notes. */
+/** Shortens the tie to pass the heads, dots and accidentals that are directly beside its notes. */
 function trimTie(
   boxes: ElementBox[],
   left: number,
@@ -130,7 +131,7 @@ function createTieCurve(
     ? getStopX(stop, isOuter)
     : systemEndX
       ? systemEndX - HEAD_GAP
-      : fullLeft + LOOSE_TIE_LENGTH;
+      : fullLeft + UNTERMINATED_TIE_LENGTH;
   const bandTop = Math.min(startY, startY + direction * INNER_OFFSET);
   const [left, right] = trimTie(
     boxes,
@@ -170,17 +171,19 @@ function chooseTieCurve(request: TieRequest): { curve: Curve; crossedSymbols: El
   return best;
 }
 
-/** `start` or `stop` is absent when that note is not in the region. `systemEndX` is set at a system's end. */
-export function drawTie(
-  region: Region,
-  start: TieEnd | undefined,
-  stop: TieEnd | undefined,
-  systemEndX?: number,
-): void {
+/** At least one end is present. The other is absent when its note is not in the region. */
+export interface Tie {
+  start: TieEnd | undefined;
+  stop: TieEnd | undefined;
+  /** Set for a tie that leaves the system. */
+  systemEndX?: number;
+}
+
+function drawTie(region: Region, symbols: ElementBox[], { start, stop, systemEndX }: Tie): void {
   const anchor = start ?? stop;
   if (!anchor) return;
-  const boxes = getRegionBoxes(
-    region,
+  const boxes = selectBoxes(
+    symbols,
     start ? getEndX(start) : -Infinity,
     stop ? getEndX(stop) + stop.positioned.layout.headWidth : Infinity,
   );
@@ -191,4 +194,11 @@ export function drawTie(
     voiceId: anchor.positioned.voiceId,
   };
   drawCurve(region, target, 'tie', curve, crossedSymbols);
+}
+
+export function drawRegionTies(region: Region, ties: Tie[]): void {
+  if (ties.length === 0) return;
+  // Ties avoid symbols only, so the boxes that they add need not be searched.
+  const symbols = getRegionBoxes(region, -Infinity, Infinity).filter(isSymbol);
+  for (const tie of ties) drawTie(region, symbols, tie);
 }

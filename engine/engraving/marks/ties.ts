@@ -1,6 +1,6 @@
 import type { BarRange } from '@/types/score';
 
-import { drawTie, getEndX, type TieEnd } from './tieShapes';
+import { drawRegionTies, getEndX, type Tie, type TieEnd } from './tieShapes';
 import type { BarCanvas } from '../draw/canvas';
 import { createRegion, type StageContext } from '../draw/region';
 
@@ -27,19 +27,19 @@ function findTieStop(start: TieEnd, stops: TieEnd[]): TieEnd | undefined {
   return nearest.find(({ positioned }) => positioned.voiceId === start.positioned.voiceId) ?? candidates[0];
 }
 
-/** The ties of a bar that it cannot complete alone. */
+/** The ties within a bar, and the ends whose other note is in another bar. */
 function splitTies(
   canvas: BarCanvas,
   barX: number,
-): { pairs: [TieEnd, TieEnd][]; outgoing: TieEnd[]; incoming: TieEnd[] } {
+): { pairs: Tie[]; outgoing: TieEnd[]; incoming: TieEnd[] } {
   let incoming = listTieEnds(canvas, barX, 'isTieStop');
-  const pairs: [TieEnd, TieEnd][] = [];
+  const pairs: Tie[] = [];
   const outgoing: TieEnd[] = [];
   for (const start of listTieEnds(canvas, barX, 'isTieStart').sort(
     (first, second) => getEndX(second) - getEndX(first),
   )) {
     const stop = findTieStop(start, incoming);
-    if (stop) pairs.push([start, stop]);
+    if (stop) pairs.push({ start, stop });
     else outgoing.push(start);
     incoming = incoming.filter((end) => end !== stop);
   }
@@ -53,12 +53,13 @@ function drawTiesAcrossBarline(context: StageContext, barIndex: number): void {
   const before = region.firstBarIndex < barIndex ? region.bars[0] : undefined;
   const after = region.lastBarIndex === barIndex ? region.bars[region.bars.length - 1] : undefined;
   let incoming = after ? splitTies(after.canvas, after.x).incoming : [];
+  const ties: Tie[] = [];
   for (const start of before ? splitTies(before.canvas, before.x).outgoing : []) {
     const stop = findTieStop(start, incoming);
     incoming = incoming.filter((end) => end !== stop);
-    drawTie(region, start, stop, after ? undefined : region.notesRight);
+    ties.push({ start, stop, systemEndX: after ? undefined : region.notesRight });
   }
-  for (const stop of incoming) drawTie(region, undefined, stop);
+  drawRegionTies(region, [...ties, ...incoming.map((stop) => ({ start: undefined, stop }))]);
 }
 
 export function listTieRanges({ canvas }: StageContext): BarRange[] {
@@ -69,7 +70,7 @@ export function listTieRanges({ canvas }: StageContext): BarRange[] {
 export function drawTies(context: StageContext): void {
   const { canvas } = context;
   const { pairs, outgoing, incoming } = splitTies(canvas, 0);
-  for (const [start, stop] of pairs) drawTie(createRegion([canvas]), start, stop);
+  drawRegionTies(createRegion([canvas]), pairs);
   if (incoming.length > 0) drawTiesAcrossBarline(context, canvas.measured.bar.index);
   if (outgoing.length > 0) drawTiesAcrossBarline(context, canvas.measured.bar.index + 1);
 }

@@ -20,7 +20,7 @@ it('omits a number that the file hides', () => {
   ).toEqual([]);
 });
 
-it('leaves the position nearest the notes to the fingering', () => {
+it('draws the number beyond the fingering', () => {
   const bar = engraveBar('meter: 1/4\nR: 3{ F4/8 G-2 A }');
   expect(getExtent(bar, 'tuplet').bottom).toBeLessThan(getExtent(bar, 'fingering').top);
 });

@@ -17,7 +17,7 @@ export const BARLINE_WIDTHS: Record<BarlineStyle, number> = {
 export const REPEAT_START_GAP = 70;
 const COURTESY_END_GAP = 50;
 
-/** What surrounds a bar's notes, which depends on its neighbours and on where the system breaks. */
+/** The signatures and bar line around a bar's notes, which depend on its neighbours and on the system breaks. */
 export interface BarFrame {
   /** Key and meter changes before the notes. */
   opening: SignatureRun;

@@ -1,4 +1,4 @@
-/** What is known about a bar before it has a width or a staff distance. */
+/** The layout of a bar that is independent of its width and of the distance between the staves. */
 import type { Glyph } from '@/types/engraving';
 import type { Bar, Chord, ClefChange, Hand, ScoreNote, StaffIndex } from '@/types/score';
 
@@ -34,7 +34,7 @@ export interface ChordLayout {
   headWidth: number;
   /** Of the stem. A stemless chord has the direction that its stem would take. */
   direction: Direction;
-  /** Whether this is the upper or the lower voice. Absent when the chord has its staff to itself. */
+  /** Whether this is the upper or the lower voice. Absent when no other voice is on the chord's staff. */
   side: Direction | undefined;
   hasStem: boolean;
   isBeamed: boolean;

@@ -7,7 +7,7 @@ function getDistances(text: string) {
   return xs.slice(1).map((x, index) => x - xs[index]);
 }
 
-it('gives a longer note more room', () => {
+it('gives a longer note more space', () => {
   expect(getDistances('R: C5/2 C/4 C/8 C/16 C')).toEqual([529, 370, 268, 204]);
 });
 
@@ -22,6 +22,6 @@ it('widens only the distance before an accidental that needs it', () => {
   expect(widened).toBeGreaterThan(250);
 });
 
-it('does not widen one hand for an accidental that has room in the other', () => {
+it('does not widen one hand for an accidental that fits in the other', () => {
   expect(getDistances('R: C5/16 C C s s/2.\nL: C3/8 C#3 s/2.')).toEqual([204, 204]);
 });

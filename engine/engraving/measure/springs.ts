@@ -8,7 +8,7 @@ export const MINIMUM_STRETCH = 0.7;
 export const BAR_START_SPACE = 130;
 const BAR_LINE_GAP = 70;
 const COLUMN_GAP = 34;
-/** Leaves room for a visible tie after the note. */
+/** The gap after a note that starts a tie. */
 const TIE_LENGTH = 110;
 /** The space after a note is a power of its length in quarter notes, so doubling the length adds about half. */
 const DURATION_SPACE = { base: 90, perQuarter: 280, exponent: 0.65 };

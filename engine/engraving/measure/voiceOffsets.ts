@@ -95,7 +95,7 @@ function isStemThroughHeads(layout: ChordLayout, other: ChordLayout): boolean {
   );
 }
 
-/** `requiredOffset` is 0 for chords that may stand at the same x. */
+/** `requiredOffset` is 0 for chords that may share one x. */
 function isOverlapping(first: ChordLayout, second: ChordLayout, requiredOffset: number): boolean {
   const distance = second.offsetX - first.offsetX;
   if (requiredOffset === 0 && distance === 0) return false;

@@ -49,7 +49,7 @@ function createRest(value: NoteValue): StaveNote {
   return createNote({ positions: [], value, direction: UP, isSmall: false });
 }
 
-/** The staff position of a rest that has its staff to itself. */
+/** The staff position of a rest when no other voice is on its staff. */
 export function layOutRest(value: NoteValue): number {
   return convertFromPixels(createRest(value).getYs()[0]) / POSITION_HEIGHT;
 }
