@@ -23,7 +23,7 @@ export interface SoundPlayback {
 }
 
 export interface AudioOutput {
-  /** Starts a program in place of any other. It never throws: on failure the clock runs unanchored. */
+  /** Starts a program and stops any other. It never throws: on failure the clock runs unanchored. */
   play(program: SoundProgram): SoundPlayback;
   /** Prepares the pitches that `startNote` is about to be given. */
   preloadPitches(pitches: number[]): void;

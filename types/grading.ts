@@ -17,7 +17,7 @@ export interface KeyPress {
   velocity: number;
 }
 
-/** What a key press was taken to be. */
+/** The classification of a key press. */
 export interface KeyMatch extends KeyPress {
   /** `optional` is allowed but not scored: a grace note, part of an ornament, or a hand that is off. */
   kind: 'matched' | 'optional' | 'wrong' | 'ignored';
@@ -97,7 +97,7 @@ export interface RunGrade {
   /** Why each `null` component was not measured. */
   exclusions: Partial<Record<ComponentName, ExclusionReason>>;
   conditions: RunConditions;
-  /** The written bars that the run set out to play. */
+  /** The written bars that the run covers when it is played to its end. */
   barRange: BarRange;
   barScores: BarScores;
   componentBarScores: Partial<Record<ComponentName, BarScores>>;

@@ -66,7 +66,7 @@ function detectPitch(pcm, nearPitch) {
 }
 
 describe('clicks', () => {
-  it.each([true, false])('places every click within 1 ms over ten minutes (isLive: %s)', (isLive) => {
+  it.each([true, false])('starts every click within 1 ms over ten minutes (isLive: %s)', (isLive) => {
     const metronome = createMetronomeProgram({ ...DEFAULT_METRONOME_SETTINGS, bpm: 97 });
     const program = { ...metronome, durationMs: 599_900, isLive };
     const onsetsMs = findOnsetsMs(joinChunks(renderProgram(program, pianoSamples)));
@@ -118,7 +118,7 @@ describe('piano', () => {
     expect(getPeak(renderEvents([createNote(5)]))).toBe(0);
   });
 
-  it('lets the last note ring past the end of the program', () => {
+  it('renders the release of the last note past the end of the program', () => {
     expect(renderChunks([createNote(48, { timeMs: 1000, durationMs: 990 })])).toHaveLength(2);
   });
 });

@@ -16,14 +16,14 @@ export interface Chunk {
 }
 
 interface ChunkRenderer {
-  /** `undefined` once the program has ended and fallen silent. The previous chunk must be rendered first. */
+  /** `undefined` once the program and all of its voices have ended. The previous chunk must be rendered first. */
   readChunk(): Chunk | undefined;
 }
 
 const SLICE_FRAME_COUNT = 1024;
 const LIVE_WINDOW_MS = 500;
 const WINDOW_MS = 2000;
-/** Clicks alone are nearly free to mix, so their chunks are longer and have fewer joins. */
+/** Clicks alone are cheap to mix, so their chunks are longer and have fewer joins. */
 const MAX_CLICK_WINDOW_COUNT = 4;
 
 function getPitches(events: SoundEvent[]): number[] {

@@ -1,6 +1,6 @@
 import { convertToFrames, FULL_SCALE, GAIN_BITS } from './pcm';
 
-/** A peak limiter, which turns a loud chord down rather than clipping it. */
+/** A peak limiter, which reduces the gain instead of clipping. */
 interface Limiter {
   /** Converts the fixed-point `mix` to PCM in `output`. */
   limitFrames(mix: Int32Array, output: Int16Array): void;

@@ -18,7 +18,7 @@ const RELEASE_FRAME_COUNT = convertToFrames(NOTE_RELEASE_MS);
 const STEAL_FRAME_COUNT = convertToFrames(25);
 /** The extra fractional bits of a fade's step. */
 const FADE_BITS = 16;
-/** Voices that fill a slice are summed this many to a loop, which spares most reads and writes of the mix. */
+/** Voices that fill a slice are summed this many to a loop, which avoids most reads and writes of the mix. */
 const BATCH_SIZE = 4;
 
 export function createVoice(
@@ -37,7 +37,7 @@ export function createVoice(
   };
 }
 
-/** Fades out a voice that is still held at `frame`, to make room for the note that starts then. */
+/** Fades out a voice that is still held at `frame`, to free its slot for the note that starts then. */
 export function stealVoice(voice: Voice, frame: number): void {
   voice.releaseFrame = frame;
   voice.fadeFrameCount = STEAL_FRAME_COUNT;

@@ -10,7 +10,7 @@ export const COSTS = {
   unscoredNote: 1,
   repeatedUnscoredNote: 4,
   missedNote: 1.4,
-  /** For leaving out a whole chord, unless a wrong key stood in for it. */
+  /** For leaving out a whole chord, unless a wrong key replaced it. */
   skippedChord: 1.5,
   /** The most that a key costs for coming after the rest of its chord. */
   brokenChord: 3.5,

@@ -58,7 +58,7 @@ describe('mistakes', () => {
     expect(pressKey(63)).toMatchObject({ kind: 'wrong', noteIndex: 2 });
   });
 
-  it('goes on after a wrong note that is not corrected', () => {
+  it('continues after a wrong note that is not corrected', () => {
     const { pressKey, playNotes } = setUpFollower(MELODY);
     playNotes(0, 2);
     pressKey(63);
@@ -72,7 +72,7 @@ describe('mistakes', () => {
     expect(listNoteIndexes(playNotes(2, 5))).toEqual([2, 3, 4]);
   });
 
-  it('finds the player by the third note after a skipped bar', () => {
+  it('matches again from the third note after a skipped bar', () => {
     const { playNotes } = setUpFollower(MELODY);
     playNotes(0, 8);
     expect(listNoteIndexes(playNotes(12, 18)).slice(2)).toEqual([14, 15, 16, 17]);
@@ -80,7 +80,7 @@ describe('mistakes', () => {
 });
 
 describe('restarts', () => {
-  it('finds the player by the third note after a restart from an earlier bar', () => {
+  it('matches again from the third note after a restart from an earlier bar', () => {
     const { playNotes } = setUpFollower(MELODY);
     playNotes(0, 20);
     expect(listNoteIndexes(playNotes(8, 14)).slice(2)).toEqual([10, 11, 12, 13]);
@@ -157,7 +157,7 @@ describe('scope', () => {
     expect(setUpFollower(MELODY, { startMs: 4000 }).pressKey(67).noteIndex).toBe(4);
   });
 
-  it('knows the keys of the first chord', () => {
+  it('recognises the keys of the first chord', () => {
     const { follower } = setUpFollower(MELODY, { startMs: 4000 });
     expect([follower.isFirstKey(67), follower.isFirstKey(60)]).toEqual([true, false]);
   });

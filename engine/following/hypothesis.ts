@@ -7,12 +7,12 @@ import type { ScoreIndex } from './scoreIndex';
 
 /** How many chords on each side of the current one a key may belong to without a jump. */
 const SEARCH_CHORD_COUNT = 5;
-/** More keys than the chords within reach can hold. */
-const REMEMBERED_NOTE_COUNT = 32;
+/** More than the notes of the chords within `SEARCH_CHORD_COUNT`. */
+const NOTE_HISTORY_LENGTH = 32;
 /** A later chord than this is a hesitation, which changes the tempo only if the next chord is as late. */
 const MAXIMUM_LATENESS = 0.5;
 /** An interval of this length moves the tempo half of the way to its own. */
-const TEMPO_MEMORY_MS = 1000;
+const TEMPO_SMOOTHING_MS = 1000;
 const MINIMUM_TEMPO_RATIO = 0.1;
 const MAXIMUM_TEMPO_RATIO = 4;
 
@@ -37,7 +37,7 @@ export interface Hypothesis {
   hasHesitated: boolean;
   /** Latest first. */
   playedNotes: PlayedNote | undefined;
-  /** What the latest key was. `noteIndex` is -1 for a wrong key. */
+  /** The classification of the latest key. `noteIndex` is -1 for a wrong key. */
   kind: KeyMatch['kind'];
   noteIndex: number;
 }
@@ -59,7 +59,7 @@ export function createHypothesis(chordIndex: number, cost: number, tempoRatio: n
 
 function isPlayed({ playedNotes }: Hypothesis, noteIndex: number): boolean {
   let note = playedNotes;
-  for (let count = 0; note && count < REMEMBERED_NOTE_COUNT; count++, note = note.previous) {
+  for (let count = 0; note && count < NOTE_HISTORY_LENGTH; count++, note = note.previous) {
     if (note.noteIndex === noteIndex) return true;
   }
   return false;
@@ -87,7 +87,7 @@ function addNote(source: Hypothesis, kind: KeyMatch['kind'], noteIndex: number, 
 }
 
 function adjustTempo(tempoRatio: number, lateness: number, expectedMs: number): number {
-  const weight = expectedMs / (expectedMs + TEMPO_MEMORY_MS);
+  const weight = expectedMs / (expectedMs + TEMPO_SMOOTHING_MS);
   const correction = weight * clampValue(lateness, -MAXIMUM_LATENESS, MAXIMUM_LATENESS);
   return clampValue(tempoRatio * Math.exp(-correction), MINIMUM_TEMPO_RATIO, MAXIMUM_TEMPO_RATIO);
 }

@@ -36,11 +36,11 @@ export function listJumps(
 ): Hypothesis[] {
   const { chords, chordIndexesByPitch } = index;
   const occurrences = chordIndexesByPitch.get(key.pitch) ?? [];
-  const position = findLowerBound(occurrences, source.chordIndex, (chordIndex) => chordIndex);
-  const firstPosition = Math.max(0, position - EARLIER_OCCURRENCE_COUNT);
-  const chordIndexes = occurrences.slice(firstPosition, position + LATER_OCCURRENCE_COUNT);
-  // The start of the piece is within reach from anywhere.
-  if (firstPosition > 0) chordIndexes.push(occurrences[0]);
+  const currentIndex = findLowerBound(occurrences, source.chordIndex, (chordIndex) => chordIndex);
+  const firstIndex = Math.max(0, currentIndex - EARLIER_OCCURRENCE_COUNT);
+  const chordIndexes = occurrences.slice(firstIndex, currentIndex + LATER_OCCURRENCE_COUNT);
+  // The first occurrence is always tried, so that a restart from the beginning is found.
+  if (firstIndex > 0) chordIndexes.push(occurrences[0]);
   const hasNextPitch = (chordIndex: number): boolean => chords[chordIndex]?.pitches.includes(nextPitch);
   return chordIndexes
     .filter(

@@ -44,7 +44,7 @@ const FAULTS = [
   {
     name: 'one wrong key',
     edit: editBar(1, 'R', ({ pitch }) => pitch === 69 && { pitch: 71 }),
-    sentence: 'You hit one wrong key.',
+    sentence: 'You play one wrong key.',
   },
   {
     name: 'a missed note',
@@ -96,6 +96,13 @@ it('names no fault in a perfect run', () => {
     title: 'Nothing to fix',
     message: 'Every note was right, from the first bar to the last.',
   });
+});
+
+it('does not mention a first and last bar after a perfect run of one bar', () => {
+  const notation = 'R: C4/1 |';
+  expect(getAdvice(gradeNotation(notation), compileAt60(notation).score.bars).message).toBe(
+    'Every note was right.',
+  );
 });
 
 it('names the weak bars by their printed numbers', () => {

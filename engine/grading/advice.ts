@@ -1,3 +1,4 @@
+import { countBars } from '@/engine/score/barRange';
 import { HAND_NAMES } from '@/engine/score/hands';
 import { formatBarRange } from '@/engine/text/barText';
 import { formatPitch, formatSpelling } from '@/engine/theory/pitch';
@@ -35,7 +36,7 @@ export function formatWrittenPitch(pitch: number, bars: Bar[]): string {
   return formatPitch(pitch, bars[0].key.fifths);
 }
 
-function spellCount(count: number): string {
+function formatCountWord(count: number): string {
   return COUNT_WORDS[count - 1] ?? String(count);
 }
 
@@ -55,11 +56,11 @@ function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
     case 'missed_notes': {
       const { hand, pitch, count } = diagnosis;
       const notes =
-        pitch === undefined ? `${spellCount(count)} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
+        pitch === undefined ? `${formatCountWord(count)} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
       return describeAction(hand, `misses ${notes}`, `miss ${notes}`);
     }
     case 'wrong_keys':
-      return `You hit ${spellCount(diagnosis.count)} wrong ${diagnosis.count === 1 ? 'key' : 'keys'}.`;
+      return `You play ${formatCountWord(diagnosis.count)} wrong ${diagnosis.count === 1 ? 'key' : 'keys'}.`;
     case 'rushing':
       return describeAction(diagnosis.hand, 'rushes ahead of the beat', 'rush ahead of the beat');
     case 'dragging':
@@ -87,11 +88,13 @@ export function isFlawless({ overall, stoppedAtBarIndex, practiceRange, passes }
   return passes.every(({ noteResults }) => noteResults.every(({ result }) => result === 'right'));
 }
 
-/** What to practise and why. `bars` is the whole piece. */
+/** The practice range and its diagnoses, as text for the player. `bars` is the whole piece. */
 export function getAdvice(grade: RunGrade, bars: Bar[]): Advice {
-  if (isFlawless(grade))
-    return { title: 'Nothing to fix', message: 'Every note was right, from the first bar to the last.' };
   const { practiceRange, barRange, diagnoses } = grade;
+  if (isFlawless(grade)) {
+    const extent = countBars(barRange) > 1 ? ', from the first bar to the last' : '';
+    return { title: 'Nothing to fix', message: `Every note was right${extent}.` };
+  }
   const { firstBarIndex, lastBarIndex } = practiceRange ?? barRange;
   const describedBars = bars.slice(firstBarIndex, lastBarIndex + 1);
   const sentences = diagnoses.map((diagnosis) => describeDiagnosis(diagnosis, describedBars));
@@ -103,6 +106,6 @@ export function getAdvice(grade: RunGrade, bars: Bar[]): Advice {
   }
   return {
     title: `Practise ${formatBarRange(practiceRange, bars)}`,
-    message: sentences.join(' ') || 'Small slips add up here, with no one fault standing out.',
+    message: sentences.join(' ') || 'Small mistakes add up here, with no one fault standing out.',
   };
 }

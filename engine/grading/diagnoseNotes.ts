@@ -8,7 +8,7 @@ import type { PerformedBar } from './performedBars';
 
 /** A wrong key this close to a missed note of its own pitch is that note, played out of time. */
 const MISTIMED_WINDOW_MS = 500;
-/** The share of mistimed notes that must lie on one side of the beat to call it rushing or dragging. */
+/** The share of mistimed notes that must lie on one side of the beat for a diagnosis of rushing or dragging. */
 const MIN_DIRECTION_SHARE = 0.7;
 /** A missed or wrong note lowers about five components, and a mistimed one about one and a half. */
 const PITCH_FAULT_COST = 500;
@@ -43,14 +43,14 @@ function collectNoteFaults(bars: PerformedBar[]): NoteFaults {
   const faults: NoteFaults = { missedNotes: [], mistimedNotes: [], substitutions: [], extraKeyCount: 0 };
   for (const bar of bars) {
     const unexplainedKeys = [...bar.wrongKeys];
-    const takeKey = (isExplained: (key: KeyMatch) => boolean): KeyMatch | undefined => {
+    const removeKey = (isExplained: (key: KeyMatch) => boolean): KeyMatch | undefined => {
       const index = unexplainedKeys.findIndex(isExplained);
       return index < 0 ? undefined : unexplainedKeys.splice(index, 1)[0];
     };
     const unplayedNotes = bar.notes.filter(({ note, key }) => {
       const mistimedKey =
         key ??
-        takeKey(
+        removeKey(
           ({ pitch, timeMs }) =>
             pitch === note.pitch && Math.abs(timeMs - note.onsetMs) <= MISTIMED_WINDOW_MS,
         );
@@ -60,7 +60,7 @@ function collectNoteFaults(bars: PerformedBar[]): NoteFaults {
       return false;
     });
     for (const { note, noteIndex } of unplayedNotes) {
-      const wrongKey = takeKey((key) => key.noteIndex === noteIndex);
+      const wrongKey = removeKey((key) => key.noteIndex === noteIndex);
       if (wrongKey) faults.substitutions.push({ note, playedPitch: wrongKey.pitch });
       else faults.missedNotes.push(note);
     }
@@ -102,8 +102,8 @@ function diagnoseWrongKeys(
   { substitutions, extraKeyCount }: NoteFaults,
   allBars: PerformedBar[],
 ): RankedDiagnosis[] {
-  const repeated = findRepeatedSubstitution(substitutions, allBars);
-  const repeatedKey = repeated && getSubstitutionKey(repeated);
+  const repeatedSubstitution = findRepeatedSubstitution(substitutions, allBars);
+  const repeatedKey = repeatedSubstitution && getSubstitutionKey(repeatedSubstitution);
   const repeatedCount = substitutions.filter((other) => getSubstitutionKey(other) === repeatedKey).length;
   const otherCount = substitutions.length - repeatedCount;
   const count = otherCount + extraKeyCount;
@@ -111,8 +111,8 @@ function diagnoseWrongKeys(
   const diagnoses: RankedDiagnosis[] = [
     { diagnosis: { kind: 'wrong_keys', count }, occurrenceCount: count, cost },
   ];
-  if (repeated) {
-    const { note, playedPitch } = repeated;
+  if (repeatedSubstitution) {
+    const { note, playedPitch } = repeatedSubstitution;
     diagnoses.unshift({
       diagnosis: { kind: 'repeated_wrong_key', hand: note.hand, playedPitch, expectedPitch: note.pitch },
       occurrenceCount: repeatedCount,

@@ -44,7 +44,7 @@ export function diagnoseRun(
   const noteDiagnoses = diagnoseNotes(bars.filter(isDiagnosedBar), bars);
   const hasTimingFault = noteDiagnoses.some(({ diagnosis }) => TIMING_KINDS.includes(diagnosis.kind));
   const componentDiagnoses = components
-    // Uneven intervals follow from mistimed notes, which say more.
+    // Uneven intervals follow from mistimed notes, whose diagnosis is more specific.
     .filter(({ name }) => name !== 'evenness' || !hasTimingFault)
     .flatMap(({ measurements }) => diagnoseComponent(measurements.filter(isDiagnosedBar)));
   const ranked = [...noteDiagnoses, ...componentDiagnoses]

@@ -18,7 +18,7 @@ function cutDuration(note: ExpectedNote, maximumMs: number): void {
   }
 }
 
-/** Cue and hidden notes need not be played, so they cut nothing: files often spell out a trill in hidden notes. */
+/** Cue and hidden notes need not be played, so they cut nothing: files often write out a trill as hidden notes. */
 function cutDurations(notes: ExpectedNote[]): void {
   const nextOnsetsByPitch = new Map<number, number>();
   for (let index = notes.length - 1; index >= 0; index--) {

@@ -1,3 +1,4 @@
+import { roundToMultiple } from '@/engine/math/rounding';
 import { computeMedian } from '@/engine/math/statistics';
 import { clampTempo, TEMPO_STEP_PCT } from '@/engine/playback/tools';
 import { countBars } from '@/engine/score/barRange';
@@ -7,21 +8,21 @@ import type { BarRange } from '@/types/score';
 import { GOOD_SCORE } from './scoreBands';
 
 const MAX_BAR_COUNT = 4;
-/** A good bar is still worth practising when it is this far below the median. */
+/** A bar of `GOOD_SCORE` or more is still selected when it is this far below the median. */
 const MIN_SCORE_DROP = 10;
 const PRACTICE_TEMPO_RATIO = 0.7;
 
 /** No region has a lower mean than the lowest bar, so this is the first longest sequence of lowest bars. */
 function findWeakestRegion(barScores: BarScores, minimum: number): BarRange {
-  let best = { firstBarIndex: 0, lastBarIndex: -1 };
+  let weakestRange = { firstBarIndex: 0, lastBarIndex: -1 };
   let barCount = 0;
   barScores.forEach((score, barIndex) => {
     barCount = score === minimum ? Math.min(barCount + 1, MAX_BAR_COUNT) : 0;
-    if (barCount > countBars(best)) {
-      best = { firstBarIndex: barIndex - barCount + 1, lastBarIndex: barIndex };
+    if (barCount > countBars(weakestRange)) {
+      weakestRange = { firstBarIndex: barIndex - barCount + 1, lastBarIndex: barIndex };
     }
   });
-  return best;
+  return weakestRange;
 }
 
 /** The weakest region, extended over its weak neighbours. `undefined` when no bar needs practice. */
@@ -44,5 +45,5 @@ export function findPracticeRange(barScores: BarScores): BarRange | undefined {
 
 /** The tempo at which to loop weak bars that were played at `tempoPct`. */
 export function getPracticeTempo(tempoPct: number): number {
-  return clampTempo(Math.round((tempoPct * PRACTICE_TEMPO_RATIO) / TEMPO_STEP_PCT) * TEMPO_STEP_PCT);
+  return clampTempo(roundToMultiple(tempoPct * PRACTICE_TEMPO_RATIO, TEMPO_STEP_PCT));
 }

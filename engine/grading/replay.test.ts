@@ -6,7 +6,7 @@ import { buildReplay, cutReplay, findWeakestPassIndex } from './replay';
 
 const NOTATION = 'R: |: C4/1 | D :|';
 
-function strikeKey(pitch, timeMs, durationMs = 3800) {
+function createKeyEvents(pitch, timeMs, durationMs = 3800) {
   return [
     { type: 'noteOn', pitch, timeMs, velocity: 70 },
     { type: 'noteOff', pitch, timeMs: timeMs + durationMs },
@@ -24,7 +24,7 @@ function listNotes({ program, startMs }) {
 }
 
 it('plays the keys that were pressed, at their own times', () => {
-  const { replay } = setUpReplay([...strikeKey(60, -80), ...strikeKey(63, 4100)]);
+  const { replay } = setUpReplay([...createKeyEvents(60, -80), ...createKeyEvents(63, 4100)]);
   expect(listNotes(cutReplay(replay, 'played', 0, 3))).toEqual([
     [60, -80],
     [63, 4100],
@@ -32,12 +32,16 @@ it('plays the keys that were pressed, at their own times', () => {
 });
 
 it('plays the same bar as written', () => {
-  const { replay } = setUpReplay(strikeKey(63, 4100));
+  const { replay } = setUpReplay(createKeyEvents(63, 4100));
   expect(listNotes(cutReplay(replay, 'written', 1, 1))).toEqual([[62, 4000]]);
 });
 
 it('keeps an early key with its own bar', () => {
-  const { replay } = setUpReplay([...strikeKey(60, 0), ...strikeKey(62, 3900), ...strikeKey(60, 7900)]);
+  const { replay } = setUpReplay([
+    ...createKeyEvents(60, 0),
+    ...createKeyEvents(62, 3900),
+    ...createKeyEvents(60, 7900),
+  ]);
   expect(listNotes(cutReplay(replay, 'played', 1, 1))).toEqual([[62, 3900]]);
 });
 
@@ -46,16 +50,16 @@ it('sustains a key until the pedal is released', () => {
     { type: 'sustain', timeMs: -10, value: 127 },
     { type: 'sustain', timeMs: 3000, value: 0 },
   ];
-  const { replay } = setUpReplay([press, ...strikeKey(60, 0, 100), release]);
+  const { replay } = setUpReplay([press, ...createKeyEvents(60, 0, 100), release]);
   expect(replay.events.played[0].durationMs).toBe(3000);
 });
 
 it('keeps the tempo of the run after the tempo of the piece has changed', () => {
-  const { replay } = setUpReplay(strikeKey(60, 0), compileNotation(`tempo: 120\n${NOTATION}`));
+  const { replay } = setUpReplay(createKeyEvents(60, 0), compileNotation(`tempo: 120\n${NOTATION}`));
   expect(replay.timeline.durationMs).toBe(16_000);
 });
 
 it('finds the weaker pass of a repeated bar', () => {
-  const { grade } = setUpReplay(strikeKey(60, 0));
+  const { grade } = setUpReplay(createKeyEvents(60, 0));
   expect(findWeakestPassIndex(grade, 0)).toBe(2);
 });

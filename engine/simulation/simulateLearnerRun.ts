@@ -11,7 +11,7 @@ import { convertToEvents, createKeystrokes, type Keystroke } from './keystrokes'
 const ONSET_DEVIATION_MS = 20;
 const VELOCITY_DEVIATION = 4;
 const WEAK_BAR_COUNT = 2;
-/** Where the weak bars start, as a fraction of the piece. */
+/** The start of the weak bars, as a fraction of the piece. */
 const WEAK_BAR_START = { minimum: 0.2, spread: 0.5 };
 const WEAK_BAR_FAULT_SHARE = 0.6;
 const OTHER_BAR_FAULT_SHARE = 0.07;
@@ -20,7 +20,7 @@ const FAULT_OFFSET_SPREAD_MS = 70;
 
 type FaultKind = 'late' | 'missed' | 'wrong' | 'early';
 
-/** Taken in turn, so that even a short run has each kind. */
+/** Applied cyclically, so that even a short run has each kind. */
 const WEAK_BAR_FAULTS: FaultKind[] = ['late', 'missed', 'late', 'wrong', 'late', 'early'];
 const OTHER_BAR_FAULTS: FaultKind[] = ['late', 'early'];
 

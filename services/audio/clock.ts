@@ -3,7 +3,7 @@ import type { Clock } from '@/types/clock';
 export interface AdjustableClock extends Clock {
   /**
    * Moves the clock by `deltaMs` without a jump, at `slewRate` milliseconds per millisecond. It may pause
-   * but never runs backwards. An adjustment replaces any that is still under way.
+   * but never runs backwards. An adjustment replaces any that is incomplete.
    */
   adjustTime(deltaMs: number, slewRate: number): void;
 }

@@ -165,7 +165,7 @@ describe('chunks', () => {
 });
 
 describe('failures and interruptions', () => {
-  it('reports a full disk and lets the clock run on', async () => {
+  it('reports a full disk and keeps the clock running', async () => {
     device.isDiskFull = true;
     const { clock, output, onFailure } = createOutput();
     const { startTimeMs } = output.play(MELODY);
@@ -174,7 +174,7 @@ describe('failures and interruptions', () => {
     expect(clock.getTimeMs() - startTimeMs).toBe(1000);
   });
 
-  it('reports a player that never starts and lets the clock run on', async () => {
+  it('reports a player that never starts and keeps the clock running', async () => {
     device.startDelayMs = Infinity;
     const { clock, output, onFailure } = createOutput();
     const { startTimeMs } = output.play(MELODY);
@@ -230,7 +230,7 @@ describe('immediate notes', () => {
     expect(device.players.slice(0, 3).map(({ source }) => source)).toEqual([60, 80, 62]);
   });
 
-  it('damps a released note', async () => {
+  it('stops a released note', async () => {
     const { output } = createOutput();
     output.startNote(60, 80);
     output.stopNote(60);

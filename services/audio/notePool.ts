@@ -16,7 +16,7 @@ interface Voice {
   isHeld: boolean;
   isRewound: boolean;
   gain: number;
-  /** Increases whenever the voice is taken over, which cancels any seek or fade that is under way. */
+  /** Increases whenever the voice is restarted or reassigned, which cancels any pending seek or fade. */
   generation: number;
 }
 
@@ -64,7 +64,7 @@ export function createNotePool(onFailure: (error: unknown) => void): NotePool {
     await voice.player.seekTo(0, 0, 0);
   }
 
-  /** Fades the note out as a damper would, then rewinds it so that the next press sounds at once. */
+  /** Fades the note out, then rewinds it so that the next press sounds at once. */
   async function releaseVoice(voice: Voice): Promise<void> {
     const { generation } = voice;
     for (let step = FADE_STEP_COUNT - 1; step >= 0; step--) {

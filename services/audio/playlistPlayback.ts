@@ -24,7 +24,7 @@ const STALL_TIMEOUT_MS = 350;
 /** Audio this far from the clock was paused and resumed by the system between two polls. */
 const MAX_ANCHOR_ERROR_MS = 400;
 
-/** Streams `program` through a playlist and keeps the clock anchored to it. Any failure frees the clock. */
+/** Streams `program` through a playlist and keeps the clock anchored to it. After a failure the clock runs unanchored. */
 export function startPlaylistPlayback(options: PlaylistPlaybackOptions): SoundPlayback {
   const { program, clock, pianoSamples, openPlaylist, onFailure, onInterruption } = options;
   const startTimeMs = clock.getTimeMs() + LEAD_IN_MS;
