@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { compileNotation } from '@/engine/notation/compileNotation';
 import { buildTimeline } from '@/engine/playback/buildTimeline';
+import { drainTask } from '@/engine/tasks/runTask';
 import { formatPitch } from '@/engine/theory/pitch';
 import type { Hand } from '@/types/score';
 
-import { createFingerLookup } from './createFingerLookup';
+import { createFingering, createFingerLookup } from './createFingerLookup';
 
 const MAJOR = [0, 2, 4, 5, 7, 9, 11];
 const HARMONIC_MINOR = [0, 2, 3, 5, 7, 8, 11];
@@ -17,9 +18,9 @@ function getFingers(text: string) {
   return buildTimeline(score).notes.map(createFingerLookup(score)).join('');
 }
 
-const writePitch = (pitch: number) => formatPitch(pitch).replace('♯', '#').replace('♭', 'b');
+const formatPitchToken = (pitch: number) => formatPitch(pitch).replace('♯', '#').replace('♭', 'b');
 /** One bar for each token, so that a passage crosses several blocks. */
-const writeBars = (hand: Hand, tokens: string[]) =>
+const formatBars = (hand: Hand, tokens: string[]) =>
   `meter: 1/4\n${hand}: ${tokens.map((token) => `${token}/4 |`).join(' ')}`;
 
 function listScalePitches(tonicPitch: number, scale: number[], octaveCount: number) {
@@ -41,21 +42,21 @@ describe('scales', () => {
     ['A harmonic minor', 45, HARMONIC_MINOR, '123123412312345', '543213214321321'],
     ['F♯ melodic minor', 42, MELODIC_MINOR, '231234123123412', '432132143213214'],
   ])('gives two octaves of %s their standard fingers', (_name, tonicPitch, scale, right, left) => {
-    const tokens = listScalePitches(tonicPitch, scale, 2).map(writePitch);
-    expect([getFingers(writeBars('R', tokens)), getFingers(writeBars('L', tokens))]).toEqual([right, left]);
+    const tokens = listScalePitches(tonicPitch, scale, 2).map(formatPitchToken);
+    expect([getFingers(formatBars('R', tokens)), getFingers(formatBars('L', tokens))]).toEqual([right, left]);
   });
 
-  it('comes down a scale with the fingers that went up', () => {
+  it('gives a descending scale the fingers of the ascending one', () => {
     expect(getFingers('R: C4/8 D E F G A B C5 | B4 A G F E D C/4 |')).toBe('123123454321321');
   });
 
-  it('leaves the standard fingers of a scale for a written finger', () => {
+  it('lets a written finger override the standard fingers of a scale', () => {
     expect(getFingers('R: C4/8 D E F-4 G A B C5 |')).toBe('12341234');
   });
 });
 
 describe('positions', () => {
-  it('keeps a five-finger tune in one position', () => {
+  it('keeps a five-finger melody in one position', () => {
     expect(getFingers('R: E4/4 E F G | G F E D | C C D E | E/4. D/8 D/2 |')).toBe('334554321123322');
   });
 
@@ -93,7 +94,7 @@ describe('written fingers', () => {
     expect(getFingers('R: [C4-2 D-1]/1 |')).toBe('21');
   });
 
-  it('tells a grace note from a principal note of the same pitch', () => {
+  it('distinguishes a grace note from a principal note of the same pitch', () => {
     expect(getFingers('R: C4-3/8+grace C-2/1 |')).toBe('32');
   });
 });
@@ -103,16 +104,16 @@ describe('any chords', () => {
     fc.uniqueArray(fc.integer({ min: 50, max: 74 }), { minLength: 1, maxLength: 5 }),
     { minLength: 1, maxLength: 14 },
   );
-  const writeChords = (hand: Hand, chords: number[][]) =>
-    writeBars(
+  const formatChords = (hand: Hand, chords: number[][]) =>
+    formatBars(
       hand,
-      chords.map((chord) => `[${chord.map(writePitch).join(' ')}]`),
+      chords.map((chord) => `[${chord.map(formatPitchToken).join(' ')}]`),
     );
 
   it('never crosses or repeats a finger in a chord', () => {
     fc.assert(
       fc.property(fc.constantFrom<Hand>('L', 'R'), chordsArbitrary, (hand, chords) => {
-        const digits = [...getFingers(writeChords(hand, chords))];
+        const digits = [...getFingers(formatChords(hand, chords))];
         for (const chord of chords) {
           const fingers = digits.splice(0, chord.length);
           expect(hand === 'R' ? fingers : [...fingers].reverse()).toEqual([...new Set(fingers)].sort());
@@ -125,7 +126,7 @@ describe('any chords', () => {
   it('gives the same fingers whichever bar is looked up first', () => {
     fc.assert(
       fc.property(chordsArbitrary, (chords) => {
-        const score = compileNotation(writeChords('R', chords));
+        const score = compileNotation(formatChords('R', chords));
         const { notes } = buildTimeline(score);
         const backwardFingers = [...notes].reverse().map(createFingerLookup(score));
         expect(backwardFingers.reverse()).toEqual(notes.map(createFingerLookup(score)));
@@ -157,4 +158,21 @@ it('reads only the bars near the note that is looked up', () => {
   );
   createFingerLookup({ ...score, bars })({ barIndex: 500, tick: 0, pitch: 60, hand: 'R', role: 'required' });
   expect(readIndexes.size).toBeLessThanOrEqual(16);
+});
+
+describe('preparing a bar', () => {
+  const score = compileNotation('R: E4/4 E F G | G F E D | C C D E | E/4. D/8 D/2 |');
+
+  it('leaves no step to run a second time', () => {
+    const { prepareBar } = createFingering(score);
+    drainTask(prepareBar(2));
+    expect([...prepareBar(2)]).toEqual([]);
+  });
+
+  it('has no effect on the fingers when it is abandoned', () => {
+    const { prepareBar, findFinger } = createFingering(score);
+    const task = prepareBar(2);
+    for (let stepIndex = 0; stepIndex < 5; stepIndex++) task.next();
+    expect(buildTimeline(score).notes.map(findFinger).join('')).toBe('334554321123322');
+  });
 });

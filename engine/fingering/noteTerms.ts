@@ -3,7 +3,7 @@ import type { Hand } from '@/types/score';
 import { SECOND_WIDTH, type Step } from './steps';
 import weights from './weights.json';
 
-/** How many steps on each side of a note show where the hand comes from and goes to. */
+/** The number of steps on each side of a note over which its extents are measured. */
 const NEIGHBOR_STEP_COUNT = 6;
 const NEAR_STEP_COUNT = 3;
 const FIVE_FINGER_STEP_COUNT = 12;

@@ -1,11 +1,12 @@
 import type { Finger } from '@/types/score';
+import type { Task } from '@/types/task';
 
 import { listCandidates } from './candidates';
 import { listNoteTerms, type NoteTerm } from './noteTerms';
 import { getPairIndex, listChordTerms, listMoveTerms, listShiftTerms, type PairTerm } from './pairTerms';
 import type { Step } from './steps';
 
-/** A chord keeps only its most comfortable fingerings, so that it costs no more than a single note. */
+/** A chord keeps only its cheapest fingerings, so that it takes no longer to search than a single note. */
 const MAXIMUM_CANDIDATE_COUNT = 5;
 /** A path that costs this much more than the best one is dropped. A shift of the hand costs about 40. */
 const BEAM_COST_RANGE = 60;
@@ -100,14 +101,14 @@ function extendLayer(
 
 /**
  * The cheapest fingering of the steps from `startIndex` up to `endIndex`, by second-order Viterbi search.
- * `fixedFingers` is keyed by index into `steps`.
+ * `fixedFingers` is keyed by index into `steps`. It yields after each step.
  */
-export function optimizeSteps(
+export function* optimizeSteps(
   steps: Step[],
   startIndex: number,
   endIndex: number,
   fixedFingers: Map<number, Finger[]>,
-): Finger[][] {
+): Task<Finger[][]> {
   const columns: Column[] = [];
   const layers: Layer[] = [];
   let layer: Layer = { totals: [0], sources: [] };
@@ -125,6 +126,7 @@ export function optimizeSteps(
     layer = extendLayer(layer, column.costs, computeCosts(1, listMoveTerms), computeCosts(2, listShiftTerms));
     columns.push(column);
     layers.push(layer);
+    yield;
   }
 
   const path: Finger[][] = [];
