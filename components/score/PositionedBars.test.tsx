@@ -6,7 +6,7 @@ import { createScaleScore } from '@/test/harness/scoreViews';
 import { PositionedBars } from './PositionedBars';
 import { positionSystem } from './positionSystem';
 
-it('reports a fallback bar once, however often it is placed', () => {
+it('reports a fallback bar once, however often it is rendered', () => {
   const score = createScaleScore(2);
   const system = engravePreview(score, 800, { staffSpace: 9 });
   const [plainBar, secondBar] = positionSystem(system, { left: 0, top: 0, width: 800, height: 220 }, 'row');
