@@ -39,6 +39,7 @@ export function ChapterTestScreen({ navigation, route }: StackScreenProps<'Chapt
       }
       describeResult={(verdict, score) => describeTestResult(verdict, score, chapter)}
       getNextAction={getNextAction}
+      onCalibrate={() => navigation.navigate('Calibration')}
       onLeave={navigation.goBack}
     />
   );

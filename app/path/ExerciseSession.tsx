@@ -4,12 +4,12 @@ import { PlayerSession } from '@/app/player/PlayerSession';
 import { AttemptReport } from '@/app/report/AttemptReport';
 import type { ResultNotice } from '@/components/path/pathText';
 import { PlayerTiles } from '@/components/path/PlayerTiles';
+import { ResultBanner } from '@/components/path/ResultBanner';
 import { TileResultView } from '@/components/path/TileResultView';
 import type { SessionModel } from '@/components/player/sessionModel';
 import { SaveErrorBanner } from '@/components/report/ReportBanners';
 import { createSaveAction } from '@/components/report/saveAction';
 import type { ReportAction } from '@/components/report/SummaryCard';
-import { Banner } from '@/components/ui/Banner';
 import { useServices } from '@/context/ServicesContext';
 import { type ExerciseRules, useExerciseResult } from '@/hooks/path/useExerciseResult';
 import type { AttemptVerdict } from '@/types/path';
@@ -23,6 +23,7 @@ interface ExerciseSessionProps extends ExerciseRules {
   describeResult(verdict: AttemptVerdict, score: number): ResultNotice;
   /** `undefined` when the only next step is another attempt. */
   getNextAction(verdict: AttemptVerdict): ReportAction | undefined;
+  onCalibrate(): void;
   onLeave(): void;
 }
 
@@ -67,24 +68,23 @@ export function ExerciseSession(props: ExerciseSessionProps): ReactElement {
     banner: saveError ? (
       <SaveErrorBanner message={saveError} onRetry={retrySave} />
     ) : (
-      <Banner
-        icon={isPassed ? 'check' : 'info'}
-        tone={isPassed ? 'success' : 'primary'}
-        {...props.describeResult(verdict, attempt.grade?.overall ?? 0)}
+      <ResultBanner
+        verdict={verdict}
+        notice={props.describeResult(verdict, attempt.grade?.overall ?? 0)}
+        steadyOffsetMs={attempt.grade?.steadyOffsetMs}
+        onCalibrate={props.onCalibrate}
       />
     ),
     primaryAction: isPassed && saveError ? createSaveAction(retrySave) : props.getNextAction(verdict),
     onRetry: clearResult,
     onBack: onLeave,
   };
-  // When latency may have caused the failure, the report's calibration banner replaces the result banner.
-  const isLatencySuspected = verdict === 'below_pass_score' && attempt.grade?.steadyOffsetMs !== undefined;
   return attempt.grade && !isNotated ? (
     <TileResultView {...reportProps} exercise={exercise} grade={attempt.grade} />
   ) : (
     <AttemptReport
       {...reportProps}
-      banner={isLatencySuspected && !saveError ? undefined : reportProps.banner}
+      primaryAction={reportProps.primaryAction ?? { label: 'Play again', icon: 'play', onPress: clearResult }}
       title={title}
       score={exercise.getScore()}
       attempt={attempt}

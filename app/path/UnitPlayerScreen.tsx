@@ -21,8 +21,8 @@ export function UnitPlayerScreen({ navigation, route }: StackScreenProps<'UnitPl
   const openPath = (): void => navigation.popTo('PathMap');
   if (!unit) return <MissingUnitView onOpenPath={openPath} />;
 
-  // Untimed tiles have no practice tool that the scored attempt lacks.
-  const hasPracticeStage = unit.exercise.pacing === 'timed' || unit.exercise.isNotated;
+  // Wait mode adds nothing to an untimed exercise, and the keys of a tile exercise are already known.
+  const isPracticeOffered = unit.exercise.pacing === 'timed' && unit.exercise.isNotated;
 
   function getNextAction(verdict: AttemptVerdict): ReportAction | undefined {
     if (verdict === 'passed') {
@@ -34,10 +34,12 @@ export function UnitPlayerScreen({ navigation, route }: StackScreenProps<'UnitPl
           }
         : { label: 'Finish', icon: 'award', onPress: openPath };
     }
-    if (!hasPracticeStage) return undefined;
-    return stage === 'try'
-      ? { label: 'Play to pass', icon: 'play', onPress: () => navigation.setParams({ stage: 'pass' }) }
-      : { label: 'Practise it', icon: 'hourglass', onPress: () => navigation.setParams({ stage: 'try' }) };
+    if (stage === 'try') {
+      return { label: 'Play to pass', icon: 'play', onPress: () => navigation.setParams({ stage: 'pass' }) };
+    }
+    return isPracticeOffered
+      ? { label: 'Practise it', icon: 'hourglass', onPress: () => navigation.setParams({ stage: 'try' }) }
+      : undefined;
   }
 
   return (
@@ -55,6 +57,7 @@ export function UnitPlayerScreen({ navigation, route }: StackScreenProps<'UnitPl
       }
       describeResult={(verdict, score) => describeUnitResult(verdict, score, { unit, nextUnit })}
       getNextAction={getNextAction}
+      onCalibrate={() => navigation.navigate('Calibration')}
       onLeave={navigation.goBack}
     />
   );

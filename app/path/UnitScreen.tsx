@@ -11,8 +11,14 @@ import { usePathSummary } from '@/hooks/path/usePathSummary';
 export function UnitScreen({ navigation, route }: StackScreenProps<'Unit'>): ReactElement {
   const { unitId } = route.params;
   const unit = findUnit(unitId);
+  const nextUnit = findUnit(unitId + 1);
   const { progress } = usePathSummary();
-  const { demonstration, toggleDemonstration } = useDemonstration();
+  const { demonstration, toggleDemonstration, stopDemonstration } = useDemonstration();
+
+  function openUnit(id: number): void {
+    stopDemonstration();
+    navigation.setParams({ unitId: id });
+  }
 
   if (!unit) return <MissingUnitView onOpenPath={() => navigation.popTo('PathMap')} />;
   return (
@@ -25,6 +31,7 @@ export function UnitScreen({ navigation, route }: StackScreenProps<'Unit'>): Rea
       onToggleDemonstration={toggleDemonstration}
       onTry={() => navigation.navigate('UnitPlayer', { unitId, stage: 'try' })}
       onPlayToPass={() => navigation.navigate('UnitPlayer', { unitId, stage: 'pass' })}
+      onOpenNextUnit={nextUnit && (() => openUnit(nextUnit.id))}
       onBack={navigation.goBack}
     />
   );

@@ -25,7 +25,7 @@ interface ChapterCardProps extends MapUnitsProps {
 const MAX_TRAIL_FONT_SCALE = 1.15;
 
 export function ChapterCard({ chapter, onSkip, onTestOut, ...unitsProps }: ChapterCardProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText, fontScale } = useLayout();
   const hasTrail = fontScale <= MAX_TRAIL_FONT_SCALE;
   const statuses = unitsProps.mapUnits.map(({ status }) => status);
   return (
@@ -51,7 +51,7 @@ export function ChapterCard({ chapter, onSkip, onTestOut, ...unitsProps }: Chapt
           )}
         </View>
         {hasTrail && (
-          <View style={isTablet ? styles.tabletTrail : styles.trail}>
+          <View style={isTallTablet ? styles.tabletTrail : styles.trail}>
             <UnitTrail {...unitsProps} />
           </View>
         )}

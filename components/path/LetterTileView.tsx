@@ -8,11 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { useStoreValue } from '@/components/ui/useStoreValue';
 import { Colors } from '@/constants/colors';
 import { Radius, Shadows } from '@/constants/layout';
+import { findWrongLetter } from '@/engine/path/letterTiles';
 import { HAND_NAMES } from '@/engine/score/hands';
 import type { LetterTile } from '@/types/path';
 import type { ScoreViewProps } from '@/types/scoreView';
 
 import { OUTCOME_STYLES } from './outcomeStyles';
+import { WrongKeyBadge } from './WrongKeyBadge';
 
 interface LetterTileViewProps extends Pick<ScoreViewProps, 'marks'> {
   tile: LetterTile;
@@ -26,9 +28,19 @@ const MAX_ICON_SIZE = 22;
 /** A lower tile has room for its letter only. */
 const MIN_DETAILED_HEIGHT = 56;
 
-function describeTile({ letter, hand, finger, beatCount }: LetterTile, result: string | undefined): string {
+function describeTile(
+  { letter, hand, finger, beatCount }: LetterTile,
+  result?: string,
+  wrongLetter?: string,
+): string {
   const handText = HAND_NAMES[hand];
-  return [letter, `${handText} finger ${finger}`, beatCount > 1 && `${beatCount} beats`, result]
+  return [
+    letter,
+    `${handText} finger ${finger}`,
+    beatCount > 1 && `${beatCount} beats`,
+    result,
+    wrongLetter && `wrong key ${wrongLetter}`,
+  ]
     .filter(Boolean)
     .join(', ');
 }
@@ -36,7 +48,9 @@ function describeTile({ letter, hand, finger, beatCount }: LetterTile, result: s
 /** One note as its letter. The result replaces the finger number, so that it does not rely on colour. */
 export const LetterTileView = memo(function LetterTileView(props: LetterTileViewProps): ReactElement {
   const { tile, marks, isCurrent, beatWidth, height } = props;
-  const mark = useStoreValue(marks, tile.barIndex)?.notes.get(tile.noteKey);
+  const barMarks = useStoreValue(marks, tile.barIndex);
+  const mark = barMarks?.notes.get(tile.noteKey);
+  const wrongLetter = findWrongLetter(tile, barMarks?.wrongKeys ?? []);
   const result = mark === 'next' ? undefined : mark;
   const foreground = result ? Colors.inverseText : isCurrent ? Colors.primary : Colors.text;
   const isDetailed = height >= MIN_DETAILED_HEIGHT;
@@ -45,7 +59,7 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
     <View
       accessible
       role="img"
-      aria-label={describeTile(tile, result)}
+      aria-label={describeTile(tile, result, wrongLetter)}
       style={[
         styles.tile,
         { width: tile.beatCount * beatWidth - TILE_GAP, height },
@@ -73,6 +87,7 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
           <View style={[styles.dot, { backgroundColor: result ? foreground : Colors.primaryLight }]} />
         </View>
       ))}
+      {wrongLetter && <WrongKeyBadge letter={wrongLetter} style={styles.wrongKey} />}
     </View>
   );
 });
@@ -88,5 +103,6 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: Colors.primary, boxShadow: `0 0 0 2px ${Colors.primaryBorder}, ${Shadows.raised}` },
   beat: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  wrongKey: { position: 'absolute', top: -7, right: -4 },
   dot: { width: 8, height: 8, borderRadius: Radius.round },
 });

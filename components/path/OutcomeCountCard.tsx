@@ -9,14 +9,14 @@ import { Spacing } from '@/constants/layout';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 
 import { OUTCOME_STYLES } from './outcomeStyles';
-import { countOutcomes } from './tileResultText';
+import { countOutcomes, isTimed } from './tileResultText';
 
 const TIMED_OUTCOMES: NoteOutcome[] = ['right', 'early', 'late', 'missed', 'wrong'];
 const UNTIMED_OUTCOMES: NoteOutcome[] = ['right', 'wrong'];
 
 /** Replaces the breakdown for a learner who has not met its components yet. */
 export function OutcomeCountCard({ grade }: { grade: RunGrade }): ReactElement {
-  const outcomes = grade.components.timing === null ? UNTIMED_OUTCOMES : TIMED_OUTCOMES;
+  const outcomes = isTimed(grade) ? TIMED_OUTCOMES : UNTIMED_OUTCOMES;
   return (
     <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>

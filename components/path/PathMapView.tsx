@@ -34,10 +34,10 @@ export const PATH_TITLE = 'Beginner path';
 export function PathMapView(props: PathMapViewProps): ReactElement {
   const { chapters, progress, summary, onOpenUnit } = props;
   const { currentUnit, passedCount, unitCount, isStarted } = summary;
-  const { isTablet, isPortrait } = useLayout();
+  const { isTablet, isTallTablet, isPortrait } = useLayout();
   const [selectedIndex, setSelectedIndex] = useState(currentUnit?.chapterIndex);
   const [prompt, setPrompt] = useState<PathPrompt>();
-  const hasSideList = isTablet && !isPortrait;
+  const hasSideList = isTallTablet && !isPortrait;
   const ChapterPicker = hasSideList ? ChapterList : ChapterTabs;
 
   function openUnit({ unit, status }: MapUnit): void {

@@ -1,15 +1,12 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ReportLayout } from '@/components/report/ReportLayout';
 import { type ReportAction, SummaryCard } from '@/components/report/SummaryCard';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useLayout } from '@/components/ui/useLayout';
-import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { buildResultMarks } from '@/engine/grading/resultMarks';
 import type { RunGrade } from '@/types/grading';
@@ -17,8 +14,8 @@ import type { Exercise } from '@/types/path';
 
 import { LetterTiles } from './LetterTiles';
 import { OutcomeCountCard } from './OutcomeCountCard';
-import { OUTCOME_STYLES } from './outcomeStyles';
-import { countOutcomes, describeKeyCounts, getTileAdvice } from './tileResultText';
+import { TileLegend } from './TileLegend';
+import { describeKeyCounts, getTileAdvice } from './tileResultText';
 
 interface TileResultViewProps {
   modeLabel: string;
@@ -32,16 +29,12 @@ interface TileResultViewProps {
 }
 
 const RETRY_LABEL = 'Try again';
-const TILE_OUTCOMES = ['right', 'early', 'late', 'missed'] as const;
 
 /** The report of an exercise that has no notation. */
 export function TileResultView(props: TileResultViewProps): ReactElement {
   const { modeLabel, exercise, grade, banner, primaryAction, onRetry, onBack } = props;
-  const { isTablet, isLargeText } = useLayout();
+  const { isLargeText } = useLayout();
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
-  const legendOutcomes = TILE_OUTCOMES.filter((outcome) => countOutcomes(grade, outcome) > 0);
-  // On a tablet, the outcome counts are the legend.
-  const hasLegend = !isTablet && legendOutcomes.some((outcome) => outcome !== 'right');
   return (
     <ReportLayout
       header={
@@ -65,18 +58,7 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
       music={
         <Card variant="score" style={[styles.card, isLargeText && styles.largeTextCard]}>
           <LetterTiles music={exercise} marks={marks} />
-          {hasLegend && (
-            <View style={styles.legend}>
-              {legendOutcomes.map((outcome) => (
-                <View key={outcome} style={styles.legendEntry}>
-                  <Icon name={OUTCOME_STYLES[outcome].icon} size={16} color={OUTCOME_STYLES[outcome].color} />
-                  <AppText variant="small" color={Colors.mutedText}>
-                    {OUTCOME_STYLES[outcome].label}
-                  </AppText>
-                </View>
-              ))}
-            </View>
-          )}
+          <TileLegend grade={grade} />
         </Card>
       }
     />
@@ -87,6 +69,4 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, gap: Spacing.sm },
   largeTextCard: { minHeight: 220 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: Spacing.md },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
@@ -25,6 +26,8 @@ interface UnitViewProps {
   onToggleDemonstration(score: Score): void;
   onTry(): void;
   onPlayToPass(): void;
+  /** Absent for the last unit. */
+  onOpenNextUnit?(): void;
   onBack(): void;
 }
 
@@ -50,11 +53,12 @@ function Explanation({ unit, isStacked }: { unit: PathUnit; isStacked: boolean }
 }
 
 export function UnitView(props: UnitViewProps): ReactElement {
-  const { unit, unitCount, unitProgress, demonstration, onToggleDemonstration } = props;
+  const { unit, unitCount, unitProgress, demonstration, onToggleDemonstration, onOpenNextUnit } = props;
   const { picture, exercise } = unit;
   const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
   const hasFooterHeading = !(isStacked && isLargeText);
+  const isPassed = unitProgress?.status === 'passed';
   const gap = isTablet ? Spacing.lg : 10;
   const exerciseDemonstration = demonstration?.score === exercise.getScore() ? demonstration : undefined;
   // When only one of them fits, the exercise replaces the lesson during its demonstration.
@@ -67,12 +71,15 @@ export function UnitView(props: UnitViewProps): ReactElement {
       subtitle={`Unit ${unit.id} of ${unitCount} · ${unit.chapterTitle}`}
       onBack={props.onBack}
     >
-      {unitProgress?.status === 'passed' && (
+      {isPassed && (
         <Pill
-          label={unitProgress.bestScore === undefined ? 'Passed' : `Passed · best ${unitProgress.bestScore}`}
+          label={unitProgress.bestScore === undefined ? 'Passed' : `Best ${unitProgress.bestScore}`}
           tone="success"
           icon="check"
         />
+      )}
+      {isPassed && onOpenNextUnit && (
+        <Button label="Next unit" variant="secondary" onPress={onOpenNextUnit} />
       )}
     </ScreenHeader>
   );

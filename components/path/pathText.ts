@@ -60,7 +60,7 @@ export function describeUnitResult(
     case 'below_pass_score':
       return describeShortfall(score, getUnitPassScore(unit.exercise), 'Most units take a few tries.');
     case 'practice':
-      return { title: 'Good practice', message: 'When the notes feel familiar, play to pass.' };
+      return { title: 'Good practice', message: 'To pass, play it all with the beat, at full speed.' };
     case 'incomplete':
       return INCOMPLETE_NOTICE;
   }

@@ -1,7 +1,14 @@
 /** The result of an exercise in letter tiles, in words for a learner who has not met bars yet. */
 import type { Advice } from '@/engine/grading/advice';
+import { computeSum } from '@/engine/math/statistics';
 import { formatCount } from '@/engine/text/formatCount';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
+
+const NOTE_OUTCOMES: NoteOutcome[] = ['right', 'early', 'late', 'missed'];
+
+export function isTimed({ components }: RunGrade): boolean {
+  return components.timing !== null;
+}
 
 export function countOutcomes({ passes }: RunGrade, outcome: NoteOutcome): number {
   return passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result === outcome).length;
@@ -14,7 +21,8 @@ function countWrongLengths({ components, notesHeard }: RunGrade): number {
 
 export function describeKeyCounts(grade: RunGrade): string {
   const wrongCount = countOutcomes(grade, 'wrong');
-  const rightText = `${formatCount(countOutcomes(grade, 'right'), 'note')} right`;
+  const noteCount = computeSum(NOTE_OUTCOMES.map((outcome) => countOutcomes(grade, outcome)));
+  const rightText = `${countOutcomes(grade, 'right')} of ${noteCount} ${isTimed(grade) ? 'on time' : 'played'}`;
   return wrongCount === 0 ? rightText : `${rightText}\n${formatCount(wrongCount, 'wrong key')}`;
 }
 
@@ -23,11 +31,12 @@ export function getTileAdvice(grade: RunGrade): Advice {
   const faults = [
     {
       count: countOutcomes(grade, 'wrong'),
-      title: 'Some wrong keys',
-      message: 'Take your time. The next key is the one lit in violet.',
+      title: 'Look before you press',
+      message: 'The next key to play is the one lit in violet.',
     },
     {
-      count: countOutcomes(grade, 'missed'),
+      // In wait mode, a note is missed only by stopping before it.
+      count: isTimed(grade) ? countOutcomes(grade, 'missed') : 0,
       title: 'Some notes slipped by',
       message: 'Look one tile ahead, so that the finger is ready.',
     },

@@ -20,14 +20,14 @@ interface PathHeroProps {
 }
 
 export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTallTablet, isPortrait, isLargeText } = useLayout();
   const { currentUnit, unitCount, passedCount } = summary;
-  const hasFigure = isTablet && !isPortrait && !isLargeText;
+  const hasFigure = isTallTablet && !isPortrait && !isLargeText;
   const position = currentUnit
     ? `Unit ${currentUnit.id} of ${unitCount}`
     : `${passedCount} of ${unitCount} units passed`;
   return (
-    <HeroCard style={[styles.card, isTablet && styles.tabletCard]}>
+    <HeroCard style={[styles.card, isTallTablet && styles.tabletCard]}>
       <Pill label="Beginner path" tone="hero" style={styles.pill} />
       {hasFigure && !currentUnit && (
         <View style={styles.award}>
@@ -41,16 +41,16 @@ export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
       )}
       <View>
         <AppText
-          variant={isTablet ? 'title' : 'section'}
+          variant={isTallTablet ? 'title' : 'section'}
           color={Colors.inverseText}
-          numberOfLines={isTablet || isLargeText ? 3 : 1}
+          numberOfLines={isTallTablet || isLargeText ? 3 : 1}
         >
           {currentUnit?.title ?? 'Path finished'}
         </AppText>
         <AppText variant="caption" color={Colors.heroSecondaryText}>
-          {isTablet && currentUnit ? `${position} · ${currentUnit.chapterTitle}` : position}
+          {isTallTablet && currentUnit ? `${position} · ${currentUnit.chapterTitle}` : position}
         </AppText>
-        {isTablet && currentUnit && (
+        {isTallTablet && currentUnit && (
           <AppText color={Colors.inverseText} style={styles.summary}>
             {currentUnit.summary}
           </AppText>

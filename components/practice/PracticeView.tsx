@@ -27,12 +27,12 @@ interface PracticeViewProps {
 
 export function PracticeView(props: PracticeViewProps): ReactElement {
   const { pathSummary, metronomeSettings, progressRecords, review } = props;
-  const { isTablet, isNarrow, isPortrait, isLargeText } = useLayout();
+  const { isTallTablet, isNarrow, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || isLargeText;
-  const columnCount = isLargeText && !isTablet ? 1 : 2;
+  const columnCount = isLargeText && !isTallTablet ? 1 : 2;
   const hasToolRow = isStacked && columnCount > 1;
-  const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };
-  const toolStyle = [isTablet && styles.tabletTool, hasToolRow && styles.stackedTool];
+  const spacing = { gap: isTallTablet ? Spacing.lg : Spacing.sm };
+  const toolStyle = [isTallTablet && styles.tabletTool, hasToolRow && styles.stackedTool];
   // An empty trailing slot drops the chevron, for which a small phone has no room.
   const toolTrailing = isNarrow && !isStacked ? <View /> : undefined;
   const cards = [
@@ -50,7 +50,7 @@ export function PracticeView(props: PracticeViewProps): ReactElement {
   );
 
   return (
-    <View style={[styles.grow, !isStacked && styles.row, { gap: isTablet ? Spacing.lg : Spacing.md }]}>
+    <View style={[styles.grow, !isStacked && styles.row, { gap: isTallTablet ? Spacing.lg : Spacing.md }]}>
       <View style={[spacing, !isStacked && styles.sideColumn]}>
         <PathHero summary={pathSummary} onOpen={props.onOpenPath} />
         <View style={[spacing, hasToolRow && styles.row]}>

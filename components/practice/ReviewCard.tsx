@@ -16,9 +16,9 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ review, onOpen }: ReviewCardProps): ReactElement {
-  const { isTablet, isNarrow, isLargeText } = useLayout();
-  const titleVariant = isTablet ? 'section' : isNarrow ? 'bodyStrong' : 'label';
-  const cardStyle = [styles.card, isTablet && styles.tabletCard];
+  const { isTallTablet, isNarrow, isLargeText } = useLayout();
+  const titleVariant = isTallTablet ? 'section' : isNarrow ? 'bodyStrong' : 'label';
+  const cardStyle = [styles.card, isTallTablet && styles.tabletCard];
   if (!review) {
     return (
       <View style={[cardStyle, styles.emptyCard]}>
@@ -46,11 +46,11 @@ export function ReviewCard({ review, onOpen }: ReviewCardProps): ReactElement {
         <AppText variant={titleVariant} color={Colors.primary}>
           {title}
         </AppText>
-        {isTablet && <AppText variant="captionStrong">{review.trainerTitle}</AppText>}
+        {isTallTablet && <AppText variant="captionStrong">{review.trainerTitle}</AppText>}
         <AppText
           variant="caption"
           color={Colors.secondaryText}
-          numberOfLines={isTablet || isLargeText ? 2 : 1}
+          numberOfLines={isTallTablet || isLargeText ? 2 : 1}
         >
           {formatMissNames(review.missNames)}
         </AppText>

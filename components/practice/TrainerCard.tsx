@@ -21,23 +21,23 @@ export function TrainerCard({
   progress: { trainerId, level, cleanRounds },
   onPress,
 }: TrainerCardProps): ReactElement {
-  const { isTablet, isNarrow } = useLayout();
+  const { isTallTablet, isNarrow } = useLayout();
   const { title, summary, levels } = TRAINERS_BY_ID[trainerId];
   const label = `${title}, level ${level}, ${formatCleanRounds(cleanRounds)}`;
   const iconWell = <IconWell icon={TRAINER_ICONS[trainerId]} size={isNarrow ? 32 : 40} />;
   const levelRow = (
     <View style={styles.levelRow}>
       <AppText
-        variant={isTablet ? 'captionStrong' : 'caption'}
-        color={isTablet ? Colors.text : Colors.mutedText}
+        variant={isTallTablet ? 'captionStrong' : 'caption'}
+        color={isTallTablet ? Colors.text : Colors.mutedText}
       >
-        {isTablet ? `Level ${level} of ${levels.length}` : `Level ${level}`}
+        {isTallTablet ? `Level ${level} of ${levels.length}` : `Level ${level}`}
       </AppText>
       <CleanRoundPips cleanRounds={cleanRounds} />
     </View>
   );
 
-  if (!isTablet) {
+  if (!isTallTablet) {
     return (
       <Card onPress={onPress} accessibilityLabel={label} style={[styles.row, styles.phoneCard]}>
         {iconWell}

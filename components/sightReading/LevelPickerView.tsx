@@ -16,15 +16,15 @@ import { describeKeys, HAND_TEXTS } from './pieceText';
 
 interface LevelPickerViewProps {
   level: number;
-  /** Pieces of the chosen level. A phone shows only the first. */
+  /** Pieces of the chosen level. Only a tall tablet shows more than the first. */
   examples: Score[];
   onSelect(level: number): void;
 }
 
 export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || (isLargeText && !isTablet);
-  const hasSummaries = isTablet && !isLargeText;
+  const hasSummaries = isTallTablet && !isLargeText;
   const rules = SIGHT_READING_LEVELS[level - 1];
   const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };
   return (
@@ -67,7 +67,7 @@ export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewPr
             {rules.summary}
           </AppText>
         </View>
-        {examples.slice(0, isTablet ? undefined : 1).map((example, index) => (
+        {examples.slice(0, isTallTablet ? undefined : 1).map((example, index) => (
           <Card key={index} variant="score" style={styles.example}>
             <AppText aria-hidden variant="small" color={Colors.mutedText} style={styles.exampleLabel}>
               Example

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScorePreview } from '@/components/score/ScorePreview';
 import { WrappedScore } from '@/components/score/WrappedScore';
 import { useLayout } from '@/components/ui/useLayout';
+import { Spacing } from '@/constants/layout';
 import type { Score } from '@/types/score';
 
 /** The window holds this many staff spaces, which is room for the two densest bars of any level. */
@@ -40,5 +41,5 @@ export function PreviewScore({ score }: { score: Score }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, maxHeight: 300 },
+  line: { flex: 1, maxHeight: 300, paddingVertical: Spacing.sm },
 });

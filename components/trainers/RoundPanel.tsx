@@ -18,7 +18,7 @@ const LARGE_TEXT_WIDTH_FACTOR = 1.25;
 
 /** The streak and the recurring misses. A tablet adds every result and the level. */
 export function RoundPanel({ round }: { round: Round }): ReactElement {
-  const { isTablet, isNarrow, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isNarrow, isPortrait, isLargeText } = useLayout();
   const width =
     PANEL_WIDTHS[isTablet ? 'tablet' : isNarrow ? 'narrow' : 'phone'] *
     (isLargeText ? LARGE_TEXT_WIDTH_FACTOR : 1);
@@ -32,7 +32,7 @@ export function RoundPanel({ round }: { round: Round }): ReactElement {
         contentContainerStyle={[
           styles.content,
           isTablet && styles.tabletContent,
-          isLargeText && styles.largeTextContent,
+          isTablet && (isLargeText || !isTallTablet) && styles.compactContent,
           isPortrait && styles.portraitContent,
         ]}
       >
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   portraitCard: { maxHeight: '35%' },
   content: { flexGrow: 1, justifyContent: 'space-between', padding: 14 },
   tabletContent: { justifyContent: 'flex-start', gap: Spacing.xl, padding: Spacing.xl },
-  largeTextContent: { gap: Spacing.md, padding: Spacing.lg },
+  compactContent: { gap: Spacing.md, padding: Spacing.lg },
   portraitContent: { flexDirection: 'row', flexWrap: 'wrap' },
   portraitSection: { width: '47%' },
   results: { gap: Spacing.sm },

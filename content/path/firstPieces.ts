@@ -113,7 +113,7 @@ export const FIRST_PIECES = defineChapter({
       },
       exercise: {
         title: 'Row, Row, Row Your Boat',
-        hint: 'Three quavers to each click.',
+        hint: 'Three quavers to each beat.',
         notation: `meter: 6/8
           tempo: 48
           R: !mf C4-1/4. C | C/4 D-2/8 E-3/4. | E/4 D/8 E/4 F-1/8 | G-2/2. |

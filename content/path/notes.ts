@@ -136,7 +136,7 @@ export const NOTES = defineChapter({
       },
       exercise: {
         title: 'Footsteps',
-        hint: 'Thumb on middle C. One key on each click.',
+        hint: 'Thumb on middle C. One key for each beat.',
         learnerHand: 'R',
         notation: `tempo: 72
           R: C4-1/4 C-1 C-1 C-1 | D-2 D-2 D-2 D-2 | E-3 E-3 D-2 D-2 | C-1 C-1 C-1 C-1 |

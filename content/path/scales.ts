@@ -83,7 +83,7 @@ export const SCALES = defineChapter({
       },
       exercise: {
         title: 'Walk and Run',
-        hint: 'Two even quavers to each click.',
+        hint: 'Two even quavers to each beat.',
         notation: `tempo: 63
           R: C4-1/4 C C/8 D-2 E-3/4 | D-2 D D/8 E-3 F-1/4 | G-2/8 G A-3 B-4 C5-5/2 |
           R: C5-5/8 B4-4 A-3 G-2 F-1/4 E-3 | F-1/8 F-1 E-3 E D-2/4 D | C-1/1 |`,

@@ -2,8 +2,9 @@ import { createFingerLookup } from '@/engine/fingering/createFingerLookup';
 import { buildTimeline } from '@/engine/playback/buildTimeline';
 import { getNoteKey } from '@/engine/score/noteKey';
 import { convertTicksToMs, TICKS_PER_QUARTER } from '@/engine/score/ticks';
-import { formatNoteName } from '@/engine/theory/pitch';
+import { formatNoteName, spellPitch } from '@/engine/theory/pitch';
 import type { Exercise, LetterTile } from '@/types/path';
+import type { WrongKeyMark } from '@/types/scoreView';
 
 export type TileMusic = Pick<Exercise, 'getScore'> & Partial<Pick<Exercise, 'hands'>>;
 
@@ -27,4 +28,11 @@ export function createTileRows({ getScore, hands }: TileMusic, rowCount: number)
   return Array.from({ length: rowCount }, (_, rowIndex) =>
     tiles.filter(({ barIndex }) => Math.floor(barIndex / rowBarCount) === rowIndex),
   );
+}
+
+/** The name of the first of a bar's `wrongKeys` that was pressed during `tile`. */
+export function findWrongLetter(tile: LetterTile, wrongKeys: readonly WrongKeyMark[]): string | undefined {
+  const endTick = tile.tick + tile.beatCount * TICKS_PER_QUARTER;
+  const wrongKey = wrongKeys.find(({ tick }) => tick >= tile.tick && tick < endTick);
+  return wrongKey && formatNoteName(spellPitch(wrongKey.pitch));
 }

@@ -11,7 +11,7 @@ const FIRST_LEVEL_METERS: MeterName[] = [...new Array<MeterName>(19).fill('4/4')
 export const SIGHT_READING_LEVELS: SightReadingLevel[] = [
   {
     title: 'First steps',
-    summary: 'One hand, from C to G, in crotchets and minims.',
+    summary: 'Treble or bass clef, from C to G, in crotchets and minims.',
     keys: ['C'],
     meters: FIRST_LEVEL_METERS,
     rhythms: {

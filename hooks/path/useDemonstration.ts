@@ -19,6 +19,7 @@ interface DemonstrationState {
   demonstration: Demonstration | undefined;
   /** Plays `score`, or stops it if it is playing. */
   toggleDemonstration(score: Score): void;
+  stopDemonstration(): void;
 }
 
 function findSoundingNotes({ notes }: Timeline, timeMs: number): ExpectedNote[] {
@@ -61,5 +62,5 @@ export function useDemonstration(): DemonstrationState {
     play(createEventProgram(getNoteEvents(timeline.notes, timeline.pedals)));
   }
 
-  return { demonstration, toggleDemonstration };
+  return { demonstration, toggleDemonstration, stopDemonstration: stop };
 }

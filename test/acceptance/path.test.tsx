@@ -29,34 +29,59 @@ async function playFirstUnit(wrongKeyCount = 0) {
   await waitForResult();
 }
 
+/** Plays the learner's notes of a timed unit, each `offsetMs` after its onset. */
+async function playTimedUnit(app, offsetMs = 0) {
+  await pressControl('Play to pass');
+  await pressControl('Start playing');
+  const { timeline, hands, originMs } = app.pianist.getExpectation();
+  for (const { pitch, onsetMs, durationMs } of timeline.notes.filter(({ hand }) => hands.includes(hand))) {
+    await advanceTime(originMs + onsetMs + offsetMs - app.services.clock.getTimeMs());
+    pressKeys(pitch);
+    await advanceTime(durationMs * 0.8);
+    releaseKeys(pitch);
+  }
+  await waitForResult();
+}
+
 function readProgress(app) {
   return app.services.storage.getRecord({ name: 'pathProgress' });
 }
 
 describe('a unit on on-screen keys', () => {
-  it('is passed in wait mode, with a banner and a haptic, and stays passed after a relaunch', async () => {
-    const app = await openUnit(1);
+  it('is announced as passed in wait mode', async () => {
+    await openUnit(1);
     await playFirstUnit();
     expect(screen.getByText('Unit 1 passed')).toBeOnTheScreen();
-    expect(app.services.haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
 
+  it('gives one success haptic when it is passed', async () => {
+    const app = await openUnit(1);
+    await playFirstUnit();
+    expect(app.services.haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays passed after a relaunch', async () => {
+    const app = await openUnit(1);
+    await playFirstUnit();
     await (await app.relaunchApp()).navigateTo('PathMap');
     expect(screen.getByRole('button', { name: 'Unit 1, Middle C, passed' })).toBeOnTheScreen();
   });
 
   it('is passed in time with the beat', async () => {
     const app = await openUnit(9);
-    await pressControl('Play to pass');
-    await pressControl('Start playing');
-    const { timeline, originMs } = app.pianist.getExpectation();
-    for (const { pitch, onsetMs, durationMs } of timeline.notes) {
-      await advanceTime(originMs + onsetMs - app.services.clock.getTimeMs());
-      pressKeys(pitch);
-      await advanceTime(durationMs * 0.9);
-      releaseKeys(pitch);
-    }
-    await waitForResult();
+    await playTimedUnit(app);
     expect((await readProgress(app)).units).toEqual([{ unitId: 9, status: 'passed', bestScore: 100 }]);
+  });
+
+  it('offers calibration when every tile was steadily late', async () => {
+    await playTimedUnit(await openUnit(6), 140);
+    expect(screen.getByRole('button', { name: 'Calibrate' })).toBeOnTheScreen();
+  });
+
+  it('names a wrong key on the tile that was due', async () => {
+    await openUnit(1);
+    await playFirstUnit(1);
+    expect(screen.getByLabelText('C, right hand finger 1, right, wrong key D')).toBeOnTheScreen();
   });
 
   it('is not passed at 82 in wait mode', async () => {
@@ -66,15 +91,20 @@ describe('a unit on on-screen keys', () => {
     expect((await readProgress(app)).units).toEqual([{ unitId: 1, status: 'open' }]);
   });
 
-  it('becomes the last activity and adds to the week', async () => {
+  it('becomes the last activity', async () => {
+    const { services } = await openUnit(1);
+    await playFirstUnit();
+    expect(await services.storage.getRecord({ name: 'lastActivity' })).toEqual({ kind: 'path' });
+  });
+
+  it('adds its playing time to the week', async () => {
     const { services } = await openUnit(1);
     const addPlayingTime = jest.spyOn(services.storage, 'addPlayingTime');
     await playFirstUnit();
-    expect(await services.storage.getRecord({ name: 'lastActivity' })).toEqual({ kind: 'path' });
     expect(Math.max(...addPlayingTime.mock.calls.flat())).toBeGreaterThan(5000);
   });
 
-  it('shows a failed save, and keeps the pass for a retry', async () => {
+  it('keeps the pass for a retry after a failed save', async () => {
     const app = await openUnit(1);
     app.stores.faults.failWrites();
     await playFirstUnit();
@@ -102,6 +132,19 @@ describe('the lesson', () => {
     expect(screen.getByRole('heading', { name: 'Au clair de la lune, Try it' })).toBeOnTheScreen();
   });
 
+  it('has no Try it in an untimed unit', async () => {
+    await openUnit(1);
+    expect(screen.queryByRole('button', { name: 'Try it' })).toBeNull();
+  });
+
+  it('leads to the next unit once it is passed', async () => {
+    await openUnit(1);
+    await playFirstUnit();
+    await pressControl('Back');
+    await pressControl('Next unit');
+    expect(screen.getByRole('heading', { name: 'D and E' })).toBeOnTheScreen();
+  });
+
   it('sounds the picture', async () => {
     const { services } = await openUnit(2);
     await pressControl('Hear the example');
@@ -116,12 +159,17 @@ describe('the lesson', () => {
     expect(services.audioOutput.getHeardEvents().map(({ pitch }) => pitch)).toEqual([64, 64, 64, 62, 60]);
   });
 
-  it('counts Try it on a timed unit as practice, and then offers the timed exercise', async () => {
-    const app = await openUnit(9, { hasKeyboard: true, playingStyle: 'perfect' });
+  it('counts Try it on a timed unit as practice', async () => {
+    await openUnit(9, { hasKeyboard: true, playingStyle: 'perfect' });
     await pressControl('Try it');
     await waitForResult();
     expect(screen.getByText('Good practice')).toBeOnTheScreen();
+  });
 
+  it('offers the timed exercise after Try it', async () => {
+    const app = await openUnit(9, { hasKeyboard: true, playingStyle: 'perfect' });
+    await pressControl('Try it');
+    await waitForResult();
     await pressControl('Play to pass');
     await waitForResult();
     expect((await readProgress(app)).units).toEqual([{ unitId: 9, status: 'passed', bestScore: 100 }]);

@@ -39,7 +39,7 @@ it(
   PIECE_TIMEOUT_MS,
 );
 
-it('the preview gives way to the Player after 20 seconds', async () => {
+it('the Player replaces the preview after 20 seconds', async () => {
   await openPiece(1);
   await advanceTime(20_000);
 

@@ -4,6 +4,7 @@ import { getWeekStart } from '@/engine/progress/week';
 import { TRAINERS, TRAINERS_BY_ID } from '@/engine/trainers/catalog';
 import { advanceTime, advanceUntil, pressControl, renderApp } from '@/test/harness/renderApp';
 import { tapKeys } from '@/test/harness/screenKeys';
+import { getLastAnnouncement } from '@/test/harness/system';
 
 const ROUND_TIMEOUT_MS = 120_000;
 const NOTE_MISSES = ['treble C D4', 'treble C A4', 'treble C F4'];
@@ -65,6 +66,13 @@ it('a right on-screen key adds to the streak', async () => {
   await advanceTime();
 
   expect(screen.getByLabelText('Streak 1')).toBeOnTheScreen();
+});
+
+it('a right answer gives one success haptic', async () => {
+  const app = await openTrainer('notes');
+  tapKeys(getAskedPitch(app));
+  await advanceTime();
+
   expect(app.services.haptics.notifySuccess).toHaveBeenCalledTimes(1);
 });
 
@@ -80,6 +88,14 @@ it('a wrong key shows the right answer', async () => {
   await advanceTime();
 
   expect(screen.getByText('This is D4')).toBeOnTheScreen();
+});
+
+it('a miss is announced to a screen reader', async () => {
+  await openTrainer('notes', { prepare: storeProgress('notes', { missedItems: ['treble C D4'] }) });
+  tapKeys(64);
+  await advanceTime();
+
+  expect(getLastAnnouncement()).toBe('This is D4. You played E4. Now play D4.');
 });
 
 it('a miss is offered for review after leaving mid-round and relaunching', async () => {
@@ -102,7 +118,7 @@ it('a review clears the misses', async () => {
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
 
-it('playing time goes to the week on leaving', async () => {
+it('playing time is added to the week on leaving', async () => {
   const app = await openTrainer('notes', { hasKeyboard: true, playingStyle: 'perfect' });
   await advanceTime(4000);
   await pressControl('Back');

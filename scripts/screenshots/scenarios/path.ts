@@ -101,6 +101,7 @@ export const PATH_SCENARIOS: Scenario[] = [
     },
   },
   { name: 'unit-passed', isPluggedIn: true, playingStyle: 'perfect', open: (page) => playUnit(page, 3) },
+  { name: 'unit-wrong-keys', isPluggedIn: true, playingStyle: 'learner', open: (page) => playUnit(page, 2) },
   {
     name: 'unit-save-error',
     isPluggedIn: true,
@@ -111,5 +112,5 @@ export const PATH_SCENARIOS: Scenario[] = [
       await waitForText(page, 'Retry');
     },
   },
-  { name: 'unit-slips', isPluggedIn: true, playingStyle: 'learner', open: (page) => playUnit(page, 9) },
+  { name: 'unit-mistakes', isPluggedIn: true, playingStyle: 'learner', open: (page) => playUnit(page, 9) },
 ];
