@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { failStorage, fillDisk, stallStorage } from '@/scripts/preview/faults';
 import { importFile, pressButton } from '@/scripts/preview/previewPage';
+import { writeMusicXml, writeNote } from '@/test/fixtures/musicXmlFile';
 
 import { createScoreFile, importLongTitle } from '../sampleFiles';
 import { type Scenario, waitForText } from '../scenario';
@@ -66,6 +67,22 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
     async open(page) {
       await importFile(page, createScoreFile(['Soprano', 'Alto', 'Tenor', 'Bass', 'Violoncello']));
       await waitForText(page, 'Which parts will you play?');
+    },
+  },
+  {
+    name: 'library-importing',
+    async open(page) {
+      await stallStorage(page, 'findPieceByContent');
+      await importFile(page, createScoreFile(['Piano']));
+      await waitForText(page, 'Reading the score');
+    },
+  },
+  {
+    name: 'library-import-notice',
+    async open(page) {
+      const xml = writeMusicXml([{ bars: [writeNote('C4'), writeNote('C9')] }]);
+      await importFile(page, { name: 'High notes.musicxml', buffer: Buffer.from(xml) });
+      await waitForText(page, 'was added');
     },
   },
   {

@@ -59,6 +59,31 @@ export const PLAYER_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'player-grade-no-keyboard',
+    open: (page) => openPlayer(page, { mode: 'grade' }),
+  },
+  {
+    name: 'player-count-in',
+    async open(page) {
+      await openPlayer(page, { pieceId: 'ode-to-joy', tempoPct: 40 });
+      await pressButton(page, 'Start playing');
+      await waitForText(page, 'Count-in');
+      await page.evaluate(() => {
+        const timeMs = clefstep.services.clock.getTimeMs();
+        Object.assign(clefstep.services.clock, { getTimeMs: () => timeMs });
+      });
+    },
+  },
+  {
+    name: 'player-ended',
+    isPluggedIn: true,
+    playingStyle: 'learner',
+    async open(page) {
+      await openPlayer(page, { pieceId: 'mary-had-a-little-lamb' });
+      await skipTimeUntil(page.getByText('You reached the end'));
+    },
+  },
+  {
     name: 'player-leave',
     isPluggedIn: true,
     playingStyle: 'learner',

@@ -3,10 +3,16 @@ import type { Page } from '@playwright/test';
 import { failStorage, fillDisk, stallStorage, switchApps } from '@/scripts/preview/faults';
 import { navigateTo, pressButton } from '@/scripts/preview/previewPage';
 
+import { storePiece } from '../sampleRecords';
 import { type Scenario, skipTimeUntil, waitForText } from '../scenario';
 
 const STORED_PIECE_ID = 'minuet-in-g';
 const LEARNER = { isPluggedIn: true, playingStyle: 'learner' } as const;
+const LONG_PIECE_NOTATION = `title: Perpetuum Mobile in C major, from Twelve Studies for the Independence of the Hands
+meter: 2/4
+tempo: 240
+R: ${'C5/4 E | G E | '.repeat(40)}
+L: ${'C3/2 | G2 | '.repeat(40)}`;
 
 async function openStoredReport(page: Page): Promise<void> {
   const [{ id }] = await page.evaluate(
@@ -17,13 +23,13 @@ async function openStoredReport(page: Page): Promise<void> {
   await waitForText(page, 'Loop worst bars');
 }
 
-async function openAbsentReport(page: Page, expectedText: string): Promise<void> {
+async function openUnknownRun(page: Page, expectedText: string): Promise<void> {
   await navigateTo(page, 'Report', { pieceId: STORED_PIECE_ID, runId: 'deleted' });
   await waitForText(page, expectedText);
 }
 
-async function startGradedRun(page: Page): Promise<void> {
-  await navigateTo(page, 'Player', { pieceId: 'mary-had-a-little-lamb', mode: 'grade' });
+async function startGradedRun(page: Page, pieceId = 'mary-had-a-little-lamb'): Promise<void> {
+  await navigateTo(page, 'Player', { pieceId, mode: 'grade' });
   await page.getByRole('toolbar').waitFor();
 }
 
@@ -75,6 +81,16 @@ export const REPORT_SCENARIOS: Scenario[] = [
     async open(page) {
       await startGradedRun(page);
       await skipToScore(page);
+    },
+  },
+  {
+    name: 'report-long-piece',
+    ...LEARNER,
+    async open(page) {
+      await startGradedRun(page, await storePiece(page, LONG_PIECE_NOTATION));
+      await skipToScore(page);
+      await pressButton(page, /^Bars 41 to 42,/);
+      await page.getByLabel('Show all bars').waitFor();
     },
   },
   {
@@ -131,17 +147,17 @@ export const REPORT_SCENARIOS: Scenario[] = [
     name: 'report-loading',
     async open(page) {
       await stallStorage(page, 'getRun');
-      await openAbsentReport(page, 'Opening the report');
+      await openUnknownRun(page, 'Opening the report');
     },
   },
   {
     name: 'report-error',
     async open(page) {
       await failStorage(page, 'getRun');
-      await openAbsentReport(page, 'This report could not be opened');
+      await openUnknownRun(page, 'This report could not be opened');
     },
   },
-  { name: 'report-missing', open: (page) => openAbsentReport(page, 'Go back') },
+  { name: 'report-missing', open: (page) => openUnknownRun(page, 'Go back') },
   {
     name: 'report-scoring-guide',
     async open(page) {
