@@ -46,7 +46,7 @@ function OpenImportDialog({
         return {
           icon: 'keyboard',
           title: 'Which parts will you play?',
-          message: 'They are joined into one piano score.',
+          message: `This file has ${state.parts.length} parts. Those you choose are joined into one piano score.`,
           children: <PartList parts={state.parts} selectedPartIds={partIds} onChange={setChangedPartIds} />,
           actions: (
             <>

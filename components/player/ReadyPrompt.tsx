@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeysWidth } from '@/components/keyboard/useKeysWidth';
 import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/components/ui/useLayout';
 import { findRangeSuggestion, type RangeSuggestion } from '@/engine/playback/keyRange';
@@ -20,13 +20,13 @@ export interface ReadyPromptProps {
 }
 
 const NARROW_KEYS_TEXT = 'Keys too narrow?';
-const REMEDY_TIPS: Record<RangeSuggestion['kind'], string> = {
+const SUGGESTION_TIPS: Record<RangeSuggestion['kind'], string> = {
   hand: 'Try one hand, a shorter loop or a keyboard.',
   loop: 'Try a shorter loop or a keyboard.',
   keyboard: 'This music is easier on a keyboard.',
 };
 
-function useRangeRemedy({
+function useRangeSuggestion({
   player,
   score,
   passage,
@@ -35,8 +35,7 @@ function useRangeRemedy({
 }: SessionModel): RangeSuggestion | undefined {
   const tools = usePlayerState(player, (state) => state.tools);
   const barIndex = usePlayerState(player, getBarIndex);
-  const insets = useSafeAreaInsets();
-  const keyboardWidth = useLayout().width - insets.left - insets.right;
+  const keyboardWidth = useKeysWidth();
   return useMemo(() => {
     if (inputKind !== 'screen') return undefined;
     return findRangeSuggestion({ bars: score.bars, passage, barIndex, tools, lockedTools, keyboardWidth });
@@ -47,7 +46,7 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   const { player, controls, score, mode, lockedTools, inputKind } = session;
   const { pacing, loop } = usePlayerState(player, (state) => state.tools);
   const isAtFirstBar = usePlayerState(player, (state) => state.playedBarIndex === 0);
-  const remedy = useRangeRemedy(session);
+  const suggestion = useRangeSuggestion(session);
   const { isLargeText, isTablet } = useLayout();
   const startText = describeStart(pacing, inputKind);
   // With large text on a phone, a tip would make the prompt cover the lower staff.
@@ -55,8 +54,8 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   const seekTip =
     hasTips && mode === 'play' ? 'Tap a bar to start there, or hold and drag to loop.' : undefined;
   const loopTip = hasTips ? 'Hold a bar and drag to loop others.' : undefined;
-  const remedyText =
-    remedy && (hasTips ? `${NARROW_KEYS_TEXT} ${REMEDY_TIPS[remedy.kind]}` : NARROW_KEYS_TEXT);
+  const suggestionText =
+    suggestion && (hasTips ? `${NARROW_KEYS_TEXT} ${SUGGESTION_TIPS[suggestion.kind]}` : NARROW_KEYS_TEXT);
   const leaveButton = mode !== 'play' && <Button label="Leave" variant="text" onPress={onLeave} />;
   const connectButton = (
     <Button
@@ -67,18 +66,20 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
     />
   );
 
-  function renderRemedyButton(chosenRemedy: RangeSuggestion): ReactElement {
-    if (chosenRemedy.kind === 'keyboard') return connectButton;
-    if (chosenRemedy.kind === 'loop') {
-      const label = `Loop ${formatBarRange(chosenRemedy.loop, score.bars)}`;
-      return <Button label={label} variant="secondary" onPress={() => controls.setLoop(chosenRemedy.loop)} />;
+  function renderSuggestionButton(shownSuggestion: RangeSuggestion): ReactElement {
+    if (shownSuggestion.kind === 'keyboard') return connectButton;
+    if (shownSuggestion.kind === 'loop') {
+      const label = `Loop ${formatBarRange(shownSuggestion.loop, score.bars)}`;
+      return (
+        <Button label={label} variant="secondary" onPress={() => controls.setLoop(shownSuggestion.loop)} />
+      );
     }
-    const label = chosenRemedy.hand === 'R' ? 'Right hand only' : 'Left hand only';
+    const label = shownSuggestion.hand === 'R' ? 'Right hand only' : 'Left hand only';
     return (
       <Button
         label={label}
         variant="secondary"
-        onPress={() => controls.changeTools({ hands: [chosenRemedy.hand] })}
+        onPress={() => controls.changeTools({ hands: [shownSuggestion.hand] })}
       />
     );
   }
@@ -93,16 +94,16 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   }
   if (loop && !lockedTools.includes('loop')) {
     return (
-      <PromptBar icon="loop" title={startText} message={remedyText ?? loopTip}>
+      <PromptBar icon="loop" title={startText} message={suggestionText ?? loopTip}>
         <LoopSteppers session={session} loop={loop} />
       </PromptBar>
     );
   }
-  if (remedy) {
+  if (suggestion) {
     return (
-      <PromptBar icon="keyboard" title={hint ?? startText} message={remedyText}>
+      <PromptBar icon="keyboard" title={hint ?? startText} message={suggestionText}>
         {leaveButton}
-        {renderRemedyButton(remedy)}
+        {renderSuggestionButton(suggestion)}
       </PromptBar>
     );
   }

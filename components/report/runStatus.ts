@@ -33,7 +33,9 @@ function describeRightNotes({ passes }: RunGrade): string {
   // "7 of 7 notes right" beside a score below 100 would look like a mistake.
   if (rightCount === noteCount && wrongCount > 0)
     return `Every note, plus ${formatCount(wrongCount, 'wrong key')}`;
-  return `${rightCount.toLocaleString('en-GB')} of ${noteCount.toLocaleString('en-GB')} notes right`;
+  // An early or late note has the correct pitch, so "right" alone would suggest wrong keys.
+  const outcomeText = countResults('early') + countResults('late') > 0 ? 'on time' : 'right';
+  return `${rightCount.toLocaleString('en-GB')} of ${noteCount.toLocaleString('en-GB')} notes ${outcomeText}`;
 }
 
 /** The text beside the score. `storedRun` is absent until the run is saved, and for a run that never is. */
