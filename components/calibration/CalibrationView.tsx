@@ -14,8 +14,8 @@ import { CalibrationGuideCard } from './CalibrationGuideCard';
 import { InputProfileCard } from './InputProfileCard';
 
 const KEY_RANGE = { lowestPitch: MIDDLE_C_PITCH, highestPitch: MIDDLE_C_PITCH + 12 };
-const KEYBOARD_HEIGHT = 116;
-const TALL_KEYBOARD_HEIGHT = 200;
+const KEYBOARD_HEIGHT_FRACTION = 0.3;
+const MAX_KEYBOARD_HEIGHT = 200;
 
 interface CalibrationViewProps extends AttemptProps {
   /** Undefined for the on-screen keys. */
@@ -34,13 +34,14 @@ export function CalibrationView({
   onKeyUp,
   ...attempt
 }: CalibrationViewProps): ReactElement {
-  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
+  const { height, isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
   const isStacked = isPortrait || isLargeText;
   const isLargePhoneText = isLargeText && !isTablet;
   const isKeyboard = deviceName !== undefined;
   // With large text on a phone the keys would cover Start, so they appear with the attempt.
   const areKeysVisible = !isKeyboard && (attempt.isRunning || !isLargePhoneText);
-  const keyboardHeight = isTallTablet ? TALL_KEYBOARD_HEIGHT : KEYBOARD_HEIGHT;
+  const keyboardHeight = Math.min(MAX_KEYBOARD_HEIGHT, Math.round(height * KEYBOARD_HEIGHT_FRACTION));
+  const hasGuide = isTallTablet || (isTablet && isKeyboard);
   return (
     <Screen
       isScrollable
@@ -65,7 +66,7 @@ export function CalibrationView({
         />
         <View style={[styles.details, !isStacked && styles.detailsColumn]}>
           <InputProfileCard isKeyboard={isKeyboard} profile={profile} onChange={onChangeProfile} />
-          {isTallTablet && <CalibrationGuideCard />}
+          {hasGuide && <CalibrationGuideCard />}
         </View>
       </View>
     </Screen>

@@ -6,6 +6,8 @@ import { waitForText } from './scenario';
 
 const LONG_TITLE =
   'Variations on a Theme from an Unfinished Opera, for the Left Hand and the Right, Op. 142 No. 3';
+/** Longer than the toast that confirms an import. */
+const TOAST_TIMEOUT_MS = 4000;
 const SCALE_BARS = ['CDEF', 'GAGF', 'EFED', 'CEGC'];
 
 function writePart(id: string): string {
@@ -40,6 +42,7 @@ export function createScoreFile(partNames: string[]): { name: string; buffer: Bu
 export async function importLongTitle(page: Page): Promise<string> {
   await importFile(page, createScoreFile(['Piano']));
   await waitForText(page, /^Imported · 4 bars/);
+  await page.clock.fastForward(TOAST_TIMEOUT_MS);
   const [{ id }] = await page.evaluate(() => clefstep.services.storage.listImportedPieces());
   return id;
 }

@@ -11,7 +11,7 @@ const CONTROL_SELECTOR = ['button', 'tab', 'switch', 'radio', 'checkbox', 'slide
   .concat('input')
   .join();
 /** Piano keys and bars are as wide as the music allows. The bar sheet's full-size buttons also reach every bar. */
-const MUSIC_LABEL = /^([A-G][♯♭]?\d|Bars? \d)/;
+const MUSIC_LABEL = /^([A-G][♯♭]?\d|Bars? \d|Pickup)/;
 
 /** One state of each screen that has other controls on a tablet. */
 const TABLET_SCENARIO_NAME =
