@@ -51,7 +51,7 @@ export function estimateBarWidth(bar: Bar): number {
       extraWidthsByTick.set(chord.tick, Math.max(extraWidth, extraWidthsByTick.get(chord.tick) ?? 0));
     }
   }
-  const ticks = Float64Array.from(extraWidthsByTick.keys()).sort();
+  const ticks = [...extraWidthsByTick.keys()].sort((first, second) => first - second);
   for (let index = 0; index < ticks.length; index++) {
     const nextTick = ticks[index + 1] ?? bar.durationTicks;
     const symbolWidth = HEAD_WIDTH + (extraWidthsByTick.get(nextTick) ?? 0);
