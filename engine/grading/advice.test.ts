@@ -32,9 +32,9 @@ const FAULTS = [
     sentence: 'You drag behind the beat.',
   },
   {
-    name: 'an uneven hand',
+    name: 'an unsteady hand',
     edit: editBar(1, 'R', ({ timeMs }) => ({ timeMs: timeMs + (timeMs % 2000 === 0 ? 120 : -120) })),
-    sentence: 'The right hand is uneven.',
+    sentence: 'The right hand does not keep a steady beat.',
   },
   {
     name: 'a repeated wrong key',
@@ -132,4 +132,9 @@ it('names two faults, the costlier first', () => {
     note.hand === 'L' ? { timeMs: timeMs + 110 } : note.pitch === 69 && [],
   );
   expect(getAdviceFor({ edit }).message).toBe('The left hand comes in late. The right hand misses the A4.');
+});
+
+it('names two faults of one hand in one sentence', () => {
+  const edit = editBar(1, 'R', ({ pitch, timeMs }) => (pitch === 69 ? [] : { timeMs: timeMs + 110 }));
+  expect(getAdviceFor({ edit }).message).toBe('The right hand misses the A4, and comes in late.');
 });

@@ -12,6 +12,11 @@ export interface Advice {
   message: string;
 }
 
+interface Clause {
+  subject: string;
+  predicate: string;
+}
+
 const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 
 const DYNAMIC_WORDS: Record<DynamicLevel, string> = {
@@ -40,18 +45,24 @@ function formatCountWord(count: number): string {
   return COUNT_WORDS[count - 1] ?? String(count);
 }
 
-/** A sentence about one hand, or about the player when the fault is in both. */
-function describeAction(hand: Hand | undefined, handAction: string, playerAction: string): string {
-  return hand ? `The ${HAND_NAMES[hand]} ${handAction}.` : `You ${playerAction}.`;
+/** A clause about one hand, or about the player when the fault is in both. */
+function describeAction(
+  hand: Hand | undefined,
+  handAction: string,
+  playerAction: string = handAction,
+): Clause {
+  return hand
+    ? { subject: `The ${HAND_NAMES[hand]}`, predicate: handAction }
+    : { subject: 'You', predicate: playerAction };
 }
 
-/** One sentence. `bars` are the bars that the diagnosis describes. */
-function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
+/** `bars` are the bars that the diagnosis describes. */
+function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): Clause {
   switch (diagnosis.kind) {
     case 'repeated_wrong_key': {
       const played = formatPitch(diagnosis.playedPitch, bars[0].key.fifths);
       const expected = formatWrittenPitch(diagnosis.expectedPitch, bars);
-      return `The ${HAND_NAMES[diagnosis.hand]} keeps playing ${played} instead of ${expected}.`;
+      return describeAction(diagnosis.hand, `keeps playing ${played} instead of ${expected}`);
     }
     case 'missed_notes': {
       const { hand, pitch, count } = diagnosis;
@@ -59,14 +70,19 @@ function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
         pitch === undefined ? `${formatCountWord(count)} notes` : `the ${formatWrittenPitch(pitch, bars)}`;
       return describeAction(hand, `misses ${notes}`, `miss ${notes}`);
     }
-    case 'wrong_keys':
-      return `You play ${formatCountWord(diagnosis.count)} wrong ${diagnosis.count === 1 ? 'key' : 'keys'}.`;
+    case 'wrong_keys': {
+      const { count } = diagnosis;
+      return {
+        subject: 'You',
+        predicate: `play ${formatCountWord(count)} wrong ${count === 1 ? 'key' : 'keys'}`,
+      };
+    }
     case 'rushing':
       return describeAction(diagnosis.hand, 'rushes ahead of the beat', 'rush ahead of the beat');
     case 'dragging':
       return describeAction(diagnosis.hand, 'comes in late', 'drag behind the beat');
     case 'unsteady':
-      return diagnosis.hand ? `The ${HAND_NAMES[diagnosis.hand]} is uneven.` : 'The rhythm is uneven.';
+      return describeAction(diagnosis.hand, 'does not keep a steady beat', 'do not keep a steady beat');
     case 'split_chords':
       return describeAction(diagnosis.hand, 'splits its chords', 'split the chords');
     case 'short_notes':
@@ -74,12 +90,25 @@ function describeDiagnosis(diagnosis: Diagnosis, bars: Bar[]): string {
     case 'long_notes':
       return describeAction(diagnosis.hand, 'holds notes too long', 'hold notes too long');
     case 'ignored_dynamic':
-      return `The passage marked ${DYNAMIC_WORDS[diagnosis.level]} is too ${diagnosis.isTooLoud ? 'loud' : 'soft'}.`;
+      return {
+        subject: `The passage marked ${DYNAMIC_WORDS[diagnosis.level]}`,
+        predicate: diagnosis.isTooLoud ? 'is too loud' : 'is too soft',
+      };
     case 'late_pedal':
-      return 'The pedal changes late.';
+      return { subject: 'The pedal', predicate: 'changes late' };
     case 'missed_pedal':
-      return 'The pedal does not follow the marks.';
+      return { subject: 'The pedal', predicate: 'does not follow the marks' };
   }
+}
+
+/** Clauses with the same subject share one sentence. */
+function formatSentences(clauses: Clause[]): string[] {
+  return [...new Set(clauses.map(({ subject }) => subject))].map((subject) => {
+    const predicates = clauses
+      .filter((clause) => clause.subject === subject)
+      .map(({ predicate }) => predicate);
+    return `${subject} ${predicates.join(', and ')}.`;
+  });
 }
 
 /** A whole run of 100 in which every note was right and no key was wrong. */
@@ -97,15 +126,17 @@ export function getAdvice(grade: RunGrade, bars: Bar[]): Advice {
   }
   const { firstBarIndex, lastBarIndex } = practiceRange ?? barRange;
   const describedBars = bars.slice(firstBarIndex, lastBarIndex + 1);
-  const sentences = diagnoses.map((diagnosis) => describeDiagnosis(diagnosis, describedBars));
+  const clauses = diagnoses.map((diagnosis) => describeDiagnosis(diagnosis, describedBars));
   if (!practiceRange) {
-    const message = [`Every bar you played scored ${GOOD_SCORE} or more.`, ...sentences.slice(0, 1)].join(
-      ' ',
-    );
+    const message = [
+      `Every bar you played scored ${GOOD_SCORE} or more.`,
+      ...formatSentences(clauses.slice(0, 1)),
+    ].join(' ');
     return { title: 'No weak bars', message };
   }
   return {
     title: `Practise ${formatBarRange(practiceRange, bars)}`,
-    message: sentences.join(' ') || 'Small mistakes add up here, with no one fault standing out.',
+    message:
+      formatSentences(clauses).join(' ') || 'Small mistakes add up here, with no one fault standing out.',
   };
 }
