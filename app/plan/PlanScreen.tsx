@@ -54,7 +54,10 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
     );
   }
   return (
-    <Screen header={<ScreenHeader title="Practice plan" subtitle={title} onBack={navigation.goBack} />}>
+    <Screen
+      isBottomFlush={content.status === 'draft'}
+      header={<ScreenHeader title="Practice plan" subtitle={title} onBack={navigation.goBack} />}
+    >
       {content.status === 'loading' && <LoadingState label="Reading every bar" />}
       {content.status === 'read_failed' && <LoadErrorState subject="This plan" onRetry={retry} />}
       {content.status === 'draft' && (

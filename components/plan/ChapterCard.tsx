@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
-import { Spacing } from '@/constants/layout';
+import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { isReviewDue } from '@/engine/planning/planProgress';
 import { formatDay } from '@/engine/progress/progressText';
 import type { Chapter, Passage } from '@/types/plan';
@@ -19,7 +19,6 @@ import { describeChapterHeading } from './planText';
 
 /** With more passages than this, a phone omits the preview. */
 const MAX_PASSAGES_BESIDE_PREVIEW = 2;
-const MIN_FULL_SCORE_HEIGHT = 740;
 
 interface ChapterCardProps {
   chapter: Chapter;
@@ -48,24 +47,26 @@ export function ChapterCard({
   skipAction,
   onStart,
 }: ChapterCardProps): ReactElement {
-  const { isTablet, isLargeText, height } = useLayout();
+  const { isTablet, isTallTablet, isLargeText } = useLayout();
   // With large text on a phone the preview goes last, so that the first passage is visible without scrolling.
   const isPreviewLast = isLargeText && !isTablet;
   const { passages, finalPassage } = chapter;
   const hasPreview = isTablet || passages.length <= MAX_PASSAGES_BESIDE_PREVIEW;
+  const stateText = (!isTablet || finalPassage.passedAt !== undefined) && (
+    <AppText color={Colors.secondaryText}>{describeChapterState(chapter, nextPassage, currentDate)}</AppText>
+  );
   const heading = (
     <View style={styles.heading}>
-      <View style={styles.headingText}>
-        <AppText role="heading" variant="section">
-          {describeChapterHeading(chapter, score.bars)}
-        </AppText>
-        {(!isTablet || finalPassage.passedAt !== undefined) && (
-          <AppText color={Colors.secondaryText}>
-            {describeChapterState(chapter, nextPassage, currentDate)}
+      <View style={styles.titleRow}>
+        <View style={styles.headingText}>
+          <AppText role="heading" variant="section">
+            {describeChapterHeading(chapter, score.bars)}
           </AppText>
-        )}
+          {!isLargeText && stateText}
+        </View>
+        {skipAction && <Button {...skipAction} variant="text" />}
       </View>
-      {skipAction && <Button {...skipAction} variant="text" />}
+      {isLargeText && stateText}
     </View>
   );
   const rows = passages.map((passage) => (
@@ -82,7 +83,7 @@ export function ChapterCard({
   ));
 
   // The whole chapter's music scrolls, so it is shown only where the card itself need not.
-  if (isTablet && !isLargeText && height >= MIN_FULL_SCORE_HEIGHT) {
+  if (isTallTablet && !isLargeText) {
     return (
       <Card style={[styles.card, styles.tabletCard]}>
         {heading}
@@ -114,15 +115,10 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingTop: 10, paddingBottom: Spacing.xs },
   tabletCard: { paddingHorizontal: Spacing.xl, paddingTop: Spacing.lg, paddingBottom: Spacing.xs },
-  heading: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: Spacing.xs,
-    paddingBottom: Spacing.sm,
-  },
+  heading: { paddingBottom: Spacing.sm },
+  titleRow: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
   headingText: { flex: 1 },
-  preview: { flexGrow: 1, minHeight: 104, marginBottom: Spacing.sm },
+  preview: { flexGrow: 1, minHeight: 88, marginBottom: Spacing.sm },
   tallPreview: { minHeight: 170, marginVertical: Spacing.sm },
   growingRow: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Pill } from '@/components/ui/Pill';
+import { useScreenPadding } from '@/components/ui/Screen';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
@@ -38,10 +39,13 @@ interface PlanDraftViewProps {
 export function PlanDraftView(props: PlanDraftViewProps): ReactElement {
   const { draft, score, isLocked, renewalDate, isSaving, onSave, onPlayWithLoop } = props;
   const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { bottom } = useScreenPadding();
   const gap = isTablet ? Spacing.lg : 10;
   const chapters = listChapters(draft);
   const dateText = format(renewalDate, RENEWAL_DATE_FORMAT);
-  const sizeText = `${formatCount(chapters.length, 'chapter')}, ${formatCount(draft.passages.length, 'passage')}`;
+  const sizeText = [formatCount(chapters.length, 'chapter'), formatCount(draft.passages.length, 'passage')]
+    .map((text) => text.replace(' ', '\u00a0'))
+    .join(', ');
   const isSingleColumn = isPortrait || (isLargeText && !isTablet);
 
   const hero = (
@@ -77,7 +81,7 @@ export function PlanDraftView(props: PlanDraftViewProps): ReactElement {
     <ScrollView
       alwaysBounceVertical={false}
       style={styles.fill}
-      contentContainerStyle={[styles.column, { gap }]}
+      contentContainerStyle={[styles.column, { gap, paddingBottom: bottom }]}
     >
       {hero}
       {isTablet && jobSummary}
@@ -88,7 +92,7 @@ export function PlanDraftView(props: PlanDraftViewProps): ReactElement {
   return (
     <View style={[styles.fill, styles.row, { gap }]}>
       {mainColumn}
-      <Card style={[styles.fill, styles.outlineCard]}>
+      <Card style={[styles.fill, styles.outlineCard, { marginBottom: bottom }]}>
         <ScrollView alwaysBounceVertical={false} tabIndex={0}>
           {outline}
         </ScrollView>

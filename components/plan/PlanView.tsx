@@ -40,7 +40,7 @@ function findSkipTarget(plan: Plan, chapter: Chapter, nextPassage: Passage | und
 export function PlanView(props: PlanViewProps): ReactElement {
   const { plan, score, currentDate, isKeyboardConnected, isRegenerating } = props;
   const { onStart, onSkipTo, onPlayPiece, onRegenerate, onBack } = props;
-  const { isTablet } = useLayout();
+  const { isTablet, isTallTablet } = useLayout();
   const listLayout = useChapterListLayout();
   const { bottom } = useScreenPadding();
   const chapters = useMemo(() => listChapters(plan), [plan]);
@@ -61,7 +61,7 @@ export function PlanView(props: PlanViewProps): ReactElement {
       ? { label: 'Skip', accessibilityLabel: 'Skip this passage' }
       : { label: 'Go here next', accessibilityLabel: 'Go here next' };
   const hasList = chapters.length > 1;
-  const hasProgressCard = hasList && isTablet && !listLayout.isCompact;
+  const hasProgressCard = hasList && isTallTablet && !listLayout.isCompact;
   const pieceAction = isKeyboardConnected
     ? ({ label: 'Grade it', icon: 'award', onPress: () => onPlayPiece('grade') } as const)
     : ({ label: 'Play it', icon: 'play', onPress: () => onPlayPiece('play') } as const);

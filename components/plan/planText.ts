@@ -20,9 +20,9 @@ export function describeChapter({ number, finalPassage }: Chapter, bars: Bar[]):
   return number === WEAK_BARS_CHAPTER ? `Weak ${barText}` : capitalizeText(barText);
 }
 
-export function describeChapterHeading({ number, finalPassage }: Chapter, bars: Bar[]): string {
-  const name = number === WEAK_BARS_CHAPTER ? 'From your last grade' : `Chapter ${number}`;
-  return `${name} · ${describeChapterBars(finalPassage, bars)}`;
+export function describeChapterHeading(chapter: Chapter, bars: Bar[]): string {
+  if (chapter.number === WEAK_BARS_CHAPTER) return describeChapter(chapter, bars);
+  return `Chapter ${chapter.number} · ${describeChapterBars(chapter.finalPassage, bars)}`;
 }
 
 /** "Bars 5–8 · 60% tempo". */

@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconWell } from '@/components/ui/IconWell';
-import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
@@ -16,8 +15,9 @@ import { Radius, Spacing } from '@/constants/layout';
 import type { NextStep } from '@/types/activity';
 
 import { HeroHeading } from './HeroHeading';
+import { MissTiles } from './MissTiles';
 
-const MAX_MISS_COUNT = 8;
+const MIN_LARGE_TABLET_WIDTH = 1300;
 /** At the default text size. The buttons wrap below the progress before it gets narrower. */
 const MIN_PROGRESS_WIDTH = 140;
 
@@ -29,22 +29,20 @@ interface NextStepCardProps {
 }
 
 function StepPreview({ step: { unit, excerpt, missNames, title } }: { step: NextStep }): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, width } = useLayout();
+  const tabletStaffSpace = width >= MIN_LARGE_TABLET_WIDTH ? 11 : 8.5;
   if (unit) return <UnitPreview unit={unit} />;
   if (excerpt) {
     const label = `The music of ${title}`;
     return (
-      <ScorePreview score={excerpt} maxStaffSpace={isTablet ? 8.5 : undefined} accessibilityLabel={label} />
+      <ScorePreview
+        score={excerpt}
+        maxStaffSpace={isTablet ? tabletStaffSpace : undefined}
+        accessibilityLabel={label}
+      />
     );
   }
-  if (!missNames) return <IconWell icon="note" size={64} isRound />;
-  return (
-    <View style={styles.misses}>
-      {missNames.slice(0, MAX_MISS_COUNT).map((name, index) => (
-        <Pill key={index} label={name} isLarge />
-      ))}
-    </View>
-  );
+  return missNames ? <MissTiles names={missNames} /> : <IconWell icon="note" size={64} isRound />;
 }
 
 export function NextStepCard({ step, onStart, onOpenPlan, style }: NextStepCardProps): ReactElement {
@@ -64,21 +62,19 @@ export function NextStepCard({ step, onStart, onOpenPlan, style }: NextStepCardP
   );
   const footer = (
     <View style={styles.footer}>
-      <View style={[styles.progress, { flexBasis: MIN_PROGRESS_WIDTH * fontScale }]}>
-        {progress && (
-          <>
-            <AppText variant="caption" color={Colors.heroSecondaryText}>
-              {progress.text}
-            </AppText>
-            <ProgressBar fraction={progress.fraction} isOnHero />
-          </>
-        )}
-      </View>
-      <View style={styles.actions}>
+      {progress && (
+        <View style={[styles.progress, { flexBasis: MIN_PROGRESS_WIDTH * fontScale }]}>
+          <AppText variant="caption" color={Colors.heroSecondaryText}>
+            {progress.text}
+          </AppText>
+          <ProgressBar fraction={progress.fraction} isOnHero />
+        </View>
+      )}
+      <View style={[styles.actions, !progress && styles.fill]}>
         {isTablet && route.name === 'CoachPlayer' && (
           <Button label="See plan" variant="heroSecondary" onPress={() => onOpenPlan(route.params.pieceId)} />
         )}
-        <Button {...startAction} variant="hero" onPress={onStart} />
+        <Button {...startAction} variant="hero" onPress={onStart} style={!progress && styles.fill} />
       </View>
     </View>
   );
@@ -108,7 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: Radius.control,
   },
   tallPreview: { minHeight: 180 },
-  misses: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: Spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -118,5 +113,6 @@ const styles = StyleSheet.create({
     rowGap: Spacing.md,
   },
   progress: { flexGrow: 1, gap: Spacing.xs },
+  fill: { flexGrow: 1 },
   actions: { flexDirection: 'row', gap: Spacing.sm },
 });

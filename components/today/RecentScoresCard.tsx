@@ -16,10 +16,12 @@ const ROW_COUNTS = { phone: 3, portraitTablet: 5, tablet: 7 };
 
 interface RecentScoresCardProps {
   rows: ScoreRow[];
+  /** Omits the icon of the empty state. */
+  isCompact: boolean;
   onOpen(row: ScoreRow): void;
 }
 
-export function RecentScoresCard({ rows, onOpen }: RecentScoresCardProps): ReactElement {
+export function RecentScoresCard({ rows, isCompact, onOpen }: RecentScoresCardProps): ReactElement {
   const { isTablet, isPortrait, isLargeText } = useLayout();
   const tabletRowCount = isPortrait ? ROW_COUNTS.portraitTablet : ROW_COUNTS.tablet;
   const maxRowCount = isTablet ? tabletRowCount : ROW_COUNTS.phone;
@@ -44,8 +46,8 @@ export function RecentScoresCard({ rows, onOpen }: RecentScoresCardProps): React
         />
       ))}
       {(isEmpty || (isTablet && rows.length < maxRowCount / 2)) && (
-        <View style={styles.empty}>
-          <IconWell icon="award" size={44} isRound />
+        <View style={[styles.empty, isCompact && styles.compactEmpty]}>
+          {!isCompact && <IconWell icon="award" size={44} isRound />}
           <AppText variant="caption" color={Colors.secondaryText} isCentered>
             {isEmpty
               ? 'Your scores from Grade, Coach and the path appear here.'
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: 14, paddingTop: 10, paddingBottom: 2 },
   tabletCard: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.lg, paddingBottom: Spacing.xs },
   row: { minHeight: MIN_TARGET_SIZE + 2, paddingVertical: 2 },
+  compactEmpty: { paddingVertical: Spacing.xs },
   empty: {
     flexGrow: 1,
     alignItems: 'center',

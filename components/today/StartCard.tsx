@@ -26,8 +26,8 @@ interface StartCardProps {
 /** Shown in place of `NextStepCard` when there is no step. */
 export function StartCard(props: StartCardProps): ReactElement {
   const { hasPractised, isPathFinished, onStartPath, onOpenLibrary, onImport, style } = props;
-  const { isTablet, isLargeText } = useLayout();
-  const tabletDiagramHeight = isLargeText ? 200 : 270;
+  const { isTablet, isTallTablet, isLargeText } = useLayout();
+  const tabletDiagramHeight = isTallTablet && !isLargeText ? 270 : 180;
   const mainAction = isPathFinished
     ? ({ label: 'Choose a piece', icon: 'library', onPress: onOpenLibrary } as const)
     : ({ label: 'Start the path', icon: 'route', onPress: onStartPath } as const);

@@ -63,7 +63,13 @@ export function TodayView({
     />
   );
   const weekCard = <WeekCard week={week} currentDate={currentDate} />;
-  const scoresCard = <RecentScoresCard rows={scoreRows} onOpen={({ route }) => onOpenRoute(route)} />;
+  const scoresCard = (
+    <RecentScoresCard
+      rows={scoreRows}
+      isCompact={!isTablet && shortcuts.length > 0}
+      onOpen={({ route }) => onOpenRoute(route)}
+    />
+  );
   const columnStyle = [styles.column, { gap, paddingBottom: bottom }];
 
   if (isPortrait || (isLargeText && !isTablet)) {

@@ -55,8 +55,8 @@ export function listShortcuts(
   { isTablet, isPathStarted }: { isTablet: boolean; isPathStarted: boolean },
 ): Shortcut[] {
   const listedSteps = steps.slice(1).filter(({ label }) => isTablet || label === 'Review');
-  // A piece's step replaces the card that starts the path.
-  const hasPathShortcut = !isPathStarted && steps.at(0)?.route.name === 'PieceDetail';
+  // A step replaces the card that starts the path, and a player without a plan may still need it.
+  const hasPathShortcut = !isPathStarted && steps.length > 0 && steps[0].route.name !== 'CoachPlayer';
   const shortcuts = [...listedSteps.map(createStepShortcut), ...(hasPathShortcut ? [PATH_SHORTCUT] : [])];
   return isTablet ? [...shortcuts, ...TOOL_SHORTCUTS].slice(0, TABLET_SHORTCUT_COUNT) : shortcuts;
 }

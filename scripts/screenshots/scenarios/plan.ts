@@ -83,7 +83,7 @@ export const PLAN_SCENARIOS: Scenario[] = [
     async open(page) {
       const grade = { practiceRange: { firstBarIndex: 12, lastBarIndex: 14 }, passes: [] };
       await makeUpdatedPlan(page, 'minuet-in-g', (plan) => applyGradeRun(plan, grade));
-      await waitForText(page, /^From your last grade/);
+      await waitForText(page, /^Weak bars/);
     },
   },
   {
