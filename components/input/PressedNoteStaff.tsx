@@ -10,7 +10,14 @@ import type { KeyPress } from '@/types/inputChoice';
 const STAFF_SPACE = 14;
 const NOTE_COUNT = 5;
 
-/** One staff's part: a semibreve for each pitch that `isOnStaff` accepts, and a spacer for every other beat. */
+function listShownPitches(presses: readonly KeyPress[]): number[] {
+  return presses
+    .map(({ pitch }) => pitch)
+    .filter((pitch) => isInRange(pitch, PIANO_RANGE))
+    .slice(-NOTE_COUNT);
+}
+
+/** One staff's part: a semibreve for each pitch that `isOnStaff` accepts, and a spacer in each remaining position. */
 function writePart(pitches: number[], isOnStaff: (pitch: number) => boolean): string {
   return Array.from({ length: NOTE_COUNT }, (_, index) => {
     if (index >= pitches.length || !isOnStaff(pitches[index])) return 's/1';
@@ -26,12 +33,8 @@ function writeNotation(pitches: number[]): string {
 
 /** A grand staff with the latest keys pressed. Keys beyond a piano's range are left out. */
 export function PressedNoteStaff({ presses }: { presses: readonly KeyPress[] }): ReactElement {
-  const pitches = presses
-    .map(({ pitch }) => pitch)
-    .filter((pitch) => isInRange(pitch, PIANO_RANGE))
-    .slice(-NOTE_COUNT);
-  const notation = writeNotation(pitches);
-  const score = useMemo(() => compileNotation(notation), [notation]);
+  const score = useMemo(() => compileNotation(writeNotation(listShownPitches(presses))), [presses]);
+  const pitches = listShownPitches(presses);
   const names = pitches.map((pitch) => formatPitch(pitch)).join(', ');
   return (
     <Card variant="score" style={styles.card}>

@@ -63,7 +63,7 @@ function DialogCard({
           tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isWide && styles.shortContent]}
         >
           <View style={styles.heading}>
             {icon && (isTablet || !isLargeText) && <IconWell icon={icon} tone={tone} size={44} />}
@@ -76,7 +76,7 @@ function DialogCard({
           </View>
           {children}
         </ScrollView>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, isWide && styles.shortActions]}>{actions}</View>
       </Animated.View>
     </View>
   );
@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
   wideCard: { maxWidth: 640 },
   largeTextCard: { maxWidth: 720 },
   content: { gap: Spacing.lg, paddingHorizontal: 20, paddingTop: 20 },
+  shortContent: { gap: Spacing.sm, paddingTop: Spacing.lg },
+  shortActions: { paddingTop: Spacing.sm, paddingBottom: Spacing.lg },
   heading: { flexDirection: 'row', gap: Spacing.md },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
   actions: {

@@ -14,6 +14,8 @@ import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 
 const MESSAGE_WIDTH = 440;
+/** Below this height, as above the software keyboard, the icon would hide the title. */
+const MIN_ICON_LAYOUT_HEIGHT = 150;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,11 +30,18 @@ interface EmptyStateProps {
 /** A card that fills its parent, for an empty or error state. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
   const { isLargeText, isTablet, fontScale } = useLayout();
+  const [isShort, setIsShort] = useState(false);
   // With large text on a phone, the icon and a full title would push the actions off the screen.
-  const isCompact = isLargeText && !isTablet;
+  const isCompact = isShort || (isLargeText && !isTablet);
   return (
     <Card style={styles.card}>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < MIN_ICON_LAYOUT_HEIGHT)}
+        contentContainerStyle={styles.content}
+      >
         {!isCompact && <IconWell icon={icon} tone={tone} size={isTablet ? 96 : 64} isRound />}
         <AppText
           role="heading"

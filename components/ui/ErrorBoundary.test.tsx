@@ -1,8 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { PREVIEW_DEVICES } from '@/dev/panel/previewDevices';
+import { renderComponent } from '@/test/harness/renderComponent';
 
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -14,13 +13,10 @@ function renderFailingChild() {
     return <Text>Recovered</Text>;
   }
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const { width, height, insets } = PREVIEW_DEVICES.phone;
-  render(
-    <SafeAreaProvider initialMetrics={{ frame: { x: 0, y: 0, width, height }, insets }}>
-      <ErrorBoundary onError={onError}>
-        <Child />
-      </ErrorBoundary>
-    </SafeAreaProvider>,
+  renderComponent(
+    <ErrorBoundary onError={onError}>
+      <Child />
+    </ErrorBoundary>,
   );
   return { fault, onError };
 }

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.card,
     color: Colors.text,
     fontFamily: Fonts.regular,
+    // Android's font padding sets Poppins off centre.
+    includeFontPadding: false,
   },
   focused: { borderColor: Colors.primary, boxShadow: `0 0 0 3px ${Colors.primaryHalo}` },
 });

@@ -75,6 +75,13 @@ describe('tempo trainer', () => {
     });
   });
 
+  it('returns to the set tempo on setBpm', () => {
+    const program = createMetronomeProgram(TRAINER);
+    program.getEvents(0, 9000);
+    program.setBpm(60);
+    expect(program.getBeat(10_000).bpm).toBe(60);
+  });
+
   it('keeps the tempo that it reached when another setting changes', () => {
     const program = createMetronomeProgram(TRAINER);
     program.getEvents(0, 9000);

@@ -1,11 +1,8 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
-import { FontScaleContext } from '@/components/ui/useLayout';
 import { createFakeMidi } from '@/dev/fakeMidi';
-import { PREVIEW_DEVICES } from '@/dev/panel/previewDevices';
 import { RETURNING_USER_SETTINGS } from '@/dev/returningUser';
 import { createSimulatedPianist } from '@/dev/simulatedPianist';
 import { createStorageServices } from '@/services/storage/createStorageServices';
@@ -13,6 +10,8 @@ import { createFakeAudioOutput } from '@/test/fakes/audioOutput';
 import { createFakeClock } from '@/test/fakes/clock';
 import { createFakeReportSink } from '@/test/fakes/reportSink';
 import { createMemoryStores } from '@/test/fakes/stores';
+
+import { renderComponent } from './renderComponent';
 
 /** A Wednesday evening in local time. */
 const DEFAULT_DATE = new Date(2027, 0, 13, 18);
@@ -77,13 +76,9 @@ export async function renderApp(options = {}) {
   await options.prepare?.(services);
 
   const navigation = createNavigationContainerRef();
-  const { width, height, insets } = PREVIEW_DEVICES[deviceName];
-  const view = render(
-    <SafeAreaProvider initialMetrics={{ frame: { x: 0, y: 0, width, height }, insets }}>
-      <FontScaleContext value={options.fontScale ?? 1}>
-        <App services={services} navigationRef={navigation} onReady={options.onReady} />
-      </FontScaleContext>
-    </SafeAreaProvider>,
+  const view = renderComponent(
+    <App services={services} navigationRef={navigation} onReady={options.onReady} />,
+    { deviceName, fontScale: options.fontScale },
   );
   await advanceTime();
   await advanceTime();
