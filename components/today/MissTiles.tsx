@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { TONES } from '@/components/ui/tones';
 import { useLayout } from '@/components/ui/useLayout';
+import { Colors } from '@/constants/colors';
 import { Radius, Spacing } from '@/constants/layout';
 
 const MAX_TILE_COUNTS = { phone: 4, tablet: 6 };
@@ -23,11 +23,7 @@ export function MissTiles({ names }: { names: string[] }): ReactElement {
     <View style={styles.tiles}>
       {listedNames.map((name, index) => (
         <View key={index} style={[styles.tile, { flexBasis }]}>
-          <AppText
-            variant={areNamesShort ? shortVariant : longVariant}
-            color={TONES.danger.foreground}
-            isCentered
-          >
+          <AppText variant={areNamesShort ? shortVariant : longVariant} color={Colors.missedText} isCentered>
             {name}
           </AppText>
         </View>
@@ -51,6 +47,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: Spacing.xs,
     borderRadius: Radius.control,
-    backgroundColor: TONES.danger.fill,
+    borderWidth: 1,
+    borderColor: Colors.border,
+    backgroundColor: Colors.card,
   },
 });
