@@ -65,16 +65,19 @@ export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps):
   const playedBeats = new Set(isRunning || result ? playedBeatIndexes : []);
   const promptText = isRunning ? RUNNING_TEXT : READY_TEXT;
   const { title, message } = result ? describeResult(result) : promptText;
+  const isCompact = isLargeText && !isTablet;
+  // A compact card has no height for the message once the on-screen keys appear below it.
+  const hasMessage = !(isCompact && isRunning);
   useAnnouncement(result && `${title}. ${message}`);
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
       <View style={styles.heading}>
-        {(isTablet || !isLargeText) && <ResultIcon result={result} />}
+        {!isCompact && <ResultIcon result={result} />}
         <View style={styles.text}>
           <AppText role="heading" variant={isTablet ? 'title' : 'heading'} color={Colors.inverseText}>
             {title}
           </AppText>
-          <AppText color={Colors.heroSecondaryText}>{message}</AppText>
+          {hasMessage && <AppText color={Colors.heroSecondaryText}>{message}</AppText>}
         </View>
       </View>
       <View style={styles.progress}>
