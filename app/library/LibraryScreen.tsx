@@ -11,8 +11,8 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactElement {
   const library = useLibrary();
-  const { isTablet, isPortrait, isLargeText } = useLayout();
-  const hasDetailPane = isTablet && !isPortrait && !isLargeText;
+  const { isTallTablet, isPortrait, isLargeText } = useLayout();
+  const hasDetailPane = isTallTablet && !isPortrait && !isLargeText;
   const [chosenPieceId, setChosenPieceId] = useState<string>();
   const [importedPieceId, setImportedPieceId] = useState<string>();
   const selectedEntry =

@@ -31,8 +31,8 @@ interface PieceDetailViewProps {
 
 export function PieceDetailView(props: PieceDetailViewProps): ReactElement {
   const { piece, openingBars, gradeSeries, modes, history, inferredTempo, isListening, onBack } = props;
-  const { isTablet, isLargeText } = useLayout();
-  const isWholeScore = isTablet && !isLargeText;
+  const { isTallTablet, isLargeText } = useLayout();
+  const isWholeScore = isTallTablet && !isLargeText;
   const hasRuns = gradeSeries.length > 0 || (history.runs?.length ?? 0) > 0;
   const hasHistoryCard = isWholeScore && (hasRuns || history.hasFailed);
   const [overlay, setOverlay] = useState<'history' | 'tempo'>();

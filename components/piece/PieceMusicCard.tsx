@@ -80,7 +80,7 @@ export function PieceMusicCard({
 
 const styles = StyleSheet.create({
   card: { minHeight: 112, paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs },
-  wholeCard: { minHeight: 300, paddingHorizontal: 0, paddingVertical: Spacing.sm },
+  wholeCard: { minHeight: 220, paddingHorizontal: 0, paddingVertical: Spacing.sm },
   notation: { flexGrow: 1, minHeight: 88 },
   notice: {
     flexDirection: 'row',

@@ -31,13 +31,13 @@ export function PieceOverview({
   modes,
   historyCard,
 }: PieceOverviewProps): ReactElement {
-  const { width, fontScale, isTablet } = useLayout();
+  const { width, fontScale, isTablet, isTallTablet } = useLayout();
   const [size, measurementProps] = useMeasuredSize();
   const contentWidth = size?.width ?? width;
   const areModesStacked = contentWidth < MIN_COLUMNS_WIDTH * Math.max(1, fontScale);
   const hasSideColumn = isWholeScore ? historyCard !== undefined : !areModesStacked;
-  // Stacked cards overflow a phone, and the primary action must be visible without scrolling.
-  const areModesFirst = areModesStacked && !isTablet;
+  // Stacked cards overflow a short screen, and the primary action must be visible without scrolling.
+  const areModesFirst = areModesStacked && !isTallTablet;
   const gap = isTablet ? Spacing.lg : 10;
   // As wide as the mode card below it.
   const sideWidth = Math.max(MIN_SIDE_WIDTH, (contentWidth - 2 * gap) / 3);

@@ -156,7 +156,7 @@ const styles = StyleSheet.create({
     paddingBottom: Spacing.xl,
   },
   card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: 2 },
-  cardRows: { flexGrow: 1, minHeight: 3 * CARD_ROW_HEIGHT },
+  cardRows: { flexGrow: 1, minHeight: 2 * CARD_ROW_HEIGHT },
   cardHeader: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

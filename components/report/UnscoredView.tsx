@@ -28,7 +28,7 @@ const NOTICES: Record<AttemptEnding, Notice> = {
   backgrounded: {
     icon: 'pause',
     title: 'Run interrupted—not counted.',
-    cause: 'Clefstep left the screen while you were playing',
+    cause: 'You left the app while playing',
   },
 };
 
