@@ -3,11 +3,12 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { PlayerSession } from '@/app/player/PlayerSession';
 import { AttemptReport } from '@/app/report/AttemptReport';
+import { useKeysWidth } from '@/components/keyboard/useKeysWidth';
 import { PreviewView } from '@/components/sightReading/PreviewView';
+import { useInput } from '@/context/InputContext';
 import { useServices } from '@/context/ServicesContext';
 import { GOOD_SCORE } from '@/engine/grading/scoreBands';
 import { generatePiece } from '@/engine/sightReading/generatePiece';
-import { useKeyboardWidth } from '@/hooks/sightReading/useKeyboardWidth';
 import { usePreviewCountdown } from '@/hooks/sightReading/usePreviewCountdown';
 import { usePlayingTimeSaver } from '@/hooks/storage/usePlayingTimeSaver';
 import type { Attempt, ToolName } from '@/types/player';
@@ -32,7 +33,8 @@ export function SightReadingPlayerScreen({
 }: StackScreenProps<'SightReadingPlayer'>): ReactElement {
   const { level } = route.params;
   const { clock, haptics } = useServices();
-  const keyboardWidth = useKeyboardWidth();
+  const screenKeysWidth = useKeysWidth();
+  const keyboardWidth = useInput().inputKind === 'screen' ? screenKeysWidth : Infinity;
   const addPlayingTime = usePlayingTimeSaver();
   const createPiece = (): SightReadingPiece => generatePiece(level, clock.getDate().getTime(), keyboardWidth);
   const [piece, setPiece] = useState(createPiece);
