@@ -80,7 +80,7 @@ export function ExerciseSession(props: ExerciseSessionProps): ReactElement {
     onBack: onLeave,
   };
   return attempt.grade && !isNotated ? (
-    <TileResultView {...reportProps} exercise={exercise} grade={attempt.grade} />
+    <TileResultView {...reportProps} exercise={exercise} grade={attempt.grade} passScore={props.passScore} />
   ) : (
     <AttemptReport
       {...reportProps}

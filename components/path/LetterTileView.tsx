@@ -81,13 +81,13 @@ export const LetterTileView = memo(function LetterTileView(props: LetterTileView
         {isDetailed && !result && tile.finger && (
           <FingerBadge finger={tile.finger} hand={tile.hand} keyWidth={beatWidth} />
         )}
+        {wrongLetter && <WrongKeyBadge letter={wrongLetter} style={styles.wrongKey} />}
       </View>
       {Array.from({ length: tile.beatCount - 1 }, (_, index) => (
         <View key={index} style={styles.beat}>
           <View style={[styles.dot, { backgroundColor: result ? foreground : Colors.primaryLight }]} />
         </View>
       ))}
-      {wrongLetter && <WrongKeyBadge letter={wrongLetter} style={styles.wrongKey} />}
     </View>
   );
 });

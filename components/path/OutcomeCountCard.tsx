@@ -5,17 +5,23 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { countOutcomes, isTimed } from './tileResultText';
 
+interface OutcomeCountCardProps {
+  grade: RunGrade;
+  passScore: number;
+}
+
 const TIMED_OUTCOMES: NoteOutcome[] = ['right', 'early', 'late', 'missed', 'wrong'];
-const UNTIMED_OUTCOMES: NoteOutcome[] = ['right', 'wrong'];
+const UNTIMED_OUTCOMES: NoteOutcome[] = ['right', 'missed', 'wrong'];
 
 /** Replaces the breakdown for a learner who has not met its components yet. */
-export function OutcomeCountCard({ grade }: { grade: RunGrade }): ReactElement {
+export function OutcomeCountCard({ grade, passScore }: OutcomeCountCardProps): ReactElement {
   const outcomes = isTimed(grade) ? TIMED_OUTCOMES : UNTIMED_OUTCOMES;
   return (
     <Card style={styles.card}>
@@ -36,6 +42,13 @@ export function OutcomeCountCard({ grade }: { grade: RunGrade }): ReactElement {
             />
           );
         })}
+        <ListRow
+          title="Score to pass"
+          leading={<Icon name="award" color={Colors.primary} />}
+          trailing={<AppText variant="section">{passScore}</AppText>}
+          hasDivider
+          style={styles.row}
+        />
       </ScrollView>
     </Card>
   );
@@ -44,5 +57,5 @@ export function OutcomeCountCard({ grade }: { grade: RunGrade }): ReactElement {
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
   content: { flexGrow: 1, padding: Spacing.lg, paddingBottom: Spacing.xs },
-  row: { flexGrow: 1 },
+  row: { flexGrow: 1, minHeight: 44 },
 });

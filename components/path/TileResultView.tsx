@@ -21,6 +21,7 @@ interface TileResultViewProps {
   modeLabel: string;
   exercise: Exercise;
   grade: RunGrade;
+  passScore: number;
   banner: ReactNode;
   /** Without it, trying again is the main action. */
   primaryAction?: ReportAction;
@@ -32,7 +33,7 @@ const RETRY_LABEL = 'Try again';
 
 /** The report of an exercise that has no notation. */
 export function TileResultView(props: TileResultViewProps): ReactElement {
-  const { modeLabel, exercise, grade, banner, primaryAction, onRetry, onBack } = props;
+  const { modeLabel, exercise, grade, passScore, banner, primaryAction, onRetry, onBack } = props;
   const { isLargeText } = useLayout();
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
   return (
@@ -52,7 +53,7 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
           style={styles.summary}
         />
       }
-      breakdown={<OutcomeCountCard grade={grade} />}
+      breakdown={<OutcomeCountCard grade={grade} passScore={passScore} />}
       isBreakdownSelected={false}
       banner={banner}
       music={
@@ -67,6 +68,6 @@ export function TileResultView(props: TileResultViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1 },
-  card: { flexGrow: 1, gap: Spacing.sm },
+  card: { flex: 1, gap: Spacing.sm },
   largeTextCard: { minHeight: 220 },
 });

@@ -20,9 +20,9 @@ interface PathHeroProps {
 }
 
 export function PathHero({ summary, onOpen }: PathHeroProps): ReactElement {
-  const { isTallTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
   const { currentUnit, unitCount, passedCount } = summary;
-  const hasFigure = isTallTablet && !isPortrait && !isLargeText;
+  const hasFigure = isTablet && !isPortrait && !isLargeText;
   const position = currentUnit
     ? `Unit ${currentUnit.id} of ${unitCount}`
     : `${passedCount} of ${unitCount} units passed`;
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   tabletCard: { gap: Spacing.lg, padding: 20 },
   pill: { alignSelf: 'flex-start' },
   award: { alignItems: 'center' },
-  preview: { flexGrow: 1, minHeight: 150, maxHeight: 220 },
+  preview: { flexGrow: 1, minHeight: 130, maxHeight: 220, marginVertical: Spacing.xs },
   summary: { marginVertical: Spacing.sm },
   progress: { marginTop: Spacing.xs, marginBottom: Spacing.md },
 });
