@@ -25,6 +25,28 @@ const importZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDire
 }));
 importZones.push({ target: './index.ts', from: ['./dev', './test', './scripts'] });
 
+/** Library functions that Node and Chromium have, so that no test fails, but that Hermes lacks or gets wrong. */
+const HERMES_RESTRICTIONS = [
+  {
+    selector: [
+      "MemberExpression[property.name='toSorted']",
+      "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+      "MemberExpression[object.name='Array'][property.name='fromAsync']",
+      "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+    ].join(),
+    message: 'Hermes does not have this.',
+  },
+  {
+    selector:
+      "CallExpression[callee.property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/][callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!='Object']",
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+  },
+  {
+    selector: "MemberExpression[object.name=/^(Int|Uint|Float)\\d+(Clamped)?Array$/][property.name='from']",
+    message: 'Hermes makes an empty typed array from an iterator or a Set. Pass an array to the constructor.',
+  },
+];
+
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
 
 module.exports = defineConfig([
@@ -61,6 +83,11 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: [...TEST_FILES, 'scripts/**'],
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS] },
   },
   {
     files: ['engine/**', 'content/**'],

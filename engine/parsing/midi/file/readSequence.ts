@@ -1,4 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { strToU8 } from 'fflate';
 import { type MidiEvent, type MidiHeader, parseMidi } from 'midi-file';
 
 import { getOrCreate } from '@/engine/collections/getOrCreate';
@@ -47,9 +48,9 @@ function getFileTicksPerQuarter({
   return fileTicksPerQuarter;
 }
 
-/** midi-file returns one character per byte. */
+/** midi-file returns one Latin-1 character per byte. */
 function decodeTrackName(text: string): string {
-  const bytes = Uint8Array.from(text, (character) => character.charCodeAt(0));
+  const bytes = strToU8(text, true);
   return legacyHookDecode(bytes, 'utf-8');
 }
 
