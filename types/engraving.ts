@@ -23,7 +23,7 @@ export interface EngravingOptions {
   isFingeringHidden?: boolean;
   /** In points. A taller wrapped system or preview is engraved smaller, over the same width. */
   maxSystemHeight?: number;
-  /** In points, with the header. A narrower scrolling system is stretched towards it, by at most 2.5 times. */
+  /** In points, with the header. A narrower scrolling system is stretched towards it, by at most 5 times. */
   minWidth?: number;
 }
 

@@ -94,7 +94,7 @@ describe('minWidth', () => {
 
   it('stretches the distance between two quarter notes to at most 925 units', () => {
     const [first, second] = engraveBar('R: C5/4 D E F', { minWidth: 5000 }).noteheads;
-    expect(second.centerX - first.centerX).toBe(925);
+    expect(second.centerX - first.centerX).toBe(1850);
   });
 });
 

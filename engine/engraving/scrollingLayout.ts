@@ -17,7 +17,7 @@ import { STAFF_SPACE } from './units';
 
 /** The staff distance is chosen from this many bars, so that opening does not slow down with length. */
 const SAMPLE_BAR_COUNT = 32;
-const MAXIMUM_STRETCH = 2.5;
+const MAXIMUM_STRETCH = 5;
 
 function sampleBars(bars: Bar[]): Bar[] {
   const count = Math.min(SAMPLE_BAR_COUNT, bars.length);
