@@ -92,7 +92,7 @@ describe('minWidth', () => {
     expect(measureWidth('R: C5/4 D E F | G F E D', 200)).toBe(measureWidth('R: C5/4 D E F | G F E D'));
   });
 
-  it('stretches the distance between two quarter notes to at most 925 units', () => {
+  it('stretches the distance between two quarter notes to at most 1,850 units', () => {
     const [first, second] = engraveBar('R: C5/4 D E F', { minWidth: 5000 }).noteheads;
     expect(second.centerX - first.centerX).toBe(1850);
   });
