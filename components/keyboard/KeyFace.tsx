@@ -14,6 +14,7 @@ interface KeyFaceProps extends ViewProps {
   labels: KeyLabels;
   /** From the front edge of the key, in points. */
   labelBottom: number;
+  isLabelHidden?: boolean;
   highlight?: KeyHighlight;
 }
 
@@ -33,14 +34,21 @@ function getLabelColor(highlight: KeyHighlight | undefined): string {
 }
 
 /** Fills its `KeyArea`. A change of `highlight` changes colours only, so it needs no layout pass. */
-export function KeyFace({ frame, labels, labelBottom, highlight, ...viewProps }: KeyFaceProps): ReactElement {
+export function KeyFace({
+  frame,
+  labels,
+  labelBottom,
+  isLabelHidden,
+  highlight,
+  ...viewProps
+}: KeyFaceProps): ReactElement {
   const label = getKeyLabel(frame, labels);
   return (
     <View
       {...viewProps}
       style={[frame.isBlack ? styles.blackKey : styles.whiteKey, highlight && highlightStyles[highlight]]}
     >
-      {label && (
+      {label && !isLabelHidden && (
         <AppText
           variant="smallStrong"
           color={getLabelColor(highlight)}

@@ -8,7 +8,7 @@ import { layoutKeys } from '@/engine/keyboard/keyLayout';
 import type { PitchRange } from '@/types/input';
 import type { KeyLabels, KeyState } from '@/types/scoreView';
 
-import { layOutAnnotations } from './keyAnnotations';
+import { layOutDiagramAnnotations } from './keyAnnotations';
 import { KeyArea } from './KeyArea';
 import { KeyBadge } from './KeyBadge';
 import { KeyFace } from './KeyFace';
@@ -32,7 +32,7 @@ export function KeyboardDiagram({
 }: KeyboardDiagramProps): ReactElement {
   const [size, measurementProps] = useMeasuredSize();
   const keys = size ? layoutKeys(range, size.width, size.height) : [];
-  const annotations = layOutAnnotations(keys, 0);
+  const annotations = layOutDiagramAnnotations(keys);
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={[styles.surround, { height }]}>
       <View {...measurementProps} style={styles.keys}>
@@ -41,6 +41,9 @@ export function KeyboardDiagram({
             <KeyFace
               frame={frame}
               labels={labels}
+              isLabelHidden={
+                annotations.isLabelReplaced && keyStates.get(frame.pitch)?.fingering !== undefined
+              }
               labelBottom={annotations.labelBottom}
               highlight={keyStates.get(frame.pitch)?.highlight}
             />

@@ -1,6 +1,6 @@
 import { layoutKeys } from '@/engine/keyboard/keyLayout';
 
-import { getBadgePosition, layOutAnnotations } from './keyAnnotations';
+import { getBadgePosition, layOutAnnotations, layOutDiagramAnnotations } from './keyAnnotations';
 
 const OCTAVE = { lowestPitch: 60, highestPitch: 71 };
 const HOME_INDICATOR_INSET = 21;
@@ -14,4 +14,9 @@ it('keeps the badge of a white key in front of the black keys of a short keyboar
   const keys = layoutKeys(OCTAVE, 308, 108);
   const { y } = getBadgePosition(keys[0], layOutAnnotations(keys, HOME_INDICATOR_INSET));
   expect(y).toBeGreaterThanOrEqual(keys[1].height);
+});
+
+it('puts the badge at the front edge of a diagram key that is 60 points high', () => {
+  const keys = layoutKeys(OCTAVE, 308, 60);
+  expect(getBadgePosition(keys[0], layOutDiagramAnnotations(keys)).y).toBe(35);
 });
