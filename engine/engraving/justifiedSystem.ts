@@ -8,14 +8,14 @@ import type { BarSource } from './barSource';
 import { computeBounds, engraveHeader, getHeaderWidth } from './draw/header';
 import { createBarFrame } from './measure/barFrame';
 import { estimateStaffGap } from './measure/estimates';
-import { getTotalLength, MINIMUM_STRETCH, solveStretch } from './measure/springs';
+import { getTotalLength, MIN_STRETCH, solveStretch } from './measure/springs';
 import { getStaffTops, measureMissingGap } from './staffGap';
 import { type BarSpacing, createSystemEngraver, type SystemEngraver } from './systemEngraver';
 import { STAFF_HEIGHT, STAFF_SPACE } from './units';
 
-const MAXIMUM_STAFF_GAP = 20 * STAFF_SPACE;
-const MAXIMUM_ATTEMPT_COUNT = 3;
-const MINIMUM_FILL = 0.995;
+const MAX_STAFF_GAP = 20 * STAFF_SPACE;
+const MAX_ATTEMPT_COUNT = 3;
+const MIN_FILL = 0.995;
 /** A gap that is short by less than this only narrows the clearance, so the system is not drawn again. */
 const GAP_TOLERANCE = 20;
 
@@ -51,7 +51,7 @@ function spaceBars(
     width: frameWidths[index] + getTotalLength(springLists[index], stretch),
   }));
   // The last bar absorbs the rounding, so that every system ends at the same x.
-  if (stretch === fillingStretch && stretch > MINIMUM_STRETCH) {
+  if (stretch === fillingStretch && stretch > MIN_STRETCH) {
     spacings[spacings.length - 1].width += width - computeSum(spacings.map((spacing) => spacing.width));
   }
   return spacings;
@@ -78,10 +78,10 @@ function* drawBars(
     for (const barIndex of barIndexes) yield* engraver.prepareCanvas(barIndex);
     const canvases = barIndexes.map(engraver.getCanvas);
     const missingGap = source.staffCount === 2 ? Math.max(...canvases.map(measureMissingGap)) : 0;
-    if (missingGap < GAP_TOLERANCE || attemptCount === MAXIMUM_ATTEMPT_COUNT || gap === MAXIMUM_STAFF_GAP) {
+    if (missingGap < GAP_TOLERANCE || attemptCount === MAX_ATTEMPT_COUNT || gap === MAX_STAFF_GAP) {
       return { engraver, staffTops };
     }
-    gap = Math.min(MAXIMUM_STAFF_GAP, staffTops[1] - STAFF_HEIGHT + missingGap);
+    gap = Math.min(MAX_STAFF_GAP, staffTops[1] - STAFF_HEIGHT + missingGap);
   }
 }
 
@@ -125,7 +125,7 @@ function* engraveAtStaffSpace(request: SystemRequest): Task<EngravedSystem> {
 export function* engraveSystem(request: SystemRequest): Task<EngravedSystem> {
   const system = yield* engraveAtStaffSpace(request);
   const reduction = (system.scale * STAFF_SPACE) / request.options.staffSpace;
-  if (system.width * reduction > request.width * MINIMUM_FILL || reduction > MINIMUM_FILL) return system;
+  if (system.width * reduction > request.width * MIN_FILL || reduction > MIN_FILL) return system;
   const options = { ...request.options, staffSpace: request.options.staffSpace * reduction };
   return yield* engraveAtStaffSpace({ ...request, options, width: Math.floor(request.width / reduction) });
 }

@@ -17,7 +17,7 @@ import { STAFF_SPACE } from './units';
 
 /** The staff distance is chosen from this many bars, so that opening does not slow down with length. */
 const SAMPLE_BAR_COUNT = 32;
-const MAXIMUM_STRETCH = 5;
+const MAX_STRETCH = 5;
 
 function sampleBars(bars: Bar[]): Bar[] {
   const count = Math.min(SAMPLE_BAR_COUNT, bars.length);
@@ -36,7 +36,7 @@ function findFillingStretch(source: BarSource, frameOptions: FrameOptions, width
     springs.push(...source.getMeasuredBar(barIndex).springs);
     if (getTotalLength(springs, 1) >= notesWidth) return 1;
   }
-  return clampValue(solveStretch(springs, notesWidth), 1, MAXIMUM_STRETCH);
+  return clampValue(solveStretch(springs, notesWidth), 1, MAX_STRETCH);
 }
 
 export function createScrollingLayout(excerpt: ScoreExcerpt, options: EngravingOptions): ScrollingLayout {

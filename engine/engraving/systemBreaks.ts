@@ -8,7 +8,7 @@ import { estimateBarWidth } from './measure/estimates';
 /** A system takes a bar that overruns its width by up to this fraction, and is then compressed. */
 const OVERRUN_TOLERANCE = 0.06;
 /** The last system takes bars from the one before while its fraction of the width is below this. */
-const MINIMUM_LAST_FILL = 0.45;
+const MIN_LAST_FILL = 0.45;
 
 interface EstimatedSystem extends BarRange {
   barWidths: number[];
@@ -44,7 +44,7 @@ export function fillSystem(source: BarSource, firstBarIndex: number, width: numb
 }
 
 function balanceLastSystem(previous: EstimatedSystem, last: EstimatedSystem, width: number): void {
-  while (last.width < width * MINIMUM_LAST_FILL) {
+  while (last.width < width * MIN_LAST_FILL) {
     const barWidth = previous.barWidths.pop() ?? Infinity;
     if (previous.width - barWidth < last.width + barWidth) return;
     previous.width -= barWidth;

@@ -10,7 +10,7 @@ import { engraveSystem } from './justifiedSystem';
 import { fillSystem, findSystemRanges } from './systemBreaks';
 import { STAFF_SPACE } from './units';
 
-const MAXIMUM_LAST_SYSTEM_STRETCH = 2.2;
+const MAX_LAST_SYSTEM_STRETCH = 2.2;
 
 function convertToUnits(widthPt: number, { staffSpace }: EngravingOptions): number {
   return Math.max(STAFF_SPACE, Math.floor((widthPt * STAFF_SPACE) / staffSpace));
@@ -30,7 +30,7 @@ export function createWrappedLayout(
   function createSystem(systemIndex: number): Task<EngravedSystem> {
     const range = systemRanges[systemIndex];
     if (!range) throw new RangeError(`systemIndex ${systemIndex} is outside 0 to ${lastSystemIndex}`);
-    const maximumStretch = systemIndex === lastSystemIndex ? MAXIMUM_LAST_SYSTEM_STRETCH : Infinity;
+    const maximumStretch = systemIndex === lastSystemIndex ? MAX_LAST_SYSTEM_STRETCH : Infinity;
     return engraveSystem({ source, range, width, maximumStretch, options });
   }
 

@@ -11,7 +11,7 @@ import { joinBarSteps, listBarSteps, type Step } from './steps';
 const BLOCK_BAR_COUNT = 2;
 /** The context on each side of a block is long enough to hold a scale of four octaves. */
 const CONTEXT_STEP_COUNT = 30;
-const MAXIMUM_CONTEXT_BAR_COUNT = 16;
+const MAX_CONTEXT_BAR_COUNT = 16;
 const BOUNDARY_STEP_COUNT = 6;
 
 interface FingeredStep {
@@ -53,7 +53,7 @@ export function createHandFingering(bars: Bar[], hand: Hand): HandFingering {
     const contextBars: Bar[] = [];
     for (let barIndex = firstBarIndex; bars[barIndex]; barIndex += direction) {
       contextBars.push(bars[barIndex]);
-      if (contextBars.length === MAXIMUM_CONTEXT_BAR_COUNT || countSteps(contextBars) >= CONTEXT_STEP_COUNT)
+      if (contextBars.length === MAX_CONTEXT_BAR_COUNT || countSteps(contextBars) >= CONTEXT_STEP_COUNT)
         break;
     }
     return contextBars;

@@ -11,10 +11,10 @@ const FIVE_FINGER_STEP_COUNT = 12;
 const EXTENT_ROWS = [0, 1, 1, 2, 2, 3, 3, 4, 4, 5];
 const EXTENT_ROW_COUNT = 6;
 /** A key further away than this, in half white keys, is played from another hand position. */
-const MAXIMUM_REACH = 16;
+const MAX_REACH = 16;
 const FIFTH_WIDTH = 8;
 const MOTION_COUNT = 8;
-const MAXIMUM_RUN_LENGTH = 5;
+const MAX_RUN_LENGTH = 5;
 
 /** A cost that depends on the finger of one note. */
 export interface NoteTerm {
@@ -36,7 +36,7 @@ function measureExtent(steps: Step[], stepIndex: number, offset: number, positio
     const { notes } = steps[index];
     const inward = Math.max(extent.inward, position - notes[0].position);
     const outward = Math.max(extent.outward, notes[notes.length - 1].position - position);
-    if (inward + outward > MAXIMUM_REACH && index !== stepIndex) break;
+    if (inward + outward > MAX_REACH && index !== stepIndex) break;
     extent.inward = inward;
     extent.outward = outward;
   }
@@ -70,9 +70,8 @@ function classifyRun(steps: Step[], stepIndex: number, direction: 1 | -1): numbe
     Math.sign(getOffset(steps[index + direction], steps[index].notes[0].position));
   const sign = getSign(stepIndex);
   let length = 1;
-  while (sign !== 0 && length < MAXIMUM_RUN_LENGTH && getSign(stepIndex + length * direction) === sign)
-    length++;
-  return MAXIMUM_RUN_LENGTH + sign * length;
+  while (sign !== 0 && length < MAX_RUN_LENGTH && getSign(stepIndex + length * direction) === sign) length++;
+  return MAX_RUN_LENGTH + sign * length;
 }
 
 /** The degree of a note in a passage that lies within a fifth. No row for a wider passage. */

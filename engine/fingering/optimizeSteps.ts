@@ -7,7 +7,7 @@ import { getPairIndex, listChordTerms, listMoveTerms, listShiftTerms, type PairT
 import type { Step } from './steps';
 
 /** A chord keeps only its cheapest fingerings, so that it takes no longer to search than a single note. */
-const MAXIMUM_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 5;
 /** A path that costs this much more than the best one is dropped. A shift of the hand costs about 40. */
 const BEAM_COST_RANGE = 60;
 
@@ -51,11 +51,11 @@ function createColumn(steps: Step[], stepIndex: number, fixedFingers: Finger[] |
   const step = steps[stepIndex];
   const candidates = listCandidates(step.notes);
   const costs = computeStepCosts(listNoteTerms(steps, stepIndex), listChordTerms(step), candidates);
-  if (candidates.length <= MAXIMUM_CANDIDATE_COUNT) return { candidates, costs };
+  if (candidates.length <= MAX_CANDIDATE_COUNT) return { candidates, costs };
   const keptIndexes = costs
     .map((_, index) => index)
     .sort((first, second) => costs[first] - costs[second])
-    .slice(0, MAXIMUM_CANDIDATE_COUNT);
+    .slice(0, MAX_CANDIDATE_COUNT);
   return {
     candidates: keptIndexes.map((index) => candidates[index]),
     costs: keptIndexes.map((index) => costs[index]),

@@ -18,7 +18,7 @@ const BEAM_COST_RANGE = 18;
 /** Jumps are tried only when the last two keys together cost more than this. */
 const JUMP_SEARCH_COST = 4;
 /** A move back by this many chords or fewer corrects the follower's own estimate, and is no restart. */
-const MAXIMUM_CORRECTION_CHORD_COUNT = 1;
+const MAX_CORRECTION_CHORD_COUNT = 1;
 
 export interface FollowedKey extends Pick<KeyMatch, 'kind' | 'noteIndex'> {
   /** The onset of the chord that the player is at, or `startMs` before the first one. */
@@ -107,7 +107,7 @@ export function createFollower(options: MatcherOptions): Follower {
         playedMs: best.chordTimeMs === undefined ? startMs : chords[best.chordIndex].onsetMs,
         nextMs: chords[best.chordIndex + 1]?.onsetMs,
         tempoRatio: best.tempoRatio,
-        isRestart: best.chordIndex < source.chordIndex - MAXIMUM_CORRECTION_CHORD_COUNT,
+        isRestart: best.chordIndex < source.chordIndex - MAX_CORRECTION_CHORD_COUNT,
       };
     },
     isFirstKey: (pitch) => chords[startChordIndex]?.pitches.includes(pitch) ?? false,

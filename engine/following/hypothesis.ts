@@ -10,11 +10,11 @@ const SEARCH_CHORD_COUNT = 5;
 /** More than the notes of the chords within `SEARCH_CHORD_COUNT`. */
 const NOTE_HISTORY_LENGTH = 32;
 /** A later chord than this is a hesitation, which changes the tempo only if the next chord is as late. */
-const MAXIMUM_LATENESS = 0.5;
+const MAX_LATENESS = 0.5;
 /** An interval of this length moves the tempo half of the way to its own. */
 const TEMPO_SMOOTHING_MS = 1000;
-const MINIMUM_TEMPO_RATIO = 0.1;
-const MAXIMUM_TEMPO_RATIO = 4;
+const MIN_TEMPO_RATIO = 0.1;
+const MAX_TEMPO_RATIO = 4;
 
 export type TimedKey = Pick<KeyPress, 'timeMs' | 'pitch'>;
 
@@ -88,8 +88,8 @@ function addNote(source: Hypothesis, kind: KeyMatch['kind'], noteIndex: number, 
 
 function adjustTempo(tempoRatio: number, lateness: number, expectedMs: number): number {
   const weight = expectedMs / (expectedMs + TEMPO_SMOOTHING_MS);
-  const correction = weight * clampValue(lateness, -MAXIMUM_LATENESS, MAXIMUM_LATENESS);
-  return clampValue(tempoRatio * Math.exp(-correction), MINIMUM_TEMPO_RATIO, MAXIMUM_TEMPO_RATIO);
+  const correction = weight * clampValue(lateness, -MAX_LATENESS, MAX_LATENESS);
+  return clampValue(tempoRatio * Math.exp(-correction), MIN_TEMPO_RATIO, MAX_TEMPO_RATIO);
 }
 
 /** The key starts the later chord at `chordIndex`, and every note before that chord is missed. */
@@ -117,7 +117,7 @@ export function startChord(
   const expectedMs = (onsetMs - chords[source.chordIndex].onsetMs) / source.tempoRatio;
   const lateness = computeLateness(Math.max(0, key.timeMs - source.chordTimeMs), expectedMs, isEmbellished);
   hypothesis.cost += computeIntervalCost(lateness, isEmbellished);
-  hypothesis.hasHesitated = lateness > MAXIMUM_LATENESS;
+  hypothesis.hasHesitated = lateness > MAX_LATENESS;
   if (!hypothesis.hasHesitated || source.hasHesitated) {
     hypothesis.tempoRatio = adjustTempo(source.tempoRatio, lateness, expectedMs);
   }

@@ -7,7 +7,7 @@ import type { ScoreIndex } from './scoreIndex';
 /** How many occurrences of a pitch are tried on each side. It bounds the cost of a key in a long piece. */
 const EARLIER_OCCURRENCE_COUNT = 300;
 const LATER_OCCURRENCE_COUNT = 20;
-const MAXIMUM_JUMP_COUNT = 16;
+const MAX_JUMP_COUNT = 16;
 const PAUSE_MS = 700;
 
 function computeJumpCost(
@@ -51,7 +51,7 @@ export function listJumps(
       cost: source.cost + computeJumpCost(index, source, chordIndex, key),
     }))
     .sort((first, second) => first.cost - second.cost)
-    .slice(0, MAXIMUM_JUMP_COUNT)
+    .slice(0, MAX_JUMP_COUNT)
     .map(({ chordIndex, cost }) =>
       startChord(index, createHypothesis(chordIndex, cost, source.tempoRatio), key, chordIndex),
     );

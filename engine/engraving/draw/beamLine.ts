@@ -23,13 +23,13 @@ const PREFERRED_FREE_STEM = 290;
 const SHORT_FREE_STEM = 235;
 const SHORTEST_FREE_STEM = 160;
 const NOMINAL_STEM_DISTANCE = 220;
-const MAXIMUM_SLOPE = 0.22;
-const MAXIMUM_KNEE_SLOPE = 0.3;
-const MAXIMUM_RISE = 1.5 * STAFF_SPACE;
+const MAX_SLOPE = 0.22;
+const MAX_KNEE_SLOPE = 0.3;
+const MAX_RISE = 1.5 * STAFF_SPACE;
 /** Beam ends sit on, straddle or hang from a staff line at multiples of this. */
 const BEAM_GRID = STAFF_SPACE / 4;
 const OBSTACLE_CLEARANCE = 30;
-const MAXIMUM_OBSTACLE_SHIFT = 3 * STAFF_SPACE;
+const MAX_OBSTACLE_SHIFT = 3 * STAFF_SPACE;
 const KNEE_SLOPE_STEP_COUNT = 3;
 
 function getNearHeadY(canvas: BarCanvas, { layout }: PositionedChord): number {
@@ -48,8 +48,8 @@ function getStackDepth(positioned: PositionedChord): number {
 function getSlopeLimit(headDistances: number[], width: number): number {
   const [first, last] = [headDistances[0], headDistances[headDistances.length - 1]];
   if (width <= 0 || Math.max(...headDistances) > Math.max(first, last)) return 0;
-  const rise = Math.min(MAXIMUM_RISE, Math.abs(last - first) / 2);
-  return Math.sign(last - first) * Math.min(MAXIMUM_SLOPE, rise / width);
+  const rise = Math.min(MAX_RISE, Math.abs(last - first) / 2);
+  return Math.sign(last - first) * Math.min(MAX_SLOPE, rise / width);
 }
 
 /** The distances between stems are rounded, so that similar groups share one shape. */
@@ -96,7 +96,7 @@ function getObstacleShift(canvas: BarCanvas, line: Segment, direction: Direction
       isMoved = true;
     }
   }
-  return shift > MAXIMUM_OBSTACLE_SHIFT + depth ? 0 : shift;
+  return shift > MAX_OBSTACLE_SHIFT + depth ? 0 : shift;
 }
 
 /** VexFlow's beam, moved outwards to reach the middle line, clear other voices and meet the staff lines cleanly. */
@@ -165,7 +165,7 @@ function createKneeLine(canvas: BarCanvas, group: PositionedChord[], startX: num
     step <= KNEE_SLOPE_STEP_COUNT && range.maximum - range.minimum < 2 * STAFF_SPACE;
     step++
   ) {
-    const steeperSlope = (slopeSign * MAXIMUM_KNEE_SLOPE * step) / KNEE_SLOPE_STEP_COUNT;
+    const steeperSlope = (slopeSign * MAX_KNEE_SLOPE * step) / KNEE_SLOPE_STEP_COUNT;
     const steeperRange = getKneeRange(canvas, group, steeperSlope);
     if (steeperRange.maximum - steeperRange.minimum <= range.maximum - range.minimum) break;
     [slope, range] = [steeperSlope, steeperRange];

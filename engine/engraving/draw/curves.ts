@@ -6,7 +6,7 @@ import { roundCoordinate } from './shapes';
 
 const END_HALF_THICKNESS = 4;
 const CONTROL_HALF_THICKNESS = 13;
-const MAXIMUM_SLICE_COUNT = 48;
+const MAX_SLICE_COUNT = 48;
 /** The gap on each side of a symbol that interrupts a curve, and the shortest piece that is still drawn. */
 const INTERRUPTION_GAP = 14;
 const SHORTEST_PIECE = 30;
@@ -106,7 +106,7 @@ function addCurveBoxes(
   offsetX: number,
 ): void {
   const length = (xs[3] - xs[0] + 2 * Math.abs(ys[3] - ys[0])) * (to - from);
-  const sliceCount = Math.min(MAXIMUM_SLICE_COUNT, 2 + Math.ceil((1.5 * length) / SLICE_WIDTH));
+  const sliceCount = Math.min(MAX_SLICE_COUNT, 2 + Math.ceil((1.5 * length) / SLICE_WIDTH));
   let left = evaluateCubic(xs, from) + offsetX;
   let leftY = evaluateCubic(ys, from);
   for (let index = 1; index <= sliceCount; index++) {

@@ -14,7 +14,7 @@ import {
   type PositionedChord,
 } from './canvas';
 
-const MAXIMUM_SHORTENING = 80;
+const MAX_SHORTENING = 80;
 /** Keeps the end of a down stem's flag off the notehead. */
 const DOWN_FLAG_EXTENSION = 28;
 const STEM_SHORTENING_PER_POSITION = 16;
@@ -68,7 +68,7 @@ function getFreeTipY(canvas: BarCanvas, positioned: PositionedChord): number {
   const shortening = hasFlag(layout) ? -flagExtension : outwardPositions * STEM_SHORTENING_PER_POSITION;
   const length =
     layout.shape.stemLength -
-    Math.min(MAXIMUM_SHORTENING, shortening) * getNoteScale(positioned) +
+    Math.min(MAX_SHORTENING, shortening) * getNoteScale(positioned) +
     getTremoloExtension(positioned);
   const tipY = getHeadY(canvas, head) + layout.direction * length;
   if (layout.isSmall || layout.side) return tipY;

@@ -12,7 +12,7 @@ import { type Direction, DOWN, UP } from '../units';
 
 /** From a staff to the centre line of the dynamics outside it. */
 const OUTSIDE_CENTER_DISTANCE = 230;
-const MINIMUM_STAFF_DISTANCE = 70;
+const MIN_STAFF_DISTANCE = 70;
 
 export interface ExpressionRequest {
   staff: StaffIndex;
@@ -50,7 +50,7 @@ export function positionExpression(
     direction = staff === 0 ? UP : DOWN;
   }
   const nearOffset = direction === UP ? height - centerOffset : centerOffset;
-  const distance = Math.max(MINIMUM_STAFF_DISTANCE, OUTSIDE_CENTER_DISTANCE - nearOffset);
+  const distance = Math.max(MIN_STAFF_DISTANCE, OUTSIDE_CENTER_DISTANCE - nearOffset);
   return {
     target: { layer: 'staff', staff },
     top: findTopOutsideStaff(boxes, staffTops, staff, direction, height, distance),

@@ -9,15 +9,15 @@ import { type Direction, UP } from '../units';
 const CLEARANCE = 42;
 /** The weight of the ends in a correction, relative to the control points. It is small so that they stay at their notes. */
 const END_WEIGHT = 0.07;
-const MAXIMUM_CORRECTION_COUNT = 12;
-const MAXIMUM_SLOPE = 1;
-const MAXIMUM_SLOPE_LIFT = 250;
+const MAX_CORRECTION_COUNT = 12;
+const MAX_SLOPE = 1;
+const MAX_SLOPE_LIFT = 250;
 /** An element this far outside the slur does not affect it. */
 const NEAR_DISTANCE = 25;
 /** The share of `CLEARANCE` at the ends, and its growth per fraction of the slur's length. */
 const CLEARANCE_TAPER = { endShare: 0.3, slope: 5 };
 /** Keeps the arch nearly symmetrical: the lower control point has at least this share of the other's height. */
-const MINIMUM_HEIGHT_RATIO = 0.6;
+const MIN_HEIGHT_RATIO = 0.6;
 /** The fraction of the length from each end to its control point. It falls with length, which flattens the arch. */
 const SHOULDER = { minimum: 0.17, maximum: 0.3, falloffLength: 25_000 };
 /** The height of the control points without obstacles, and the most that obstacles may raise them to. */
@@ -82,8 +82,8 @@ function correctShape(shape: Shape, constraint: Constraint, maximumHeight: numbe
     (firstWeight ** 2 + secondWeight ** 2 + END_WEIGHT * liftNorm);
   const firstHeight = Math.min(maximumHeight, shape.firstHeight + step * firstWeight);
   const secondHeight = Math.min(maximumHeight, shape.secondHeight + step * secondWeight);
-  shape.firstHeight = Math.max(firstHeight, MINIMUM_HEIGHT_RATIO * secondHeight);
-  shape.secondHeight = Math.max(secondHeight, MINIMUM_HEIGHT_RATIO * firstHeight);
+  shape.firstHeight = Math.max(firstHeight, MIN_HEIGHT_RATIO * secondHeight);
+  shape.secondHeight = Math.max(secondHeight, MIN_HEIGHT_RATIO * firstHeight);
   const liftStep = Math.max(0, outerDistance - getDistance(shape, constraint)) / liftNorm;
   shape.startLift += liftStep * (1 - fraction);
   shape.endLift += liftStep * fraction;
@@ -109,8 +109,7 @@ function findWorstConstraint(shape: Shape, obstacles: Obstacle[]): Constraint | 
 /** Moves the inner end of a steep slur outwards, as far as a stem's length. */
 function limitSlope({ startX, startY, endX, endY }: Segment, direction: Direction): Segment {
   const rise = direction * (endY - startY);
-  const lift =
-    direction * clampValue(Math.abs(rise) - (endX - startX) * MAXIMUM_SLOPE, 0, MAXIMUM_SLOPE_LIFT);
+  const lift = direction * clampValue(Math.abs(rise) - (endX - startX) * MAX_SLOPE, 0, MAX_SLOPE_LIFT);
   return { startX, endX, startY: startY + (rise > 0 ? lift : 0), endY: endY + (rise < 0 ? lift : 0) };
 }
 
@@ -149,7 +148,7 @@ export function fitSlur(
     HEIGHT_LIMIT.maximum,
   );
   const shape: Shape = { startLift: 0, firstHeight: height, secondHeight: height, endLift: 0 };
-  for (let count = 0; count < MAXIMUM_CORRECTION_COUNT; count++) {
+  for (let count = 0; count < MAX_CORRECTION_COUNT; count++) {
     const worst = findWorstConstraint(shape, obstacles);
     if (!worst) break;
     correctShape(shape, worst, maximumHeight);

@@ -16,7 +16,7 @@ import type { ChordLayout } from '../measure/model';
 import { type Direction, DOWN, LINE_THICKNESS, reverseDirection, UP } from '../units';
 import { findSlurEnd, getAnchor, getBreakAnchor, isAtPosition, NOTE_GAP, type SlurEnd } from './slurEnds';
 import { fitSlur } from './slurFit';
-import { claimSpanRegion, MAXIMUM_SPAN_BAR_COUNT } from './spanRegions';
+import { claimSpanRegion, MAX_SPAN_BAR_COUNT } from './spanRegions';
 
 const SHORTEST_SLUR = 90;
 const GLISSANDO_GAP = 40;
@@ -24,7 +24,7 @@ const GLISSANDO_THICKNESS = LINE_THICKNESS + 3;
 
 /** The slur's chords, which are the same whichever system is being drawn. A very long slur is read in part. */
 function listSlurChords(source: BarSource, { start, end }: ChordSpan): ChordLayout[] {
-  const leadingCount = Math.min(MAXIMUM_SPAN_BAR_COUNT, end.barIndex - start.barIndex);
+  const leadingCount = Math.min(MAX_SPAN_BAR_COUNT, end.barIndex - start.barIndex);
   const leadingIndexes = listIntegers(start.barIndex, start.barIndex + leadingCount - 1);
   const barIndexes = [...leadingIndexes, end.barIndex].filter((barIndex) => source.findBar(barIndex));
   return barIndexes.flatMap((barIndex) =>

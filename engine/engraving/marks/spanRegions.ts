@@ -4,7 +4,7 @@ import { findRegionBar, type Region, type StageContext } from '../draw/region';
 import { getTickX } from '../tickPoints';
 
 /** A longer span is drawn in sections, so that drawing one bar never lays out many others. */
-export const MAXIMUM_SPAN_BAR_COUNT = 12;
+export const MAX_SPAN_BAR_COUNT = 12;
 
 function formatSpanKey(span: Span): string {
   const { start, end } = span;
@@ -22,10 +22,10 @@ function getLastBarIndex(span: Span): number {
 
 /** The bars of the section of `span` that contains `barIndex`. */
 function getSectionRange(span: Span, barIndex: number): BarRange {
-  const firstBarIndex = barIndex - ((barIndex - span.start.barIndex) % MAXIMUM_SPAN_BAR_COUNT);
+  const firstBarIndex = barIndex - ((barIndex - span.start.barIndex) % MAX_SPAN_BAR_COUNT);
   return {
     firstBarIndex,
-    lastBarIndex: Math.min(getLastBarIndex(span), firstBarIndex + MAXIMUM_SPAN_BAR_COUNT - 1),
+    lastBarIndex: Math.min(getLastBarIndex(span), firstBarIndex + MAX_SPAN_BAR_COUNT - 1),
   };
 }
 

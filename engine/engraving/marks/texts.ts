@@ -15,7 +15,7 @@ const WORD_GAP = 55;
 const TEMPO_STAFF_DISTANCE = 200;
 /** In a scrolling system, text wraps at the end of this many further bars. */
 const OVERFLOW_BAR_COUNT = 2;
-const MINIMUM_WRAP_WIDTH = 2200;
+const MIN_WRAP_WIDTH = 2200;
 /** Lifts the metronome's notehead, which is centred on its origin, onto the text baseline. */
 const METRONOME_LIFT = 36;
 
@@ -73,7 +73,7 @@ function drawTextMark(context: StageContext, mark: TextMark): void {
   const ownerBar = region.bars[canvas.measured.bar.index - region.firstBarIndex];
   const lastBar = region.bars[region.bars.length - 1];
   const regionRight = lastBar.x + lastBar.canvas.width;
-  const wrapWidth = Math.min(regionRight, Math.max(MINIMUM_WRAP_WIDTH, regionRight - ownerBar.x - localX));
+  const wrapWidth = Math.min(regionRight, Math.max(MIN_WRAP_WIDTH, regionRight - ownerBar.x - localX));
   if (glyph.right > wrapWidth) glyph = shapeMark(mark, wrapWidth) ?? glyph;
 
   const x = Math.max(0, Math.min(ownerBar.x + localX, regionRight - glyph.right - WORD_GAP / 2));

@@ -10,12 +10,12 @@ import { BAR_START_SPACE, getDurationSpace } from './springs';
 
 const HEAD_WIDTH = 160;
 const SYMBOL_WIDTH = 105;
-const MAXIMUM_ACCIDENTAL_COLUMNS = 2;
+const MAX_ACCIDENTAL_COLUMNS = 2;
 const GRACE_WIDTH = 150;
 const CLEF_WIDTH = 200;
 
-const MINIMUM_STAFF_GAP = 600;
-const MAXIMUM_ESTIMATED_GAP = 1200;
+const MIN_STAFF_GAP = 600;
+const MAX_ESTIMATED_GAP = 1200;
 /** How far a stem, or a head with its accidental, reaches from the head's centre. */
 const STEM_POSITIONS = 7;
 const HEAD_POSITIONS = 2;
@@ -32,7 +32,7 @@ function estimateExtraWidth({ notes, dotCount, isArpeggiated }: Chord, fifths: n
     if (index > 0 && pitch - notes[index - 1].pitch <= 2) hasSecond = true;
   }
   return (
-    (Math.min(MAXIMUM_ACCIDENTAL_COLUMNS, accidentalCount) +
+    (Math.min(MAX_ACCIDENTAL_COLUMNS, accidentalCount) +
       Number(hasSecond) +
       (dotCount || isArpeggiated ? 1 : 0)) *
     SYMBOL_WIDTH
@@ -107,5 +107,5 @@ function estimateBarGap(bar: Bar): number {
 
 /** The distance between the staves that fits the notes and dynamics of `bars`. */
 export function estimateStaffGap(bars: readonly Bar[]): number {
-  return clampValue(Math.max(...bars.map(estimateBarGap)), MINIMUM_STAFF_GAP, MAXIMUM_ESTIMATED_GAP);
+  return clampValue(Math.max(...bars.map(estimateBarGap)), MIN_STAFF_GAP, MAX_ESTIMATED_GAP);
 }

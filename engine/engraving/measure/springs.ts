@@ -4,7 +4,7 @@ import type { Bar } from '@/types/score';
 import type { Column, Spring } from './model';
 
 /** The smallest factor by which a system may compress its natural spacing. */
-export const MINIMUM_STRETCH = 0.7;
+export const MIN_STRETCH = 0.7;
 export const BAR_START_SPACE = 130;
 const BAR_LINE_GAP = 70;
 const COLUMN_GAP = 34;
@@ -55,7 +55,7 @@ function getTrailingGap({ chords }: Column, staff: number): number {
   return COLUMN_GAP;
 }
 
-/** The minimums keep the elements of each staff apart at `MINIMUM_STRETCH`, and therefore at any greater stretch. */
+/** The minimums keep the elements of each staff apart at `MIN_STRETCH`, and therefore at any greater stretch. */
 export function createSprings(bar: Bar, columns: Column[]): Spring[] {
   const naturals = [BAR_START_SPACE * 0.75, ...getNaturalSpaces(bar, columns)];
   const freeXs = [BAR_LINE_GAP, BAR_LINE_GAP];
@@ -64,7 +64,7 @@ export function createSprings(bar: Bar, columns: Column[]): Spring[] {
     const column: Column | undefined = columns[index];
     const leftExtents = column?.leftExtents ?? [BAR_LINE_GAP - COLUMN_GAP, BAR_LINE_GAP - COLUMN_GAP];
     const minimum = Math.max(
-      index === 0 ? BAR_START_SPACE : natural * MINIMUM_STRETCH,
+      index === 0 ? BAR_START_SPACE : natural * MIN_STRETCH,
       freeXs[0] + leftExtents[0] - x,
       freeXs[1] + leftExtents[1] - x,
     );
@@ -87,7 +87,7 @@ export function solveStretch(springs: readonly Spring[], length: number): number
       else fixedLength += minimum;
     }
     const nextStretch = (length - fixedLength) / naturalLength;
-    if (!(nextStretch > MINIMUM_STRETCH)) return MINIMUM_STRETCH;
+    if (!(nextStretch > MIN_STRETCH)) return MIN_STRETCH;
     if (nextStretch >= stretch) return stretch;
     stretch = nextStretch;
   }

@@ -6,7 +6,7 @@ import { getBottomHead, getTopHead } from './chordLayouts';
 import type { ChordLayout } from './model';
 
 /** Opposed stems on one staff can share a beam only when their heads are this many positions apart. */
-const MINIMUM_KNEE_POSITIONS = 11;
+const MIN_KNEE_POSITIONS = 11;
 /** Ranks a voice by its written stems before its pitch. */
 const STEM_RANK_WEIGHT = 20;
 /** Beyond the rank of any voice with notes. */
@@ -73,7 +73,7 @@ function canUseKneedBeam(group: ChordLayout[]): boolean {
     if (layout.direction === UP) highestUpRank = Math.min(highestUpRank, getTopHead(layout).rank);
     else lowestDownRank = Math.max(lowestDownRank, getBottomHead(layout).rank);
   }
-  return highestUpRank - lowestDownRank >= MINIMUM_KNEE_POSITIONS;
+  return highestUpRank - lowestDownRank >= MIN_KNEE_POSITIONS;
 }
 
 function assignGroupDirections(group: ChordLayout[]): void {
