@@ -107,6 +107,7 @@ export function CoachSession({
       // While the plan is unsaved its own banner shows, and retries the run as well.
       runId={saveError ? undefined : runId}
       banner={banner}
+      hasSaveError={Boolean(saveError)}
       primaryAction={isPassed ? (saveError ? createSaveAction(retrySave) : passAction) : retryAction}
       onLoop={(loop, tempoPct) => startAttempt({ loop, tempoPct })}
       onRetry={() => startAttempt(getRetryTools(attempt))}

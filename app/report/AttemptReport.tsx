@@ -65,6 +65,7 @@ export function AttemptReport({ attempt, runId, banner, ...props }: AttemptRepor
       run={run}
       storedRun={submittedRun?.savedRun}
       banner={chooseBanner(run.grade.steadyOffsetMs)}
+      hasSaveError={props.hasSaveError || Boolean(submittedRun?.saveError)}
     />
   );
 }

@@ -20,6 +20,8 @@ export interface ReportProps {
   score: Score;
   /** Shown above the music. */
   banner?: ReactNode;
+  /** `banner` reports a failed save, so a phone shows it on both tabs. */
+  hasSaveError?: boolean;
   /** Takes the main button from "Loop worst bars". */
   primaryAction?: ReportAction;
   /** `tempoPct` is already reduced for practice. Without this callback the report offers no loops. */

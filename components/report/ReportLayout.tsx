@@ -19,7 +19,7 @@ interface ReportLayoutProps {
   banner: ReactNode;
   /** The score card and the heat strip. */
   music: ReactNode;
-  /** On a phone, `breakdown` replaces `summary` and `banner`. A tablet shows all three. */
+  /** On a phone, `breakdown` replaces `summary`. A tablet shows both. */
   isBreakdownSelected: boolean;
 }
 
@@ -71,11 +71,12 @@ function PhoneLayout(props: ReportLayoutProps): ReactElement {
             style={styles.fill}
             contentContainerStyle={styles.musicGap}
           >
+            {banner}
             {music}
           </ScrollView>
         ) : (
           <View style={[styles.fill, styles.musicGap]}>
-            {!isBreakdownSelected && banner}
+            {banner}
             {music}
           </View>
         )}

@@ -23,6 +23,11 @@ function gradeWithSecondBarMissed() {
   return gradeNotation(NOTATION, (_, index) => index === 1 && []);
 }
 
+function gradeInWaitMode() {
+  const waitMatches = [{ kind: 'matched', noteIndex: 0, pitch: 60, timeMs: 0, velocity: 64, offsetMs: 0 }];
+  return gradeNotation(NOTATION, undefined, { waitMatches });
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 it('names the hands and the tempo that were played', () => {
@@ -33,6 +38,12 @@ it('names the hands and the tempo that were played', () => {
 it('shows the banner that it is given', () => {
   renderReport(gradeNotation(NOTATION), { banner: <Banner icon="check" title="Passage passed" /> });
   expect(screen.getByText('Passage passed')).toBeOnTheScreen();
+});
+
+it('gives the height of an ordinary banner to the music on Breakdown', () => {
+  renderReport(gradeNotation(NOTATION), { banner: <Banner icon="check" title="Passage passed" /> });
+  fireEvent.press(screen.getByRole('tab', { name: 'Breakdown' }));
+  expect(screen.queryByText('Passage passed')).toBeNull();
 });
 
 it('runs the primary action that it is given', () => {
@@ -60,8 +71,17 @@ it('steps from the sheet of one bar to the next', () => {
 });
 
 it('lists no offsets for a run in wait mode', () => {
-  const waitMatches = [{ kind: 'matched', noteIndex: 0, pitch: 60, timeMs: 0, velocity: 64, offsetMs: 0 }];
-  renderReport(gradeNotation(NOTATION, undefined, { waitMatches }));
+  renderReport(gradeInWaitMode());
   fireEvent.press(screen.getByRole('button', { name: 'Bar 1, score 100' }));
   expect(screen.getByLabelText('C4, Right hand, Right')).toBeOnTheScreen();
+});
+
+it('lists Early and Late in the legend of a timed run', () => {
+  renderReport(gradeNotation(NOTATION));
+  expect(screen.getAllByText(/^(Early|Late)$/)).toHaveLength(2);
+});
+
+it('omits Early and Late from the legend of a run in wait mode', () => {
+  renderReport(gradeInWaitMode());
+  expect(screen.queryByText(/^(Early|Late)$/)).toBeNull();
 });

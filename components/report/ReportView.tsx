@@ -37,6 +37,7 @@ interface ReportViewProps {
   notationSize: NotationSize;
   replay?: ReplayControls;
   banner?: ReactNode;
+  hasSaveError?: boolean;
   primaryAction?: ReportAction;
   onLoop?(barRange: BarRange): void;
   onRetry(): void;
@@ -99,8 +100,9 @@ export function ReportView(props: ReportViewProps): ReactElement {
       )}
     </ScreenHeader>
   );
-  // A banner on a phone takes height from the music, so the parts below the music shrink.
-  const isCompact = !isTablet && !isLargeText && !component && Boolean(props.banner);
+  // A banner on a phone takes height from the music, so Breakdown keeps only that of a failed save.
+  const banner = isTablet || !component || props.hasSaveError ? props.banner : undefined;
+  const isCompact = !isTablet && !isLargeText && Boolean(banner);
   const music = (
     <>
       <ResultScoreCard
@@ -152,7 +154,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
             onSelect={(name) => showComponent(isTablet && name === component ? undefined : name)}
           />
         }
-        banner={props.banner}
+        banner={banner}
         music={music}
         isBreakdownSelected={component !== undefined}
       />

@@ -119,7 +119,7 @@ export function ResultScoreCard({
                   {` · ${componentText}`}
                 </AppText>
               ) : (
-                <ResultLegend />
+                <ResultLegend isTimed={grade.exclusions.timing !== 'wait_mode'} />
               )}
             </View>
             {replay && !isCompact && hearControl}

@@ -22,11 +22,13 @@ const ENTRIES: { kind: MarkKind; label: string; left: number; width: number }[] 
 const SYMBOL_HEIGHT = 230;
 const SYMBOL_SCALE = 0.07;
 
-export function ResultLegend(): ReactElement {
+/** `isTimed` is false in wait mode, which marks no note as early or late. */
+export function ResultLegend({ isTimed = true }: { isTimed?: boolean }): ReactElement {
   const scale = SYMBOL_SCALE * useFontScale();
+  const entries = ENTRIES.filter(({ kind }) => isTimed || (kind !== 'early' && kind !== 'late'));
   return (
     <View style={styles.legend}>
-      {ENTRIES.map(({ kind, label, left, width }) => (
+      {entries.map(({ kind, label, left, width }) => (
         <View key={kind} style={styles.entry}>
           <Svg
             aria-hidden

@@ -107,6 +107,14 @@ describe('on a full disk', () => {
     expect(screen.getByLabelText('Score 100 out of 100')).toBeOnTheScreen();
   });
 
+  it('keeps the failed save in view on Breakdown', async () => {
+    await finishRunOnFullDisk();
+
+    await pressControl('Breakdown', 'tab');
+
+    expect(screen.getByText('This run is not saved yet')).toBeOnTheScreen();
+  });
+
   it('saves the run on Retry', async () => {
     const app = await finishRunOnFullDisk();
     app.stores.faults.clear();

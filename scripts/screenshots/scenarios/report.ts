@@ -38,6 +38,13 @@ async function playUntilBar4(page: Page): Promise<void> {
   await skipTimeUntil(page.getByRole('heading', { name: /Bar [4-6] of/ }));
 }
 
+async function stopOnFullDisk(page: Page): Promise<void> {
+  await playUntilBar4(page);
+  await fillDisk(page);
+  await pressButton(page, 'Stop');
+  await waitForText(page, 'This run is not saved yet');
+}
+
 async function skipToScore(page: Page): Promise<void> {
   await skipTimeUntil(page.getByLabel(/^Score \d+ out of 100/));
 }
@@ -96,11 +103,14 @@ export const REPORT_SCENARIOS: Scenario[] = [
   {
     name: 'report-stopped-on-full-disk',
     ...LEARNER,
+    open: stopOnFullDisk,
+  },
+  {
+    name: 'report-breakdown-on-full-disk',
+    ...LEARNER,
     async open(page) {
-      await playUntilBar4(page);
-      await fillDisk(page);
-      await pressButton(page, 'Stop');
-      await waitForText(page, 'This run is not saved yet');
+      await stopOnFullDisk(page);
+      await page.getByRole('tab', { name: 'Breakdown' }).click();
     },
   },
   {
