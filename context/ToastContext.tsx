@@ -9,21 +9,21 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Toast, type ToastKind } from '@/components/ui/Toast';
+import { Toast, type ToastEdge, type ToastKind, type ToastProps } from '@/components/ui/Toast';
 
 const TOAST_DURATIONS_MS: Record<ToastKind, number> = { info: 3500, success: 3000, error: 6000 };
 
 interface ToastApi {
   /** Shows and announces `message`, in place of any earlier toast. */
-  showToast(message: string, kind?: ToastKind): void;
+  showToast(message: string, kind?: ToastKind, edge?: ToastEdge): void;
 }
 
 const ToastContext = createContext<ToastApi | undefined>(undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<{ message: string; kind: ToastKind }>();
+  const [toast, setToast] = useState<ToastProps>();
   const api = useMemo<ToastApi>(
-    () => ({ showToast: (message, kind = 'info') => setToast({ message, kind }) }),
+    () => ({ showToast: (message, kind = 'info', edge = 'bottom') => setToast({ message, kind, edge }) }),
     [],
   );
 

@@ -34,6 +34,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactE
   }
 
   const { importState, startImport, chooseParts, closeImport } = useImport({
+    toastEdge: hasDetailPane ? 'top' : 'bottom',
     onImported: (pieceId) => {
       revealPiece(pieceId);
       setImportedPieceId(pieceId);

@@ -26,6 +26,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   const path = usePathSummary();
   const openPiece = (pieceId: string): void => navigation.navigate('PieceDetail', { pieceId });
   const { importState, startImport, chooseParts, closeImport } = useImport({
+    toastEdge: 'top',
     onImported: openPiece,
     onDuplicate: openPiece,
   });

@@ -13,6 +13,13 @@ import type { Tone } from './tones';
 import { useEntranceStyle } from './useEntranceStyle';
 
 export type ToastKind = 'info' | 'success' | 'error';
+export type ToastEdge = 'top' | 'bottom';
+
+export interface ToastProps {
+  message: string;
+  kind: ToastKind;
+  edge: ToastEdge;
+}
 
 const MAX_LINE_COUNT = 4;
 
@@ -22,12 +29,12 @@ const BADGES: Record<ToastKind, { icon: IconName; tone: Tone }> = {
   error: { icon: 'alert', tone: 'danger' },
 };
 
-/** Floats above the bottom edge and lets touches through, so that it never blocks a key. */
-export function Toast({ message, kind }: { message: string; kind: ToastKind }): ReactElement {
-  const { bottom, left, right } = useScreenPadding();
-  const entranceStyle = useEntranceStyle(0, Spacing.xl);
+/** Floats at one edge of the screen and lets touches through, so that it never blocks a key. */
+export function Toast({ message, kind, edge }: ToastProps): ReactElement {
+  const { top, bottom, left, right } = useScreenPadding();
+  const entranceStyle = useEntranceStyle(0, edge === 'top' ? -Spacing.xl : Spacing.xl);
   return (
-    <View style={[styles.layer, { bottom, left, right }]}>
+    <View style={[styles.layer, { left, right }, edge === 'top' ? { top } : { bottom }]}>
       <Animated.View role="alert" style={[styles.toast, entranceStyle]}>
         <IconWell {...BADGES[kind]} size={30} isRound />
         <AppText

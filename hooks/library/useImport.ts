@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { ToastEdge } from '@/components/ui/Toast';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { IMPORT_ERROR_TITLE, ImportError } from '@/engine/parsing/importError';
@@ -9,9 +10,11 @@ import type { ImportedPiece } from '@/types/pieces';
 
 import { importFile, pickFile } from './importFile';
 
-interface ImportCallbacks {
+interface ImportOptions {
+  /** The edge that has no button on the screen that `onImported` shows. */
+  toastEdge: ToastEdge;
   onImported(pieceId: string): void;
-  /** The file has the same bytes as this piece. */
+  /** Opens the piece that has the same bytes as the file. Its mode buttons line the bottom edge. */
   onDuplicate(pieceId: string): void;
 }
 
@@ -25,7 +28,7 @@ interface ImportController {
 
 const IDLE: ImportState = { status: 'idle' };
 
-export function useImport({ onImported, onDuplicate }: ImportCallbacks): ImportController {
+export function useImport({ toastEdge, onImported, onDuplicate }: ImportOptions): ImportController {
   const services = useServices();
   const { showToast } = useToast();
   const [importState, setImportState] = useState<ImportState>(IDLE);
@@ -44,12 +47,12 @@ export function useImport({ onImported, onDuplicate }: ImportCallbacks): ImportC
 
   function showPiece({ id, title, notices }: ImportedPiece, isDuplicate: boolean): void {
     if (isDuplicate) {
-      showToast('This piece is already in your library.');
+      showToast('This piece is already in your library.', 'info', 'top');
       setImportState(IDLE);
       return onDuplicate(id);
     }
     services.haptics.notifySuccess();
-    if (notices.length === 0) showToast('Added to your library.', 'success');
+    if (notices.length === 0) showToast('Added to your library.', 'success', toastEdge);
     setImportState(notices.length === 0 ? IDLE : { status: 'imported_with_notices', title, notices });
     onImported(id);
   }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { importFile } from '@/scripts/preview/previewPage';
+import { importFile, pressButton } from '@/scripts/preview/previewPage';
 
 import { waitForText } from './scenario';
 
@@ -36,6 +36,16 @@ export function createScoreFile(partNames: string[]): { name: string; buffer: Bu
     '</score-partwise>',
   ].join('');
   return { name: 'variations.musicxml', buffer: Buffer.from(xml) };
+}
+
+/** Resolves while the toast is on the piece's screen. */
+export async function importFromToday(page: Page): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Import a piece'),
+  ]);
+  await fileChooser.setFiles({ ...createScoreFile(['Piano']), mimeType: 'application/octet-stream' });
+  await waitForText(page, 'Make a plan');
 }
 
 /** Imports a piece with a long title through the Library, and returns its id. */

@@ -5,6 +5,7 @@ import { TRAINERS_BY_ID } from '@/engine/trainers/catalog';
 import { failStorage, stallStorage, switchApps } from '@/scripts/preview/faults';
 import { navigateTo } from '@/scripts/preview/previewPage';
 
+import { importFromToday } from '../sampleFiles';
 import { storeRecord } from '../sampleRecords';
 import { type Scenario, skipTimeUntil, waitForText } from '../scenario';
 import { storePassedUnits } from './path';
@@ -23,6 +24,7 @@ async function returnToToday(page: Page, expectedText: string): Promise<void> {
 
 export const TODAY_SCENARIOS: Scenario[] = [
   { name: 'today-empty', open: (page) => waitForText(page, 'Start the path or import a piece.') },
+  { name: 'today-imported', isTransient: true, open: importFromToday },
   {
     name: 'today-coach',
     hasHistory: true,
