@@ -15,10 +15,13 @@ import { usePlayerState } from './usePlayerState';
 
 const PHONE_KEYS_HEIGHT = 112;
 const TABLET_KEYS_HEIGHT = 170;
-/** How far the prompt reaches over the back of the keys, so that it hides little of the score. */
-const PROMPT_OVERLAP = 26;
-/** A taller prompt would cover the lower staff. */
+/** The prompt's top edge is this far above the keys. A taller prompt extends over the keys, not over the score. */
+const PROMPT_TOP_OFFSET = 20;
+/** Large text makes a phone's toolbar taller, which leaves no margin below the lower staff. */
+const LARGE_TEXT_PROMPT_TOP_OFFSET = 6;
+/** At a larger text scale the prompt would cover the finger numbers on the white keys. */
 const MAX_PHONE_PROMPT_SCALE = 1.5;
+const MAX_NARROW_PROMPT_SCALE = 1.3;
 
 interface PlayerKeysProps {
   session: SessionModel;
@@ -36,7 +39,7 @@ interface PlayerKeysProps {
 export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   const { session, labels, onToggleCollapsed, onKeyDown, onKeyUp, children } = props;
   const { player, score, passage, mode, inputKind } = session;
-  const { isTablet, fontScale } = useLayout();
+  const { isTablet, isNarrow, isLargeText, fontScale } = useLayout();
   const insets = useSafeAreaInsets();
   const { hands, loop } = usePlayerState(player, (state) => state.tools);
   const isPlaying = usePlayerState(player, (state) => state.status === 'playing');
@@ -50,10 +53,14 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   // A scored attempt comes from one input only.
   const isPlayable = mode === 'play' || (mode === 'coach' && !hasKeyboard);
   const height = isTablet ? TABLET_KEYS_HEIGHT : PHONE_KEYS_HEIGHT;
+  const maxPhoneScale = isNarrow ? MAX_NARROW_PROMPT_SCALE : MAX_PHONE_PROMPT_SCALE;
+  const promptScale = isTablet ? fontScale : Math.min(fontScale, maxPhoneScale);
   // Below the score while the keys are hidden. A phone has no height to spare, so its prompt overlaps the margin.
-  const promptSpace = isTablet ? MIN_TARGET_SIZE * fontScale : MIN_TARGET_SIZE - Spacing.md;
+  const promptSpace = MIN_TARGET_SIZE * promptScale - (isTablet ? 0 : Spacing.md);
+  const promptTopOffset = isLargeText && !isTablet ? LARGE_TEXT_PROMPT_TOP_OFFSET : PROMPT_TOP_OFFSET;
   const overlayPosition = {
-    bottom: isCollapsed ? Math.max(insets.bottom, Spacing.sm) : height - PROMPT_OVERLAP,
+    bottom: isCollapsed ? Math.max(insets.bottom, Spacing.sm) : 0,
+    height: isCollapsed ? undefined : height + promptTopOffset,
     left: Math.max(insets.left, Spacing.sm),
     right: Math.max(insets.right, Spacing.sm),
   };
@@ -73,12 +80,10 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
       )}
       <View style={[styles.overlay, overlayPosition]}>
         <View style={[styles.prompt, hasKeyboard && styles.promptBesideButton]}>
-          <FontScaleContext value={isTablet ? fontScale : Math.min(fontScale, MAX_PHONE_PROMPT_SCALE)}>
-            {children}
-          </FontScaleContext>
+          <FontScaleContext value={promptScale}>{children}</FontScaleContext>
         </View>
         {hasKeyboard && !isPlaying && (
-          <View style={styles.collapseButton}>
+          <View style={[styles.collapseButton, isCollapsed ? styles.atBottom : styles.atTop]}>
             <IconButton
               icon={isCollapsed ? 'keyboard' : 'chevronDown'}
               label={isCollapsed ? 'Show the keys' : 'Hide the keys'}
@@ -95,5 +100,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', minHeight: MIN_TARGET_SIZE, pointerEvents: 'box-none' },
   prompt: { alignItems: 'center', pointerEvents: 'box-none' },
   promptBesideButton: { marginHorizontal: MIN_TARGET_SIZE + Spacing.xs },
-  collapseButton: { position: 'absolute', right: 0, bottom: 1 },
+  collapseButton: { position: 'absolute', right: 0 },
+  atTop: { top: 1 },
+  atBottom: { bottom: 1 },
 });

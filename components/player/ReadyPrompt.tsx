@@ -49,7 +49,7 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   const suggestion = useRangeSuggestion(session);
   const { isLargeText, isTablet } = useLayout();
   const startText = describeStart(pacing, inputKind);
-  // With large text on a phone, a tip would make the prompt cover the lower staff.
+  // With large text on a phone, a tip would make the prompt cover most of the keys.
   const hasTips = isTablet || !isLargeText;
   const seekTip =
     hasTips && mode === 'play' ? 'Tap a bar to start there, or hold and drag to loop.' : undefined;
