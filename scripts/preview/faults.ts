@@ -40,6 +40,25 @@ export async function relaunchWithUnreadableStorage(page: Page): Promise<void> {
   await page.reload();
 }
 
+/** Runs `action` while timeouts of 0 ms are discarded, which holds a screen in the state before its deferred work. */
+export async function dropDeferredWork(page: Page, action: () => Promise<void>): Promise<void> {
+  const originalSetTimeout = await page.evaluateHandle(() => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs?: number) =>
+        delayMs === 0 ? 0 : setTimeout(callback, delayMs),
+    });
+    return setTimeout;
+  });
+  await action();
+  await page.evaluate(async (setTimeout) => {
+    // Work is deferred from the frame that follows the render.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    Object.assign(window, { setTimeout });
+  }, originalSetTimeout);
+}
+
 export async function failAudio(page: Page): Promise<void> {
   await page.route(/\.wav(\?|$)/, (route) => route.abort());
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { StackParamList } from '@/app/navigation/routes';
-import { failAudio, stallStorage } from '@/scripts/preview/faults';
+import { dropDeferredWork, failAudio, stallStorage } from '@/scripts/preview/faults';
 import { navigateTo, pressButton } from '@/scripts/preview/previewPage';
 
 import { importLongTitle } from '../sampleFiles';
@@ -81,6 +81,18 @@ export const PLAYER_SCENARIOS: Scenario[] = [
     async open(page) {
       await openPlayer(page, { pieceId: 'mary-had-a-little-lamb' });
       await skipTimeUntil(page.getByText('You reached the end'));
+    },
+  },
+  {
+    name: 'player-scoring',
+    isPluggedIn: true,
+    playingStyle: 'learner',
+    async open(page) {
+      await playUntilBar5(page, 'grade');
+      await dropDeferredWork(page, async () => {
+        await pressButton(page, 'Stop');
+        await waitForText(page, 'Scoring your run');
+      });
     },
   },
   {
