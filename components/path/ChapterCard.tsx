@@ -51,7 +51,9 @@ export function ChapterCard({ chapter, onSkip, onTestOut, ...unitsProps }: Chapt
           )}
         </View>
         {hasTrail && (
-          <View style={isTallTablet ? styles.tabletTrail : styles.trail}>
+          <View
+            style={[isTablet ? styles.tabletTrail : styles.trail, isTallTablet && styles.tallTabletTrail]}
+          >
             <UnitTrail {...unitsProps} />
           </View>
         )}
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexBasis: 0 },
   ownRow: { flexBasis: '100%' },
   trail: { flexGrow: 1, justifyContent: 'center' },
-  tabletTrail: { paddingVertical: 36 },
+  tabletTrail: { paddingTop: Spacing.lg },
+  tallTabletTrail: { paddingTop: 36, paddingBottom: 36 },
 });
