@@ -88,6 +88,7 @@ export function ExerciseSession(props: ExerciseSessionProps): ReactElement {
       title={title}
       score={exercise.getScore()}
       attempt={attempt}
+      hasSaveError={saveError !== undefined}
     />
   );
 }
