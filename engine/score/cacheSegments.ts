@@ -7,7 +7,7 @@ import { parseJson } from '@/engine/store/parseJson';
 import type { ScoreCacheHeader, ScoreCacheSegment } from '@/types/pieces';
 import type { Score } from '@/types/score';
 
-/** Raise this when `Score` or the output of an importer changes, so that every cache is rebuilt. */
+/** Raise this when `Score` changes, or the bars that an importer writes, so that every cache is rebuilt. */
 const SCORE_CACHE_VERSION = 1;
 const BARS_PER_SEGMENT = 16;
 
