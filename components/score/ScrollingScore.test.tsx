@@ -79,6 +79,34 @@ it('stretches a short score towards the width of the view', () => {
   expect(shortWidth).toBeGreaterThan(1.5 * longWidth);
 });
 
+describe('scrolling while stopped', () => {
+  const score = createScaleScore(60);
+
+  it('reveals a mounted focus bar beyond the right edge', () => {
+    render(<ScrollingScore score={score} />);
+    advanceFrames(1000);
+    screen.rerender(<ScrollingScore score={score} focusBarIndex={listMountedBarNumbers().at(-1) - 1} />);
+    advanceFrames(1000);
+    expect(listMountedBarNumbers()).not.toContain(1);
+  });
+
+  it('stays at a bar that is chosen after playing', () => {
+    const cursor = createMovingCursor(score);
+    const createRestingScore = (barIndex) => {
+      const motion = { kind: 'resting', timeMs: cursor.playedBars[barIndex].startMs };
+      return <ScrollingScore score={score} cursor={{ ...cursor, motion }} />;
+    };
+    render(createRestingScore(0));
+    screen.rerender(<ScrollingScore score={score} cursor={cursor} isPlaying />);
+    advanceFrames(31_000);
+    screen.rerender(createRestingScore(15));
+    advanceFrames(1000);
+    screen.rerender(createRestingScore(16));
+    advanceFrames(2000);
+    expect(listMountedBarNumbers()).toContain(17);
+  });
+});
+
 describe('playing order', () => {
   const repeatedScore = compileNotation('R: |: C5/1 | D :| E |');
 

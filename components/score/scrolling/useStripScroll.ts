@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type DerivedValue,
@@ -88,7 +88,11 @@ export function useStripScroll({
   // Panning continues from where following stopped.
   useEffect(() => () => pannedX.set(scrollX.get()), [isFollowing, pannedX, scrollX]);
 
-  const revealTarget = useEffectEvent(() => {
+  // Not an effect event, which React 19.2 never updates inside a memo component.
+  const revealedOrdinal = useRef<number>(undefined);
+  useEffect(() => {
+    if (revealedOrdinal.current === targetOrdinal) return;
+    revealedOrdinal.current = targetOrdinal;
     const target = bars.find(({ ordinal }) => ordinal === targetOrdinal);
     if (!target || isFollowing) return;
     const visibleWidth = viewWidth / zoom.get();
@@ -99,7 +103,6 @@ export function useStripScroll({
     if (isVisible) return;
     pannedX.set(withTiming(target.x - targetOffset, { duration: MOTION_DURATION_MS }));
   });
-  useEffect(() => revealTarget(), [targetOrdinal]);
 
   const panGesture = Gesture.Pan()
     .withTestId('score-pan')
