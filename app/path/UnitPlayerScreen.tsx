@@ -21,8 +21,8 @@ export function UnitPlayerScreen({ navigation, route }: StackScreenProps<'UnitPl
   const openPath = (): void => navigation.popTo('PathMap');
   if (!unit) return <MissingUnitView onOpenPath={openPath} />;
 
-  // Wait mode adds nothing to an untimed exercise, and the keys of a tile exercise are already known.
-  const isPracticeOffered = unit.exercise.pacing === 'timed' && unit.exercise.isNotated;
+  // A tile exercise has no practice tools, and its keys are already known.
+  const isPracticeOffered = unit.exercise.isNotated;
 
   function getNextAction(verdict: AttemptVerdict): ReportAction | undefined {
     if (verdict === 'passed') {

@@ -19,7 +19,7 @@ interface UnitActionsProps {
   onPlayToPass(): void;
 }
 
-/** A unit's steps in order. An untimed exercise is passed in wait mode, so it has no separate trial. */
+/** A unit's steps in order. An untimed tile exercise has no trial, which would add neither waiting nor tools. */
 export function UnitActions(props: UnitActionsProps): ReactElement {
   const { exercise, hasHeading, hasPlayed, isListening, onToggleListening, onTry, onPlayToPass } = props;
   const isTimed = exercise.pacing === 'timed';
@@ -35,7 +35,7 @@ export function UnitActions(props: UnitActionsProps): ReactElement {
         onPress={onToggleListening}
         style={buttonStyle}
       />
-      {isTimed && (
+      {(isTimed || exercise.isNotated) && (
         <Button
           label="Try it"
           icon="hourglass"
