@@ -42,11 +42,11 @@ export function describePassedStatus(passage: Passage): string {
 export function describeUnmetCondition(condition: UnmetCondition, passage: Passage): string {
   switch (condition) {
     case 'wait':
-      return 'Wait off';
+      return 'Wait turned off';
     case 'follow':
-      return 'Follow off';
+      return 'Follow turned off';
     case 'loop':
-      return 'Loop off';
+      return 'Loop turned off';
     case 'hands':
       return passage.hand ? `the ${HAND_NAMES[passage.hand]} alone` : 'both hands';
     case 'tempo':

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 export function SaveErrorBanner({ message, onRetry }: { message: string; onRetry(): void }): ReactElement {
   return (
     <Banner icon="alert" tone="danger" title="This run is not saved yet" message={message}>
-      <Button label="Retry" accessibilityLabel="Retry saving" variant="text" onPress={onRetry} />
+      <Button label="Save" accessibilityLabel="Save this run" variant="text" onPress={onRetry} />
     </Banner>
   );
 }

@@ -63,6 +63,16 @@ it('still offers the loop beside a primary action', () => {
   expect(onLoop).toHaveBeenCalledWith({ firstBarIndex: 1, lastBarIndex: 1 });
 });
 
+it('asks for practice of the worst bars when it offers a loop', () => {
+  renderReport(gradeWithSecondBarMissed(), { onLoop: jest.fn() });
+  expect(screen.getByRole('heading', { name: 'Practise bar 2' })).toBeOnTheScreen();
+});
+
+it('only names the worst bars when it offers no loop', () => {
+  renderReport(gradeWithSecondBarMissed());
+  expect(screen.getByRole('heading', { name: 'Weakest: bar 2' })).toBeOnTheScreen();
+});
+
 it('steps from the sheet of one bar to the next', () => {
   renderReport(gradeWithSecondBarMissed());
   fireEvent.press(screen.getByRole('button', { name: 'Bar 1, score 100' }));

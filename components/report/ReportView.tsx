@@ -9,6 +9,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Spacing } from '@/constants/layout';
 import { getAdvice } from '@/engine/grading/advice';
 import { findPracticeRange } from '@/engine/grading/practiceRange';
+import { formatBarRange } from '@/engine/text/barText';
 import type { BarScores, ComponentName, RunGrade } from '@/types/grading';
 import type { GradedRun, ReplayControls } from '@/types/runReport';
 import type { Run } from '@/types/runs';
@@ -61,6 +62,9 @@ export function ReportView(props: ReportViewProps): ReactElement {
   const weakRange = useMemo(() => findPracticeRange(barScores), [barScores]);
   const status = useMemo(() => getRunStatus(grade, score.bars, storedRun), [grade, score, storedRun]);
   const advice = useMemo(() => getAdvice(grade, score.bars), [grade, score]);
+  // Without a loop to offer, the title names the bars and does not ask for practice.
+  const adviceTitle =
+    practiceRange && !onLoop ? `Weakest: ${formatBarRange(practiceRange, score.bars)}` : advice.title;
   const settingsText = useMemo(() => describeRunSettings(run, score.bars), [run, score]);
 
   function showComponent(name: ComponentName | undefined): void {
@@ -140,7 +144,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
           <SummaryCard
             score={grade.overall}
             status={status}
-            advice={advice}
+            advice={{ ...advice, title: adviceTitle }}
             primaryAction={props.primaryAction}
             onLoop={onLoop && practiceRange && (() => onLoop(practiceRange))}
             onDone={onBack}

@@ -60,7 +60,7 @@ export function getExclusionLabel(name: ComponentName, reason: ExclusionReason |
   if (reason === 'wait_mode') return 'Wait was on';
   if (reason === 'screen_input') return 'Needs a keyboard';
   if (reason === 'not_on_keyboard') return name === 'pedal' ? 'Needs a pedal' : 'No touch sensing';
-  if (name === 'dynamics') return 'Too few marks';
+  if (name === 'dynamics') return 'Too few markings';
   return name === 'pedal' ? 'Not marked' : 'None to measure';
 }
 

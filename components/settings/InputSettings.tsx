@@ -60,7 +60,7 @@ export function InputSettings({
           <SettingsRow
             icon="keyboard"
             title="Keyboard size"
-            subtitle="Only its notes count."
+            subtitle="Notes beyond it are not scored."
             hasDivider
             trailing={
               <Stepper

@@ -214,7 +214,7 @@ describe('practising', () => {
     app.stores.faults.failWrites({ message: DISK_FULL_MESSAGE });
     await playPassage(app);
     app.stores.faults.clear();
-    await pressControl('Retry saving');
+    await pressControl('Save this run');
 
     expect(await screen.findByText('Passage passed')).toBeOnTheScreen();
     expect((await readPlan(app, pieceId)).currentPassageId).toBe('5-8-as_written');

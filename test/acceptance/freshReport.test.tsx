@@ -115,11 +115,11 @@ describe('on a full disk', () => {
     expect(screen.getByText('This run is not saved yet')).toBeOnTheScreen();
   });
 
-  it('saves the run on Retry', async () => {
+  it('saves the run on Save', async () => {
     const app = await finishRunOnFullDisk();
     app.stores.faults.clear();
 
-    await pressControl('Retry saving');
+    await pressControl('Save this run');
 
     expect(screen.queryByText('This run is not saved yet')).toBeNull();
     expect(await getTrend(app)).toEqual([100]);

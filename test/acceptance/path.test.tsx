@@ -109,7 +109,7 @@ describe('a unit on on-screen keys', () => {
     app.stores.faults.failWrites();
     await playFirstUnit();
     app.stores.faults.clear();
-    await pressControl('Retry saving');
+    await pressControl('Save this run');
     expect((await readProgress(app)).units).toEqual([{ unitId: 1, status: 'passed', bestScore: 100 }]);
   });
 
@@ -132,7 +132,13 @@ describe('the lesson', () => {
     expect(screen.getByRole('heading', { name: 'Au clair de la lune, Try it' })).toBeOnTheScreen();
   });
 
-  it('has no Try it in an untimed unit', async () => {
+  it('offers the practice tools in Try it of an untimed unit with notation', async () => {
+    await openUnit(31);
+    await pressControl('Try it');
+    expect(screen.getByRole('switch', { name: 'Loop' })).toBeEnabled();
+  });
+
+  it('has no Try it in an untimed unit of tiles', async () => {
     await openUnit(1);
     expect(screen.queryByRole('button', { name: 'Try it' })).toBeNull();
   });

@@ -109,7 +109,7 @@ export const PATH_SCENARIOS: Scenario[] = [
     async open(page) {
       await fillDisk(page);
       await playUnit(page, 7);
-      await waitForText(page, 'Retry');
+      await waitForText(page, 'This run is not saved yet');
     },
   },
   { name: 'unit-mistakes', isPluggedIn: true, playingStyle: 'learner', open: (page) => playUnit(page, 9) },
