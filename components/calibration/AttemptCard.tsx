@@ -87,6 +87,7 @@ export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps):
             variant={isTablet ? 'display' : 'figure'}
             color={Colors.inverseText}
             isCentered
+            style={styles.figure}
           >
             {result?.kind === 'measured'
               ? formatLatency(result.latencyMs)
@@ -107,6 +108,8 @@ const styles = StyleSheet.create({
   tabletCard: { padding: Spacing.xl, gap: Spacing.xl },
   heading: { flexDirection: 'row', gap: Spacing.md },
   text: { flex: 1, gap: 2 },
+  // The variant's negative spacing would close the gaps between the words.
+  figure: { letterSpacing: 0 },
   progress: { gap: Spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   mainAction: { flexGrow: 1 },

@@ -17,7 +17,7 @@ export function CalibrationOfferDialog({
   return (
     <Dialog
       isVisible={isVisible}
-      icon="target"
+      icon="clock"
       title="Calibrate your timing first?"
       message="Keys and speakers add a delay that can make good notes count as late. Play along with a click for 12 seconds to measure it, now or later in Settings."
       onClose={onDecline}

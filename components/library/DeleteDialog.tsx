@@ -23,7 +23,7 @@ export function DeleteDialog({ title, onDelete, onClose }: DeleteDialogProps): R
       onClose={onClose}
       actions={
         <>
-          <Button label="Keep" variant="secondary" onPress={onClose} />
+          <Button label="Keep" variant="text" onPress={onClose} />
           <Button label="Delete" variant="danger" isBusy={isBusy} onPress={() => runAction(onDelete)} />
         </>
       }

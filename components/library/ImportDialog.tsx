@@ -25,7 +25,7 @@ function OpenImportDialog({
   const [changedPartIds, setChangedPartIds] = useState<string[]>();
   const dismissButton = <Button label="OK" onPress={onClose} />;
   const cancelButton = (
-    <Button label="Cancel" variant="secondary" isDisabled={state.status === 'saving'} onPress={onClose} />
+    <Button label="Cancel" variant="text" isDisabled={state.status === 'saving'} onPress={onClose} />
   );
 
   function getContent(): DialogContent {

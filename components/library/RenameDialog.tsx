@@ -44,7 +44,7 @@ export function RenameDialog({ title, onSave, onClose }: RenameDialogProps): Rea
             onSubmitEditing={saveTitle}
             style={styles.field}
           />
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Cancel" variant="text" onPress={onClose} />
           <Button label="Save" isBusy={isBusy} isDisabled={newTitle === ''} onPress={saveTitle} />
         </>
       }

@@ -15,12 +15,14 @@ export function ChapterList({
   chapters,
   passedCounts,
   selectedIndex,
+  currentIndex,
   onSelect,
 }: ChapterPickerProps): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
       {chapters.map(({ index, title, units }) => {
         const isPassed = passedCounts[index] === units.length;
+        const unpassedTone = index === currentIndex ? 'solid' : 'neutral';
         const countText = `${passedCounts[index]} of ${units.length} passed`;
         return (
           <Card
@@ -33,7 +35,7 @@ export function ChapterList({
             <IconWell
               icon={isPassed ? 'check' : undefined}
               text={String(index + 1)}
-              tone={isPassed ? 'success' : 'primary'}
+              tone={isPassed ? 'success' : unpassedTone}
             />
             <View style={styles.text}>
               <AppText variant="label">{title}</AppText>
@@ -42,7 +44,7 @@ export function ChapterList({
               </AppText>
               <ProgressBar
                 fraction={passedCounts[index] / units.length}
-                color={Colors.right}
+                color={isPassed ? Colors.right : undefined}
                 style={styles.progress}
               />
             </View>

@@ -9,7 +9,7 @@ export function MissingUnitView({ onOpenPath }: { onOpenPath(): void }): ReactEl
   return (
     <Screen>
       <EmptyState
-        icon="route"
+        icon="stairs"
         title="This lesson was not found"
         message="The link leads to something that is not on the path."
       >

@@ -87,6 +87,7 @@ export function PathMapView(props: PathMapViewProps): ReactElement {
           chapters={chapters}
           passedCounts={chapters.map(({ units }) => countPassedUnits(progress, units))}
           selectedIndex={selectedIndex}
+          currentIndex={currentUnit?.chapterIndex}
           onSelect={setSelectedIndex}
         />
         {selectedIndex === undefined ? (

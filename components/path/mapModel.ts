@@ -19,5 +19,7 @@ export interface ChapterPickerProps {
   passedCounts: number[];
   /** `undefined` while the path's finish is shown. */
   selectedIndex: number | undefined;
+  /** The chapter of the next unit. */
+  currentIndex: number | undefined;
   onSelect(chapterIndex: number): void;
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/EmptyState';
@@ -12,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScorePill } from '@/components/ui/Pill';
 import { useScreenPadding } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useMeasuredSize } from '@/components/ui/useMeasuredSize';
 import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
@@ -23,6 +23,7 @@ import type { RunConditions } from '@/types/grading';
 import type { Run } from '@/types/runs';
 
 const CARD_ROW_HEIGHT = 56;
+const LOAD_ERROR_TITLE = 'Your runs could not be opened';
 
 export interface HistoryProps {
   /** Newest first; `undefined` while loading or after a failure. */
@@ -79,16 +80,21 @@ function RunRow({ run, index, history, isCompact }: RunRowProps): ReactElement {
 
 /** The error, loading or empty state of the list. */
 function HistoryStatus({ runs, hasFailed, onRetry }: HistoryProps): ReactElement {
+  useAnnouncement(hasFailed ? LOAD_ERROR_TITLE : undefined);
   if (hasFailed) {
     return (
-      <Banner icon="alert" tone="danger" message="Your runs could not be opened." style={styles.banner}>
-        <Button label="Try again" variant="text" onPress={onRetry} />
-      </Banner>
+      <View style={styles.status}>
+        <IconWell icon="alert" tone="danger" size={48} isRound />
+        <AppText role="status" variant="label" isCentered>
+          {LOAD_ERROR_TITLE}
+        </AppText>
+        <Button label="Try again" onPress={onRetry} style={styles.retryButton} />
+      </View>
     );
   }
   if (!runs) return <LoadingState label="Opening your runs" />;
   return (
-    <View style={styles.empty}>
+    <View style={styles.status}>
       <IconWell icon="history" size={48} isRound />
       <AppText variant="label">No runs yet</AppText>
       <AppText color={Colors.secondaryText} isCentered>
@@ -147,8 +153,8 @@ export function HistoryCard({ onShowAll, ...history }: HistoryProps & { onShowAl
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
-  banner: { marginVertical: Spacing.md },
-  empty: {
+  retryButton: { marginTop: Spacing.sm },
+  status: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

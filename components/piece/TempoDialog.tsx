@@ -50,7 +50,7 @@ export function TempoDialog({ tempo, onSave, onClose }: TempoDialogProps): React
               onPress={() => saveBpm(tempo.inferredBpm)}
             />
           )}
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Cancel" variant="text" onPress={onClose} />
           <Button label="Save" isBusy={isBusy} onPress={() => saveBpm(bpm)} />
         </>
       }

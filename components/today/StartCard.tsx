@@ -30,7 +30,7 @@ export function StartCard(props: StartCardProps): ReactElement {
   const tabletDiagramHeight = isTallTablet && !isLargeText ? 270 : 180;
   const mainAction = isPathFinished
     ? ({ label: 'Choose a piece', icon: 'library', onPress: onOpenLibrary } as const)
-    : ({ label: 'Start the path', icon: 'route', onPress: onStartPath } as const);
+    : ({ label: 'Start the path', icon: 'stairs', onPress: onStartPath } as const);
   return (
     <HeroCard style={[isTablet ? styles.tabletCard : styles.card, style]}>
       <HeroHeading

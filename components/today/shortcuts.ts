@@ -32,7 +32,7 @@ const TOOL_SHORTCUTS: Shortcut[] = [
   {
     icon: 'eye',
     title: 'Sight reading',
-    subtitle: 'Four new bars each time',
+    subtitle: 'Four new bars every time',
     route: { name: 'SightReading' },
   },
   { icon: 'target', title: 'Trainers', subtitle: 'A short round to warm up', route: { name: 'Practice' } },

@@ -20,7 +20,7 @@ interface DialogProps {
   tone?: Tone;
   title: string;
   message?: string;
-  /** Buttons, with the primary action last. They stay in view while the rest scrolls. */
+  /** Buttons: the `text` one that dismisses first, the primary action last. They stay in view while the rest scrolls. */
   actions: ReactNode;
   /** For a text field among `actions`: one row leaves the dialog short enough to clear the software keyboard. */
   isWide?: boolean;

@@ -48,6 +48,7 @@ export const ICON_PATHS = {
   plus: 'M6 12h12M12 6v12',
   restart: 'M4.5 12a7.5 7.5 0 1 0 2.3-5.4L4.5 8.8M4.5 4.3v4.5H9',
   rhythm: 'M5 10v4M9.7 5v14M14.3 8v8M19 11v2.5',
+  ring: drawCircle(12, 12, 7),
   route: `${drawCircle(18, 5.5, 2.2)}${drawCircle(6, 18.5, 2.2)}M15.8 5.5H8.5a3.25 3.25 0 0 0 0 6.5h7a3.25 3.25 0 0 1 0 6.5H8.2`,
   search: `${drawCircle(11, 11, 6.5)}M16 16l4.5 4.5`,
   settings: `M4 8h8.5M17.5 8H20M4 16h2.5M11.5 16H20${drawCircle(15, 8, 2.5)}${drawCircle(9, 16, 2.5)}`,
