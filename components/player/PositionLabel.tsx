@@ -22,6 +22,8 @@ interface PositionLabelProps {
 
 /** A small phone has room for the total only when it has two digits. */
 const MAX_NARROW_TOTAL = 99;
+/** On a phone, a longer mode label leaves no room for the tempo beside it. */
+const MAX_MODE_LABEL_LENGTH = 9;
 
 /** `undefined` unless the passage's bar numbers run from 1 to its bar count, which an excerpt's do not. */
 function getBarTotal(bars: Bar[], { firstBarIndex, lastBarIndex }: BarRange): number | undefined {
@@ -42,7 +44,8 @@ export function PositionLabel({ session, title, modeLabel, isBarHidden }: Positi
   function getLines(): [string, string] {
     if (isBarHidden) return [title, modeLabel];
     if (isTablet) return [title, `${modeLabel} · ${positionText.toLowerCase()} · ${tempoText}`];
-    if (!isNarrow && !isLargeText) return [positionText, `${modeLabel} · ${tempoText}`];
+    const hasRoomForBoth = !isNarrow && !isLargeText && modeLabel.length <= MAX_MODE_LABEL_LENGTH;
+    if (hasRoomForBoth) return [positionText, `${modeLabel} · ${tempoText}`];
     const isTotalTooWide = isLargeText || (barTotal ?? 0) > MAX_NARROW_TOTAL;
     return [isTotalTooWide ? barText : positionText, mode === 'play' ? tempoText : modeLabel];
   }

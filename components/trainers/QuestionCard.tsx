@@ -32,6 +32,8 @@ const RESULT_STYLES = {
 export function QuestionCard({ title, message, result, actions, children }: QuestionCardProps): ReactElement {
   const { isTablet, isNarrow, isLargeText } = useLayout();
   const resultStyle = result && RESULT_STYLES[result];
+  // With large text on a phone, the icon would wrap the title and push the message out of the card.
+  const hasIcon = isTablet || !isLargeText;
   // Only results are announced, because speech would mask the sound of a question.
   useAnnouncement(result && `${title}. ${message}`);
 
@@ -44,7 +46,9 @@ export function QuestionCard({ title, message, result, actions, children }: Ques
   const text = (
     <View role="status" style={isTablet && styles.fill}>
       <View style={styles.titleRow}>
-        {resultStyle && <IconWell icon={resultStyle.icon} tone={resultStyle.tone} size={28} isRound />}
+        {resultStyle && hasIcon && (
+          <IconWell icon={resultStyle.icon} tone={resultStyle.tone} size={28} isRound />
+        )}
         <AppText role="heading" variant={getTitleVariant()} color={resultStyle?.color} style={styles.fill}>
           {title}
         </AppText>

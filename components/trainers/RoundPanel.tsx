@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import { listMissLabels } from '@/engine/trainers/reviewText';
 import { getStreak } from '@/engine/trainers/round';
 import type { Round } from '@/types/trainers';
 
@@ -15,6 +16,8 @@ import { ResultGrid } from './ResultGrid';
 
 const PANEL_WIDTHS = { narrow: 156, phone: 190, tablet: 300 };
 const LARGE_TEXT_WIDTH_FACTOR = 1.25;
+/** With more misses than this, a phone puts the streak on one line to make room for them. */
+const MAX_MISS_COUNT_BELOW_STREAK = 2;
 
 /** The streak and the recurring misses. A tablet adds every result and the level. */
 export function RoundPanel({ round }: { round: Round }): ReactElement {
@@ -23,6 +26,7 @@ export function RoundPanel({ round }: { round: Round }): ReactElement {
     PANEL_WIDTHS[isTablet ? 'tablet' : isNarrow ? 'narrow' : 'phone'] *
     (isLargeText ? LARGE_TEXT_WIDTH_FACTOR : 1);
   const streak = getStreak(round);
+  const isStreakInline = !isTablet && listMissLabels(round).length > MAX_MISS_COUNT_BELOW_STREAK;
   const sectionStyle = isPortrait && styles.portraitSection;
   return (
     <Card style={[styles.card, isPortrait ? styles.portraitCard : { width }]}>
@@ -31,12 +35,17 @@ export function RoundPanel({ round }: { round: Round }): ReactElement {
         tabIndex={0}
         contentContainerStyle={[
           styles.content,
-          isTablet && styles.tabletContent,
+          isTablet ? styles.tabletContent : styles.phoneContent,
           isTablet && (isLargeText || !isTallTablet) && styles.compactContent,
           isPortrait && styles.portraitContent,
         ]}
       >
-        <View accessible aria-label={`Streak ${streak}`} role="img" style={sectionStyle}>
+        <View
+          accessible
+          aria-label={`Streak ${streak}`}
+          role="img"
+          style={isStreakInline ? styles.inlineStreak : sectionStyle}
+        >
           <AppText variant="caption" color={Colors.mutedText}>
             Streak
           </AppText>
@@ -68,8 +77,20 @@ export function RoundPanel({ round }: { round: Round }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   portraitCard: { maxHeight: '35%' },
-  content: { flexGrow: 1, justifyContent: 'space-between', padding: 14 },
-  tabletContent: { justifyContent: 'flex-start', gap: Spacing.xl, padding: Spacing.xl },
+  content: { flexGrow: 1 },
+  phoneContent: {
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingTop: Spacing.md,
+    paddingBottom: 10,
+  },
+  inlineStreak: {
+    marginTop: -Spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  tabletContent: { gap: Spacing.xl, padding: Spacing.xl },
   compactContent: { gap: Spacing.md, padding: Spacing.lg },
   portraitContent: { flexDirection: 'row', flexWrap: 'wrap' },
   portraitSection: { width: '47%' },
