@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     borderColor: Colors.primary,
     backgroundColor: Colors.whiteKey,
   },
-  filledBadge: { backgroundColor: Colors.primary },
+  // The ring separates the badge from a pressed key of the same colour.
+  filledBadge: { borderWidth: 1, borderColor: Colors.whiteKey, backgroundColor: Colors.primary },
   number: { lineHeight: 15, userSelect: 'none' },
 });

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: 9,
   },
   // With no thumb, the options would look like plain text.
-  unset: { marginHorizontal: 2, backgroundColor: Colors.card },
+  unset: { marginHorizontal: 2, borderWidth: 1, borderColor: Colors.primaryBorder },
   pressed: { backgroundColor: Colors.primaryTintPressed },
   selected: { backgroundColor: Colors.card, boxShadow: Shadows.thumb },
 });
