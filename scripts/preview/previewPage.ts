@@ -58,7 +58,7 @@ export async function navigateTo<Name extends keyof StackParamList>(
 }
 
 /** Taps `control` where the page has a touch screen, and clicks it otherwise. */
-export async function pressControl(control: Locator): Promise<void> {
+async function pressControl(control: Locator): Promise<void> {
   const hasTouch = await control.page().evaluate(() => navigator.maxTouchPoints > 0);
   await (hasTouch ? control.tap() : control.click());
 }
