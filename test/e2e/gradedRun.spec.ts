@@ -16,7 +16,10 @@ test('a new user imports a score, is graded, and finds the best score after a re
   await expect(page.getByRole('button', { name: 'Loop worst bars' })).toBeVisible({
     timeout: RUN_TIMEOUT_MS,
   });
-  const [{ overall }] = await page.evaluate(() => clefstep.services.storage.getRecentScores());
+  // The Report is drawn first, and the run is stored in the background.
+  const readRecentScores = () => page.evaluate(() => clefstep.services.storage.getRecentScores());
+  await expect.poll(readRecentScores).toHaveLength(1);
+  const [{ overall }] = await readRecentScores();
 
   await page.reload();
   await waitForApp(page);
