@@ -60,12 +60,12 @@ interface AttemptCardProps extends AttemptProps {
 }
 
 export function AttemptCard({ hasFigure, style, ...attempt }: AttemptCardProps): ReactElement {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isLargePhoneText } = useLayout();
   const { isRunning, playedBeatIndexes, result } = attempt;
   const playedBeats = new Set(isRunning || result ? playedBeatIndexes : []);
   const promptText = isRunning ? RUNNING_TEXT : READY_TEXT;
   const { title, message } = result ? describeResult(result) : promptText;
-  const isCompact = isLargeText && !isTablet;
+  const isCompact = isLargePhoneText;
   // A compact card has no height for the message once the on-screen keys appear below it.
   const hasMessage = !(isCompact && isRunning);
   useAnnouncement(result && `${title}. ${message}`);

@@ -34,9 +34,8 @@ export function CalibrationView({
   onKeyUp,
   ...attempt
 }: CalibrationViewProps): ReactElement {
-  const { height, isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
+  const { height, isTablet, isTallTablet, isPortrait, isLargeText, isLargePhoneText } = useLayout();
   const isStacked = isPortrait || isLargeText;
-  const isLargePhoneText = isLargeText && !isTablet;
   const isKeyboard = deviceName !== undefined;
   // With large text on a phone the keys would cover Start, so they appear with the attempt.
   const areKeysVisible = !isKeyboard && (attempt.isRunning || !isLargePhoneText);

@@ -22,8 +22,8 @@ interface InputSetupViewProps {
 
 /** The input list and the key-name panel, above the piano. */
 export function InputSetupView({ heading, choice, panel, keyboard }: InputSetupViewProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
-  const isPanelCompact = isLargeText && !isTablet;
+  const { isTablet, isPortrait, isLargePhoneText } = useLayout();
+  const isPanelCompact = isLargePhoneText;
   const isStacked = isPortrait || isPanelCompact;
   const lastPress = panel.presses.at(-1);
   useAnnouncement(lastPress && formatPitch(lastPress.pitch));

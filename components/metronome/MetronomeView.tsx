@@ -32,10 +32,10 @@ export function MetronomeView({
   onBack,
   ...tempoProps
 }: MetronomeViewProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargePhoneText } = useLayout();
   // Held here, because the rows remount when the layout changes.
   const [editedTitle, setEditedTitle] = useState<string>();
-  const isStacked = isPortrait || (isLargeText && !isTablet);
+  const isStacked = isPortrait || isLargePhoneText;
   const columnStyle = isStacked ? styles.stackedColumn : styles.column;
   const gapStyle = { gap: isTablet ? Spacing.lg : 10 };
   const rhythmRows = <RhythmRows settings={settings} onChange={onChange} />;

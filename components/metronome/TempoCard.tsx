@@ -38,7 +38,7 @@ export function TempoCard({
   onTap,
   style,
 }: TempoCardProps): ReactElement {
-  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isPortrait, isLargeText, isLargePhoneText } = useLayout();
   useChangeAnnouncement(`${bpm} beats per minute`);
   return (
     <HeroCard style={[styles.card, isTablet && styles.tabletCard, style]}>
@@ -51,7 +51,7 @@ export function TempoCard({
           isDisabled={bpm <= MIN_BPM}
           onPress={() => onChangeBpm(bpm - 1)}
         />
-        <View style={[styles.tempo, isLargeText && !isTablet && styles.inlineTempo]}>
+        <View style={[styles.tempo, isLargePhoneText && styles.inlineTempo]}>
           <AppText
             variant={isTablet && !isPortrait ? 'poster' : 'display'}
             color={Colors.inverseText}

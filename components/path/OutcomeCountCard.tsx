@@ -7,10 +7,10 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import { countOutcomes, isTimedRun } from '@/engine/grading/runOutcomes';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 
 import { OUTCOME_STYLES } from './outcomeStyles';
-import { countOutcomes, isTimed } from './tileResultText';
 
 interface OutcomeCountCardProps {
   grade: RunGrade;
@@ -22,7 +22,7 @@ const UNTIMED_OUTCOMES: NoteOutcome[] = ['right', 'missed', 'wrong'];
 
 /** Replaces the breakdown for a learner who has not met its components yet. */
 export function OutcomeCountCard({ grade, passScore }: OutcomeCountCardProps): ReactElement {
-  const outcomes = isTimed(grade) ? TIMED_OUTCOMES : UNTIMED_OUTCOMES;
+  const outcomes = isTimedRun(grade) ? TIMED_OUTCOMES : UNTIMED_OUTCOMES;
   return (
     <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>

@@ -34,9 +34,9 @@ export function PathFinishCard({
   onOpenLibrary,
   onOpenSightReading,
 }: PathFinishCardProps): ReactElement {
-  const { isTablet, isTallTablet, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isLargeText, isLargePhoneText } = useLayout();
   // With large text on a phone the card scrolls, so the actions come before the message.
-  const isCompact = isLargeText && !isTablet;
+  const isCompact = isLargePhoneText;
   const message = (
     <AppText color={Colors.heroSecondaryText} isCentered style={!isLargeText && styles.message}>
       {describeFinish(summary)}

@@ -5,10 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
+import { countOutcomes } from '@/engine/grading/runOutcomes';
 import type { NoteOutcome, RunGrade } from '@/types/grading';
 
 import { OUTCOME_STYLES } from './outcomeStyles';
-import { countOutcomes } from './tileResultText';
 import { WrongKeyBadge } from './WrongKeyBadge';
 
 const OUTCOMES: NoteOutcome[] = ['right', 'early', 'late', 'missed', 'wrong'];

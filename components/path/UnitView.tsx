@@ -55,8 +55,8 @@ function Explanation({ unit, isStacked }: { unit: PathUnit; isStacked: boolean }
 export function UnitView(props: UnitViewProps): ReactElement {
   const { unit, unitCount, unitProgress, demonstration, onToggleDemonstration, onOpenNextUnit } = props;
   const { picture, exercise } = unit;
-  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
-  const isStacked = isPortrait || (isLargeText && !isTablet);
+  const { isTablet, isTallTablet, isPortrait, isLargeText, isLargePhoneText } = useLayout();
+  const isStacked = isPortrait || isLargePhoneText;
   const hasFooterHeading = !(isStacked && isLargeText);
   const isPassed = unitProgress?.status === 'passed';
   const gap = isTablet ? Spacing.lg : 10;

@@ -1,18 +1,8 @@
 /** The result of an exercise in letter tiles, in words for a learner who has not met bars yet. */
 import type { Advice } from '@/engine/grading/advice';
-import { computeSum } from '@/engine/math/statistics';
+import { countOutcomes, countScoredNotes, isTimedRun } from '@/engine/grading/runOutcomes';
 import { formatCount } from '@/engine/text/formatCount';
-import type { NoteOutcome, RunGrade } from '@/types/grading';
-
-const NOTE_OUTCOMES: NoteOutcome[] = ['right', 'early', 'late', 'missed'];
-
-export function isTimed({ components }: RunGrade): boolean {
-  return components.timing !== null;
-}
-
-export function countOutcomes({ passes }: RunGrade, outcome: NoteOutcome): number {
-  return passes.flatMap(({ noteResults }) => noteResults).filter(({ result }) => result === outcome).length;
-}
+import type { RunGrade } from '@/types/grading';
 
 /** An estimate, from the score for note lengths. */
 function countWrongLengths({ components, notesHeard }: RunGrade): number {
@@ -21,8 +11,8 @@ function countWrongLengths({ components, notesHeard }: RunGrade): number {
 
 export function describeKeyCounts(grade: RunGrade): string {
   const wrongCount = countOutcomes(grade, 'wrong');
-  const noteCount = computeSum(NOTE_OUTCOMES.map((outcome) => countOutcomes(grade, outcome)));
-  const rightText = `${countOutcomes(grade, 'right')} of ${noteCount} ${isTimed(grade) ? 'on time' : 'played'}`;
+  const noteCount = countScoredNotes(grade);
+  const rightText = `${countOutcomes(grade, 'right')} of ${noteCount} ${isTimedRun(grade) ? 'on time' : 'played'}`;
   return wrongCount === 0 ? rightText : `${rightText}\n${formatCount(wrongCount, 'wrong key')}`;
 }
 
@@ -36,7 +26,7 @@ export function getTileAdvice(grade: RunGrade): Advice {
     },
     {
       // In wait mode, a note is missed only by stopping before it.
-      count: isTimed(grade) ? countOutcomes(grade, 'missed') : 0,
+      count: isTimedRun(grade) ? countOutcomes(grade, 'missed') : 0,
       title: 'Some notes slipped by',
       message: 'Look one tile ahead, so that the finger is ready.',
     },

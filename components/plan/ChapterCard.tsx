@@ -47,9 +47,9 @@ export function ChapterCard({
   skipAction,
   onStart,
 }: ChapterCardProps): ReactElement {
-  const { isTablet, isTallTablet, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isLargeText, isLargePhoneText } = useLayout();
   // With large text on a phone the preview goes last, so that the first passage is visible without scrolling.
-  const isPreviewLast = isLargeText && !isTablet;
+  const isPreviewLast = isLargePhoneText;
   const { passages, finalPassage } = chapter;
   const hasPreview = isTablet || passages.length <= MAX_PASSAGES_BESIDE_PREVIEW;
   const stateText = (!isTablet || finalPassage.passedAt !== undefined) && (

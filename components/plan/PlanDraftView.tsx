@@ -38,7 +38,7 @@ interface PlanDraftViewProps {
 /** A plan that is not stored yet, with its effect on the weekly quota. */
 export function PlanDraftView(props: PlanDraftViewProps): ReactElement {
   const { draft, score, isLocked, renewalDate, isSaving, onSave, onPlayWithLoop } = props;
-  const { isTablet, isPortrait, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isLargePhoneText } = useLayout();
   const { bottom } = useScreenPadding();
   const gap = isTablet ? Spacing.lg : 10;
   const chapters = listChapters(draft);
@@ -46,7 +46,7 @@ export function PlanDraftView(props: PlanDraftViewProps): ReactElement {
   const sizeText = [formatCount(chapters.length, 'chapter'), formatCount(draft.passages.length, 'passage')]
     .map((text) => text.replace(' ', '\u00a0'))
     .join(', ');
-  const isSingleColumn = isPortrait || (isLargeText && !isTablet);
+  const isSingleColumn = isPortrait || isLargePhoneText;
 
   const hero = (
     <HeroCard style={[styles.hero, isTablet && styles.tabletHero]}>
@@ -61,7 +61,7 @@ export function PlanDraftView(props: PlanDraftViewProps): ReactElement {
             : `This uses your one new plan for the week. The next comes on ${dateText}.`}
         </AppText>
       </View>
-      {(isTablet || !isLargeText) && (
+      {!isLargePhoneText && (
         <PassagePreview
           score={score}
           passage={chapters[0].finalPassage}

@@ -39,7 +39,7 @@ interface PlayerKeysProps {
 export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   const { session, labels, onToggleCollapsed, onKeyDown, onKeyUp, children } = props;
   const { player, score, passage, mode, inputKind } = session;
-  const { isTablet, isNarrow, isLargeText, fontScale } = useLayout();
+  const { isTablet, isNarrow, fontScale, isLargePhoneText } = useLayout();
   const insets = useSafeAreaInsets();
   const { hands, loop } = usePlayerState(player, (state) => state.tools);
   const isPlaying = usePlayerState(player, (state) => state.status === 'playing');
@@ -57,7 +57,7 @@ export function PlayerKeys(props: PlayerKeysProps): ReactElement {
   const promptScale = isTablet ? fontScale : Math.min(fontScale, maxPhoneScale);
   // Below the score while the keys are hidden. A phone has no height to spare, so its prompt overlaps the margin.
   const promptSpace = MIN_TARGET_SIZE * promptScale - (isTablet ? 0 : Spacing.md);
-  const promptTopOffset = isLargeText && !isTablet ? LARGE_TEXT_PROMPT_TOP_OFFSET : PROMPT_TOP_OFFSET;
+  const promptTopOffset = isLargePhoneText ? LARGE_TEXT_PROMPT_TOP_OFFSET : PROMPT_TOP_OFFSET;
   const overlayPosition = {
     bottom: isCollapsed ? Math.max(insets.bottom, Spacing.sm) : 0,
     height: isCollapsed ? undefined : height + promptTopOffset,

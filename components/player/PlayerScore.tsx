@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollingScore } from '@/components/score/ScrollingScore';
 import { WrappedScore } from '@/components/score/WrappedScore';
 import { useLayout } from '@/components/ui/useLayout';
+import { sliceExcerpt } from '@/engine/score/barRange';
 import { getOtherHand } from '@/engine/score/hands';
 import type { ScoreViewProps } from '@/types/scoreView';
 
@@ -26,13 +27,7 @@ export function PlayerScore({ session, getClockTimeMs, ...displayProps }: Player
   const playedBars = usePlayerState(player, (state) => state.timeline.bars);
   const motion = usePlayerState(player, (state) => state.motion);
   const isPlaying = usePlayerState(player, (state) => state.status === 'playing');
-  const excerpt = useMemo(
-    () => ({
-      staffCount: score.staffCount,
-      bars: score.bars.slice(passage.firstBarIndex, passage.lastBarIndex + 1),
-    }),
-    [score, passage],
-  );
+  const excerpt = useMemo(() => sliceExcerpt(score, passage), [score, passage]);
   // A stray touch must not discard a scored attempt.
   const canSeek = mode === 'play' || (mode === 'coach' && !isPlaying);
 

@@ -47,10 +47,10 @@ export function ReadyPrompt({ session, hint, onConnectKeyboard, onLeave }: Ready
   const { pacing, loop } = usePlayerState(player, (state) => state.tools);
   const isAtFirstBar = usePlayerState(player, (state) => state.playedBarIndex === 0);
   const suggestion = useRangeSuggestion(session);
-  const { isLargeText, isTablet } = useLayout();
+  const { isLargePhoneText } = useLayout();
   const startText = describeStart(pacing, inputKind);
   // With large text on a phone, a tip would make the prompt cover most of the keys.
-  const hasTips = isTablet || !isLargeText;
+  const hasTips = !isLargePhoneText;
   const seekTip =
     hasTips && mode === 'play' ? 'Tap a bar to start there, or hold and drag to loop.' : undefined;
   const loopTip = hasTips ? 'Hold a bar and drag to loop others.' : undefined;

@@ -11,6 +11,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { Colors } from '@/constants/colors';
 import { Spacing } from '@/constants/layout';
 import { formatWrittenPitch } from '@/engine/grading/advice';
+import { isTimedRun } from '@/engine/grading/runOutcomes';
 import { formatBarLabel } from '@/engine/text/barText';
 import type { RunGrade } from '@/types/grading';
 import type { Bar } from '@/types/score';
@@ -41,7 +42,7 @@ export function BarSheet({
   onClose,
 }: BarSheetProps): ReactElement {
   const { bottom } = useScreenPadding();
-  const { isLargeText, isTablet } = useLayout();
+  const { isLargePhoneText } = useLayout();
   const score = grade.barScores[bar.index];
   const passes = grade.passes.filter(({ barIndex }) => barIndex === bar.index);
   const sections = passes
@@ -53,12 +54,11 @@ export function BarSheet({
     }))
     .filter(({ data }) => data.length > 0);
   const isUnreached = passes.length === 0 || bar.index === grade.stoppedAtBarIndex;
-  const loopControl =
-    isLargeText && !isTablet ? (
-      <IconButton icon="loop" label="Loop bar" variant="tint" onPress={() => onLoop?.()} />
-    ) : (
-      <Button label="Loop bar" icon="loop" variant="secondary" onPress={() => onLoop?.()} />
-    );
+  const loopControl = isLargePhoneText ? (
+    <IconButton icon="loop" label="Loop bar" variant="tint" onPress={() => onLoop?.()} />
+  ) : (
+    <Button label="Loop bar" icon="loop" variant="secondary" onPress={() => onLoop?.()} />
+  );
 
   return (
     <Sheet
@@ -89,7 +89,7 @@ export function BarSheet({
           <NoteResultRow
             noteResult={item}
             pitchName={formatWrittenPitch(item.pitch, [bar])}
-            isTimed={grade.exclusions.timing !== 'wait_mode'}
+            isTimed={isTimedRun(grade)}
           />
         )}
         ListEmptyComponent={

@@ -54,7 +54,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
   const { score, run, storedRun, replay, onLoop, onBack } = props;
   const { grade } = run;
   const { practiceRange, barRange } = grade;
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isLargeText, isLargePhoneText } = useLayout();
   const [component, setComponent] = useState<ComponentName>();
   const [focusBarIndex, setFocusBarIndex] = useState(practiceRange?.firstBarIndex);
   const [openBarIndex, setOpenBarIndex] = useState<number>();
@@ -97,7 +97,7 @@ export function ReportView(props: ReportViewProps): ReactElement {
           onChange={(isBreakdown) => showComponent(isBreakdown ? (component ?? 'notes') : undefined)}
         />
       )}
-      {isLargeText && !isTablet ? (
+      {isLargePhoneText ? (
         <IconButton icon="restart" label="Try again" variant="tint" onPress={props.onRetry} />
       ) : (
         <Button label="Try again" variant="secondary" onPress={props.onRetry} />

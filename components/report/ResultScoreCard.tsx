@@ -14,8 +14,9 @@ import { Colors } from '@/constants/colors';
 import { MIN_TARGET_SIZE, Spacing } from '@/constants/layout';
 import { getScoredHands } from '@/engine/grading/replay';
 import { buildResultMarks } from '@/engine/grading/resultMarks';
+import { isTimedRun } from '@/engine/grading/runOutcomes';
 import { getScoreBand } from '@/engine/grading/scoreBands';
-import { isBarInRange } from '@/engine/score/barRange';
+import { isBarInRange, sliceExcerpt } from '@/engine/score/barRange';
 import { getOtherHand } from '@/engine/score/hands';
 import type { ComponentName, RunGrade } from '@/types/grading';
 import type { ReplayControls } from '@/types/runReport';
@@ -53,14 +54,8 @@ export function ResultScoreCard({
   isCompact,
   onBarPress,
 }: ResultScoreCardProps): ReactElement {
-  const { isNarrow, isLargeText, isTablet } = useLayout();
-  const excerpt = useMemo(
-    () => ({
-      staffCount: score.staffCount,
-      bars: score.bars.slice(grade.barRange.firstBarIndex, grade.barRange.lastBarIndex + 1),
-    }),
-    [score, grade],
-  );
+  const { isNarrow, isLargeText, isTablet, isLargePhoneText } = useLayout();
+  const excerpt = useMemo(() => sliceExcerpt(score, grade.barRange), [score, grade]);
   const marks = useMemo(() => buildResultMarks(grade.passes), [grade]);
   const reachedBarIndexes = useMemo(() => new Set(grade.passes.map(({ barIndex }) => barIndex)), [grade]);
   const scoredHands = useMemo(() => getScoredHands(grade), [grade]);
@@ -99,7 +94,7 @@ export function ResultScoreCard({
       <Button label={HEAR_RUN_LABEL} icon="speaker" variant="text" onPress={() => replay?.open()} />
     );
 
-  const isScrolled = isLargeText && !isTablet;
+  const isScrolled = isLargePhoneText;
 
   return (
     <Card variant="score" style={[styles.card, !isScrolled && styles.fill]}>
@@ -119,7 +114,7 @@ export function ResultScoreCard({
                   {` · ${componentText}`}
                 </AppText>
               ) : (
-                <ResultLegend isTimed={grade.exclusions.timing !== 'wait_mode'} />
+                <ResultLegend isTimed={isTimedRun(grade)} />
               )}
             </View>
             {replay && !isCompact && hearControl}

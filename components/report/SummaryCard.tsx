@@ -41,7 +41,7 @@ export function SummaryCard({
   onDone,
   style,
 }: SummaryCardProps): ReactElement {
-  const { isTablet, isPortrait, isLargeText, fontScale } = useLayout();
+  const { isTablet, isPortrait, fontScale, isLargePhoneText } = useLayout();
   useAnnouncement(`Score ${score} out of 100. ${advice.title}`);
   const defaultAction: ReportAction = onLoop
     ? { label: LOOP_LABEL, icon: 'loop', onPress: onLoop }
@@ -49,7 +49,7 @@ export function SummaryCard({
   const { icon, ...mainAction } = primaryAction ?? defaultAction;
   const hasLoopIcon = primaryAction !== undefined && onLoop !== undefined;
   // With large text on a phone, the advice would push the primary action off the screen.
-  const areActionsFirst = isLargeText && !isTablet;
+  const areActionsFirst = isLargePhoneText;
   const actions = (
     <View style={styles.actions}>
       {/* Beside the loop button, a phone has no room for both the label and its icon. */}

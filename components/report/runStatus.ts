@@ -1,9 +1,10 @@
 import { isFlawless } from '@/engine/grading/advice';
 import { getScoredHands } from '@/engine/grading/replay';
+import { countOutcomes, countScoredNotes, isTimedRun } from '@/engine/grading/runOutcomes';
 import { convertToBeatBpm } from '@/engine/score/meter';
 import { formatBarRange } from '@/engine/text/barText';
 import { formatCount } from '@/engine/text/formatCount';
-import type { NoteOutcome, RunGrade } from '@/types/grading';
+import type { RunGrade } from '@/types/grading';
 import type { GradedRun } from '@/types/runReport';
 import type { Run } from '@/types/runs';
 import type { Bar } from '@/types/score';
@@ -23,18 +24,15 @@ function describeBest(overall: number, previousBest: number): string {
   return overall > previousBest ? 'New best' : `Best ${previousBest}`;
 }
 
-function describeRightNotes({ passes }: RunGrade): string {
-  const results = passes.flatMap(({ noteResults }) => noteResults);
-  const countResults = (outcome: NoteOutcome): number =>
-    results.filter(({ result }) => result === outcome).length;
-  const rightCount = countResults('right');
-  const wrongCount = countResults('wrong');
-  const noteCount = results.length - wrongCount;
+function describeRightNotes(grade: RunGrade): string {
+  const rightCount = countOutcomes(grade, 'right');
+  const wrongCount = countOutcomes(grade, 'wrong');
+  const noteCount = countScoredNotes(grade);
   // "7 of 7 notes right" beside a score below 100 would look like a mistake.
   if (rightCount === noteCount && wrongCount > 0)
     return `Every note, plus ${formatCount(wrongCount, 'wrong key')}`;
   // An early or late note has the correct pitch, so "right" alone would suggest wrong keys.
-  const outcomeText = countResults('early') + countResults('late') > 0 ? 'on time' : 'right';
+  const outcomeText = countOutcomes(grade, 'early') + countOutcomes(grade, 'late') > 0 ? 'on time' : 'right';
   return `${rightCount.toLocaleString('en-GB')} of ${noteCount.toLocaleString('en-GB')} notes ${outcomeText}`;
 }
 
@@ -62,7 +60,7 @@ export function getRunStatus(grade: RunGrade, bars: Bar[], storedRun: Run | unde
 export function describeRunSettings({ grade, tempoPct }: GradedRun, bars: Bar[]): string {
   const hands = getScoredHands(grade);
   const handText = hands.length > 1 ? 'both hands' : `${hands[0] === 'L' ? 'left' : 'right'} hand`;
-  if (grade.exclusions.timing === 'wait_mode') return `${handText} · wait mode`;
+  if (!isTimedRun(grade)) return `${handText} · wait mode`;
   const { quarterBpm, meter } = bars[grade.barRange.firstBarIndex];
   // The piece's tempo may have been changed since the run.
   const beatBpm =

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Gesture, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { areRangesEqual } from '@/engine/score/barRange';
 import type { BarRange } from '@/types/score';
 import type { ScoreViewProps } from '@/types/scoreView';
 
@@ -34,10 +35,6 @@ const LONG_PRESS_DURATION_MS = 300;
 const MAX_TAP_DISTANCE = 10;
 const IDENTITY_MAPPING: ViewMapping = { convertToContent: (point) => point };
 
-function isSameRange(first: BarRange | undefined, second: BarRange): boolean {
-  return first?.firstBarIndex === second.firstBarIndex && first.lastBarIndex === second.lastBarIndex;
-}
-
 /** Tapping a bar, and selecting a loop by a long press and a drag. */
 export function useBarGestures(
   { loop, isPlaying, onLoopChange, onBarPress }: ScoreViewProps,
@@ -53,7 +50,7 @@ export function useBarGestures(
     convertToContent,
     preview(range, contentPoint) {
       trackDrag?.(contentPoint);
-      setDraggedLoop((previous) => (isSameRange(previous, range) ? previous : range));
+      setDraggedLoop((previous) => (areRangesEqual(previous, range) ? previous : range));
     },
     finish(range) {
       trackDrag?.();

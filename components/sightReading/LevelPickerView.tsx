@@ -22,8 +22,8 @@ interface LevelPickerViewProps {
 }
 
 export function LevelPickerView({ level, examples, onSelect }: LevelPickerViewProps): ReactElement {
-  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
-  const isStacked = isPortrait || (isLargeText && !isTablet);
+  const { isTablet, isTallTablet, isPortrait, isLargeText, isLargePhoneText } = useLayout();
+  const isStacked = isPortrait || isLargePhoneText;
   const hasSummaries = isTallTablet && !isLargeText;
   const rules = SIGHT_READING_LEVELS[level - 1];
   const spacing = { gap: isTablet ? Spacing.lg : Spacing.sm };

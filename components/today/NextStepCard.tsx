@@ -46,7 +46,7 @@ function StepPreview({ step: { unit, excerpt, missNames, title } }: { step: Next
 }
 
 export function NextStepCard({ step, onStart, onOpenPlan, style }: NextStepCardProps): ReactElement {
-  const { isTablet, isLargeText, fontScale } = useLayout();
+  const { isTablet, isLargeText, fontScale, isLargePhoneText } = useLayout();
   const { label, title, detail, reason, progress, route } = step;
   const startAction =
     route.name === 'PieceDetail' ? { label: 'Open piece' } : ({ label: 'Start', icon: 'play' } as const);
@@ -79,7 +79,7 @@ export function NextStepCard({ step, onStart, onOpenPlan, style }: NextStepCardP
     </View>
   );
   // With large text on a phone the preview goes last, so that the button is visible without scrolling.
-  const isPreviewLast = isLargeText && !isTablet;
+  const isPreviewLast = isLargePhoneText;
   return (
     <HeroCard style={[isTablet ? styles.tabletCard : styles.card, style]}>
       <HeroHeading label={`Next step · ${label}`} title={title} detail={detail} />

@@ -26,7 +26,7 @@ interface StartCardProps {
 /** Shown in place of `NextStepCard` when there is no step. */
 export function StartCard(props: StartCardProps): ReactElement {
   const { hasPractised, isPathFinished, onStartPath, onOpenLibrary, onImport, style } = props;
-  const { isTablet, isTallTablet, isLargeText } = useLayout();
+  const { isTablet, isTallTablet, isLargeText, isLargePhoneText } = useLayout();
   const tabletDiagramHeight = isTallTablet && !isLargeText ? 270 : 180;
   const mainAction = isPathFinished
     ? ({ label: 'Choose a piece', icon: 'library', onPress: onOpenLibrary } as const)
@@ -40,7 +40,7 @@ export function StartCard(props: StartCardProps): ReactElement {
           isPathFinished ? 'Choose a piece, and Coach will plan it.' : 'Start the path or import a piece.'
         }
       />
-      {(isTablet || !isLargeText) && (
+      {!isLargePhoneText && (
         <View style={styles.diagram}>
           <KeyboardDiagram
             range={DIAGRAM_RANGE}

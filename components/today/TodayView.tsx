@@ -39,7 +39,7 @@ export function TodayView({
   onOpenPlan,
   onImport,
 }: TodayViewProps): ReactElement {
-  const { isTablet, isPortrait, isNarrow, isLargeText } = useLayout();
+  const { isTablet, isPortrait, isNarrow, isLargeText, isLargePhoneText } = useLayout();
   const { bottom } = useScreenPadding();
   const gap = isTablet ? Spacing.lg : 10;
   const nextStep = steps.at(0);
@@ -72,7 +72,7 @@ export function TodayView({
   );
   const columnStyle = [styles.column, { gap, paddingBottom: bottom }];
 
-  if (isPortrait || (isLargeText && !isTablet)) {
+  if (isPortrait || isLargePhoneText) {
     const isSideBySide = isTablet && !isLargeText;
     return (
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={columnStyle}>

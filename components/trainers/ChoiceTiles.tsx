@@ -53,8 +53,8 @@ function groupChoices(choices: string[], isTablet: boolean): string[][] {
 }
 
 export function ChoiceTiles({ choices, rightChoice, wrongChoice, onChoose }: ChoiceTilesProps): ReactElement {
-  const { isTablet, isNarrow, isLargeText } = useLayout();
-  const hasCornerIcon = isLargeText && !isTablet;
+  const { isTablet, isNarrow, isLargeText, isLargePhoneText } = useLayout();
+  const hasCornerIcon = isLargePhoneText;
   const phoneVariant = isLargeText ? 'captionStrong' : isNarrow ? 'bodyStrong' : 'label';
 
   function renderTile(choice: string): ReactElement {

@@ -30,10 +30,10 @@ const RESULT_STYLES = {
 } as const;
 
 export function QuestionCard({ title, message, result, actions, children }: QuestionCardProps): ReactElement {
-  const { isTablet, isNarrow, isLargeText } = useLayout();
+  const { isTablet, isNarrow, isLargeText, isLargePhoneText } = useLayout();
   const resultStyle = result && RESULT_STYLES[result];
   // With large text on a phone, the icon would wrap the title and push the message out of the card.
-  const hasIcon = isTablet || !isLargeText;
+  const hasIcon = !isLargePhoneText;
   // Only results are announced, because speech would mask the sound of a question.
   useAnnouncement(result && `${title}. ${message}`);
 
@@ -53,7 +53,7 @@ export function QuestionCard({ title, message, result, actions, children }: Ques
           {title}
         </AppText>
       </View>
-      <AppText variant={isLargeText && !isTablet ? 'caption' : 'body'} color={Colors.secondaryText}>
+      <AppText variant={isLargePhoneText ? 'caption' : 'body'} color={Colors.secondaryText}>
         {message}
       </AppText>
     </View>

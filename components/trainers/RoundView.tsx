@@ -22,8 +22,8 @@ const KEYS_HEIGHTS = { largeTextPhone: 100, phone: 140, tablet: 190 };
 
 /** With large text on a phone, a strip replaces the side panel so that the question takes the full width. */
 export function RoundView({ round, header, keyboard, children }: RoundViewProps): ReactElement {
-  const { isTablet, isTallTablet, isPortrait, isLargeText } = useLayout();
-  const hasStrip = isLargeText && !isTablet;
+  const { isTablet, isTallTablet, isPortrait, isLargePhoneText } = useLayout();
+  const hasStrip = isLargePhoneText;
   const keysHeight = KEYS_HEIGHTS[isTallTablet ? 'tablet' : hasStrip ? 'largeTextPhone' : 'phone'];
   return (
     <Screen header={header} footer={<PianoKeyboard {...keyboard} height={keysHeight} />}>

@@ -47,7 +47,7 @@ function DialogCard({
   children,
 }: Omit<DialogProps, 'isVisible' | 'onClose'>): ReactElement {
   const { top, bottom, left, right } = useScreenPadding();
-  const { isLargeText, isTablet } = useLayout();
+  const { isLargeText, isLargePhoneText } = useLayout();
   const entranceStyle = useEntranceStyle(0, Spacing.lg);
   return (
     <View
@@ -66,7 +66,7 @@ function DialogCard({
           contentContainerStyle={[styles.content, isWide && styles.shortContent]}
         >
           <View style={styles.heading}>
-            {icon && (isTablet || !isLargeText) && <IconWell icon={icon} tone={tone} size={44} />}
+            {icon && !isLargePhoneText && <IconWell icon={icon} tone={tone} size={44} />}
             <View style={styles.text}>
               <AppText role="heading" variant="section" numberOfLines={3}>
                 {title}

@@ -29,10 +29,10 @@ interface EmptyStateProps {
 
 /** A card that fills its parent, for an empty or error state. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
-  const { isLargeText, isTablet, fontScale } = useLayout();
+  const { isTablet, fontScale, isLargePhoneText } = useLayout();
   const [isShort, setIsShort] = useState(false);
   // With large text on a phone, the icon and a full title would push the actions off the screen.
-  const isCompact = isShort || (isLargeText && !isTablet);
+  const isCompact = isShort || isLargePhoneText;
   return (
     <Card style={styles.card}>
       <ScrollView

@@ -32,12 +32,14 @@ interface Layout {
   isNarrow: boolean;
   fontScale: number;
   isLargeText: boolean;
+  isLargePhoneText: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
   const fontScale = useFontScale();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isLargeText = fontScale >= LARGE_FONT_SCALE;
   return {
     width,
     height,
@@ -46,6 +48,7 @@ export function useLayout(): Layout {
     isPortrait: height > width,
     isNarrow: width < MIN_REGULAR_WIDTH,
     fontScale,
-    isLargeText: fontScale >= LARGE_FONT_SCALE,
+    isLargeText,
+    isLargePhoneText: isLargeText && !isTablet,
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { buildReplay, cutReplay, findWeakestPassIndex, type Replay } from '@/engine/grading/replay';
+import { isTimedRun } from '@/engine/grading/runOutcomes';
 import { clampValue } from '@/engine/math/statistics';
 import { findPlayedBarIndex } from '@/engine/playback/timeConversion';
 import { useSoundPlayback } from '@/hooks/audio/useSoundPlayback';
@@ -48,7 +49,7 @@ export function useReplay(score: Score, { grade, events }: GradedRun): ReplayCon
     );
   }
 
-  if (grade.exclusions.timing === 'wait_mode') return undefined;
+  if (!isTimedRun(grade)) return undefined;
   return {
     state: session && {
       source: session.source,

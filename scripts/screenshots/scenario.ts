@@ -21,7 +21,7 @@ const SETTLE_INTERVAL_MS = 130;
 /** A playing score never settles. */
 const MAX_SETTLE_CHECK_COUNT = 6;
 
-async function hideDevPanel(page: Page): Promise<void> {
+export async function hideDevPanel(page: Page): Promise<void> {
   await page.addStyleTag({ content: '[data-testid=dev-panel-tab] { display: none }' });
 }
 

@@ -1,4 +1,5 @@
 /** The index records that let Today and Library load without reading runs, and how each is rebuilt. */
+import { isTimedRun } from '@/engine/grading/runOutcomes';
 import { summarizePiece } from '@/engine/progress/pieceSummary';
 import { addToWeek, createEmptyWeek, getWeekStart } from '@/engine/progress/week';
 import type { PieceSummary } from '@/types/pieces';
@@ -67,8 +68,8 @@ export async function addTimeToWeek(transaction: Transaction, date: Date, playin
 }
 
 /** A run in Wait mode has no timing, so its overall score does not compare with the others. */
-function isRecentScore({ isComplete, components }: Run): boolean {
-  return isComplete && components.timing !== null;
+function isRecentScore(run: Run): boolean {
+  return run.isComplete && isTimedRun(run);
 }
 
 function mergeRecentScores(recentScores: RecentScore[], runs: Run[]): RecentScore[] {

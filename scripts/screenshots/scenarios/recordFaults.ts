@@ -4,6 +4,8 @@ import type { DevTools } from '@/dev/index';
 import { waitForApp } from '@/scripts/preview/previewPage';
 import type { FeatureKey } from '@/types/storage';
 
+import { hideDevPanel } from '../scenario';
+
 /** Relaunches with every read of the record `name` stalled or failing, for a record that Today caches at launch. */
 export async function relaunchWithRecordFault(
   page: Page,
@@ -30,5 +32,5 @@ export async function relaunchWithRecordFault(
   );
   await page.reload();
   await waitForApp(page);
-  await page.addStyleTag({ content: '[data-testid=dev-panel-tab] { display: none }' });
+  await hideDevPanel(page);
 }
